@@ -1,0 +1,1 @@
+"""Leadout API and background worker."""
