@@ -1,0 +1,1 @@
+"""Pure training logic: no database, HTTP or clock."""

@@ -1,0 +1,29 @@
+"""A rider's thresholds and the target mode that they imply."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+
+class TargetMode(StrEnum):
+    """The quantity that a workout prescribes, or that a Load was computed from."""
+
+    POWER = "power"
+    HR = "hr"
+    RPE = "rpe"
+
+
+@dataclass(frozen=True)
+class Thresholds:
+    ftp_w: float | None = None
+    thr_hr: int | None = None
+    weight_kg: float | None = None
+
+
+def list_target_modes(thresholds: Thresholds) -> list[TargetMode]:
+    """Return the modes that thresholds support, most precise first."""
+    modes = []
+    if thresholds.ftp_w is not None:
+        modes.append(TargetMode.POWER)
+    if thresholds.thr_hr is not None:
+        modes.append(TargetMode.HR)
+    return [*modes, TargetMode.RPE]
