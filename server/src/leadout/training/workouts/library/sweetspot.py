@@ -1,0 +1,101 @@
+"""Sweet Spot workouts."""
+
+from leadout.training.workouts.steps import (
+    CLIMBING_RPM,
+    NATURAL_RPM,
+    QUICK_RPM,
+    SEATED_RPM,
+    SHORT_VO2,
+    SWEET_SPOT,
+    TEMPO,
+    UNDER,
+)
+from leadout.training.workouts.structure import Segment, Structure, WorkoutType
+
+SWEETSPOT_STRUCTURES = (
+    Structure(
+        key="sweetspot",
+        type=WorkoutType.SWEETSPOT,
+        title="Sweet Spot",
+        purpose="Raises your sustainable power at a modest cost in fatigue.",
+        segments=(Segment(SWEET_SPOT, "Strong and steady, never straining", NATURAL_RPM),),
+        interval_minutes=(4, 6, 8, 10, 12, 15, 20, 25),
+        max_repeat_count=3,
+    ),
+    Structure(
+        key="sweetspot_torque",
+        type=WorkoutType.SWEETSPOT,
+        title="Big Gear Sweet Spot",
+        purpose="Builds climbing strength with strong efforts at a low cadence.",
+        segments=(Segment(SWEET_SPOT, "Big gear, seated, upper body quiet", CLIMBING_RPM),),
+        interval_minutes=(4, 5, 6, 8, 10),
+        max_repeat_count=6,
+        rest_s=180,
+        work_scale=0.85,
+    ),
+    Structure(
+        key="sweetspot_bursts",
+        type=WorkoutType.SWEETSPOT,
+        title="Sweet Spot Bursts",
+        purpose="Teaches you to answer a surge and settle straight back in.",
+        segments=(
+            Segment(SWEET_SPOT, "Settle into a strong rhythm", weight=15),
+            Segment(SHORT_VO2, "Surge out of the saddle"),
+        ),
+        interval_minutes=(4, 8, 12, 16, 20),
+        max_repeat_count=4,
+        cycle_s=240,
+        work_scale=0.9,
+    ),
+    Structure(
+        key="sweetspot_long",
+        type=WorkoutType.SWEETSPOT,
+        title="Sustained Sweet Spot",
+        purpose="Long, unbroken efforts prepare you for the biggest climbs.",
+        segments=(Segment(SWEET_SPOT, "Find a rhythm and stay in it"),),
+        interval_minutes=(8, 10, 12, 15, 18, 20, 25, 30, 35, 40, 45),
+        max_repeat_count=2,
+        rest_s=300,
+    ),
+    Structure(
+        key="sweetspot_steps",
+        type=WorkoutType.SWEETSPOT,
+        title="Sweet Spot Steps",
+        purpose="Practises starting with restraint and finishing strongly.",
+        segments=(
+            Segment(TEMPO, "Start with something in hand"),
+            Segment(SWEET_SPOT, "Step up to a strong pace"),
+            Segment(UNDER, "One more step, and hold it"),
+        ),
+        interval_minutes=(6, 9, 12, 15, 18, 21),
+        max_repeat_count=4,
+    ),
+    Structure(
+        key="sweetspot_cadence",
+        type=WorkoutType.SWEETSPOT,
+        title="Sweet Spot Gear Shifts",
+        purpose="Holds power steady while the cadence changes, as on a real climb.",
+        segments=(
+            Segment(SWEET_SPOT, "Bigger gear, same effort", SEATED_RPM),
+            Segment(SWEET_SPOT, "Smaller gear, same effort", QUICK_RPM),
+        ),
+        interval_minutes=(6, 12, 18, 24),
+        max_repeat_count=4,
+        cycle_s=360,
+    ),
+    Structure(
+        key="sweetspot_waves",
+        type=WorkoutType.SWEETSPOT,
+        title="Sweet Spot Waves",
+        purpose="Mimics taking turns on the front of a fast group.",
+        segments=(
+            Segment(UNDER, "Take your turn on the front"),
+            Segment(TEMPO, "Swing off and follow the wheel"),
+        ),
+        interval_minutes=(6, 12, 18, 24, 30),
+        max_repeat_count=3,
+        rest_s=180,
+        cycle_s=360,
+        work_scale=1.1,
+    ),
+)
