@@ -14,7 +14,7 @@ RPE_LOAD_FACTOR = 0.55
 
 def compute_rolling_means(values: NDArray[np.float64], window_size: int) -> NDArray[np.float64]:
     """Return the mean of every full window of window_size consecutive values."""
-    totals = np.concatenate(([0.0], np.cumsum(values)))
+    totals: NDArray[np.float64] = np.concatenate(([0.0], np.cumsum(values)))
     return (totals[window_size:] - totals[:-window_size]) / window_size
 
 

@@ -1,0 +1,21 @@
+"""The API with the development services and routes."""
+
+import uvicorn
+from fastapi import FastAPI
+
+from dev import routes
+from dev.services import create_dev_services
+from dev.settings import API_PORT, HOST
+from leadout.core.logs import configure_logging
+from leadout.main import create_app
+
+
+def create_dev_app() -> FastAPI:
+    configure_logging()
+    app = create_app(create_dev_services())
+    app.include_router(routes.router, include_in_schema=False)
+    return app
+
+
+if __name__ == "__main__":
+    uvicorn.run(create_dev_app, factory=True, host=HOST, port=API_PORT)

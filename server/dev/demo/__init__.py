@@ -1,0 +1,1 @@
+"""Demo riders, built through the real services and dated relative to today."""

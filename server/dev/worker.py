@@ -1,0 +1,14 @@
+"""The Celery worker and its scheduler, with the development services."""
+
+from tempfile import TemporaryDirectory
+
+from dev.services import create_dev_services
+from leadout.core.logs import configure_logging
+from leadout.worker import create_worker
+
+if __name__ == "__main__":
+    configure_logging()
+    with TemporaryDirectory() as directory:
+        create_worker(create_dev_services()).start(
+            ["--quiet", "worker", "--concurrency=2", "--beat", f"--schedule={directory}/schedule"]
+        )

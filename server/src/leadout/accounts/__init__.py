@@ -1,0 +1,1 @@
+"""Sign-in, profile, thresholds and weekly availability."""

@@ -1,0 +1,1 @@
+"""Tier limits and store subscriptions."""

@@ -1,0 +1,24 @@
+import logging
+from contextvars import ContextVar
+
+current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
+
+# These log whole URLs, which can hold OAuth codes and calendar-feed tokens.
+URL_LOGGER_NAMES = ("httpx", "httpx2", "uvicorn.access")
+
+
+def add_request_id(record: logging.LogRecord) -> bool:
+    record.request_id = current_request_id.get()
+    return True
+
+
+def configure_logging() -> None:
+    handler = logging.StreamHandler()
+    handler.addFilter(add_request_id)
+    logging.basicConfig(
+        level=logging.INFO,
+        format="%(asctime)s %(levelname)s %(name)s request_id=%(request_id)s %(message)s",
+        handlers=[handler],
+    )
+    for name in URL_LOGGER_NAMES:
+        logging.getLogger(name).setLevel(logging.WARNING)

@@ -1,0 +1,25 @@
+"""Queries that every feature needs."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from leadout.core.context import Context
+from leadout.core.database import UserOwned
+from leadout.core.errors import NotFoundError
+
+RowT = TypeVar("RowT", bound=UserOwned)
+
+
+def get_owned_row(context: Context, model: type[RowT], row_id: UUID, user_id: UUID) -> RowT:
+    """Return the row, or raise NotFoundError if it is absent or belongs to another rider."""
+    row = context.session.get(model, row_id)
+    if row is None or row.user_id != user_id:
+        raise NotFoundError("not_found", "We couldn’t find that. It may have been removed.")
+    return row
+
+
+def acquire_advisory_lock(context: Context, key: str) -> None:
+    """Serialise the transactions that share key, where there is no row to lock."""
+    context.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))

@@ -1,0 +1,50 @@
+"""API entry point: `uvicorn --factory leadout.main:create_production_app`."""
+
+import anyio
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+
+from leadout.core.discovery import import_modules
+from leadout.core.logs import configure_logging
+from leadout.core.services import Services, create_services
+from leadout.routes.http.error_handlers import add_error_handlers
+from leadout.routes.http.middleware import (
+    BYTES_PER_MEGABYTE,
+    BodyLimitErrorMiddleware,
+    RequestLogMiddleware,
+)
+from leadout.settings import Settings
+
+
+def create_app(services: Services) -> FastAPI:
+    app = FastAPI(
+        title="Leadout",
+        version="1.0.0",
+        description="Every write accepts an optional Idempotency-Key header.",
+        max_body_size=BYTES_PER_MEGABYTE,
+        # The interactive pages load their scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.services = services
+    app.state.transaction_semaphore = anyio.Semaphore(services.settings.database_pool_size)
+    for module in import_modules("routes/*.py"):
+        app.include_router(module.router)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=services.settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition", "Retry-After", "X-Request-Id"],
+    )
+    return app
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    return create_app(create_services(Settings()))

@@ -1,0 +1,1 @@
+"""Live updates to the rider's open apps."""

@@ -1,0 +1,5 @@
+from pydantic import BaseModel
+
+
+class PlatformSettings(BaseModel):
+    """Settings of the ride and device platforms."""

@@ -1,0 +1,1 @@
+"""Operations that span features. Each reads as the list of its steps."""

@@ -1,0 +1,12 @@
+from leadout.accounts.models import User
+from leadout.accounts.profile import save_profile
+from leadout.accounts.schemas import ProfileUpdate
+from leadout.core.context import Context
+from leadout.notifications.updates import publish_update
+
+
+def update_profile(context: Context, user: User, update: ProfileUpdate) -> None:
+    changed_fields = save_profile(context, user, update)
+    if not changed_fields:
+        return
+    publish_update(context, user.id, "me")
