@@ -1,0 +1,5 @@
+export * from './dates';
+export * from './details';
+export * from './durations';
+export * from './numbers';
+export * from './units';
