@@ -1,0 +1,145 @@
+import { daysInWeek, minutesInHour, secondsInMinute } from 'date-fns/constants';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { formatDuration, formatWeekday } from '../../format';
+import { useStyles } from '../../theme';
+import { Card } from '../cards/Card';
+import { Badge } from '../indicators/Badge';
+import { Field } from '../inputs/Field';
+import { Stepper } from '../inputs/Stepper';
+import { Text } from '../text/Text';
+import { computeScaleMinutes, MAX_DAY_MINUTES, STEP_MINUTES } from './availabilityScale';
+import { AvailabilitySlider } from './AvailabilitySlider';
+
+const SLIDER_TO_WINDOW_RATIO = 0.355;
+
+function toMinutesByWeekday(availability) {
+  return Array.from(
+    { length: daysInWeek },
+    (_, weekday) => availability.find(day => day.weekday === weekday)?.maxMinutes ?? 0,
+  );
+}
+
+function getDayCaptionKey(minutesByWeekday, weekday) {
+  const minutes = minutesByWeekday[weekday];
+  if (minutes === 0) {
+    return 'availability.restDay';
+  }
+  const isLongest = minutesByWeekday.every((other, index) => index === weekday || other < minutes);
+  return isLongest ? 'availability.longRide' : 'availability.ridingDay';
+}
+
+function WeekTotal({ minutesByWeekday }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  const totalMinutes = minutesByWeekday.reduce((total, minutes) => total + minutes);
+  const remainderMinutes = totalMinutes % minutesInHour;
+  const ridingDayCount = minutesByWeekday.filter(minutes => minutes > 0).length;
+  const renderUnit = unit => <Text variant="title2" tone="muted">{` ${unit} `}</Text>;
+
+  return (
+    <View style={styles.totalRow}>
+      <View accessible style={styles.total}>
+        <Text variant="caption" tone="muted">
+          {t('availability.weekTotal')}
+        </Text>
+        <Text variant="display">
+          {Math.floor(totalMinutes / minutesInHour)}
+          {renderUnit(t('units.hours'))}
+          {remainderMinutes > 0 && remainderMinutes}
+          {remainderMinutes > 0 && renderUnit(t('units.minutes'))}
+        </Text>
+      </View>
+      <Badge
+        label={t('availability.ridingDayCount', { count: ridingDayCount })}
+        style={styles.badge}
+      />
+    </View>
+  );
+}
+
+/** Edits `value`, an array of `{weekday, maxMinutes}`. `onChange` receives all seven weekdays. */
+export function AvailabilityEditor({ value, onChange, error, style }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { height: windowHeight } = useWindowDimensions();
+  const [selectedWeekday, setSelectedWeekday] = useState(daysInWeek - 1);
+  // The scale is fixed during a drag, so that the handle stays under the finger.
+  const [dragScaleMinutes, setDragScaleMinutes] = useState(null);
+
+  const minutesByWeekday = toMinutesByWeekday(value);
+  const scaleMinutes = dragScaleMinutes ?? computeScaleMinutes(minutesByWeekday);
+
+  const formatMinutes = minutes =>
+    minutes === 0 ? t('availability.rest') : formatDuration(minutes * secondsInMinute);
+  const handleChange = (changedWeekday, changedMinutes) =>
+    onChange(
+      minutesByWeekday.map((minutes, weekday) => ({
+        weekday,
+        maxMinutes: weekday === changedWeekday ? changedMinutes : minutes,
+      })),
+    );
+  const handleDragStart = weekday => {
+    setSelectedWeekday(weekday);
+    setDragScaleMinutes(scaleMinutes);
+  };
+
+  return (
+    <View style={[styles.editor, style]}>
+      <WeekTotal minutesByWeekday={minutesByWeekday} />
+      <View style={styles.sliders}>
+        {minutesByWeekday.map((minutes, weekday) => (
+          <AvailabilitySlider
+            key={weekday}
+            weekday={weekday}
+            minutes={minutes}
+            scaleMinutes={scaleMinutes}
+            height={Math.round(windowHeight * SLIDER_TO_WINDOW_RATIO)}
+            isSelected={weekday === selectedWeekday}
+            onSelect={() => setSelectedWeekday(weekday)}
+            onChange={nextMinutes => handleChange(weekday, nextMinutes)}
+            onDragStart={() => handleDragStart(weekday)}
+            onDragEnd={() => setDragScaleMinutes(null)}
+          />
+        ))}
+      </View>
+      <Field error={error}>
+        <Card style={styles.dayCard}>
+          <View style={styles.dayLabels}>
+            <Text variant="headline">{formatWeekday(selectedWeekday)}</Text>
+            <Text variant="caption" tone="muted">
+              {t(getDayCaptionKey(minutesByWeekday, selectedWeekday))}
+            </Text>
+          </View>
+          <Stepper
+            accessibilityLabel={formatWeekday(selectedWeekday)}
+            value={minutesByWeekday[selectedWeekday]}
+            max={MAX_DAY_MINUTES}
+            step={STEP_MINUTES}
+            formatValue={formatMinutes}
+            onChange={nextMinutes => handleChange(selectedWeekday, nextMinutes)}
+          />
+        </Card>
+      </Field>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  editor: { gap: spacing[16] },
+  totalRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  total: { flex: 1, gap: spacing[2] },
+  badge: { marginBottom: spacing[6] },
+  sliders: { flexDirection: 'row', gap: spacing[6], marginBottom: spacing[4] },
+  dayCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: spacing[12],
+    paddingRight: spacing[12],
+  },
+  dayLabels: { flex: 1 },
+});

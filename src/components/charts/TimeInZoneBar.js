@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDuration } from '../../format';
+import { useStyles, useTheme } from '../../theme';
+import { Dot } from '../icons/Dot';
+import { Text } from '../text/Text';
+
+const DOT_SIZE = 7;
+
+/** `secondsByZone` and the optional `zoneNames` are indexed by zone. Empty zones are omitted. */
+export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
+  const { t } = useTranslation();
+  const { zoneColors } = useTheme();
+  const styles = useStyles(createStyles);
+
+  const zones = secondsByZone
+    .map((durationS, index) => ({
+      durationS,
+      color: zoneColors[index],
+      label: t('charts.zoneLabel', {
+        number: index + 1,
+        name: zoneNames?.[index] ?? t(`zones.${index}`),
+      }),
+    }))
+    .filter(zone => zone.durationS > 0);
+
+  return (
+    <View style={[styles.container, style]}>
+      <View aria-hidden style={styles.bar}>
+        {zones.map(({ label, color, durationS }) => (
+          <View
+            key={label}
+            style={[styles.segment, { flexGrow: durationS, backgroundColor: color }]}
+          />
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {zones.map(({ label, color, durationS }) => (
+          <View key={label} accessible>
+            <View style={styles.legendTitle}>
+              <Dot color={color} size={DOT_SIZE} />
+              <Text variant="captionSmall" tone="muted">
+                {label}
+              </Text>
+            </View>
+            <Text variant="headline" style={styles.duration}>
+              {formatDuration(durationS)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  container: { gap: spacing[10] },
+  bar: { height: spacing[14], flexDirection: 'row', gap: spacing[2] },
+  segment: { width: spacing[4], borderRadius: spacing[4] },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing[14], rowGap: spacing[10] },
+  legendTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing[4] },
+  duration: { marginLeft: DOT_SIZE + spacing[4] },
+});

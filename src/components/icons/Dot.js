@@ -1,0 +1,9 @@
+import { View } from 'react-native';
+
+export function Dot({ color, size = 8, style }) {
+  return (
+    <View
+      style={[{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }, style]}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { parse } from 'date-fns/parse';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { formatDate, parseLocalDate, toIsoDate } from '../../format';
+import { useServices } from '../../ServicesContext';
+import { useStyles, useTheme } from '../../theme';
+import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../icons/Icon';
+import { Text } from '../text/Text';
+import { Field, useInputBoxStyle } from './Field';
+
+function PickerField({ label, icon, text, placeholder, error, hint, style, pickerProps }) {
+  const { DatePicker } = useServices();
+  const { isDark } = useTheme();
+  const styles = useStyles(createStyles);
+  const [isOpen, setIsOpen] = useState(false);
+  const boxStyle = useInputBoxStyle({ isFocused: isOpen, error });
+
+  const handlePress = () => {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  };
+
+  return (
+    <Field label={label} error={error} hint={hint} style={style}>
+      <Touchable
+        accessibilityLabel={`${label}, ${text || placeholder}`}
+        aria-expanded={isOpen}
+        onPress={handlePress}
+        style={boxStyle}
+      >
+        <Icon icon={icon} tone="muted" />
+        <Text variant="bodyLarge" tone={text ? 'default' : 'muted'} style={styles.text}>
+          {text || placeholder}
+        </Text>
+        <Icon icon={isOpen ? ChevronUp : ChevronDown} tone="muted" />
+      </Touchable>
+      {isOpen && (
+        <DatePicker
+          accessibilityLabel={label}
+          colorScheme={isDark ? 'dark' : 'light'}
+          onClose={() => setIsOpen(false)}
+          {...pickerProps}
+        />
+      )}
+    </Field>
+  );
+}
+
+/** Dates are 'yyyy-MM-dd'. Without `value`, the picker opens at `initialDate` or else today. */
+export function DateField({ value, onChange, minDate, maxDate, initialDate, ...fieldProps }) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+
+  return (
+    <PickerField
+      icon={CalendarDays}
+      text={value && formatDate(value, 'full')}
+      placeholder={t('dateField.datePlaceholder')}
+      pickerProps={{
+        mode: 'date',
+        value: parseLocalDate(value || initialDate || clock.now()),
+        minimumDate: minDate && parseLocalDate(minDate),
+        maximumDate: maxDate && parseLocalDate(maxDate),
+        onChange: date => onChange(toIsoDate(date)),
+      }}
+      {...fieldProps}
+    />
+  );
+}
+
+/** `value` is 'HH:mm'. Without it, the picker opens at `initialTime`. */
+export function TimeField({ value, onChange, initialTime = '09:00', ...fieldProps }) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+
+  return (
+    <PickerField
+      icon={Clock}
+      text={value}
+      placeholder={t('dateField.timePlaceholder')}
+      pickerProps={{
+        mode: 'time',
+        value: parse(value || initialTime, 'HH:mm', clock.now()),
+        onChange: date => onChange(formatDate(date, 'time')),
+      }}
+      {...fieldProps}
+    />
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  text: { flex: 1, paddingVertical: spacing[8] },
+});

@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+
+import { useStyles, useTheme } from '../../theme';
+import { useRefreshControl } from './useRefreshControl';
+import { useScreenInsets } from './useScreenInsets';
+
+/**
+ * The root of every screen. `header` and `footer` are pinned, and the footer stays above the
+ * keyboard. With `hasDarkTop`, the content draws its own dark panel under the status bar.
+ */
+export function Screen({
+  header,
+  footer,
+  background,
+  onRefresh,
+  isScrollable = true,
+  hasDarkTop,
+  contentStyle,
+  scrollRef,
+  children,
+  ...scrollViewProps
+}) {
+  const { isDark, spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useScreenInsets();
+  const isFocused = useIsFocused();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  const bottomInset = footer ? 0 : insets.bottom;
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && (
+        <StatusBar barStyle={isDark || hasDarkTop ? 'light-content' : 'dark-content'} />
+      )}
+      {background}
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home indicator, which makes the bottom inset redundant.
+        keyboardVerticalOffset={spacing[12] - insets.bottom}
+        style={[styles.fill, !hasDarkTop && { paddingTop: insets.top }]}
+      >
+        {header && <View style={styles.header}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: bottomInset + spacing[12] },
+              contentStyle,
+            ]}
+            {...scrollViewProps}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.fill, { paddingBottom: bottomInset }, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {footer && <View style={[styles.footer, { paddingBottom: insets.bottom }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.backgroundBase },
+  fill: { flex: 1 },
+  header: { gap: spacing[12], paddingHorizontal: spacing.screenInset, paddingBottom: spacing[8] },
+  content: {
+    flexGrow: 1,
+    gap: spacing[16],
+    paddingHorizontal: spacing.screenInset,
+    paddingTop: spacing[4],
+  },
+  footer: { gap: spacing[8], paddingHorizontal: spacing.screenInset, paddingTop: spacing[8] },
+});

@@ -1,0 +1,64 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+
+import { useStyles } from '../../theme';
+import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../icons/Icon';
+import { Text } from '../text/Text';
+
+export function ListRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  value,
+  trailing,
+  tone = 'default',
+  onPress,
+  isDisabled,
+  hasChevron = Boolean(onPress) && tone === 'default',
+  style,
+  ...containerProps
+}) {
+  const styles = useStyles(createStyles);
+
+  const titleTone = isDisabled ? 'muted' : tone;
+  const Container = onPress ? Touchable : View;
+  const pressProps = onPress && { onPress, isDisabled };
+
+  return (
+    <Container style={[styles.row, style]} {...pressProps} {...containerProps}>
+      {icon ? <Icon icon={icon} tone={titleTone === 'default' ? 'muted' : titleTone} /> : leading}
+      <View style={styles.labels}>
+        <Text variant="headline" weight="semiBold" tone={titleTone}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="caption" tone="muted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing && <View>{trailing}</View>}
+      {hasChevron && <Icon icon={ChevronRight} size={18} tone="muted" />}
+    </Container>
+  );
+}
+
+const createStyles = ({ sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.minTouchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[12],
+    paddingLeft: spacing.cardInset,
+    paddingRight: spacing[12],
+  },
+  labels: { flex: 1, gap: spacing[2], paddingVertical: spacing[12] },
+  value: { maxWidth: '45%' },
+});

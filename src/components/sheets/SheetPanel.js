@@ -1,0 +1,125 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+
+import { useStyles, useTheme } from '../../theme';
+import { useMeasuredSize } from '../layout/useMeasuredSize';
+import { useScreenInsets } from '../layout/useScreenInsets';
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetContext,
+  SheetFooter,
+  SheetHeader,
+} from './sheetSlots';
+
+function SheetLayout({ sheetRef, canSwipeToClose, onClosed, slotProps, children }) {
+  const { motion, spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useScreenInsets();
+  const { height: footerHeight, onLayout: onFooterLayout } = useMeasuredSize();
+  const animationConfigs = useMemo(
+    () => ({ duration: motion.sheetMs, easing: Easing.out(Easing.cubic) }),
+    [motion],
+  );
+
+  const paddingBottom = (slotProps.footer ? footerHeight : insets.bottom) + spacing[8];
+
+  return (
+    <SheetContext value={{ ...slotProps, onFooterLayout }}>
+      <BottomSheet
+        ref={sheetRef}
+        // By default, screen readers treat the whole sheet as a single slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={animationConfigs}
+        topInset={insets.top}
+        enablePanDownToClose={canSwipeToClose}
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHeader}
+        footerComponent={slotProps.footer ? SheetFooter : undefined}
+        onClose={onClosed}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.body, { paddingBottom }]}>{children}</View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetContext>
+  );
+}
+
+// A closing sheet keeps its last content, although its owner may already have cleared the data.
+const RetainedSheetLayout = memo(SheetLayout, (_, nextProps) => !nextProps.isOpen);
+
+/** With `onCloseRequest`, swiping is off, and the other ways to close call it in place of `onClose`. */
+export function SheetPanel({
+  isOpen,
+  onClose,
+  onCloseRequest,
+  isDismissible = true,
+  children,
+  ...slotProps
+}) {
+  const styles = useStyles(createStyles);
+  const sheetRef = useRef(null);
+  const isOpenRef = useRef(isOpen);
+
+  const requestClose = () => {
+    if (isDismissible) {
+      (onCloseRequest ?? onClose)();
+    }
+  };
+  const handleBackPress = useEffectEvent(requestClose);
+  // The library reports every close. Only a swipe closes the sheet while isOpen is still true.
+  const handleClosed = () => {
+    if (isOpenRef.current) {
+      onClose();
+    }
+  };
+
+  useEffect(() => {
+    isOpenRef.current = isOpen;
+    Keyboard.dismiss();
+    if (!isOpen) {
+      sheetRef.current.close();
+      return undefined;
+    }
+    sheetRef.current.expand();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      aria-label={slotProps.title}
+      onAccessibilityEscape={requestClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <RetainedSheetLayout
+        isOpen={isOpen}
+        sheetRef={sheetRef}
+        canSwipeToClose={isDismissible && !onCloseRequest}
+        onClosed={handleClosed}
+        slotProps={{ ...slotProps, isDismissible, requestClose }}
+      >
+        {children}
+      </RetainedSheetLayout>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  closing: { pointerEvents: 'none' },
+  body: { gap: spacing[16], paddingHorizontal: spacing.screenInset, paddingTop: spacing[4] },
+});

@@ -1,0 +1,45 @@
+import { createContext, useContext } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import { useTheme } from '../../theme';
+
+const MAX_FONT_SCALE = 2;
+// Large headings and numbers are already legible, and overflow the screen beyond this size.
+const MAX_SCALED_FONT_SIZE = 48;
+
+const IsNestedContext = createContext(false);
+
+function computeMaxFontScale(fontSize) {
+  return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
+}
+
+/**
+ * `variant` is a key of theme.typography, `tone` of theme.tones and `weight` of theme.fonts.
+ * A nested Text inherits every value that it does not set.
+ */
+export function Text({ variant, tone, color, weight, align, isTabular, style, ...textProps }) {
+  const theme = useTheme();
+  const isNested = useContext(IsNestedContext);
+
+  const typography = theme.typography[isNested ? variant : (variant ?? 'body')];
+  const textColor = color ?? theme.tones[isNested ? tone : (tone ?? 'default')]?.foreground;
+
+  return (
+    <IsNestedContext value={true}>
+      <NativeText
+        maxFontSizeMultiplier={typography && computeMaxFontScale(typography.fontSize)}
+        style={[
+          typography,
+          // On iOS and Android, a nested line height would override that of the whole line.
+          isNested && { lineHeight: undefined },
+          textColor && { color: textColor },
+          weight && { fontFamily: theme.fonts[weight] },
+          align && { textAlign: align },
+          isTabular && { fontVariant: ['tabular-nums'] },
+          style,
+        ]}
+        {...textProps}
+      />
+    </IsNestedContext>
+  );
+}
