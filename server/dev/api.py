@@ -1,5 +1,6 @@
 """The API with the development services and routes."""
 
+import email_validator
 import uvicorn
 from fastapi import FastAPI
 
@@ -12,6 +13,8 @@ from leadout.main import create_app
 
 def create_dev_app() -> FastAPI:
     configure_logging()
+    # Accepts addresses in the reserved .test domain.
+    email_validator.TEST_ENVIRONMENT = True
     app = create_app(create_dev_services())
     app.include_router(routes.router, include_in_schema=False)
     return app

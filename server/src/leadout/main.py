@@ -9,11 +9,7 @@ from leadout.core.discovery import import_modules
 from leadout.core.logs import configure_logging
 from leadout.core.services import Services, create_services
 from leadout.routes.http.error_handlers import add_error_handlers
-from leadout.routes.http.middleware import (
-    BYTES_PER_MEGABYTE,
-    BodyLimitErrorMiddleware,
-    RequestLogMiddleware,
-)
+from leadout.routes.http.middleware import BodyLimitErrorMiddleware, RequestLogMiddleware
 from leadout.settings import Settings
 
 
@@ -22,7 +18,6 @@ def create_app(services: Services) -> FastAPI:
         title="Leadout",
         version="1.0.0",
         description="Every write accepts an optional Idempotency-Key header.",
-        max_body_size=BYTES_PER_MEGABYTE,
         # The interactive pages load their scripts from a third party.
         docs_url=None,
         redoc_url=None,

@@ -59,11 +59,14 @@ def delete_expired_sessions(context: Context) -> None:
     context.session.execute(delete(AuthSession).where(AuthSession.expires_at < context.now))
 
 
+def _load_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.signing_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def _encode_token(context: Context, session_id: UUID) -> TokenResponse:
     expires_at = context.now + TOKEN_LIFETIME
     claims = {"sid": str(session_id), "iat": context.now, "exp": expires_at}
-    secret = context.settings.signing_secret.get_secret_value()
-    token = jwt.encode(claims, secret, TOKEN_ALGORITHM)
+    token = jwt.encode(claims, _load_key(context), TOKEN_ALGORITHM)
     return TokenResponse(access_token=token, expires_at=expires_at)
 
 
@@ -71,7 +74,7 @@ def _decode_session_id(context: Context, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            context.settings.signing_secret.get_secret_value(),
+            _load_key(context),
             algorithms=[TOKEN_ALGORITHM],
             # PyJWT reads the system clock, so expiry is checked below against the injected one.
             options={"require": ["sid", "exp"], "verify_exp": False, "verify_iat": False},

@@ -20,5 +20,7 @@ def configure_logging() -> None:
         format="%(asctime)s %(levelname)s %(name)s request_id=%(request_id)s %(message)s",
         handlers=[handler],
     )
+    # Celery sets the root logger's level from its own --loglevel option.
+    logging.getLogger("leadout").setLevel(logging.INFO)
     for name in URL_LOGGER_NAMES:
         logging.getLogger(name).setLevel(logging.WARNING)

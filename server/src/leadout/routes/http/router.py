@@ -12,6 +12,7 @@ from leadout.core.context import Context
 from leadout.core.schemas import ErrorResponse
 from leadout.core.services import Services
 from leadout.routes.http.idempotency import ReplayedRequestError, record_response
+from leadout.routes.http.middleware import BYTES_PER_MEGABYTE
 
 
 async def get_services(connection: HTTPConnection) -> Services:
@@ -60,8 +61,8 @@ class TransactionalRoute(APIRoute):
         return handle_and_commit
 
 
-def create_router(tag: str, *, max_body_size: int | None = None) -> APIRouter:
-    """max_body_size, in bytes, replaces the application's limit for this router."""
+def create_router(tag: str, *, max_body_size: int = BYTES_PER_MEGABYTE) -> APIRouter:
+    """Return a router that refuses request bodies above max_body_size bytes."""
     return APIRouter(
         tags=[tag],
         route_class=TransactionalRoute,

@@ -1,0 +1,16 @@
+import pytest
+from pydantic import ValidationError
+
+from leadout.main import create_production_app
+
+
+@pytest.mark.parametrize("name", ["signing_secret", "encryption_secret"])
+def test_production_refuses_to_start_without_a_secret(monkeypatch, name):
+    monkeypatch.delenv(name.upper(), raising=False)
+
+    with pytest.raises(ValidationError, match=name):
+        create_production_app()
+
+
+def test_production_app_has_no_development_routes(client):
+    assert client.get("/dev/clock").status_code == 404
