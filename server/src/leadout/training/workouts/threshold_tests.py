@@ -22,7 +22,7 @@ TEST_NAMES = {
     ThresholdTestKind.RAMP: "FTP Ramp Test",
 }
 TEST_PURPOSES = {
-    ThresholdTestKind.THRESHOLD_HR: "Your average heart rate over the last 20 minutes sets your zones.",
+    ThresholdTestKind.THRESHOLD_HR: "Your heart rate over the last 20 minutes sets your zones.",
     ThresholdTestKind.RAMP: "Sets your FTP at 75% of the best minute that you reach.",
 }
 

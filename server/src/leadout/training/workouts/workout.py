@@ -7,9 +7,6 @@ import numpy as np
 
 from leadout.training.load import (
     SECONDS_PER_MINUTE,
-    compute_hr_load,
-    compute_power_load,
-    compute_rpe_load,
     compute_weighted_power,
 )
 from leadout.training.thresholds import TargetMode
@@ -21,6 +18,7 @@ from leadout.training.workouts.intervals import (
     choose_interval_set,
 )
 from leadout.training.workouts.library import STRUCTURES, TEMPO_KEYS
+from leadout.training.workouts.ride_effort import RideEffort
 from leadout.training.workouts.steps import REST, Step
 from leadout.training.workouts.strength import (
     CIRCUITS,
@@ -83,29 +81,26 @@ class Workout:
         return group_steps(self.steps)
 
     @cached_property
-    def intensity(self) -> float:
-        """The Intensity of a ride at the midpoint of every power target."""
-        heights = [step.height for step in self.steps]
-        return compute_weighted_power(np.repeat(heights, [step.duration_s for step in self.steps]))
-
-    @cached_property
-    def avg_hr_pct(self) -> float:
-        total = sum(
+    def effort(self) -> RideEffort:
+        """The effort of a ride at the midpoint of every target."""
+        durations_s = [step.duration_s for step in self.steps]
+        power = np.repeat([step.height for step in self.steps], durations_s)
+        hr_total = sum(
             step.effort.get_midpoint(TargetMode.HR) * step.duration_s for step in self.steps
         )
-        return total / self.duration_s
+        return RideEffort(
+            compute_weighted_power(power), hr_total / self.duration_s, self.expected_rpe
+        )
+
+    @property
+    def intensity(self) -> float:
+        return self.effort.intensity
 
     def get_load(self, mode: TargetMode) -> float:
         """Return the Load by the formula of mode. Only rides count towards Fitness."""
         if self.type is WorkoutType.STRENGTH:
             return 0.0
-        if mode is TargetMode.POWER:
-            load = compute_power_load(self.duration_s, self.intensity, ftp_w=1)
-        elif mode is TargetMode.HR:
-            load = compute_hr_load(self.duration_s, self.avg_hr_pct, threshold_hr=100)
-        else:
-            load = compute_rpe_load(self.duration_s, self.expected_rpe)
-        return round(load, 1)
+        return self.effort.compute_load(self.duration_s, mode)
 
     def compute_time_in_zones(self, mode: TargetMode) -> list[int]:
         """Return the seconds in each zone of mode, by zone index."""

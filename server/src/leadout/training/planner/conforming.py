@@ -1,0 +1,109 @@
+"""Makes the fewest changes that fit an existing schedule to tighter limits."""
+
+from dataclasses import replace
+from datetime import date
+
+from leadout.training.planner.calendar import UnavailableReason
+from leadout.training.planner.dates import ONE_DAY, list_week_dates
+from leadout.training.planner.days import Day
+from leadout.training.planner.draft import Draft
+from leadout.training.planner.fitting import fit_to_limits
+from leadout.training.planner.generation.strength import is_race_week
+from leadout.training.planner.relocation import relocate_workout
+from leadout.training.planner.state import ScheduledWorkout
+from leadout.training.planner.validation import Rule, validate_schedule
+from leadout.training.workouts import WorkoutType
+from leadout.training.workouts.variants import prescribe_type
+
+
+def assign_plans(draft: Draft) -> None:
+    """Give each upcoming workout to the plan that owns its date, or drop it if none does."""
+    for workout in draft.list_upcoming():
+        plan_id = draft.get_day(workout.date).plan_id
+        if plan_id is None:
+            draft.remove(workout, "because no plan covers that day any more")
+        elif plan_id != workout.plan_id:
+            draft.put(replace(workout, plan_id=plan_id, is_pinned=False), "in your new plan")
+
+
+def conform_schedule(previous: Draft, draft: Draft) -> None:
+    """Fit draft to every limit that is tighter than in previous."""
+    for workout_date in sorted({workout.date for workout in draft.list_upcoming()}):
+        day = draft.get_day(workout_date)
+        if _is_tighter(previous.get_day(workout_date), day):
+            _conform_day(draft, day)
+    for workout in draft.list_upcoming():
+        if (
+            not workout.is_ride
+            and is_race_week(draft, workout.date)
+            and not is_race_week(previous, workout.date)
+        ):
+            draft.remove(workout, "to keep your legs fresh in race week")
+
+
+def resolve_hard_days(previous: Draft, draft: Draft) -> None:
+    """Turn hard workouts into endurance rides until draft adds no hard-day violation."""
+    limit = draft.rider.max_hard_days
+    for violation in validate_schedule(previous.state, draft.to_candidate()):
+        if violation.rule is Rule.HARD_DAY_SPACING:
+            dates = [violation.date, violation.date + ONE_DAY]
+            while all(draft.is_hard_day(day) for day in dates):
+                if not _ease_least_important(draft, dates, "to avoid two hard days in a row"):
+                    break
+        elif violation.rule is Rule.HARD_DAY_COUNT:
+            dates = list_week_dates(violation.date)
+            while draft.count_hard_days(violation.date) > limit:
+                if not _ease_least_important(
+                    draft, dates, f"to keep the week to {limit} hard days"
+                ):
+                    break
+
+
+def _is_tighter(old: Day, new: Day) -> bool:
+    return (
+        new.available_s < old.available_s
+        or new.max_ride_s < old.max_ride_s
+        or bool(
+            (new.easy and not old.easy)
+            or (new.period and not old.period)
+            or (new.events and not old.events)
+        )
+    )
+
+
+def _conform_day(draft: Draft, day: Day) -> None:
+    lack_of_time = f"because {day.describe_availability()}"
+    reason = day.easy.cause if day.easy and day.allows_ride else lack_of_time
+    used_s = sum(workout.duration_s for workout in draft.list_active(day.date) if workout.is_done)
+    for workout in sorted(
+        draft.list_upcoming([day.date]), key=lambda workout: -workout.planned_load
+    ):
+        fitted = fit_to_limits(
+            replace(day, max_ride_s=day.max_ride_s - used_s), workout.prescription
+        )
+        if fitted:
+            used_s += draft.prescribe(workout, fitted, reason).duration_s
+        elif not _save_key_workout(draft, day, workout, lack_of_time):
+            draft.remove(workout, reason)
+
+
+def _save_key_workout(draft: Draft, day: Day, workout: ScheduledWorkout, reason: str) -> bool:
+    """A hard event replaces the workout, and a rider who is ill or injured does not catch up."""
+    is_unwell = day.period is not None and day.period.reason != UnavailableReason.AWAY
+    if not workout.is_key or day.has_hard_event or is_unwell:
+        return False
+    return relocate_workout(draft, workout, list_week_dates(day.date), reason) is not None
+
+
+def _ease_least_important(draft: Draft, dates: list[date], reason: str) -> bool:
+    """Return whether dates had a hard workout left to ease."""
+    workouts = [workout for workout in draft.list_upcoming(reversed(dates)) if workout.is_hard]
+    if not workouts:
+        return False
+    events = [event for day in dates for event in draft.get_day(day).events if event.is_hard]
+    workout = min(workouts, key=lambda workout: (workout.is_pinned, workout.is_key))
+    endurance = prescribe_type(WorkoutType.ENDURANCE, workout.duration_s)
+    draft.prescribe(
+        workout, endurance, f"{reason}, counting {events[0].name}" if events else reason
+    )
+    return True

@@ -1,0 +1,140 @@
+"""The rider's own edits. Each may override availability or hard-day spacing, and says so."""
+
+from dataclasses import replace
+from datetime import date
+from uuid import UUID
+
+from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.planner.dates import format_date
+from leadout.training.planner.draft import Candidate, Draft
+from leadout.training.planner.state import PlannerState, ScheduledWorkout, WorkoutStatus
+from leadout.training.planner.validation import validate_schedule
+from leadout.training.workouts import (
+    MIN_DURATION_S,
+    Prescription,
+    format_duration,
+    get_min_duration,
+)
+from leadout.training.workouts.library import list_structure_keys
+from leadout.training.workouts.strength import CIRCUITS
+from leadout.training.workouts.variants import (
+    INTENSITY_ORDER,
+    ease_prescription,
+    prescribe_type,
+    resize_prescription,
+)
+
+REASON = "as you asked"
+
+
+class PlanningError(Exception):
+    """A request that cannot be carried out. message is for the rider."""
+
+    def __init__(self, code: str, message: str) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+
+
+def move_workout(state: PlannerState, workout_id: UUID, target_date: date) -> Candidate:
+    """Move an upcoming or missed workout. Whatever target_date already holds stays there."""
+    draft = Draft(state)
+    workout = _get_workout(state, workout_id)
+    if workout.status != WorkoutStatus.MISSED:
+        workout = _get_upcoming_workout(state, workout_id)
+    if target_date < state.today:
+        raise PlanningError("date_in_past", "Choose today or a later day.")
+    if target_date == workout.date:
+        raise PlanningError("same_date", f"{workout.name} is already on that day.")
+    if state.calendar.find_plan(target_date) is None:
+        raise PlanningError("date_outside_plan", "Choose a day within your plan.")
+    shared_day = tuple(
+        f"{format_date(target_date)} already has {other.name}."
+        for other in draft.list_active(target_date)
+        if other.is_ride == workout.is_ride
+    )
+    draft.move(replace(workout, is_pinned=True), target_date, REASON)
+    candidate = _name_conflicts(draft)
+    return replace(candidate, conflicts=shared_day + candidate.conflicts)
+
+
+def shorten_workout(state: PlannerState, workout_id: UUID, duration_s: int) -> Candidate:
+    """Refit the workout to duration_s, rounded down to a whole minute."""
+    workout = _get_upcoming_workout(state, workout_id)
+    if not MIN_DURATION_S <= duration_s < workout.duration_s:
+        shortest, current = format_duration(MIN_DURATION_S), format_duration(workout.duration_s)
+        raise PlanningError("invalid_duration", f"Choose at least {shortest} and under {current}.")
+    duration_s -= duration_s % SECONDS_PER_MINUTE
+    return _replace_prescription(
+        state, workout, resize_prescription(workout.prescription, duration_s)
+    )
+
+
+def ease_workout(state: PlannerState, workout_id: UUID) -> Candidate:
+    workout = _get_upcoming_workout(state, workout_id)
+    eased = ease_prescription(workout.prescription, state.rider.target_mode)
+    if eased is None:
+        raise PlanningError(
+            "already_easiest", f"{workout.name} has no easier version. Shorten or skip it instead."
+        )
+    return _replace_prescription(state, workout, eased)
+
+
+def swap_workout(state: PlannerState, workout_id: UUID, prescription: Prescription) -> Candidate:
+    if prescription not in list_alternatives(state, workout_id):
+        raise PlanningError("invalid_alternative", "Choose one of the workouts offered.")
+    return _replace_prescription(state, _get_workout(state, workout_id), prescription)
+
+
+def skip_workout(state: PlannerState, workout_id: UUID) -> Candidate:
+    draft = Draft(state)
+    draft.put(
+        replace(_get_upcoming_workout(state, workout_id), status=WorkoutStatus.SKIPPED), REASON
+    )
+    return draft.to_candidate()
+
+
+def list_alternatives(state: PlannerState, workout_id: UUID) -> list[Prescription]:
+    """Return the other structures of the workout's type, then one of each other type."""
+    workout = _get_upcoming_workout(state, workout_id)
+    keys = list_structure_keys(workout.type) if workout.is_ride else list(CIRCUITS)
+    options = [replace(workout.prescription, structure_key=key) for key in keys]
+    options += [
+        prescribe_type(other, workout.duration_s, state.rider.get_level(other))
+        for other in reversed(INTENSITY_ORDER)
+        if workout.is_ride and other is not workout.type
+    ]
+    return [
+        option
+        for option in options
+        if option != workout.prescription
+        and option.duration_s >= get_min_duration(option.structure_key)
+    ]
+
+
+def _get_workout(state: PlannerState, workout_id: UUID) -> ScheduledWorkout:
+    for workout in state.workouts:
+        if workout.id == workout_id:
+            return workout
+    raise PlanningError("workout_not_editable", "That workout is no longer in your plan.")
+
+
+def _get_upcoming_workout(state: PlannerState, workout_id: UUID) -> ScheduledWorkout:
+    workout = _get_workout(state, workout_id)
+    if not workout.is_pending or workout.date < state.today:
+        raise PlanningError("workout_not_editable", "Only a workout still to be done can change.")
+    return workout
+
+
+def _replace_prescription(
+    state: PlannerState, workout: ScheduledWorkout, prescription: Prescription
+) -> Candidate:
+    draft = Draft(state)
+    draft.pin(workout, prescription, REASON)
+    return _name_conflicts(draft)
+
+
+def _name_conflicts(draft: Draft) -> Candidate:
+    candidate = draft.to_candidate()
+    violations = validate_schedule(draft.state, candidate)
+    return replace(candidate, conflicts=tuple(violation.message for violation in violations))

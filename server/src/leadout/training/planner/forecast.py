@@ -1,0 +1,13 @@
+"""The Load that a schedule leads to."""
+
+from datetime import date
+
+from leadout.training.planner.dates import list_dates
+from leadout.training.planner.draft import Draft
+from leadout.training.planner.state import PlannerState
+
+
+def compute_planned_loads(state: PlannerState, end_date: date) -> dict[date, float]:
+    """Return each date's Load from today on: today's rides, pending workouts and events."""
+    draft = Draft(state)
+    return {day: draft.compute_load(day) for day in list_dates(state.today, end_date)}

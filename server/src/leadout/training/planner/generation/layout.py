@@ -1,0 +1,116 @@
+"""Assigns a week's hard, long, easy and rest days.
+
+The layout covers the whole week, past days and days lost to a race or illness included. The
+rides on those days are then left out, so the remaining days never absorb their Load.
+"""
+
+from bisect import bisect_left
+from dataclasses import dataclass
+from datetime import date
+from itertools import combinations
+
+from leadout.training.load import SECONDS_PER_HOUR
+from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, list_week_dates
+from leadout.training.planner.days import MIN_RIDE_S
+from leadout.training.planner.draft import Draft
+from leadout.training.planner.outline import WeekOutline
+from leadout.training.workouts.variants import DURATION_STEP_S
+
+MIN_LONG_RIDE_S = 7200
+ADEQUATE_HARD_RIDE_S = 2400
+AMPLE_HARD_RIDE_S = 5400
+MIN_RIDE_COUNT = 3
+# A week of more hours than each of these has one more ride.
+RIDE_COUNT_HOURS = (4, 6.5, 10)
+NOVICE_WEEKLY_HOURS = 2
+NOVICE_WEEK_COUNT = 4
+# By weekday, from Monday. Higher is better.
+HARD_DAY_PREFERENCE = (1, 5, 3, 4, 1, 2, 0)
+EASY_DAY_PREFERENCE = (0, 3, 4, 2, 1, 6, 5)
+
+
+@dataclass(frozen=True)
+class WeekLayout:
+    """capacity_s holds the seconds of each day to ride, in order of importance."""
+
+    capacity_s: dict[date, int]
+    hard_dates: tuple[date, ...]
+    long_date: date | None
+
+
+def lay_out_week(draft: Draft, week: WeekOutline, duration_s: float) -> WeekLayout:
+    """Return the layout of a week with about duration_s of workouts."""
+    days = [draft.get_day(day) for day in list_week_dates(week.start_date)]
+    capacity_s = {
+        day.date: max(day.usual_s, day.available_s) // DURATION_STEP_S * DURATION_STEP_S
+        for day in days
+        if max(day.usual_s, day.available_s) >= MIN_RIDE_S and not day.has_club_ride
+    }
+    hard_dates = _choose_hard_dates(draft, week, capacity_s)
+    easy_dates = sorted(
+        (day for day in capacity_s if day not in hard_dates),
+        key=lambda day: (capacity_s[day], EASY_DAY_PREFERENCE[day.weekday()]),
+        reverse=True,
+    )
+    ranked = [*hard_dates, *easy_dates]
+    club_rides = [event for day in days for event in day.events if event.is_club_ride]
+    ride_count = MIN_RIDE_COUNT + bisect_left(RIDE_COUNT_HOURS, duration_s / SECONDS_PER_HOUR)
+    ride_count = min(ride_count, DAYS_PER_WEEK - 1 - len(club_rides))
+    while (
+        ride_count < len(ranked)
+        and sum(capacity_s[day] for day in ranked[:ride_count]) < duration_s
+    ):
+        ride_count += 1
+    long_date = max([*easy_dates, *hard_dates], key=capacity_s.__getitem__, default=None)
+    if any(event.expected_duration_s >= MIN_LONG_RIDE_S for event in club_rides):
+        long_date = None
+    return WeekLayout({day: capacity_s[day] for day in ranked[:ride_count]}, hard_dates, long_date)
+
+
+def _count_hard_workouts(draft: Draft, week: WeekOutline, capacity_s: dict[date, int]) -> int:
+    is_novice = draft.rider.recent_weekly_hours < NOVICE_WEEKLY_HOURS
+    limit = 1 if is_novice and week.index < NOVICE_WEEK_COUNT else draft.rider.max_hard_days
+    count = limit - sum(
+        draft.get_day(day).has_hard_event for day in list_week_dates(week.start_date)
+    )
+    if len(capacity_s) > 1 and max(capacity_s.values()) >= MIN_LONG_RIDE_S:
+        count = min(count, len(capacity_s) - 1)
+    return max(count, 0)
+
+
+def _choose_hard_dates(
+    draft: Draft, week: WeekOutline, capacity_s: dict[date, int]
+) -> tuple[date, ...]:
+    eligible = [day for day in capacity_s if _is_eligible_for_hard_work(draft, day)]
+    options = [
+        dates
+        for count in range(_count_hard_workouts(draft, week, capacity_s) + 1)
+        for dates in combinations(eligible, count)
+        # Monday and Sunday are adjacent once the layout repeats.
+        if all(
+            1 < (second - first).days < DAYS_PER_WEEK - 1
+            for first, second in combinations(dates, 2)
+        )
+    ]
+
+    def rank_option(dates: tuple[date, ...]) -> tuple[int, ...]:
+        days = [draft.get_day(day) for day in dates]
+        longest_easy_s = max((capacity_s[day] for day in capacity_s if day not in dates), default=0)
+        return (
+            len(dates),
+            any(day.taper_event is not None and day.date >= draft.today for day in days),
+            sum(min(day.available_s, ADEQUATE_HARD_RIDE_S) for day in days),
+            longest_easy_s,
+            sum(min(day.available_s, AMPLE_HARD_RIDE_S) for day in days),
+            sum(HARD_DAY_PREFERENCE[day.weekday()] for day in dates),
+        )
+
+    return max(options, key=rank_option)
+
+
+def _is_eligible_for_hard_work(draft: Draft, day: date) -> bool:
+    follows_hard_sunday = day.weekday() == 0 and draft.is_hard_day(day - ONE_DAY)
+    is_beside_event = any(
+        draft.get_day(other).has_hard_event for other in (day - ONE_DAY, day + ONE_DAY)
+    )
+    return draft.get_day(day).allows_hard_ride and not follows_hard_sunday and not is_beside_event

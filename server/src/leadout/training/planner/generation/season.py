@@ -1,0 +1,173 @@
+"""Generates every plan's workouts from today on, one week after another."""
+
+from dataclasses import replace
+from datetime import date
+from statistics import mean
+
+import numpy as np
+
+from leadout.training.fitness import LOAD_PER_HOUR
+from leadout.training.load import SECONDS_PER_HOUR
+from leadout.training.planner.calendar import Plan
+from leadout.training.planner.dates import (
+    ONE_DAY,
+    ONE_WEEK,
+    get_monday,
+    list_dates,
+    list_week_dates,
+)
+from leadout.training.planner.days import MIN_RIDE_S
+from leadout.training.planner.draft import Draft
+from leadout.training.planner.fitting import fit_to_day
+from leadout.training.planner.generation.budget import (
+    Budget,
+    compute_first_week_limit,
+    compute_loading_budget,
+)
+from leadout.training.planner.generation.selection import WorkoutSelector
+from leadout.training.planner.generation.sizing import Rides
+from leadout.training.planner.generation.taper import apply_taper
+from leadout.training.planner.generation.week import WeekDesigner, sum_club_rides
+from leadout.training.planner.outline import WeekOutline, outline_calendar
+from leadout.training.planner.ramp import limit_ramp
+from leadout.training.planner.state import PlannerState
+from leadout.training.workouts.variants import DURATION_STEP_S, resize_prescription
+
+# A fitter rider keeps more Load in a recovery week, or it would undo the block's gain.
+RECOVERY_FITNESS = (60, 160)
+RECOVERY_LOAD_SHARES = (0.59, 0.65)
+MIN_RECOVERY_LOAD_SHARE = 0.55
+RECOVERY_TIME_SHARE = 0.85
+
+
+def generate_season(state: PlannerState) -> Draft:
+    """Return state's schedule with every upcoming workout that is not pinned generated anew."""
+    draft = Draft(state)
+    for workout in draft.list_upcoming():
+        if not workout.is_pinned:
+            draft.remove(workout)
+    outlines = outline_calendar(state.rider, state.calendar)
+    weeks = [outlines[monday] for monday in sorted(outlines) if monday >= get_monday(state.today)]
+    if weeks:
+        generator = SeasonGenerator(draft, weeks[0].index)
+        for week in weeks:
+            generator.add_week(week)
+    for week in weeks:
+        _mark_key_workout(draft, week)
+    return draft
+
+
+class SeasonGenerator:
+    """Sizes each week from the Fitness that the weeks before it lead to."""
+
+    def __init__(self, draft: Draft, first_week_index: int) -> None:
+        self._draft = draft
+        self._selector = WorkoutSelector(draft.rider, first_week_index)
+        # Projections start here, two weeks back, so that their cost does not grow with the plan.
+        self._checkpoint = draft.state.fitness
+        self._untapered_rides: Rides = {}
+
+    def add_week(self, week: WeekOutline) -> None:
+        draft, dates = self._draft, list_week_dates(week.start_date)
+        self._checkpoint = draft.project_fitness(dates[0] - 2 * ONE_WEEK, self._checkpoint)[-1]
+        fitness = draft.project_fitness(dates[0] - ONE_DAY, self._checkpoint)[-1].fitness
+        self._add_workouts(week, fitness)
+        for day in dates:
+            event = draft.get_day(day).taper_event
+            if event and event.date == day + ONE_DAY:
+                apply_taper(draft, event, self._untapered_rides)
+        for plan in draft.state.calendar.plans:
+            if plan.start_date >= draft.today and plan.start_date + ONE_WEEK - ONE_DAY in dates:
+                _limit_first_week(draft, plan)
+        limit_ramp(draft, dates[0], dates[-1], self._checkpoint)
+        if not week.is_recovery:
+            self._selector.advance_levels(
+                {workout.type for workout in draft.list_upcoming(dates) if not workout.is_test}
+            )
+
+    def _add_workouts(self, week: WeekOutline, fitness: float) -> None:
+        draft = self._draft
+        budget = compute_loading_budget(draft.state, week, fitness)
+        if week.is_recovery:
+            budget = _compute_recovery_budget(draft, week, fitness, budget)
+        designer = WeekDesigner(draft, week, budget, self._selector)
+        if week.is_recovery:
+            rides = designer.design_recovery_week()
+        else:
+            rides = designer.design_loading_week(_find_earliest_test_date(draft, week))
+        self._untapered_rides |= rides
+        for day, prescription in [*sorted(rides.items()), *designer.strength_sessions.items()]:
+            if not draft.is_settled(day) and (fitted := fit_to_day(draft, day, prescription)):
+                draft.add(day, fitted)
+
+
+def _find_earliest_test_date(draft: Draft, week: WeekOutline) -> date | None:
+    """Return the first date on which week may hold a threshold test, or None if none is due."""
+    if week.has_test:
+        return week.start_date
+    if draft.rider.has_threshold or week.index > 1:
+        return None
+    dates = list_dates(week.start_date - ONE_WEEK, week.start_date + ONE_WEEK - ONE_DAY)
+    if any(workout.is_test for day in dates for workout in draft.list_active(day)):
+        return None
+    return next((day for day in dates if day >= draft.today and draft.get_day(day).plan_id), None)
+
+
+def _sum_week(draft: Draft, monday: date) -> Budget:
+    workouts, club = draft.list_workouts(list_week_dates(monday)), sum_club_rides(draft, monday)
+    return Budget(
+        load=club.load + sum(workout.planned_load for workout in workouts),
+        duration_s=club.duration_s + sum(workout.duration_s for workout in workouts),
+    )
+
+
+def _is_ordinary_week(draft: Draft, monday: date) -> bool:
+    days = [draft.get_day(day) for day in list_week_dates(monday)]
+    return all(day.plan_id and not (day.period or day.easy) for day in days)
+
+
+def _compute_recovery_budget(
+    draft: Draft, week: WeekOutline, fitness: float, loading_budget: Budget
+) -> Budget:
+    """Return a share of the two weeks before, or of a loading week where those were disrupted."""
+    mondays = [week.start_date - ONE_WEEK * count for count in (1, 2)]
+    references = [
+        _sum_week(draft, monday) for monday in mondays if _is_ordinary_week(draft, monday)
+    ]
+    if not references:
+        available_s = sum(draft.get_day(day).usual_s for day in list_week_dates(week.start_date))
+        duration_s = min(loading_budget.duration_s, available_s)
+        load = duration_s / SECONDS_PER_HOUR * LOAD_PER_HOUR[draft.rider.target_mode]
+        references = [Budget(min(load, loading_budget.load), duration_s)]
+    share = float(np.interp(fitness, RECOVERY_FITNESS, RECOVERY_LOAD_SHARES))
+    latest = references[0]
+    load = share * min(latest.load, mean(reference.load for reference in references))
+    return Budget(
+        max(load, latest.load * MIN_RECOVERY_LOAD_SHARE), latest.duration_s * RECOVERY_TIME_SHARE
+    )
+
+
+def _limit_first_week(draft: Draft, plan: Plan) -> None:
+    """A plan's first 7 days span two ISO weeks, so neither week's budget bounds them."""
+    dates = list_dates(plan.start_date, plan.start_date + ONE_WEEK - ONE_DAY)
+    limit_s = compute_first_week_limit(draft.rider)
+    while sum(workout.duration_s for workout in draft.list_upcoming(dates)) > limit_s:
+        rides = [
+            ride
+            for ride in draft.list_upcoming_rides(dates)
+            if ride.duration_s > MIN_RIDE_S and not (ride.is_test or ride.is_pinned)
+        ]
+        if not rides:
+            return
+        longest = max(rides, key=lambda ride: ride.duration_s)
+        draft.prescribe(
+            longest, resize_prescription(longest.prescription, longest.duration_s - DURATION_STEP_S)
+        )
+
+
+def _mark_key_workout(draft: Draft, week: WeekOutline) -> None:
+    """The week's first hard workout, ridden on the freshest legs, is its key session."""
+    dates = list_week_dates(week.start_date)
+    first = next((workout for workout in draft.list_upcoming(dates) if workout.is_hard), None)
+    if first and not any(workout.is_key for workout in draft.list_workouts(dates)):
+        draft.put(replace(first, is_key=True))

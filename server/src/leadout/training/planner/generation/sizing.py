@@ -1,0 +1,101 @@
+"""Shares a week's budget among its rides."""
+
+from bisect import bisect_left
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+
+from leadout.training.planner.generation.budget import Budget
+from leadout.training.thresholds import TargetMode
+from leadout.training.workouts import MIN_LEVEL, Prescription, build_workout
+from leadout.training.workouts.variants import DURATION_STEP_S
+
+# Rides longer than this grow by a quarter of an hour at a time.
+FINE_STEP_LIMIT_S = 7200
+COARSE_STEP_S = 900
+
+Rides = dict[date, Prescription]
+
+
+@dataclass(frozen=True)
+class RideRole:
+    """weight is the ride's duration relative to the week's other rides.
+
+    A ride passes preferred_max_s only when no other ride can take the time.
+    """
+
+    weight: float
+    min_s: int
+    preferred_max_s: int
+
+
+HARD = RideRole(weight=1.0, min_s=2400, preferred_max_s=7200)
+LONG = RideRole(weight=1.8, min_s=2400, preferred_max_s=19800)
+ENDURANCE = RideRole(weight=0.95, min_s=1800, preferred_max_s=12600)
+RECOVERY = RideRole(weight=0.5, min_s=1800, preferred_max_s=3600)
+
+
+@dataclass(frozen=True)
+class Slot:
+    """A ride whose duration is still open."""
+
+    date: date
+    role: RideRole
+    structure_key: str
+    min_s: int
+    max_s: int
+    level: int = MIN_LEVEL
+
+    def prescribe(self, duration_s: int) -> Prescription:
+        return Prescription(self.structure_key, self.level, duration_s)
+
+
+def list_durations(min_s: int, max_s: int) -> list[int]:
+    """Return the round durations from min_s through max_s."""
+    return [
+        duration_s
+        for duration_s in range(min_s, max_s + 1, DURATION_STEP_S)
+        if duration_s <= FINE_STEP_LIMIT_S or duration_s % COARSE_STEP_S == 0
+    ]
+
+
+def size_rides(slots: Sequence[Slot], budget: Budget, mode: TargetMode) -> Rides:
+    """Return the rides nearest to budget.load that fit budget.duration_s.
+
+    slots are in order of importance: a small budget leaves out the last ones.
+    """
+    sizes = _list_week_sizes(slots, budget.duration_s)
+
+    def prescribe_rides(durations_s: tuple[int, ...]) -> Rides:
+        pairs = zip(slots, durations_s, strict=True)
+        return {slot.date: slot.prescribe(duration_s) for slot, duration_s in pairs if duration_s}
+
+    index = bisect_left(sizes, budget.load, key=lambda size: sum_loads(prescribe_rides(size), mode))
+    nearest = [prescribe_rides(size) for size in sizes[max(index - 1, 0) : index + 1]]
+    return min(nearest, key=lambda rides: abs(sum_loads(rides, mode) - budget.load), default={})
+
+
+def sum_loads(rides: Rides, mode: TargetMode) -> float:
+    return sum(build_workout(prescription).get_load(mode) for prescription in rides.values())
+
+
+def _list_week_sizes(slots: Sequence[Slot], max_total_s: float) -> list[tuple[int, ...]]:
+    """Return each slot's duration in ever larger weeks. One ride grows from each to the next."""
+    increments = sorted(
+        (_rank_increment(slot, duration_s), index, duration_s)
+        for index, slot in enumerate(slots)
+        for duration_s in list_durations(slot.min_s, slot.max_s)
+    )
+    durations_s = [0] * len(slots)
+    sizes: list[tuple[int, ...]] = []
+    for _, index, duration_s in increments:
+        if not sizes or sum(durations_s) - durations_s[index] + duration_s <= max_total_s:
+            durations_s[index] = duration_s
+            sizes.append(tuple(durations_s))
+    return sizes
+
+
+def _rank_increment(slot: Slot, duration_s: int) -> tuple[bool, float]:
+    if duration_s == slot.min_s:
+        return False, 0
+    return duration_s > slot.role.preferred_max_s, duration_s / slot.role.weight

@@ -1,0 +1,88 @@
+"""Solves a taper's daily Loads backward from race-morning Form.
+
+Fitness and Fatigue are linear in daily Load. The solver shifts a coach's taper shape up or down
+and tilts it earlier or later, rounds each day to a ride that exists, and scores the whole grid.
+"""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.typing import NDArray
+
+from leadout.training.fitness import FATIGUE_WEIGHT, FITNESS_WEIGHT, FitnessDay
+
+MIN_FORM_SHARE = 0.1
+MAX_FORM = 25
+# The share of the Form range, at each end, that the solver avoids where it can.
+FORM_MARGIN_SHARE = 0.3
+MAX_FORM_MARGIN = 1.0
+# At a target of 60% of the reference Load, these allow 55 to 65% and 51 to 69%.
+PREFERRED_LOAD_ERROR = 0.08
+MAX_LOAD_ERROR = 0.15
+SHIFTS = np.linspace(-1, 1, 61)
+TILTS = np.linspace(-1.5, 1.5, 61) ** 3
+# Each penalty outweighs everything below it.
+LOAD_PENALTY = 10_000
+FORM_PENALTY = 1000
+MARGIN_PENALTY = 10
+PREFERENCE_PENALTY = 0.3
+
+Values = NDArray[np.float64]
+
+
+@dataclass(frozen=True)
+class TaperDay:
+    """loads holds the Load of each ride that the day can take."""
+
+    days_before: int
+    ideal_load: float
+    loads: Sequence[float]
+
+
+def solve_taper(days: Sequence[TaperDay], target_load: float, rested: FitnessDay) -> list[int]:
+    """Return the index of each day's Load. rested is race morning if days had no Load."""
+    ideal = np.array([day.ideal_load for day in days])
+    ideal *= target_load / max(ideal.sum(), 1)
+    scale = max(target_load / len(days), 1)
+    decay_days = np.array([day.days_before - 1 for day in days])
+    fitness_gains = FITNESS_WEIGHT * (1 - FITNESS_WEIGHT) ** decay_days
+    form_costs = FATIGUE_WEIGHT * (1 - FATIGUE_WEIGHT) ** decay_days - fitness_gains
+
+    lateness = (form_costs - form_costs.mean()) / max(np.ptp(form_costs), FITNESS_WEIGHT)
+    shifts, tilts = (axis.reshape(-1, 1) for axis in np.meshgrid(SHIFTS, TILTS))
+    indexes, loads = _round_to_rides(
+        days, ideal + (ideal + scale) / 2 * (shifts + tilts * lateness)
+    )
+
+    costs = (
+        (((loads - ideal) / scale) ** 2).mean(axis=1)
+        + _score_load(loads.sum(axis=1), target_load)
+        + _score_form(rested.form - loads @ form_costs, rested.fitness + loads @ fitness_gains)
+    )
+    return [int(index) for index in indexes[costs.argmin()]]
+
+
+def _round_to_rides(days: Sequence[TaperDay], grid: Values) -> tuple[NDArray[np.intp], Values]:
+    """Return the index and the Load of the ride nearest to each cell. Columns are days."""
+    options = [np.array(day.loads) for day in days]
+    indexes = [
+        np.abs(column[:, None] - loads).argmin(axis=1)
+        for column, loads in zip(grid.T, options, strict=True)
+    ]
+    rounded = [loads[index] for loads, index in zip(options, indexes, strict=True)]
+    return np.column_stack(indexes), np.column_stack(rounded)
+
+
+def _score_load(totals: Values, target_load: float) -> Values:
+    error: Values = np.abs(totals / max(target_load, 1) - 1)
+    limits = [error > MAX_LOAD_ERROR, error > PREFERRED_LOAD_ERROR]
+    return error + np.select(limits, [LOAD_PENALTY, PREFERENCE_PENALTY])
+
+
+def _score_form(form: Values, fitness: Values) -> Values:
+    min_form = fitness * MIN_FORM_SHARE
+    margin = np.minimum((MAX_FORM - min_form) * FORM_MARGIN_SHARE, MAX_FORM_MARGIN)
+    clearance = np.minimum(form - min_form, MAX_FORM - form)
+    distance: Values = np.maximum(-clearance, 0) / MAX_FORM
+    return distance + np.select([clearance < 0, clearance < margin], [FORM_PENALTY, MARGIN_PENALTY])

@@ -1,0 +1,198 @@
+"""Designs one loading or recovery week."""
+
+from dataclasses import replace
+from datetime import date
+
+from leadout.training.fitness import LOAD_PER_HOUR
+from leadout.training.load import SECONDS_PER_HOUR
+from leadout.training.planner.dates import ONE_DAY, list_week_dates
+from leadout.training.planner.days import MIN_RIDE_S
+from leadout.training.planner.draft import Draft
+from leadout.training.planner.generation.budget import Budget
+from leadout.training.planner.generation.layout import MIN_LONG_RIDE_S, MIN_RIDE_COUNT, lay_out_week
+from leadout.training.planner.generation.selection import (
+    WorkoutSelector,
+    list_hard_types,
+    select_test,
+)
+from leadout.training.planner.generation.sizing import (
+    ENDURANCE,
+    HARD,
+    LONG,
+    RECOVERY,
+    RideRole,
+    Rides,
+    Slot,
+    size_rides,
+    sum_loads,
+)
+from leadout.training.planner.generation.strength import place_strength_sessions
+from leadout.training.planner.outline import WeekOutline
+from leadout.training.workouts import MIN_LEVEL, WorkoutType
+from leadout.training.workouts.library import LONG_RIDE_KEYS, TEMPO_KEYS, list_structure_keys
+from leadout.training.workouts.variants import DURATION_STEP_S, MAX_RECOVERY_S
+
+MIN_RIDE_COUNT_WITH_RECOVERY = 5
+# A week that cannot reach this share of its Load gets a tempo ride.
+TIME_LIMITED_LOAD_SHARE = 0.85
+RECOVERY_LOAD_TOLERANCE = 0.05
+ENDURANCE_KEYS = list_structure_keys(WorkoutType.ENDURANCE)
+RECOVERY_KEYS = list_structure_keys(WorkoutType.RECOVERY)
+
+
+class WeekDesigner:
+    """Turns a week's budget into rides, after club rides and strength take their share."""
+
+    def __init__(
+        self, draft: Draft, week: WeekOutline, budget: Budget, selector: WorkoutSelector
+    ) -> None:
+        self._draft = draft
+        self._week = week
+        self._selector = selector
+        self._mode = draft.rider.target_mode
+        club = sum_club_rides(draft, week.start_date)
+        load, duration_s = budget.load - club.load, budget.duration_s - club.duration_s
+        expected_s = min(duration_s, load / LOAD_PER_HOUR[self._mode] * SECONDS_PER_HOUR)
+        self.layout = lay_out_week(draft, week, expected_s)
+        self.strength_sessions = place_strength_sessions(draft, week, self.layout)
+        strength_s = {day: session.duration_s for day, session in self.strength_sessions.items()}
+        self._budget = Budget(load, duration_s - sum(strength_s.values()))
+        self._capacity_s = {
+            day: capacity_s - strength_s.get(day, 0)
+            for day, capacity_s in self.layout.capacity_s.items()
+            if capacity_s - strength_s.get(day, 0) >= MIN_RIDE_S
+        }
+
+    def design_loading_week(self, test_from: date | None) -> Rides:
+        """The first hard day on or after test_from, if that is given, holds a threshold test."""
+        slots = self._build_easy_slots()
+        for day, workout_type in zip(
+            self.layout.hard_dates, list_hard_types(self._week), strict=False
+        ):
+            slots[day] = self._build_hard_slot(
+                day, workout_type, self._selector.get_level(workout_type)
+            )
+        if test_from and (test_slot := self._build_test_slot(test_from)):
+            slots[test_slot.date] = test_slot
+        rides = self._size_rides(slots)
+        is_time_limited = sum(self._capacity_s.values()) <= self._budget.duration_s
+        if (
+            is_time_limited
+            and sum_loads(rides, self._mode) < self._budget.load * TIME_LIMITED_LOAD_SHARE
+        ):
+            rides = self._size_rides(self._add_tempo(slots))
+        return self._name_long_ride(rides)
+
+    def design_recovery_week(self) -> Rides:
+        """Ride easy, and keep only as much intensity as the budget's Load calls for."""
+        slots = self._build_easy_slots()
+        attempts = [slots, self._add_tempo(slots)]
+        for day, workout_type in zip(
+            self.layout.hard_dates, list_hard_types(self._week), strict=False
+        ):
+            slots = slots | {day: self._build_hard_slot(day, workout_type, MIN_LEVEL)}
+            attempts.append(slots)
+
+        def measure_error(rides: Rides) -> float:
+            error = abs(sum_loads(rides, self._mode) - self._budget.load)
+            return max(error, self._budget.load * RECOVERY_LOAD_TOLERANCE)
+
+        return min((self._size_rides(attempt) for attempt in attempts), key=measure_error)
+
+    def _size_rides(self, slots: dict[date, Slot]) -> Rides:
+        return size_rides(list(slots.values()), self._budget, self._mode)
+
+    def _build_slot(self, day: date, role: RideRole, key: str, level: int = MIN_LEVEL) -> Slot:
+        max_s = (
+            min(self._capacity_s[day], MAX_RECOVERY_S)
+            if role is RECOVERY
+            else self._capacity_s[day]
+        )
+        min_s = min(role.min_s, max_s)
+        if self._week.is_recovery:
+            half_s = max_s // 2 // DURATION_STEP_S * DURATION_STEP_S
+            min_s = max(min(RECOVERY.min_s, half_s), MIN_RIDE_S)
+        return Slot(day, role, key, min_s, max_s, level)
+
+    def _build_easy_slots(self) -> dict[date, Slot]:
+        recovery_date = self._choose_recovery_date()
+        slots = {}
+        for day in self._capacity_s:
+            if day == recovery_date:
+                role, key = RECOVERY, self._selector.select_structure(RECOVERY_KEYS)
+            elif day in self.layout.hard_dates and not self._week.is_recovery:
+                role, key = ENDURANCE, WorkoutType.ENDURANCE.value
+            else:
+                role = LONG if day == self.layout.long_date else ENDURANCE
+                key = self._selector.select_structure(ENDURANCE_KEYS)
+            slots[day] = self._build_slot(day, role, key)
+        return slots
+
+    def _choose_recovery_date(self) -> date | None:
+        """Return the day for a recovery spin: the shortest, preferably after a demanding one."""
+        demanding = [
+            self.layout.long_date,
+            *(() if self._week.is_recovery else self.layout.hard_dates),
+        ]
+        min_count = MIN_RIDE_COUNT if self._week.is_recovery else MIN_RIDE_COUNT_WITH_RECOVERY
+        if len(self._capacity_s) < min_count:
+            return None
+        return min(
+            (day for day in self._capacity_s if day not in demanding),
+            key=lambda day: (self._capacity_s[day], day - ONE_DAY not in demanding),
+        )
+
+    def _build_hard_slot(self, day: date, workout_type: WorkoutType, level: int) -> Slot:
+        key = self._selector.select_structure(list_structure_keys(workout_type))
+        return self._build_slot(day, LONG if day == self.layout.long_date else HARD, key, level)
+
+    def _build_test_slot(self, test_from: date) -> Slot | None:
+        for day in self.layout.hard_dates:
+            test = select_test(
+                self._draft.rider, min(self._capacity_s[day], self._draft.get_day(day).available_s)
+            )
+            if test and day >= test_from:
+                return Slot(day, HARD, test.structure_key, test.duration_s, test.duration_s)
+        return None
+
+    def _add_tempo(self, slots: dict[date, Slot]) -> dict[date, Slot]:
+        """Return slots with one short endurance ride as tempo, preferably not before a hard day."""
+        options = [
+            slot
+            for slot in slots.values()
+            if slot.structure_key in ENDURANCE_KEYS and slot.max_s < MIN_LONG_RIDE_S
+        ]
+        if not options:
+            return slots
+        slot = min(options, key=lambda slot: slot.date + ONE_DAY in self.layout.hard_dates)
+        return slots | {
+            slot.date: replace(slot, structure_key=self._selector.select_structure(TEMPO_KEYS))
+        }
+
+    def _name_long_ride(self, rides: Rides) -> Rides:
+        """The long day takes a long-ride structure once sizing has made it long enough."""
+        day = self.layout.long_date
+        if (
+            day is None
+            or day not in rides
+            or day in self.layout.hard_dates
+            or rides[day].duration_s < MIN_LONG_RIDE_S
+        ):
+            return rides
+        return rides | {
+            day: replace(rides[day], structure_key=self._selector.select_structure(LONG_RIDE_KEYS))
+        }
+
+
+def sum_club_rides(draft: Draft, week_date: date) -> Budget:
+    """Return the Load and time of the club rides in the week of week_date."""
+    events = [
+        event
+        for day in list_week_dates(week_date)
+        for event in draft.get_day(day).events
+        if event.is_club_ride
+    ]
+    return Budget(
+        load=sum(event.get_load(draft.rider.target_mode) for event in events),
+        duration_s=sum(event.expected_duration_s for event in events),
+    )

@@ -1,0 +1,120 @@
+"""Finds another day for a workout that was missed or whose day was lost."""
+
+from dataclasses import dataclass
+from datetime import date
+from enum import IntEnum
+
+from leadout.training.planner.dates import ONE_DAY, list_week_dates
+from leadout.training.planner.draft import Draft
+from leadout.training.planner.generation.layout import MIN_LONG_RIDE_S
+from leadout.training.planner.state import ScheduledWorkout
+from leadout.training.workouts import WorkoutType, get_min_duration
+from leadout.training.workouts.variants import prescribe_type, resize_prescription
+
+# A workout is still worth riding at this share of its duration.
+MIN_KEPT_SHARE = 0.5
+AMPLE_HARD_WORKOUT_S = 2400
+
+
+class Importance(IntEnum):
+    FILLER = 0
+    ENDURANCE = 1
+    LONG = 2
+    HARD = 3
+    KEY = 4
+    TEST = 5
+
+
+@dataclass(frozen=True)
+class Relocation:
+    """dropped are the workouts that give up date, and eased the hard ones beside it."""
+
+    date: date
+    duration_s: int
+    dropped: list[ScheduledWorkout]
+    eased: list[ScheduledWorkout]
+
+
+def get_importance(workout: ScheduledWorkout) -> Importance:
+    if workout.is_test:
+        return Importance.TEST
+    if workout.is_hard:
+        return Importance.KEY if workout.is_key else Importance.HARD
+    if workout.type is not WorkoutType.ENDURANCE:
+        return Importance.FILLER
+    return Importance.LONG if workout.duration_s >= MIN_LONG_RIDE_S else Importance.ENDURANCE
+
+
+def relocate_workout(
+    draft: Draft, workout: ScheduledWorkout, dates: list[date], reason: str
+) -> ScheduledWorkout | None:
+    """Move workout to the one of dates that costs the least training, if any can take it."""
+    options = [option for day in dates if (option := _plan_relocation(draft, workout, day))]
+    if not options:
+        return None
+    best = min(options, key=lambda option: _rank_relocation(workout, option))
+    for other in best.dropped:
+        draft.remove(other, f"to make room for {workout.name}")
+    for other in best.eased:
+        endurance = prescribe_type(WorkoutType.ENDURANCE, other.duration_s)
+        draft.prescribe(other, endurance, "to avoid two hard days in a row")
+    moved = draft.move(workout, best.date, reason)
+    return draft.prescribe(
+        moved, resize_prescription(workout.prescription, best.duration_s), reason
+    )
+
+
+def _rank_relocation(workout: ScheduledWorkout, option: Relocation) -> tuple[int, int, date]:
+    lost_hard_count = sum(other.is_hard for other in [*option.dropped, *option.eased])
+    lost_s = (
+        workout.duration_s - option.duration_s + sum(other.duration_s for other in option.dropped)
+    )
+    return lost_hard_count, lost_s, option.date
+
+
+def _plan_relocation(draft: Draft, workout: ScheduledWorkout, day: date) -> Relocation | None:
+    limits = draft.get_day(day)
+    is_open = day >= draft.today and limits.plan_id and limits.allows_hard_ride
+    if not is_open or day == workout.date or draft.is_settled(day):
+        return None
+    duration_s = min(workout.duration_s, limits.available_s)
+    if duration_s < _compute_min_duration(workout):
+        return None
+    dropped = [
+        other
+        for other in draft.list_upcoming([day])
+        if other.is_ride or other.duration_s + duration_s > limits.available_s
+    ]
+    adjacent = draft.list_upcoming([day - ONE_DAY, day + ONE_DAY]) if workout.is_hard else []
+    eased = [other for other in adjacent if other.is_hard and other.id != workout.id]
+    if not all(_may_displace(workout, other) for other in [*dropped, *eased]):
+        return None
+    option = Relocation(day, duration_s, dropped, eased)
+    return option if not workout.is_hard or _keeps_hard_day_rules(draft, workout, option) else None
+
+
+def _compute_min_duration(workout: ScheduledWorkout) -> float:
+    kept_s = workout.duration_s * MIN_KEPT_SHARE
+    if workout.is_hard:
+        kept_s = min(kept_s, AMPLE_HARD_WORKOUT_S)
+    return max(kept_s, get_min_duration(workout.prescription.structure_key))
+
+
+def _may_displace(workout: ScheduledWorkout, other: ScheduledWorkout) -> bool:
+    """Only the key session is worth more than the long ride."""
+    importance, other_importance = get_importance(workout), get_importance(other)
+    if other.is_pinned or (other_importance is Importance.LONG and importance < Importance.KEY):
+        return False
+    return other_importance < importance
+
+
+def _keeps_hard_day_rules(draft: Draft, workout: ScheduledWorkout, option: Relocation) -> bool:
+    vacating_ids = {other.id for other in [workout, *option.dropped, *option.eased]}
+
+    def stays_hard(day: date) -> bool:
+        staying = (other for other in draft.list_active(day) if other.id not in vacating_ids)
+        return draft.get_day(day).has_hard_event or any(other.is_hard for other in staying)
+
+    if stays_hard(option.date - ONE_DAY) or stays_hard(option.date + ONE_DAY):
+        return False
+    return sum(stays_hard(day) for day in list_week_dates(option.date)) < draft.rider.max_hard_days

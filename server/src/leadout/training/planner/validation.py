@@ -1,0 +1,90 @@
+"""The one validator of the schedule's invariants."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+from enum import StrEnum
+
+from leadout.training.planner.dates import format_date, get_monday
+from leadout.training.planner.draft import Candidate, Draft
+from leadout.training.planner.state import PlannerState, WorkoutStatus
+from leadout.training.workouts import format_duration
+
+
+class Rule(StrEnum):
+    AVAILABILITY = "availability"
+    HARD_DAY_SPACING = "hard_day_spacing"
+    HARD_DAY_COUNT = "hard_day_count"
+    HISTORY = "history"
+
+
+@dataclass(frozen=True)
+class Violation:
+    """message is for the rider. excess is how far the rule is exceeded, in the rule's unit."""
+
+    rule: Rule
+    date: date
+    message: str
+    excess: int = 1
+
+
+def validate_schedule(state: PlannerState, candidate: Candidate) -> list[Violation]:
+    """Return the violations that candidate adds or worsens.
+
+    One that state already has is a conflict that the rider accepted.
+    """
+    accepted = {(found.rule, found.date): found.excess for found in _list_violations(state)}
+    added = [
+        found
+        for found in _list_violations(candidate.state)
+        if found.excess > accepted.get((found.rule, found.date), 0)
+    ]
+    return [*added, *_check_history(state, candidate.state)]
+
+
+def _list_violations(state: PlannerState) -> list[Violation]:
+    draft = Draft(state)
+    return [*_check_availability(draft), *_check_spacing(draft), *_check_hard_day_counts(draft)]
+
+
+def _check_availability(draft: Draft) -> Iterator[Violation]:
+    for workout_date in sorted({workout.date for workout in draft.list_upcoming()}):
+        day = draft.get_day(workout_date)
+        total_s = sum(workout.duration_s for workout in draft.list_active(day.date))
+        if total_s > day.available_s:
+            message = f"This plans {format_duration(total_s)}, but {day.describe_availability()}."
+            yield Violation(Rule.AVAILABILITY, day.date, message, total_s - day.available_s)
+
+
+def _check_spacing(draft: Draft) -> Iterator[Violation]:
+    """A violation's date is the first of the two hard days."""
+    pairs = {
+        (min(workout.date, other), max(workout.date, other))
+        for workout in draft.list_upcoming()
+        if workout.is_hard
+        for other in draft.list_adjacent_hard_dates(workout.date)
+    }
+    for first, second in sorted(pairs):
+        message = f"{first:%A} and {format_date(second)} would be two hard days in a row."
+        yield Violation(Rule.HARD_DAY_SPACING, first, message)
+
+
+def _check_hard_day_counts(draft: Draft) -> Iterator[Violation]:
+    limit = draft.rider.max_hard_days
+    mondays = {get_monday(workout.date) for workout in draft.list_upcoming() if workout.is_hard}
+    for monday in sorted(mondays):
+        count = draft.count_hard_days(monday)
+        if count > limit:
+            week = f"The week of {format_date(monday)}"
+            message = f"{week} would have {count} hard days, and your limit is {limit}."
+            yield Violation(Rule.HARD_DAY_COUNT, monday, message, count - limit)
+
+
+def _check_history(before: PlannerState, after: PlannerState) -> Iterator[Violation]:
+    """The only change to the past is that a missed workout moves to today or later."""
+    upcoming_ids = {workout.id for workout in Draft(after).list_upcoming()}
+    for workout in set(before.workouts) ^ set(after.workouts):
+        is_rescheduled = workout.status == WorkoutStatus.MISSED and workout.id in upcoming_ids
+        if (workout.is_done or workout.date < before.today) and not is_rescheduled:
+            message = f"{workout.name} on {format_date(workout.date)} can no longer change."
+            yield Violation(Rule.HISTORY, workout.date, message)
