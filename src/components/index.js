@@ -85,3 +85,6 @@ export { Sheet } from './sheets/Sheet';
 export { Overline } from './text/Overline';
 export { Headline, RichText } from './text/RichText';
 export { Text } from './text/Text';
+
+export { OfflineBanner } from './OfflineBanner';
+export { QueryContent } from './QueryContent';

@@ -1,0 +1,64 @@
+import { addListener, nanoid } from '@reduxjs/toolkit';
+
+import { selectIsOnline } from '../connectivity';
+import { selectIsSignedIn } from '../sessionState';
+import {
+  itemDiscarded,
+  itemEnqueued,
+  selectNextItem,
+  selectOutboxItem,
+  selectOutboxItems,
+} from './outboxState';
+import { deletePayload, writeBody } from './payloadStorage';
+
+/**
+ * Queues a write, and resolves to its id once it is on disk.
+ *
+ * @param {object} write
+ * @param {'ride' | 'import' | 'rating' | 'coachMessage' | 'deviceSend'} write.kind
+ * @param {string} write.title Names the item in the list of unsent items.
+ * @param {{ method: string, url: string, body?: object, file?: object }} write.request
+ * @param {string[]} [write.invalidates] The cache tags to invalidate once it is sent.
+ * @param {object} [write.meta] Small values that a screen shows while the item waits.
+ * @param {string} [write.id] The idempotency key. A second write with the same id is ignored.
+ * @param {string} [write.parentId] An earlier item whose response id replaces `:parentId` in url.
+ */
+export const enqueueWrite =
+  ({ id = nanoid(), request: { body, ...request }, invalidates = [], ...fields }) =>
+  async (dispatch, getState, { clock, flushState, storage }) => {
+    const isNew = () => selectOutboxItem(getState(), id) === undefined;
+    if (isNew() && body !== undefined) {
+      await writeBody(storage, id, body);
+    }
+    if (isNew()) {
+      dispatch(itemEnqueued({ ...fields, id, request, invalidates, createdAt: clock.now() }));
+    }
+    await flushState();
+    return id;
+  };
+
+/** Deletes an item and the items that depend on it. */
+export const discardItem = id => async (dispatch, getState, services) => {
+  const items = selectOutboxItems(getState()).filter(item => [item.id, item.parentId].includes(id));
+  items.forEach(item => dispatch(itemDiscarded(item.id)));
+  await services.flushState();
+  await Promise.all(items.map(item => deletePayload(services, item)));
+};
+
+function isAttemptPending(state, id) {
+  const isDelivering =
+    selectIsSignedIn(state) && selectIsOnline(state) && !selectNextItem(state)?.error;
+  return isDelivering && selectOutboxItem(state, id)?.status === 'queued';
+}
+
+/** Resolves to the item once it is sent or rejected, or has to wait for the connection. */
+export const waitForAttempt = id => async (dispatch, getState) => {
+  if (isAttemptPending(getState(), id)) {
+    await new Promise(resolve => {
+      const predicate = (action, state) => !isAttemptPending(state, id);
+      const effect = (action, { unsubscribe }) => resolve(unsubscribe());
+      dispatch(addListener({ predicate, effect }));
+    });
+  }
+  return selectOutboxItem(getState(), id);
+};

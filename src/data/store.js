@@ -1,0 +1,60 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+import { persistStore } from 'redux-persist';
+
+import { api } from './api';
+import { appForegrounded, connectivitySlice, reportNetworkStatus } from './connectivity';
+import { liveUpdatesListener, reconnectListener } from './liveUpdates';
+import { outboxDeliveryListener } from './outbox/delivery';
+import { outboxSlice } from './outbox/outboxState';
+import { persistedValuesSlice } from './persistedState';
+import { persistCache, persistState } from './persistence';
+import { accountSlice } from './rider';
+import { restoreSession } from './session';
+import { sessionSlice } from './sessionState';
+import { timeZoneListener, tokenRenewalListener } from './sessionUpkeep';
+
+const SLICES = [accountSlice, connectivitySlice, outboxSlice, persistedValuesSlice, sessionSlice];
+const LISTENERS = [
+  liveUpdatesListener,
+  outboxDeliveryListener,
+  reconnectListener,
+  timeZoneListener,
+  tokenRenewalListener,
+];
+
+/**
+ * Creates the store and starts to restore the persisted session.
+ * Thunks and listeners receive `services`, plus `flushState`, as their extra argument.
+ */
+export function createStore(services) {
+  const extra = { ...services, flushState: () => persistor.flush() };
+  const listeners = createListenerMiddleware({
+    extra,
+    onError: error => services.crashReporter.recordError(error),
+  });
+  LISTENERS.forEach(listener => listeners.startListening(listener));
+
+  const rootReducer = combineSlices(...SLICES, { api: persistCache(services, api.reducer) });
+  const store = configureStore({
+    reducer: persistState(services, rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // Both checks traverse every cached response on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+  const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
+
+  services.network.onStatusChange(isOnline => store.dispatch(reportNetworkStatus(isOnline)));
+  AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      store.dispatch(appForegrounded());
+    }
+  });
+  return store;
+}

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import UserRound from 'lucide-react-native/icons/user-round';
+
+import { BottomTabBar } from '../components';
+import { i18n } from '../i18n';
+import { tabs } from './features';
+
+const TAB_ICONS = { Plan: CalendarDays, Fitness: ChartLine, Coach: MessageCircle, You: UserRound };
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: props => <BottomTabBar {...props} />,
+  screenOptions: ({ route }) => ({
+    headerShown: false,
+    title: i18n.t(`app:tabs.${route.name}`),
+    tabBarIcon: TAB_ICONS[route.name],
+  }),
+  screens: tabs,
+});

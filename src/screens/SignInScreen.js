@@ -1,0 +1,9 @@
+import { Screen, Wordmark } from '../components';
+
+export function SignInScreen() {
+  return (
+    <Screen>
+      <Wordmark />
+    </Screen>
+  );
+}
