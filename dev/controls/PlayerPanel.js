@@ -1,0 +1,3 @@
+export function PlayerPanel() {
+  return null;
+}

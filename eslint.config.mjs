@@ -1,0 +1,108 @@
+import js from '@eslint/js';
+import i18next from 'eslint-plugin-i18next';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+// The directories of src/, highest first. A directory imports none that precedes it.
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'data',
+  'player',
+  'bluetooth',
+  'theme',
+  'format',
+  'i18n',
+];
+
+const TEXT_PROPS = ['.*[lL]abel', '.*[tT]itle', '.*[mM]essage', '.*[hH]int', 'placeholder'];
+const TEST_FILES = ['**/*.test.js', 'testing/**'];
+
+const ICON_INDEX_PATTERN = {
+  regex: '^lucide-react-native$',
+  message: 'Metro bundles every icon of the index. Import lucide-react-native/icons/NAME.',
+};
+const DEV_CODE_PATTERN = createDirectoryPattern(
+  ['dev', 'testing'],
+  'Production code must work without dev/ and testing/.',
+);
+const NATIVE_ADAPTER_PATTERN = createDirectoryPattern(
+  ['services'],
+  'Only entry points import native adapters. Call useServices().',
+);
+
+function createDirectoryPattern(directories, message) {
+  return { regex: `^(\\.\\./)+(${directories.join('|')})(/|$)`, message };
+}
+
+function restrictImports(directory, patterns) {
+  return {
+    files: [`src/${directory}/**`],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [ICON_INDEX_PATTERN, DEV_CODE_PATTERN, ...patterns] },
+      ],
+    },
+  };
+}
+
+function restrictLayerImports(layer, index) {
+  const higherLayerPatterns = LAYERS.slice(0, index).map(higherLayer =>
+    createDirectoryPattern([higherLayer], `src/${layer} is a lower layer than src/${higherLayer}.`),
+  );
+  return restrictImports(layer, [NATIVE_ADAPTER_PATTERN, ...higherLayerPatterns]);
+}
+
+export default [
+  { ignores: ['android/', 'ios/', 'server/', 'coverage/', '**/build/', 'src/data/generated/'] },
+  js.configs.recommended,
+  react.configs.flat.recommended,
+  react.configs.flat['jsx-runtime'],
+  { ...reactHooks.configs.flat.recommended, files: ['**/*.js'] },
+  {
+    linterOptions: { noInlineConfig: true },
+    languageOptions: {
+      globals: {
+        ...globals['shared-node-browser'],
+        cancelAnimationFrame: 'readonly',
+        requestAnimationFrame: 'readonly',
+        require: 'readonly',
+      },
+    },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'react/prop-types': 'off',
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': 'error',
+      'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `JSXAttribute[name.name=/^(${TEXT_PROPS.join('|')})$/] > Literal[value=/[a-z]/]`,
+          message: 'Text that riders see or hear goes through i18next.',
+        },
+      ],
+    },
+  },
+  ...LAYERS.map(restrictLayerImports),
+  restrictImports('services', []),
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  { files: ['dev/preview/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['**/*.mjs', '*.config.js', '.prettierrc.js', 'benchmarks/**'],
+    languageOptions: { globals: globals.node },
+  },
+];

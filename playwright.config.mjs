@@ -1,0 +1,62 @@
+import { defineConfig } from '@playwright/test';
+
+import {
+  API_URL,
+  findChromium,
+  PREVIEW_URL,
+  SERVER_ENVIRONMENT,
+  STAND_IN_PORT,
+} from './e2e/environment.mjs';
+
+const PYTHON = 'poetry -C server run python';
+const VITE_OPTIONS = '--config dev/preview/vite.config.mjs --logLevel error';
+
+// Playwright starts these in order, each once the previous one answers.
+const SERVERS = [
+  { command: `${PYTHON} -m dev.stand_ins`, port: STAND_IN_PORT },
+  {
+    command: [
+      `${PYTHON} -m dev.prepare --reset --no-seed`,
+      'mkdir -p test-results',
+      'npx concurrently --kill-others npm:start:api npm:start:worker > test-results/server.log',
+    ].join(' && '),
+    url: `${API_URL}/health`,
+  },
+  {
+    command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+    url: PREVIEW_URL,
+  },
+];
+
+export default defineConfig({
+  // The tests share the server's dev clock.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    actionTimeout: 15_000,
+    baseURL: PREVIEW_URL,
+    launchOptions: { executablePath: findChromium() },
+    screenshot: 'only-on-failure',
+    timezoneId: 'UTC',
+    viewport: { width: 390, height: 844 },
+  },
+  projects: [
+    { name: 'tests', testDir: 'e2e', testMatch: '*.spec.mjs' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.scenarios.mjs',
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: SERVERS.map(server => ({
+    ...server,
+    env: SERVER_ENVIRONMENT,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
+    timeout: 300_000,
+  })),
+});

@@ -1,0 +1,4 @@
+export { buildRider } from './builders/account';
+export { renderApp, renderScreen } from './render';
+export { startStore } from './startStore';
+export { buildErrorResponse, NO_RESPONSE } from './stubServer';
