@@ -23,7 +23,12 @@ from leadout.training.planner.events import ClubEffort, Discipline, Event, Event
 from leadout.training.planner.forecast import compute_planned_loads
 from leadout.training.planner.matching import match_ride
 from leadout.training.planner.outline import Phase, WeekOutline, compute_plan_end, outline_weeks
-from leadout.training.planner.progression import Outcome, assess_outcome, update_levels
+from leadout.training.planner.progression import (
+    Outcome,
+    adjust_levels,
+    assess_outcome,
+    update_levels,
+)
 from leadout.training.planner.race_week import (
     find_race_week_event,
     needs_race_week_cut,
@@ -66,6 +71,7 @@ __all__ = [
     "Violation",
     "WeekOutline",
     "WorkoutStatus",
+    "adjust_levels",
     "assess_outcome",
     "auto_ease_week",
     "compute_diff",

@@ -18,12 +18,11 @@ class Candidate:
     """A proposed state.
 
     reasons maps a workout id to the clause that ends its sentence in the diff, such as "because
-    you are ill". conflicts names the rules that a rider's own request overrides.
+    you are ill".
     """
 
     state: PlannerState
     reasons: Mapping[UUID, str]
-    conflicts: tuple[str, ...] = ()
 
 
 class Draft:

@@ -1,14 +1,12 @@
-"""The rider's own edits. Each may override availability or hard-day spacing, and says so."""
+"""The rider's own edits. Each may break a rule, which validate_schedule names as a conflict."""
 
 from dataclasses import replace
 from datetime import date
 from uuid import UUID
 
 from leadout.training.load import SECONDS_PER_MINUTE
-from leadout.training.planner.dates import format_date
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.state import PlannerState, ScheduledWorkout, WorkoutStatus
-from leadout.training.planner.validation import validate_schedule
 from leadout.training.workouts import (
     MIN_DURATION_S,
     Prescription,
@@ -48,14 +46,8 @@ def move_workout(state: PlannerState, workout_id: UUID, target_date: date) -> Ca
         raise PlanningError("same_date", f"{workout.name} is already on that day.")
     if state.calendar.find_plan(target_date) is None:
         raise PlanningError("date_outside_plan", "Choose a day within your plan.")
-    shared_day = tuple(
-        f"{format_date(target_date)} already has {other.name}."
-        for other in draft.list_active(target_date)
-        if other.is_ride == workout.is_ride
-    )
     draft.move(replace(workout, is_pinned=True), target_date, REASON)
-    candidate = _name_conflicts(draft)
-    return replace(candidate, conflicts=shared_day + candidate.conflicts)
+    return draft.to_candidate()
 
 
 def shorten_workout(state: PlannerState, workout_id: UUID, duration_s: int) -> Candidate:
@@ -131,10 +123,4 @@ def _replace_prescription(
 ) -> Candidate:
     draft = Draft(state)
     draft.pin(workout, prescription, REASON)
-    return _name_conflicts(draft)
-
-
-def _name_conflicts(draft: Draft) -> Candidate:
-    candidate = draft.to_candidate()
-    violations = validate_schedule(draft.state, candidate)
-    return replace(candidate, conflicts=tuple(violation.message for violation in violations))
+    return draft.to_candidate()

@@ -74,6 +74,7 @@ class Event:
     effort: ClubEffort | None = None
     repeats_weekly: bool = False
     repeat_until: datetime.date | None = None
+    start_time: datetime.time | None = None
 
     @property
     def is_club_ride(self) -> bool:

@@ -5,8 +5,11 @@ from collections.abc import Iterable
 
 from leadout.training.planner.state import RideSummary, ScheduledWorkout, WorkoutStatus
 from leadout.training.thresholds import TargetMode
+from leadout.training.workouts import ThresholdTestKind
 
 MIN_DURATION_RATIO = 0.6
+MIN_RAMP_TEST_S = 900
+MIN_RAMP_INTENSITY_RATIO = 0.72
 # The least intensity, relative to a hard workout's, that counts as an attempt at it. Heart rate
 # varies less between easy and hard rides than power does, and ratings vary more.
 MIN_INTENSITY_RATIOS = {TargetMode.POWER: 0.85, TargetMode.HR: 0.92, TargetMode.RPE: 0.65}
@@ -32,6 +35,12 @@ def _is_match(ride: RideSummary, workout: ScheduledWorkout) -> bool:
     is_open = workout.is_pending or workout.status == WorkoutStatus.MISSED
     if not (is_open and workout.is_ride and workout.date == ride.date):
         return False
+    if workout.content.test_kind is ThresholdTestKind.RAMP:
+        # The ramp ends when the rider fails, well before its last step.
+        return (
+            ride.duration_s >= MIN_RAMP_TEST_S
+            and _compute_intensity_ratio(ride, workout) >= MIN_RAMP_INTENSITY_RATIO
+        )
     if ride.duration_s < workout.duration_s * MIN_DURATION_RATIO:
         return False
     if not workout.is_hard or ride.load_source is None:

@@ -7,7 +7,13 @@ from enum import StrEnum
 from leadout.training.planner.calendar import Calendar, Plan
 from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, ONE_WEEK, get_monday
 from leadout.training.planner.days import MASTERS_AGE, TAPER_DAYS, TRANSITION_DAYS
-from leadout.training.planner.events import Discipline, Event, EventKind, Priority
+from leadout.training.planner.events import (
+    DEFAULT_DURATION_S,
+    Discipline,
+    Event,
+    EventKind,
+    Priority,
+)
 from leadout.training.planner.state import Rider
 
 ROLLING_WEEK_COUNT = 16
@@ -48,6 +54,7 @@ class WeekOutline:
     is_recovery: bool
     has_test: bool
     discipline: Discipline | None
+    goal_duration_s: int
 
 
 def compute_plan_end(today: date, goal_date: date | None) -> date:
@@ -67,7 +74,9 @@ def outline_weeks(rider: Rider, calendar: Calendar, plan: Plan) -> list[WeekOutl
     week_count = _get_week_index(plan, plan.end_date) + 1
     recovery_indexes = set(range(offset + block_size - 1, week_count, block_size))
     test_interval = block_size * BLOCKS_PER_TEST
-    test_indexes = set(range(offset + test_interval, week_count, test_interval))
+    # A plan that starts midweek can hold its first test in the second ISO week.
+    test_offset = int(is_masters and plan.start_date.weekday() > 0)
+    test_indexes = set(range(test_offset + test_interval, week_count, test_interval))
     if goal:
         phases = _list_event_phases(plan, goal, week_count)
         last_index = phases.index(Phase.TAPER) - 1
@@ -90,6 +99,7 @@ def outline_weeks(rider: Rider, calendar: Calendar, plan: Plan) -> list[WeekOutl
             is_recovery=index in recovery_indexes,
             has_test=index in test_indexes,
             discipline=_get_discipline(goal) if goal else None,
+            goal_duration_s=goal.expected_duration_s if goal else DEFAULT_DURATION_S,
         )
         for index in range(week_count)
     ]

@@ -2,11 +2,12 @@
 
 from dataclasses import replace
 from enum import StrEnum
+from uuid import UUID
 
 from leadout.training.planner.dates import get_monday
-from leadout.training.planner.draft import Draft
+from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.outline import outline_calendar
-from leadout.training.planner.state import Rider, RideSummary, ScheduledWorkout
+from leadout.training.planner.state import PlannerState, Rider, RideSummary, ScheduledWorkout
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import MAX_LEVEL, MIN_LEVEL, TYPE_NAMES, build_workout
 
@@ -40,7 +41,7 @@ def update_levels(rider: Rider, workout: ScheduledWorkout, ride: RideSummary) ->
 
     A second call for the same ride, as after a late rating, replaces the first result.
     """
-    if not workout.is_hard or workout.is_test:
+    if not _has_level(workout):
         return rider
     ridden_level = workout.prescription.level
     # Recovery weeks and tapers prescribe a lower level, which says nothing about the rider's.
@@ -53,28 +54,42 @@ def update_levels(rider: Rider, workout: ScheduledWorkout, ride: RideSummary) ->
     return replace(rider, levels={**rider.levels, workout.type: level})
 
 
-def apply_levels(previous: Rider, draft: Draft) -> None:
-    """Bring the next workouts of each type whose level changed to the new level."""
-    recovery_mondays = {
-        monday
-        for monday, week in outline_calendar(draft.rider, draft.state.calendar).items()
-        if week.is_recovery
-    }
-    for workout_type, level in draft.rider.levels.items():
-        if level == previous.levels.get(workout_type):
-            continue
-        workouts = [
-            workout
-            for workout in draft.list_upcoming()
-            if workout.type == workout_type
-            and not (workout.is_test or workout.is_pinned)
-            and not (
-                draft.get_day(workout.date).taper_event
-                or get_monday(workout.date) in recovery_mondays
-            )
-        ]
-        reason = f"because your last {TYPE_NAMES[workout_type]} ride puts you at level {level}"
-        for index, workout in enumerate(workouts[:ADJUSTED_WORKOUT_COUNT]):
-            prescription = replace(workout.prescription, level=min(level + index, MAX_LEVEL))
-            if build_workout(prescription) != workout.content:
-                draft.prescribe(workout, prescription, reason)
+def adjust_levels(state: PlannerState, workout_id: UUID) -> Candidate:
+    """Bring the next workouts of a done workout's type into line with the rider's level.
+
+    Generation assumes one level gained a week, so a ride as prescribed changes nothing.
+    """
+    draft = Draft(state)
+    done = next((workout for workout in state.workouts if workout.id == workout_id), None)
+    if done is None or not _has_level(done):
+        return draft.to_candidate()
+    level = state.rider.get_level(done.type)
+    reason = f"because your last {TYPE_NAMES[done.type]} ride puts you at level {level}"
+    for index, workout in enumerate(_list_next_workouts(draft, done)):
+        min_level = level - 1 if get_monday(workout.date) == get_monday(done.date) else level
+        adjusted = replace(
+            workout.prescription,
+            level=min(max(workout.prescription.level, min_level), level + index),
+        )
+        if build_workout(adjusted) != workout.content:
+            draft.prescribe(workout, adjusted, reason)
+    return draft.to_candidate()
+
+
+def _has_level(workout: ScheduledWorkout) -> bool:
+    return workout.is_hard and not workout.is_test
+
+
+def _list_next_workouts(draft: Draft, done: ScheduledWorkout) -> list[ScheduledWorkout]:
+    outlines = outline_calendar(draft.rider, draft.state.calendar)
+    loading_mondays = {monday for monday, week in outlines.items() if not week.is_recovery}
+    workouts = [
+        workout
+        for workout in draft.list_upcoming()
+        if workout.type is done.type
+        and _has_level(workout)
+        and not workout.is_pinned
+        and get_monday(workout.date) in loading_mondays
+        and draft.get_day(workout.date).taper_event is None
+    ]
+    return workouts[:ADJUSTED_WORKOUT_COUNT]

@@ -105,6 +105,8 @@ def _may_displace(workout: ScheduledWorkout, other: ScheduledWorkout) -> bool:
     importance, other_importance = get_importance(workout), get_importance(other)
     if other.is_pinned or (other_importance is Importance.LONG and importance < Importance.KEY):
         return False
+    if importance == other_importance and not workout.is_hard:
+        return other.planned_load < workout.planned_load
     return other_importance < importance
 
 

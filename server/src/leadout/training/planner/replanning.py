@@ -7,7 +7,6 @@ from leadout.training.planner.conforming import assign_plans, conform_schedule, 
 from leadout.training.planner.dates import ONE_DAY, ONE_WEEK
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.generation.selection import select_test
-from leadout.training.planner.progression import apply_levels
 from leadout.training.planner.ramp import MIN_BREAK_DAYS, limit_ramp_after_break
 from leadout.training.planner.rebuilding import rebuild_changed_weeks
 from leadout.training.planner.state import PlannerState, Rider
@@ -27,7 +26,6 @@ def replan(
     assign_plans(draft)
     _rescore_workouts(previous, draft)
     _update_tests(previous, draft)
-    apply_levels(previous.rider, draft)
     conform_schedule(previous, draft)
     rebuild_changed_weeks(previous, draft)
     resolve_hard_days(previous, draft)

@@ -13,6 +13,7 @@ from leadout.training.workouts import format_duration
 
 class Rule(StrEnum):
     AVAILABILITY = "availability"
+    SHARED_DAY = "shared_day"
     HARD_DAY_SPACING = "hard_day_spacing"
     HARD_DAY_COUNT = "hard_day_count"
     HISTORY = "history"
@@ -44,7 +45,8 @@ def validate_schedule(state: PlannerState, candidate: Candidate) -> list[Violati
 
 def _list_violations(state: PlannerState) -> list[Violation]:
     draft = Draft(state)
-    return [*_check_availability(draft), *_check_spacing(draft), *_check_hard_day_counts(draft)]
+    checks = (_check_availability, _check_shared_days, _check_spacing, _check_hard_day_counts)
+    return [violation for check in checks for violation in check(draft)]
 
 
 def _check_availability(draft: Draft) -> Iterator[Violation]:
@@ -54,6 +56,14 @@ def _check_availability(draft: Draft) -> Iterator[Violation]:
         if total_s > day.available_s:
             message = f"This plans {format_duration(total_s)}, but {day.describe_availability()}."
             yield Violation(Rule.AVAILABILITY, day.date, message, total_s - day.available_s)
+
+
+def _check_shared_days(draft: Draft) -> Iterator[Violation]:
+    for day in sorted({ride.date for ride in draft.list_upcoming_rides()}):
+        names = [workout.name for workout in draft.list_active(day) if workout.is_ride]
+        if len(names) > 1:
+            message = f"{format_date(day)} would hold {' and '.join(names)}."
+            yield Violation(Rule.SHARED_DAY, day, message, len(names) - 1)
 
 
 def _check_spacing(draft: Draft) -> Iterator[Violation]:

@@ -13,7 +13,11 @@ from leadout.training.workouts.structure import (
     Prescription,
     WorkoutType,
 )
-from leadout.training.workouts.threshold_tests import TEST_PRESCRIPTIONS, ThresholdTestKind
+from leadout.training.workouts.threshold_tests import (
+    TEST_PRESCRIPTIONS,
+    ThresholdTestKind,
+    estimate_ftp,
+)
 from leadout.training.workouts.workout import Workout, build_workout, get_min_duration
 
 __all__ = [
@@ -33,6 +37,7 @@ __all__ = [
     "Workout",
     "WorkoutType",
     "build_workout",
+    "estimate_ftp",
     "format_duration",
     "get_min_duration",
 ]

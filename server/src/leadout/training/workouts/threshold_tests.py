@@ -2,6 +2,7 @@
 
 from enum import StrEnum
 
+from leadout.training.thresholds import Thresholds
 from leadout.training.workouts.intervals import build_cooldown, build_warmup
 from leadout.training.workouts.steps import EASY, NATURAL_RPM, Effort, Step, StepRole, sum_durations
 from leadout.training.workouts.structure import MIN_LEVEL, Prescription
@@ -28,13 +29,21 @@ TEST_PURPOSES = {
 
 TIME_TRIAL = Effort("Test", (96, 104), (97, 103), (8, 9))
 RAMP_STEP_S = 60
-RAMP_POWER_PCT = range(58, 143, 6)
+RAMP_POWER_PCT = range(58, 167, 6)
+MIN_RAMP_EASY_S = 300
 RAMP_MAX_HR_PCT = 108
+TYPICAL_FTP_W_PER_KG = 2.5
+TYPICAL_WEIGHT_KG = 75
+
+
+def estimate_ftp(thresholds: Thresholds) -> float:
+    """Return the watts that scale a ramp test: the FTP, or a recreational rider's without one."""
+    return thresholds.ftp_w or (thresholds.weight_kg or TYPICAL_WEIGHT_KG) * TYPICAL_FTP_W_PER_KG
 
 
 def build_test_steps(kind: ThresholdTestKind, duration_s: int) -> list[Step]:
     """Return the fixed protocol, with the rest of duration_s as warm-up and cool-down."""
-    main = _build_ramp() if kind is ThresholdTestKind.RAMP else _build_time_trial()
+    main = _build_ramp(duration_s) if kind is ThresholdTestKind.RAMP else _build_time_trial()
     spare_s = duration_s - sum_durations(main)
     warmup_s = spare_s * 3 // 5
     if kind is ThresholdTestKind.RAMP:
@@ -53,7 +62,9 @@ def _build_time_trial() -> list[Step]:
     ]
 
 
-def _build_ramp() -> list[Step]:
+def _build_ramp(duration_s: int) -> list[Step]:
+    """A rider at their FTP fails near 133% of it. The later steps measure an improvement."""
+    powers_pct = RAMP_POWER_PCT[: (duration_s - MIN_RAMP_EASY_S) // RAMP_STEP_S]
     cue = "Stay seated, and end the test when you cannot hold the pace"
     return [
         Step(
@@ -63,9 +74,9 @@ def _build_ramp() -> list[Step]:
             cue,
             NATURAL_RPM,
             index,
-            len(RAMP_POWER_PCT),
+            len(powers_pct),
         )
-        for index, power_pct in enumerate(RAMP_POWER_PCT, start=1)
+        for index, power_pct in enumerate(powers_pct, start=1)
     ]
 
 

@@ -1,7 +1,7 @@
 """Builds a workout from its prescription, and scores it in each target mode."""
 
 from dataclasses import dataclass
-from functools import cached_property, lru_cache
+from functools import cache, cached_property, lru_cache
 
 import numpy as np
 
@@ -31,6 +31,7 @@ from leadout.training.workouts.structure import (
     HARD_TYPES,
     MIN_DURATION_S,
     MIN_HARD_DURATION_S,
+    MIN_LEVEL,
     Prescription,
     Structure,
     WorkoutType,
@@ -110,12 +111,16 @@ class Workout:
         return seconds
 
 
+@cache
 def get_min_duration(structure_key: str) -> int:
     """Return the shortest duration_s at which structure_key can be built."""
     if structure_key in TEST_KINDS:
         return MIN_TEST_DURATION_S[TEST_KINDS[structure_key]]
-    is_hard = structure_key in STRUCTURES and STRUCTURES[structure_key].type in HARD_TYPES
-    return MIN_HARD_DURATION_S if is_hard else MIN_DURATION_S
+    structure = STRUCTURES.get(structure_key)
+    if structure is None or structure.type not in HARD_TYPES:
+        return MIN_DURATION_S
+    has_short_intervals = choose_interval_set(structure, MIN_LEVEL, MIN_DURATION_S) is not None
+    return MIN_DURATION_S if has_short_intervals else MIN_HARD_DURATION_S
 
 
 @lru_cache(maxsize=WORKOUT_CACHE_SIZE)

@@ -19,6 +19,7 @@ from leadout.training.workouts.variants import DURATION_STEP_S
 MIN_LONG_RIDE_S = 7200
 ADEQUATE_HARD_RIDE_S = 2400
 AMPLE_HARD_RIDE_S = 5400
+AMPLE_LONG_RIDE_S = 18000
 MIN_RIDE_COUNT = 3
 # A week of more hours than each of these has one more ride.
 RIDE_COUNT_HOURS = (4, 6.5, 10)
@@ -93,14 +94,16 @@ def _choose_hard_dates(
         )
     ]
 
+    is_race_week = draft.get_day(week.start_date).taper_event is not None
+
     def rank_option(dates: tuple[date, ...]) -> tuple[int, ...]:
         days = [draft.get_day(day) for day in dates]
         longest_easy_s = max((capacity_s[day] for day in capacity_s if day not in dates), default=0)
         return (
             len(dates),
-            any(day.taper_event is not None and day.date >= draft.today for day in days),
+            is_race_week and any(day >= draft.today for day in dates),
             sum(min(day.available_s, ADEQUATE_HARD_RIDE_S) for day in days),
-            longest_easy_s,
+            min(longest_easy_s, AMPLE_LONG_RIDE_S),
             sum(min(day.available_s, AMPLE_HARD_RIDE_S) for day in days),
             sum(HARD_DAY_PREFERENCE[day.weekday()] for day in dates),
         )

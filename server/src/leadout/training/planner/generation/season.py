@@ -10,16 +10,19 @@ from leadout.training.fitness import LOAD_PER_HOUR
 from leadout.training.load import SECONDS_PER_HOUR
 from leadout.training.planner.calendar import Plan
 from leadout.training.planner.dates import (
+    DAYS_PER_WEEK,
     ONE_DAY,
     ONE_WEEK,
     get_monday,
     list_dates,
     list_week_dates,
 )
-from leadout.training.planner.days import MIN_RIDE_S
+from leadout.training.planner.days import MIN_RIDE_S, find_upcoming_event
 from leadout.training.planner.draft import Draft
+from leadout.training.planner.events import Priority
 from leadout.training.planner.fitting import fit_to_day
 from leadout.training.planner.generation.budget import (
+    STARTING_WEEK_COUNT,
     Budget,
     compute_first_week_limit,
     compute_loading_budget,
@@ -37,7 +40,9 @@ from leadout.training.workouts.variants import DURATION_STEP_S, resize_prescript
 RECOVERY_FITNESS = (60, 160)
 RECOVERY_LOAD_SHARES = (0.59, 0.65)
 MIN_RECOVERY_LOAD_SHARE = 0.55
-RECOVERY_TIME_SHARE = 0.85
+RECOVERY_TIME_SHARE = 0.9
+CONSOLIDATION_DAYS = 38
+MAX_LOAD_PER_FITNESS_BEFORE_EVENT = 1.45
 
 
 def generate_season(state: PlannerState) -> Draft:
@@ -90,6 +95,10 @@ class SeasonGenerator:
         budget = compute_loading_budget(draft.state, week, fitness)
         if week.is_recovery:
             budget = _compute_recovery_budget(draft, week, fitness, budget)
+        elif find_upcoming_event(
+            draft.state.calendar, week.start_date, CONSOLIDATION_DAYS, Priority.A
+        ):
+            budget = _hold_load(draft, week, fitness, budget)
         designer = WeekDesigner(draft, week, budget, self._selector)
         if week.is_recovery:
             rides = designer.design_recovery_week()
@@ -145,6 +154,15 @@ def _compute_recovery_budget(
     return Budget(
         max(load, latest.load * MIN_RECOVERY_LOAD_SHARE), latest.duration_s * RECOVERY_TIME_SHARE
     )
+
+
+def _hold_load(draft: Draft, week: WeekOutline, fitness: float, budget: Budget) -> Budget:
+    """Stop Load from growing far ahead of Fitness, which would leave Form low on race day."""
+    recent_load = max(_sum_week(draft, week.start_date - ONE_WEEK * count).load for count in (1, 2))
+    if week.index < STARTING_WEEK_COUNT or not recent_load:
+        return budget
+    limit = max(recent_load, fitness * DAYS_PER_WEEK * MAX_LOAD_PER_FITNESS_BEFORE_EVENT)
+    return replace(budget, load=min(budget.load, limit))
 
 
 def _limit_first_week(draft: Draft, plan: Plan) -> None:

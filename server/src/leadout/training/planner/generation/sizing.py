@@ -5,14 +5,18 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
+import numpy as np
+
+from leadout.training.load import SECONDS_PER_MINUTE
 from leadout.training.planner.generation.budget import Budget
 from leadout.training.thresholds import TargetMode
-from leadout.training.workouts import MIN_LEVEL, Prescription, build_workout
+from leadout.training.workouts import MIN_LEVEL, Prescription, build_workout, get_min_duration
 from leadout.training.workouts.variants import DURATION_STEP_S
 
 # Rides longer than this grow by a quarter of an hour at a time.
 FINE_STEP_LIMIT_S = 7200
 COARSE_STEP_S = 900
+SHORT_DAY_S = 1800
 
 Rides = dict[date, Prescription]
 
@@ -30,9 +34,22 @@ class RideRole:
 
 
 HARD = RideRole(weight=1.0, min_s=2400, preferred_max_s=7200)
-LONG = RideRole(weight=1.8, min_s=2400, preferred_max_s=19800)
 ENDURANCE = RideRole(weight=0.95, min_s=1800, preferred_max_s=12600)
 RECOVERY = RideRole(weight=0.5, min_s=1800, preferred_max_s=3600)
+# The long ride grows with the goal's duration, to about three quarters of a long event.
+GOAL_DURATIONS_S = (3600, 18000, 28800)
+LONG_RIDE_WEIGHTS = (1.6, 2.4, 2.6)
+LONG_RIDE_PREFERRED_MAX_S = (14400, 16200, 21600)
+
+
+def build_long_role(goal_duration_s: int) -> RideRole:
+    return RideRole(
+        weight=float(np.interp(goal_duration_s, GOAL_DURATIONS_S, LONG_RIDE_WEIGHTS)),
+        min_s=HARD.min_s,
+        preferred_max_s=round(
+            np.interp(goal_duration_s, GOAL_DURATIONS_S, LONG_RIDE_PREFERRED_MAX_S)
+        ),
+    )
 
 
 @dataclass(frozen=True)
@@ -51,20 +68,28 @@ class Slot:
 
 
 def list_durations(min_s: int, max_s: int) -> list[int]:
-    """Return the round durations from min_s through max_s."""
+    """Return the round durations from min_s through max_s. A short day has every minute."""
+    step_s = SECONDS_PER_MINUTE if max_s <= SHORT_DAY_S else DURATION_STEP_S
     return [
         duration_s
-        for duration_s in range(min_s, max_s + 1, DURATION_STEP_S)
+        for duration_s in range(min_s, max_s + 1, step_s)
         if duration_s <= FINE_STEP_LIMIT_S or duration_s % COARSE_STEP_S == 0
     ]
 
 
-def size_rides(slots: Sequence[Slot], budget: Budget, mode: TargetMode) -> Rides:
+def compute_reduced_min_duration(structure_key: str, max_s: int) -> int:
+    """Return the shortest ride of a recovery week or taper, on a day that allows max_s."""
+    half_s = max_s // 2 // DURATION_STEP_S * DURATION_STEP_S
+    return max(min(half_s, RECOVERY.min_s), get_min_duration(structure_key))
+
+
+def size_rides(slots: Sequence[Slot], budget: Budget, mode: TargetMode, min_count: int) -> Rides:
     """Return the rides nearest to budget.load that fit budget.duration_s.
 
-    slots are in order of importance: a small budget leaves out the last ones.
+    slots are in order of importance: a small Load leaves out those after the first min_count.
     """
     sizes = _list_week_sizes(slots, budget.duration_s)
+    sizes = sizes[min(min_count, len(slots), len(sizes)) - 1 :]
 
     def prescribe_rides(durations_s: tuple[int, ...]) -> Rides:
         pairs = zip(slots, durations_s, strict=True)

@@ -54,4 +54,5 @@ def _accepts_session(draft: Draft, layout: WeekLayout, day: date) -> bool:
     """A session may replace a short easy ride, but only shares a day with a hard one."""
     limits = draft.get_day(day)
     has_room = day not in layout.hard_dates or limits.available_s >= MIN_SHARED_DAY_S
-    return has_room and limits.allows_hard_ride and not is_race_week(draft, day)
+    is_near_race = limits.taper_event is not None or is_race_week(draft, day)
+    return has_room and limits.allows_hard_ride and not is_near_race

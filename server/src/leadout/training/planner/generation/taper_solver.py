@@ -20,8 +20,9 @@ MAX_FORM_MARGIN = 1.0
 # At a target of 60% of the reference Load, these allow 55 to 65% and 51 to 69%.
 PREFERRED_LOAD_ERROR = 0.08
 MAX_LOAD_ERROR = 0.15
-SHIFTS = np.linspace(-1, 1, 61)
-TILTS = np.linspace(-1.5, 1.5, 61) ** 3
+# Cubing makes the grid finest near the coach's shape.
+SHIFTS = np.linspace(-1.4, 1.4, 71) ** 3
+TILTS = np.linspace(-2.2, 2.2, 71) ** 3
 # Each penalty outweighs everything below it.
 LOAD_PENALTY = 10_000
 FORM_PENALTY = 1000

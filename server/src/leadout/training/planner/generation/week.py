@@ -18,11 +18,12 @@ from leadout.training.planner.generation.selection import (
 from leadout.training.planner.generation.sizing import (
     ENDURANCE,
     HARD,
-    LONG,
     RECOVERY,
     RideRole,
     Rides,
     Slot,
+    build_long_role,
+    compute_reduced_min_duration,
     size_rides,
     sum_loads,
 )
@@ -30,12 +31,13 @@ from leadout.training.planner.generation.strength import place_strength_sessions
 from leadout.training.planner.outline import WeekOutline
 from leadout.training.workouts import MIN_LEVEL, WorkoutType
 from leadout.training.workouts.library import LONG_RIDE_KEYS, TEMPO_KEYS, list_structure_keys
-from leadout.training.workouts.variants import DURATION_STEP_S, MAX_RECOVERY_S
+from leadout.training.workouts.variants import MAX_RECOVERY_S
 
 MIN_RIDE_COUNT_WITH_RECOVERY = 5
 # A week that cannot reach this share of its Load gets a tempo ride.
 TIME_LIMITED_LOAD_SHARE = 0.85
 RECOVERY_LOAD_TOLERANCE = 0.05
+RECOVERY_WEEK_HARD_KEYS = (WorkoutType.SWEETSPOT.value, WorkoutType.THRESHOLD.value)
 ENDURANCE_KEYS = list_structure_keys(WorkoutType.ENDURANCE)
 RECOVERY_KEYS = list_structure_keys(WorkoutType.RECOVERY)
 
@@ -50,16 +52,17 @@ class WeekDesigner:
         self._week = week
         self._selector = selector
         self._mode = draft.rider.target_mode
+        self._long_role = build_long_role(week.goal_duration_s)
         club = sum_club_rides(draft, week.start_date)
         load, duration_s = budget.load - club.load, budget.duration_s - club.duration_s
         expected_s = min(duration_s, load / LOAD_PER_HOUR[self._mode] * SECONDS_PER_HOUR)
-        self.layout = lay_out_week(draft, week, expected_s)
-        self.strength_sessions = place_strength_sessions(draft, week, self.layout)
+        self._layout = lay_out_week(draft, week, expected_s)
+        self.strength_sessions = place_strength_sessions(draft, week, self._layout)
         strength_s = {day: session.duration_s for day, session in self.strength_sessions.items()}
         self._budget = Budget(load, duration_s - sum(strength_s.values()))
         self._capacity_s = {
             day: capacity_s - strength_s.get(day, 0)
-            for day, capacity_s in self.layout.capacity_s.items()
+            for day, capacity_s in self._layout.capacity_s.items()
             if capacity_s - strength_s.get(day, 0) >= MIN_RIDE_S
         }
 
@@ -67,7 +70,7 @@ class WeekDesigner:
         """The first hard day on or after test_from, if that is given, holds a threshold test."""
         slots = self._build_easy_slots()
         for day, workout_type in zip(
-            self.layout.hard_dates, list_hard_types(self._week), strict=False
+            self._layout.hard_dates, list_hard_types(self._week), strict=False
         ):
             slots[day] = self._build_hard_slot(
                 day, workout_type, self._selector.get_level(workout_type)
@@ -86,11 +89,16 @@ class WeekDesigner:
     def design_recovery_week(self) -> Rides:
         """Ride easy, and keep only as much intensity as the budget's Load calls for."""
         slots = self._build_easy_slots()
-        attempts = [slots, self._add_tempo(slots)]
-        for day, workout_type in zip(
-            self.layout.hard_dates, list_hard_types(self._week), strict=False
-        ):
-            slots = slots | {day: self._build_hard_slot(day, workout_type, MIN_LEVEL)}
+        attempts = [slots]
+        slots = {
+            day: self._build_slot(day, ENDURANCE, ENDURANCE_KEYS[0])
+            if slot.role is RECOVERY
+            else slot
+            for day, slot in slots.items()
+        }
+        attempts += [slots, self._add_tempo(slots)]
+        for day, key in zip(self._layout.hard_dates, RECOVERY_WEEK_HARD_KEYS, strict=False):
+            slots = slots | {day: self._build_slot(day, HARD, key)}
             attempts.append(slots)
 
         def measure_error(rides: Rides) -> float:
@@ -100,7 +108,8 @@ class WeekDesigner:
         return min((self._size_rides(attempt) for attempt in attempts), key=measure_error)
 
     def _size_rides(self, slots: dict[date, Slot]) -> Rides:
-        return size_rides(list(slots.values()), self._budget, self._mode)
+        min_count = 1 if self._week.is_recovery else MIN_RIDE_COUNT
+        return size_rides(list(slots.values()), self._budget, self._mode, min_count)
 
     def _build_slot(self, day: date, role: RideRole, key: str, level: int = MIN_LEVEL) -> Slot:
         max_s = (
@@ -110,8 +119,7 @@ class WeekDesigner:
         )
         min_s = min(role.min_s, max_s)
         if self._week.is_recovery:
-            half_s = max_s // 2 // DURATION_STEP_S * DURATION_STEP_S
-            min_s = max(min(RECOVERY.min_s, half_s), MIN_RIDE_S)
+            min_s = compute_reduced_min_duration(key, max_s)
         return Slot(day, role, key, min_s, max_s, level)
 
     def _build_easy_slots(self) -> dict[date, Slot]:
@@ -120,10 +128,10 @@ class WeekDesigner:
         for day in self._capacity_s:
             if day == recovery_date:
                 role, key = RECOVERY, self._selector.select_structure(RECOVERY_KEYS)
-            elif day in self.layout.hard_dates and not self._week.is_recovery:
+            elif day in self._layout.hard_dates and not self._week.is_recovery:
                 role, key = ENDURANCE, WorkoutType.ENDURANCE.value
             else:
-                role = LONG if day == self.layout.long_date else ENDURANCE
+                role = self._long_role if day == self._layout.long_date else ENDURANCE
                 key = self._selector.select_structure(ENDURANCE_KEYS)
             slots[day] = self._build_slot(day, role, key)
         return slots
@@ -131,8 +139,8 @@ class WeekDesigner:
     def _choose_recovery_date(self) -> date | None:
         """Return the day for a recovery spin: the shortest, preferably after a demanding one."""
         demanding = [
-            self.layout.long_date,
-            *(() if self._week.is_recovery else self.layout.hard_dates),
+            self._layout.long_date,
+            *(() if self._week.is_recovery else self._layout.hard_dates),
         ]
         min_count = MIN_RIDE_COUNT if self._week.is_recovery else MIN_RIDE_COUNT_WITH_RECOVERY
         if len(self._capacity_s) < min_count:
@@ -144,10 +152,12 @@ class WeekDesigner:
 
     def _build_hard_slot(self, day: date, workout_type: WorkoutType, level: int) -> Slot:
         key = self._selector.select_structure(list_structure_keys(workout_type))
-        return self._build_slot(day, LONG if day == self.layout.long_date else HARD, key, level)
+        return self._build_slot(
+            day, self._long_role if day == self._layout.long_date else HARD, key, level
+        )
 
     def _build_test_slot(self, test_from: date) -> Slot | None:
-        for day in self.layout.hard_dates:
+        for day in self._layout.hard_dates:
             test = select_test(
                 self._draft.rider, min(self._capacity_s[day], self._draft.get_day(day).available_s)
             )
@@ -164,18 +174,18 @@ class WeekDesigner:
         ]
         if not options:
             return slots
-        slot = min(options, key=lambda slot: slot.date + ONE_DAY in self.layout.hard_dates)
+        slot = min(options, key=lambda slot: slot.date + ONE_DAY in self._layout.hard_dates)
         return slots | {
             slot.date: replace(slot, structure_key=self._selector.select_structure(TEMPO_KEYS))
         }
 
     def _name_long_ride(self, rides: Rides) -> Rides:
         """The long day takes a long-ride structure once sizing has made it long enough."""
-        day = self.layout.long_date
+        day = self._layout.long_date
         if (
             day is None
             or day not in rides
-            or day in self.layout.hard_dates
+            or day in self._layout.hard_dates
             or rides[day].duration_s < MIN_LONG_RIDE_S
         ):
             return rides
