@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -80,6 +81,96 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "availability_overrides",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("max_minutes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_availability_overrides_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_availability_overrides")),
+    )
+    op.create_table(
+        "day_cursors",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("open_date", sa.Date(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_day_cursors_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_day_cursors")),
+    )
+    op.create_index(op.f("ix_day_cursors_due_at"), "day_cursors", ["due_at"], unique=False)
+    op.create_table(
+        "device_sync_requests",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_device_sync_requests_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_device_sync_requests")),
+    )
+    op.create_index(
+        op.f("ix_device_sync_requests_requested_at"),
+        "device_sync_requests",
+        ["requested_at"],
+        unique=False,
+    )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "priority",
+            sa.Enum("A", "B", "C", name="priority", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("race", "event", "club", name="eventkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "discipline",
+            sa.Enum(
+                "road_race",
+                "criterium",
+                "time_trial",
+                "gran_fondo",
+                "gravel",
+                "climb",
+                name="discipline",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("duration_s", sa.Integer(), nullable=True),
+        sa.Column(
+            "effort",
+            sa.Enum("easy", "steady", "hard", name="clubeffort", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("start_time", sa.Time(), nullable=True),
+        sa.Column("repeats_weekly", sa.Boolean(), nullable=False),
+        sa.Column("repeat_until", sa.Date(), nullable=True),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_user_id_date"), "events", ["user_id", "date"], unique=False)
+    op.create_table(
         "idempotency_records",
         sa.Column("key_digest", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -105,6 +196,107 @@ def upgrade() -> None:
         op.f("ix_idempotency_records_user_id"), "idempotency_records", ["user_id"], unique=False
     )
     op.create_table(
+        "plan_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "origin",
+            sa.Enum(
+                "repair",
+                "coach",
+                "auto",
+                "event",
+                "voice",
+                "rider",
+                name="changeorigin",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "move",
+                "shorten",
+                "ease",
+                "swap",
+                "skip",
+                "lighten_week",
+                "availability",
+                "override",
+                "save_period",
+                "remove_period",
+                "save_event",
+                "remove_event",
+                "create_plan",
+                "archive_plan",
+                "extend_plan",
+                "profile",
+                "repair",
+                "auto_ease",
+                "progression",
+                "race_week",
+                name="changekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "proposed",
+                "applied",
+                "declined",
+                "undone",
+                "superseded",
+                name="changestate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("cause", sa.Text(), nullable=True),
+        sa.Column("edits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("patch", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("trigger_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=True),
+        sa.Column("needs_attention", sa.Boolean(), nullable=False),
+        sa.Column("superseded_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_changes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_changes")),
+        sa.UniqueConstraint(
+            "user_id", "deduplication_key", name=op.f("uq_plan_changes_user_id_deduplication_key")
+        ),
+    )
+    op.create_index(
+        "ix_plan_changes_unseen",
+        "plan_changes",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("needs_attention"),
+    )
+    op.create_index(
+        op.f("ix_plan_changes_user_id_created_at"),
+        "plan_changes",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_plan_changes_user_id_sequence_number"),
+        "plan_changes",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "threshold_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -125,16 +317,147 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_threshold_entries_user_id"), "threshold_entries", ["user_id"], unique=False
     )
+    op.create_table(
+        "unavailable_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "ill", "injured", "away", name="unavailablereason", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "start_date <= end_date", name=op.f("ck_unavailable_periods_date_order")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_unavailable_periods_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unavailable_periods")),
+        sa.UniqueConstraint(
+            "user_id",
+            "end_date",
+            "start_date",
+            "reason",
+            name=op.f("uq_unavailable_periods_user_id_end_date_start_date_reason"),
+        ),
+    )
+    op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("goal_event_id", sa.Uuid(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "archived", name="planstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_next_goal_dismissed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_plans_date_order")),
+        sa.ForeignKeyConstraint(
+            ["goal_event_id"],
+            ["events.id"],
+            name=op.f("fk_plans_goal_event_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_index(op.f("ix_plans_goal_event_id"), "plans", ["goal_event_id"], unique=False)
+    op.create_index(op.f("ix_plans_user_id_status"), "plans", ["user_id", "status"], unique=False)
+    op.create_table(
+        "workouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("structure_key", sa.Text(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column("planned_load", sa.Double(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "planned",
+                "done",
+                "missed",
+                "skipped",
+                "moved",
+                name="workoutstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_key", sa.Boolean(), nullable=False),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
+        sa.Column("moved_from", sa.Date(), nullable=True),
+        sa.Column(
+            "device_sync_state",
+            sa.Enum(
+                "pending",
+                "sent",
+                "failed",
+                "off",
+                name="devicesyncstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("manual_ride_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_workouts_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_workouts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workouts")),
+    )
+    op.create_index(op.f("ix_workouts_plan_id"), "workouts", ["plan_id"], unique=False)
+    op.create_index(op.f("ix_workouts_user_id_date"), "workouts", ["user_id", "date"], unique=False)
     # ### end Alembic commands ###
 
 
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
+    op.drop_index(op.f("ix_workouts_user_id_date"), table_name="workouts")
+    op.drop_index(op.f("ix_workouts_plan_id"), table_name="workouts")
+    op.drop_table("workouts")
+    op.drop_index(op.f("ix_plans_user_id_status"), table_name="plans")
+    op.drop_index(op.f("ix_plans_goal_event_id"), table_name="plans")
+    op.drop_table("plans")
+    op.drop_table("unavailable_periods")
     op.drop_index(op.f("ix_threshold_entries_user_id"), table_name="threshold_entries")
     op.drop_table("threshold_entries")
+    op.drop_index(op.f("ix_plan_changes_user_id_sequence_number"), table_name="plan_changes")
+    op.drop_index(op.f("ix_plan_changes_user_id_created_at"), table_name="plan_changes")
+    op.drop_index(
+        "ix_plan_changes_unseen",
+        table_name="plan_changes",
+        postgresql_where=sa.text("needs_attention"),
+    )
+    op.drop_table("plan_changes")
     op.drop_index(op.f("ix_idempotency_records_user_id"), table_name="idempotency_records")
     op.drop_index(op.f("ix_idempotency_records_expires_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_index(op.f("ix_events_user_id_date"), table_name="events")
+    op.drop_table("events")
+    op.drop_index(op.f("ix_device_sync_requests_requested_at"), table_name="device_sync_requests")
+    op.drop_table("device_sync_requests")
+    op.drop_index(op.f("ix_day_cursors_due_at"), table_name="day_cursors")
+    op.drop_table("day_cursors")
+    op.drop_table("availability_overrides")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
