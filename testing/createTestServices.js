@@ -11,7 +11,7 @@ const WINDOW_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-function createMemoryStorage() {
+export function createMemoryStorage() {
   const values = new Map();
   return {
     getAllKeys: async () => [...values.keys()],

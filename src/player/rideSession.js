@@ -1,0 +1,226 @@
+import { clamp, findLastIndex, inRange, isEqual } from 'lodash-es';
+
+import { createObservableState } from '../bluetooth/observableState';
+import { selectHasErgTrainer } from '../bluetooth/sensorManager';
+import { EASY_POWER_W } from '../bluetooth/trainerControl';
+import { createAutosave } from './autosave';
+import { createCollapseDetector } from './cadenceCollapse';
+import { listCues } from './cues';
+import { createLiveMetricsReader } from './liveMetrics';
+import { METRICS, SensorSelection } from './sensorSelection';
+import { computeTargets } from './targets';
+import { createExhaustionDetector, extendRamp, isRampStep } from './thresholdTests';
+import { WorkoutClock } from './workoutClock';
+
+export const INTENSITY_RANGE_PCT = { min: 60, max: 120 };
+
+const TICK_INTERVAL_MS = 250;
+const SAMPLE_INTERVAL_MS = 1000;
+
+/** Plays one workout: advances its clock, records samples, controls the trainer and emits cues. */
+export class RideSession {
+  /** @type {import('./recording').Recording} */
+  recording;
+  store;
+
+  #sensors;
+  #clock;
+  #workoutClock;
+  #autosave;
+  #status;
+  #isErgEnabled = false;
+  #refreshedAtMs = 0;
+  #onCue = null;
+  #tickTimer;
+  #unsubscribeFromReadings;
+  #selection = new SensorSelection();
+  #readLiveMetrics = createLiveMetricsReader(this.#selection);
+  #detectCollapse = createCollapseDetector();
+  #detectExhaustion = createExhaustionDetector();
+
+  /** A recording that already has samples continues from where it ended, paused. */
+  constructor({ recording, recordingStorage, sensors, clock }) {
+    const { workout, progress, samples } = recording;
+    this.recording = recording;
+    this.#sensors = sensors;
+    this.#clock = clock;
+    this.#status = samples.length > 0 ? 'paused' : 'ready';
+    this.#workoutClock = new WorkoutClock(workout.steps, {
+      riddenS: samples.length,
+      skippedS: progress.skippedS,
+    });
+    this.store = createObservableState({ ...this.#buildState(0), hasSaveFailed: false });
+    this.#autosave = createAutosave({
+      recording,
+      recordingStorage,
+      onResult: this.store.updateState,
+    });
+  }
+
+  open({ onCue }) {
+    this.#onCue = onCue;
+    this.#tickTimer = setInterval(() => this.#tick(), TICK_INTERVAL_MS);
+    // iOS suspends timers in the background and wakes the app for each packet, so a packet ticks.
+    this.#unsubscribeFromReadings = this.#sensors.subscribeToReadings(reading => {
+      this.#tick();
+      this.#selection.addReading(reading, this.#clock.getTimeMs());
+    });
+  }
+
+  /** Stops the session. Resolves once every sample is stored. */
+  close() {
+    clearInterval(this.#tickTimer);
+    this.#unsubscribeFromReadings();
+    return this.#autosave.flush();
+  }
+
+  applySettings({ isErgEnabled, powerSourceId, pairedSensors }) {
+    this.#isErgEnabled = isErgEnabled;
+    this.#selection.setPowerSource(powerSourceId);
+    this.#selection.retainSensors(pairedSensors.map(sensor => sensor.id));
+    this.#refresh();
+  }
+
+  start(startAt) {
+    this.recording.startAt = startAt;
+    this.resume();
+  }
+
+  resume() {
+    this.#workoutClock.start(this.#clock.getTimeMs());
+    this.#status = 'running';
+    this.#refresh();
+  }
+
+  pause() {
+    this.#stopClock('paused');
+  }
+
+  finish() {
+    this.#stopClock('finished');
+  }
+
+  discard() {
+    this.#stopClock('discarded');
+  }
+
+  /** Skips the rest of the step or, in a ramp test, the rest of the ramp. */
+  skipStep() {
+    const { workout } = this.recording;
+    const { stepIndex } = this.#workoutClock.getPosition();
+    const lastSkippedIndex = isRampStep(workout, stepIndex)
+      ? findLastIndex(workout.steps, { role: 'work' })
+      : stepIndex;
+    this.#workoutClock.skipToEndOfStep(lastSkippedIndex);
+    this.#updateProgress({ skippedS: this.#workoutClock.getPosition().skippedS });
+  }
+
+  adjustIntensity(changePct) {
+    const { min, max } = INTENSITY_RANGE_PCT;
+    const intensityPct = clamp(this.recording.progress.intensityPct + changePct, min, max);
+    this.#updateProgress({ intensityPct });
+  }
+
+  #updateProgress(changes) {
+    this.recording.progress = { ...this.recording.progress, ...changes };
+    this.#refresh();
+  }
+
+  #stopClock(status) {
+    this.#recordSamples(this.#clock.getTimeMs());
+    this.#workoutClock.stop();
+    this.#autosave.flush();
+    this.#status = status;
+    this.#refresh();
+  }
+
+  #tick() {
+    const nowMs = this.#clock.getTimeMs();
+    if (this.#recordSamples(nowMs) > 0) {
+      this.#autosave.saveIfDue();
+      this.#refresh();
+      this.#superviseRamp();
+    } else if (this.#isRefreshDue(nowMs)) {
+      this.#refresh();
+    }
+  }
+
+  /** Values change once a second, so that they can be read. A heart rate loss does not wait. */
+  #isRefreshDue(nowMs) {
+    return (
+      !inRange(nowMs - this.#refreshedAtMs, SAMPLE_INTERVAL_MS) ||
+      !isEqual(this.#selection.getHeartRateLoss(nowMs), this.store.getState().heartRateLoss)
+    );
+  }
+
+  /** Appends a sample for each second that has elapsed, and returns their count. */
+  #recordSamples(nowMs) {
+    const seconds = this.#workoutClock.advanceTo(nowMs);
+    for (const { endedAtMs, stepIndex } of seconds) {
+      const sample = { stepIndex };
+      for (const metric of METRICS) {
+        sample[metric] = this.#selection.getValue(metric, endedAtMs, SAMPLE_INTERVAL_MS);
+      }
+      this.recording.samples.push(sample);
+    }
+    return seconds.length;
+  }
+
+  /** Continues a ramp test until the rider is exhausted, and then moves on to the cool-down. */
+  #superviseRamp() {
+    const { workout, stepIndex, riddenS, power, targets } = this.store.getState();
+    if (!isRampStep(workout, stepIndex)) return;
+    if (this.#detectExhaustion(power.value, targets.ergPowerW, riddenS * SAMPLE_INTERVAL_MS)) {
+      this.skipStep();
+    } else if (power.value !== null && !isRampStep(workout, stepIndex + 1)) {
+      this.recording.workout = extendRamp(workout);
+      this.#workoutClock.setSteps(this.recording.workout.steps);
+      this.#refresh();
+    }
+  }
+
+  #refresh() {
+    const previous = this.store.getState();
+    if (this.#workoutClock.getPosition().remainingS === 0) this.#status = 'finished';
+    this.#refreshedAtMs = this.#clock.getTimeMs();
+    this.store.updateState(this.#buildState(this.#refreshedAtMs));
+
+    const state = this.store.getState();
+    this.#sensors.setTargetPower(this.#getTrainerTarget(state));
+    listCues(previous, state).forEach(cue => this.#onCue?.(cue));
+  }
+
+  #buildState(nowMs) {
+    const position = this.#workoutClock.getPosition();
+    const { workout } = this.recording;
+    const { intensityPct } = this.recording.progress;
+    const [step, nextStep = null] = workout.steps.slice(position.stepIndex);
+    const targets = computeTargets(workout, step, intensityPct);
+    const liveMetrics = this.#readLiveMetrics(targets, nowMs);
+    const isCollapsed = this.#detectCollapse(liveMetrics.cadence.value, nowMs);
+    const isErgActive =
+      this.#isErgEnabled &&
+      targets.ergPowerW !== null &&
+      selectHasErgTrainer(this.#sensors.store.getState());
+    return {
+      ...position,
+      ...liveMetrics,
+      status: this.#status,
+      workout,
+      intensityPct,
+      step,
+      targets,
+      nextStep,
+      nextTargets: nextStep && computeTargets(workout, nextStep, intensityPct),
+      measuredMetrics: this.#selection.listMeasuredMetrics(),
+      valuesBySensor: this.#selection.getValuesBySensor(nowMs),
+      heartRateLoss: this.#selection.getHeartRateLoss(nowMs),
+      isErgEased: this.#status === 'running' && isErgActive && isCollapsed,
+    };
+  }
+
+  #getTrainerTarget({ status, targets, isErgEased }) {
+    if (!this.#isErgEnabled || status === 'ready' || targets.ergPowerW === null) return null;
+    return status === 'running' && !isErgEased ? targets.ergPowerW : EASY_POWER_W;
+  }
+}

@@ -1,0 +1,134 @@
+import { buildPlayerStep } from '../../testing/builders/player';
+import { advanceSeconds, startSession } from '../../testing/rideSession';
+
+const TWO_STEPS = [
+  buildPlayerStep({ durationS: 60, powerW: 200 }),
+  buildPlayerStep({ durationS: 60, powerW: 300 }),
+];
+
+describe('timing', () => {
+  test('catches up with the clock after timers were suspended', async () => {
+    const { getState } = await startSession({ steps: TWO_STEPS, deviceIds: [] });
+
+    jest.setSystemTime(Date.now() + 70_000);
+    await advanceSeconds(1);
+
+    expect(getState()).toMatchObject({ riddenS: 71, stepIndex: 1, stepRemainingS: 49 });
+  });
+
+  test('records from packets alone while timers are suspended', async () => {
+    const { recording, rideClock } = await startSession({ rider: { power: 210 } });
+
+    await rideClock.fastForward(30);
+
+    expect(recording.samples.map(sample => sample.power)).toEqual(Array(30).fill(210));
+  });
+
+  test('keeps its time when the system clock is set back', async () => {
+    const { getState } = await startSession();
+    await advanceSeconds(10);
+
+    jest.setSystemTime(Date.now() - 3_600_000);
+    await advanceSeconds(5.5);
+
+    expect(getState().riddenS).toBe(15);
+  });
+
+  test('records nothing during a pause', async () => {
+    const { recording, session } = await startSession();
+    await advanceSeconds(10);
+
+    session.pause();
+    await advanceSeconds(60);
+    session.resume();
+    await advanceSeconds(5);
+
+    expect(recording.samples).toHaveLength(15);
+  });
+
+  test('does not count a skipped step as ridden', async () => {
+    const { getState, session } = await startSession({ steps: TWO_STEPS });
+    await advanceSeconds(10);
+
+    session.skipStep();
+
+    expect(getState()).toMatchObject({ stepIndex: 1, riddenS: 10, remainingS: 60 });
+  });
+
+  test('finishes with one sample for each second of the workout', async () => {
+    const { getState, recording } = await startSession({ steps: TWO_STEPS });
+
+    await advanceSeconds(150);
+
+    expect(getState().status).toBe('finished');
+    expect(recording.samples).toHaveLength(120);
+  });
+});
+
+describe('ERG', () => {
+  test('follows the steps', async () => {
+    const { trainer } = await startSession({ steps: TWO_STEPS });
+
+    await advanceSeconds(60);
+
+    expect(trainer.targetPowerW).toBe(300);
+  });
+
+  test('follows the intensity', async () => {
+    const { session, trainer } = await startSession({ steps: TWO_STEPS });
+
+    session.adjustIntensity(10);
+    await advanceSeconds(0);
+
+    expect(trainer.targetPowerW).toBe(220);
+  });
+
+  test.each(['pause', 'finish'])('eases on %s', async action => {
+    const { session, trainer } = await startSession();
+    await advanceSeconds(5);
+
+    session[action]();
+    await advanceSeconds(0);
+
+    expect(trainer.targetPowerW).toBe(50);
+  });
+
+  test('sets no target in heart rate mode', async () => {
+    const { trainer } = await startSession({ steps: [buildPlayerStep({ targetKind: 'hr' })] });
+
+    await advanceSeconds(5);
+
+    expect(trainer.targetPowerW).toBeNull();
+  });
+
+  test.each([
+    ['eases when cadence collapses', [90, 30], 50],
+    ['stays eased until cadence has recovered', [90, 30, 50], 50],
+    ['restores the target once cadence has recovered', [90, 30, 70], 200],
+    ['ignores a trainer that always reports 0 rpm', [0, 0], 200],
+  ])('%s', async (_, cadences, expectedW) => {
+    const { bluetooth, trainer } = await startSession();
+
+    for (const cadence of cadences) {
+      bluetooth.overrideRider({ cadence });
+      await advanceSeconds(5);
+    }
+
+    expect(trainer.targetPowerW).toBe(expectedW);
+  });
+});
+
+test('previews the next step and counts down to it', async () => {
+  const { cues } = await startSession({ steps: TWO_STEPS });
+
+  await advanceSeconds(60);
+
+  expect(cues).toMatchObject([
+    { type: 'step', step: TWO_STEPS[0] },
+    { type: 'preview', step: TWO_STEPS[1] },
+    { type: 'countdown', remainingS: 3 },
+    { type: 'countdown', remainingS: 2 },
+    { type: 'countdown', remainingS: 1 },
+    { type: 'step', step: TWO_STEPS[1] },
+  ]);
+});
