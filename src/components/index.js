@@ -68,6 +68,7 @@ export { ScreenList } from './layout/ScreenList';
 export { SectionHeader } from './layout/SectionHeader';
 export { StackHeader } from './layout/StackHeader';
 export { TabHeader } from './layout/TabHeader';
+export { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 export { useMeasuredSize } from './layout/useMeasuredSize';
 
 export { DatedRow } from './lists/DatedRow';

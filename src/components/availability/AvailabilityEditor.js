@@ -14,6 +14,7 @@ import { computeScaleMinutes, MAX_DAY_MINUTES, STEP_MINUTES } from './availabili
 import { AvailabilitySlider } from './AvailabilitySlider';
 
 const SLIDER_TO_WINDOW_RATIO = 0.355;
+const SLIDER_GAP = 7;
 
 function toMinutesByWeekday(availability) {
   return Array.from(
@@ -133,7 +134,7 @@ const createStyles = ({ spacing }) => ({
   totalRow: { flexDirection: 'row', alignItems: 'flex-end' },
   total: { flex: 1, gap: spacing[2] },
   badge: { marginBottom: spacing[6] },
-  sliders: { flexDirection: 'row', gap: spacing[6], marginBottom: spacing[4] },
+  sliders: { flexDirection: 'row', gap: SLIDER_GAP, marginBottom: spacing[4] },
   dayCard: {
     flexDirection: 'row',
     flexWrap: 'wrap',

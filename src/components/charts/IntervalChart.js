@@ -25,6 +25,15 @@ const RECOVERY_ZONE_OPACITY = 0.7;
 const COMPLETED_OPACITY = 0.35;
 const MARKER_RADIUS = 5;
 const MARKER_CLEARANCE = 13;
+const THRESHOLD_LABEL_WIDTH = 64;
+
+/** Moves the threshold label to the end of its line when a bar would cover it at the start. */
+function selectLabelAnchor(bars, thresholdHeight) {
+  const isStartCovered = bars.some(
+    bar => bar.x < THRESHOLD_LABEL_WIDTH && bar.height > thresholdHeight,
+  );
+  return isStartCovered ? 'end' : 'start';
+}
 
 const Bars = memo(function Bars({ bars, baselineY, size, isMuted, completedCount }) {
   const { colors, radii, zoneColors } = useTheme();
@@ -90,6 +99,7 @@ function IntervalPlot({ steps, width, height, size, scale, isMuted, threshold, p
     [plotHeight, plotScale, size, steps, width],
   );
 
+  const thresholdHeight = threshold && computeBarHeight(threshold.height, plotScale, plotHeight);
   const completedCount = hasMarker
     ? bars.filter(bar => bar.startS + bar.durationS <= positionS).length
     : 0;
@@ -98,9 +108,10 @@ function IntervalPlot({ steps, width, height, size, scale, isMuted, threshold, p
     <>
       {threshold && (
         <ThresholdLine
-          y={height - computeBarHeight(threshold.height, plotScale, plotHeight)}
+          y={height - thresholdHeight}
           width={width}
           label={threshold.label}
+          labelAnchor={selectLabelAnchor(bars, thresholdHeight)}
         />
       )}
       <Bars

@@ -6,6 +6,8 @@ const MIN_SCALE_HEIGHT = 1.15;
 const HEIGHT_EXPONENT = 1.25;
 const MIN_BAR_HEIGHT = 4;
 const MIN_SLOT_WIDTH = 2;
+const MIN_SLOT_TO_MEAN_RATIO = 0.25;
+const MAX_WIDENED_SLOT_WIDTH = 6;
 const MAX_GAP_FRACTION = 0.3;
 
 const sumValues = values => values.reduce((total, value) => total + value, 0);
@@ -42,7 +44,13 @@ function mergeShortSteps(steps, minDurationS) {
 /** Divides `totalWidth` by duration, but widens short steps so that a sprint stays visible. */
 function computeSlotWidths(steps, totalWidth) {
   const widthPerSecond = totalWidth / sumDurations(steps);
-  const widths = steps.map(step => Math.max(MIN_SLOT_WIDTH, step.durationS * widthPerSecond));
+  const meanWidth = totalWidth / steps.length;
+  const minWidth = clamp(
+    meanWidth * MIN_SLOT_TO_MEAN_RATIO,
+    MIN_SLOT_WIDTH,
+    MAX_WIDENED_SLOT_WIDTH,
+  );
+  const widths = steps.map(step => Math.max(minWidth, step.durationS * widthPerSecond));
   const fitRatio = totalWidth / sumValues(widths);
   return widths.map(width => width * fitRatio);
 }

@@ -24,6 +24,10 @@ function PickerField({ label, icon, text, placeholder, error, hint, style, picke
 
   const handlePress = () => {
     Keyboard.dismiss();
+    // The iOS wheel reports nothing until it moves, so collapsing it accepts the value on show.
+    if (isOpen && !text) {
+      pickerProps.onChange(pickerProps.value);
+    }
     setIsOpen(!isOpen);
   };
 

@@ -65,7 +65,7 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing[2],
+    gap: spacing[4],
     borderRadius: radii.full,
   },
   selectedSegment: { backgroundColor: colors.backgroundSelected, boxShadow: shadows.segment },

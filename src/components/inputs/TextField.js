@@ -8,6 +8,27 @@ import { SheetContext } from '../sheets/sheetSlots';
 import { Text } from '../text/Text';
 import { Field, useInputBoxStyle } from './Field';
 
+/**
+ * A sheet receives `value` one commit after the keystroke. The local copy bridges that commit, in
+ * which the native input would otherwise revert its text and move the cursor.
+ */
+function SheetInput({ value, onChangeText, ...inputProps }) {
+  const { SheetTextInput } = useServices();
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  const handleChangeText = nextText => {
+    setText(nextText);
+    onChangeText(nextText);
+  };
+
+  return <SheetTextInput value={text} onChangeText={handleChangeText} {...inputProps} />;
+}
+
 /** `onChange` receives the text. Other props, including `ref`, go to the TextInput. */
 export function TextField({
   label,
@@ -22,14 +43,13 @@ export function TextField({
   style,
   ...inputProps
 }) {
-  const { SheetTextInput } = useServices();
   const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
   const isInSheet = useContext(SheetContext) !== null;
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isFocused, error });
 
-  const Input = isInSheet ? SheetTextInput : TextInput;
+  const Input = isInSheet ? SheetInput : TextInput;
 
   const handleFocus = event => {
     setIsFocused(true);

@@ -31,7 +31,7 @@ export function HeroScreen({ title, actions, onBack, hero, children, ...screenPr
           />
         </DarkScope>
       </View>
-      <Screen hasDarkTop bounces={false} contentStyle={styles.content} {...screenProps}>
+      <Screen hasDarkTop bounces={false} {...screenProps}>
         <View style={[styles.panel, { paddingTop: headerHeight + spacing[4] }]}>
           <DarkScope>
             {glow}
@@ -55,12 +55,11 @@ const createStyles = ({ colors, radii, spacing }) => {
     screen: { flex: 1 },
     header: { ...surface, position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
     glow: { height: GLOW_HEIGHT },
-    content: { paddingTop: 0 },
     panel: {
       ...surface,
-      gap: spacing[14],
+      gap: spacing[16],
       marginHorizontal: -spacing.screenInset,
-      paddingBottom: spacing.heroInset,
+      paddingBottom: spacing[20],
       borderBottomLeftRadius: radii.sheet,
       borderBottomRightRadius: radii.sheet,
     },

@@ -70,12 +70,11 @@ export function Screen({
 const createStyles = ({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.backgroundBase },
   fill: { flex: 1 },
-  header: { gap: spacing[12], paddingHorizontal: spacing.screenInset, paddingBottom: spacing[8] },
+  header: { gap: spacing[12], paddingHorizontal: spacing.screenInset, paddingBottom: spacing[12] },
   content: {
     flexGrow: 1,
     gap: spacing[16],
     paddingHorizontal: spacing.screenInset,
-    paddingTop: spacing[4],
   },
   footer: { gap: spacing[8], paddingHorizontal: spacing.screenInset, paddingTop: spacing[8] },
 });

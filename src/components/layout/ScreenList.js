@@ -1,4 +1,4 @@
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { useRefreshControl } from './useRefreshControl';
@@ -9,18 +9,19 @@ export function ScreenList({ onRefresh, style, contentContainerStyle, ...listPro
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      style={[styles.list, style]}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-      {...listProps}
-    />
+    <View style={[styles.container, style]}>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, contentContainerStyle]}
+        {...listProps}
+      />
+    </View>
   );
 }
 
 const createStyles = ({ spacing }) => ({
-  list: { flex: 1, marginHorizontal: -spacing.screenInset },
+  container: { flex: 1, marginHorizontal: -spacing.screenInset },
   content: {
     flexGrow: 1,
     gap: spacing.listGap,

@@ -1,41 +1,67 @@
-import { PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useId, useLayoutEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ToastProvider } from '../feedback/ToastProvider';
 
-const SetSheetCountContext = createContext(null);
+const UpdateOverlayContext = createContext(null);
 
-/** Renders sheets and toasts above `children`. Mount it inside the NavigationContainer. */
+function reduceOverlays(overlays, { id, overlay }) {
+  const nextOverlays = new Map(overlays);
+  if (overlay) {
+    nextOverlays.set(id, overlay);
+  } else {
+    nextOverlays.delete(id);
+  }
+  return nextOverlays;
+}
+
+/**
+ * Renders overlays and toasts above `children`. Screen readers reach only the topmost active
+ * overlay. Mount it inside the NavigationContainer.
+ */
 export function OverlayProvider({ children }) {
-  const [sheetCount, setSheetCount] = useState(0);
+  const [overlays, updateOverlay] = useReducer(reduceOverlays, new Map());
+
+  const topId = [...overlays.keys()].findLast(id => overlays.get(id).isActive);
 
   return (
-    <SetSheetCountContext value={setSheetCount}>
+    <UpdateOverlayContext value={updateOverlay}>
       <ToastProvider>
-        <PortalProvider>
-          <View aria-hidden={sheetCount > 0} collapsable={false} style={styles.screens}>
-            {children}
+        <View aria-hidden={topId !== undefined} collapsable={false} style={styles.screens}>
+          {children}
+        </View>
+        {[...overlays].map(([id, { content }]) => (
+          <View
+            key={id}
+            aria-hidden={id !== topId}
+            collapsable={false}
+            style={[StyleSheet.absoluteFill, id !== topId && styles.inactive]}
+          >
+            {content}
           </View>
-        </PortalProvider>
+        ))}
       </ToastProvider>
-    </SetSheetCountContext>
+    </UpdateOverlayContext>
   );
 }
 
-/** Hides the screens from screen readers while `isOpen`, since Android ignores aria-modal. */
-export function useModalAccessibility(isOpen) {
-  const setSheetCount = useContext(SetSheetCountContext);
+/**
+ * Renders `children` in the OverlayProvider. It updates synchronously, whereas the portal of
+ * BottomSheetModal lags, which makes a controlled text input drop characters.
+ */
+export function Overlay({ isActive, children }) {
+  const id = useId();
+  const updateOverlay = useContext(UpdateOverlayContext);
 
-  useEffect(() => {
-    if (!isOpen) {
-      return undefined;
-    }
-    setSheetCount(count => count + 1);
-    return () => setSheetCount(count => count - 1);
-  }, [isOpen, setSheetCount]);
+  useLayoutEffect(() => {
+    updateOverlay({ id, overlay: { isActive, content: children } });
+  }, [children, id, isActive, updateOverlay]);
+  useLayoutEffect(() => () => updateOverlay({ id, overlay: null }), [id, updateOverlay]);
+
+  return null;
 }
 
 const styles = StyleSheet.create({
   screens: { flex: 1 },
+  inactive: { pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 
 import { useStyles, useTheme } from '../../theme';
@@ -13,6 +13,21 @@ import {
   SheetFooter,
   SheetHeader,
 } from './sheetSlots';
+
+function useAndroidBackButton(isEnabled, onPress) {
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
 
 function SheetLayout({ sheetRef, canSwipeToClose, onClosed, slotProps, children }) {
   const { motion, spacing } = useTheme();
@@ -56,7 +71,7 @@ function SheetLayout({ sheetRef, canSwipeToClose, onClosed, slotProps, children 
 // A closing sheet keeps its last content, although its owner may already have cleared the data.
 const RetainedSheetLayout = memo(SheetLayout, (_, nextProps) => !nextProps.isOpen);
 
-/** With `onCloseRequest`, swiping is off, and the other ways to close call it in place of `onClose`. */
+/** `onCloseRequest` disables swiping, and replaces `onClose` for the other ways to close. */
 export function SheetPanel({
   isOpen,
   onClose,
@@ -65,7 +80,6 @@ export function SheetPanel({
   children,
   ...slotProps
 }) {
-  const styles = useStyles(createStyles);
   const sheetRef = useRef(null);
   const isOpenRef = useRef(isOpen);
 
@@ -74,7 +88,6 @@ export function SheetPanel({
       (onCloseRequest ?? onClose)();
     }
   };
-  const handleBackPress = useEffectEvent(requestClose);
   // The library reports every close. Only a swipe closes the sheet while isOpen is still true.
   const handleClosed = () => {
     if (isOpenRef.current) {
@@ -82,29 +95,20 @@ export function SheetPanel({
     }
   };
 
+  useAndroidBackButton(isOpen, requestClose);
   useEffect(() => {
     isOpenRef.current = isOpen;
-    Keyboard.dismiss();
     if (!isOpen) {
       sheetRef.current.close();
-      return undefined;
     }
-    sheetRef.current.expand();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBackPress();
-      return true;
-    });
-    return () => subscription.remove();
   }, [isOpen]);
 
   return (
     <View
       role="dialog"
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
       aria-label={slotProps.title}
       onAccessibilityEscape={requestClose}
-      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+      style={StyleSheet.absoluteFill}
     >
       <RetainedSheetLayout
         isOpen={isOpen}
@@ -120,6 +124,5 @@ export function SheetPanel({
 }
 
 const createStyles = ({ spacing }) => ({
-  closing: { pointerEvents: 'none' },
   body: { gap: spacing[16], paddingHorizontal: spacing.screenInset, paddingTop: spacing[4] },
 });

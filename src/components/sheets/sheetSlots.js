@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useStyles, useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
+import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 import { useScreenInsets } from '../layout/useScreenInsets';
 import { Overline } from '../text/Overline';
 import { Text } from '../text/Text';
@@ -37,6 +38,7 @@ export function SheetHeader() {
   const { title, overline, tone = 'brand', isDismissible, requestClose } = useContext(SheetContext);
   const { t } = useTranslation();
   const { tones } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const styles = useStyles(createStyles);
 
   return (
@@ -45,7 +47,7 @@ export function SheetHeader() {
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           {Boolean(overline) && <Overline dotColor={tones[tone].foreground}>{overline}</Overline>}
-          <Text role="heading" variant="title1" numberOfLines={3}>
+          <Text role="heading" variant={isNarrow ? 'numericMedium' : 'title1'} numberOfLines={3}>
             {title}
           </Text>
         </View>

@@ -1,3 +1,4 @@
+import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 import { Text } from './Text';
 
 const PROPS_BY_TAG = {
@@ -29,5 +30,7 @@ export function RichText({ children, ...textProps }) {
 }
 
 export function Headline(props) {
-  return <RichText role="heading" variant="title1" {...props} />;
+  const variant = useIsNarrowScreen() ? 'numericMedium' : 'title1';
+
+  return <RichText role="heading" variant={variant} {...props} />;
 }
