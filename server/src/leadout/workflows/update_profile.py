@@ -3,10 +3,12 @@ from leadout.accounts.profile import save_profile
 from leadout.accounts.schemas import ProfileUpdate
 from leadout.core.context import Context
 from leadout.notifications.updates import publish_update
+from leadout.rides.profile_changes import apply_profile_change
 
 
 def update_profile(context: Context, user: User, update: ProfileUpdate) -> None:
     changed_fields = save_profile(context, user, update)
     if not changed_fields:
         return
+    apply_profile_change(context, user, changed_fields)
     publish_update(context, user.id, "me")

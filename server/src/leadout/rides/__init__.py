@@ -1,0 +1,1 @@
+"""Rides: their recordings, Load, personal bests and Fitness."""

@@ -1,0 +1,1 @@
+"""Readers of FIT, TCX, GPX and zip files. They use no database."""

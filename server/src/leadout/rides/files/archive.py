@@ -1,0 +1,146 @@
+"""Walks the ride files in a zip, and in the zips inside it, without extracting to their paths."""
+
+import io
+import lzma
+import shutil
+import zlib
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from pathlib import PurePosixPath
+from tempfile import TemporaryFile
+from typing import IO
+from zipfile import BadZipFile, ZipFile, ZipInfo
+
+from leadout.rides.errors import (
+    ArchiveLimitError,
+    CorruptedFileError,
+    EmptyArchiveError,
+    EncryptedArchiveError,
+    FileTooLargeError,
+    MultipleFilesError,
+    UnsupportedFileError,
+)
+from leadout.rides.limits import (
+    GIGABYTE,
+    MAX_ARCHIVE_BYTES,
+    MAX_ARCHIVE_CONTENT_BYTES,
+    MAX_ARCHIVE_DEPTH,
+    MAX_ARCHIVE_FILE_COUNT,
+    MAX_FILE_BYTES,
+    MAX_FILE_MB,
+)
+
+ZIP_SIGNATURES = (b"PK\x03\x04", b"PK\x05\x06")
+ZIP_SUFFIX = ".zip"
+RIDE_SUFFIXES = (".fit", ".tcx", ".gpx", ".fit.gz", ".tcx.gz", ".gpx.gz")
+MACOS_METADATA_PREFIX = "._"
+ENCRYPTED_FLAG = 0x1
+ZIP_ERRORS = (BadZipFile, EOFError, NotImplementedError, ValueError, lzma.LZMAError, zlib.error)
+
+
+@dataclass(frozen=True)
+class ArchiveEntry:
+    """A ride file, readable until the iterator that yielded it advances."""
+
+    archive: ZipFile
+    member: ZipInfo
+
+    @property
+    def name(self) -> str:
+        return PurePosixPath(self.member.filename).name
+
+    def read_content(self) -> bytes:
+        if self.member.file_size > MAX_FILE_BYTES:
+            raise FileTooLargeError(MAX_FILE_MB)
+        with _translate_zip_errors(), self.archive.open(self.member) as member_file:
+            return member_file.read(MAX_FILE_BYTES)
+
+
+class ArchiveBudget:
+    """Counts members across nested zips. zipfile never reads past a member's declared size."""
+
+    def __init__(self) -> None:
+        self._file_count = 0
+        self._content_bytes = 0
+
+    def add_members(self, members: list[ZipInfo]) -> None:
+        self._file_count += len(members)
+        self._content_bytes += sum(member.file_size for member in members)
+        if self._file_count > MAX_ARCHIVE_FILE_COUNT:
+            raise ArchiveLimitError(f"more than {MAX_ARCHIVE_FILE_COUNT:,} files")
+        if self._content_bytes > MAX_ARCHIVE_CONTENT_BYTES:
+            raise ArchiveLimitError(f"more than {MAX_ARCHIVE_CONTENT_BYTES // GIGABYTE} GB")
+        if any(member.file_size > MAX_ARCHIVE_BYTES for member in members):
+            raise ArchiveLimitError(f"a file of more than {MAX_ARCHIVE_BYTES // GIGABYTE} GB")
+
+
+def is_zip(content: bytes) -> bool:
+    return content.startswith(ZIP_SIGNATURES)
+
+
+def check_archive(file: IO[bytes]) -> None:
+    """Refuse a zip that its directory alone shows to be unusable. Nothing is decompressed."""
+    if not is_zip(file.read(len(ZIP_SIGNATURES[0]))):
+        raise UnsupportedFileError("zip")
+    with _open_zip(file) as archive:
+        if not _list_members(archive, ArchiveBudget()):
+            raise EmptyArchiveError
+
+
+def iterate_entries(file: IO[bytes]) -> Iterator[ArchiveEntry]:
+    """Yield every ride file, in the same order on every call."""
+    return _walk_zip(file, ArchiveBudget(), depth=1)
+
+
+def read_only_entry(content: bytes) -> bytes:
+    """Return the one ride file of a zip, which is how Garmin Connect exports an original."""
+    entries = iterate_entries(io.BytesIO(content))
+    entry = next(entries, None)
+    if entry is None:
+        raise EmptyArchiveError
+    entry_content = entry.read_content()
+    if next(entries, None) is not None:
+        raise MultipleFilesError
+    return entry_content
+
+
+def _walk_zip(file: IO[bytes], budget: ArchiveBudget, depth: int) -> Iterator[ArchiveEntry]:
+    if depth > MAX_ARCHIVE_DEPTH:
+        raise ArchiveLimitError(f"zips nested more than {MAX_ARCHIVE_DEPTH} deep")
+    with _open_zip(file) as archive:
+        for member in _list_members(archive, budget):
+            if not member.filename.lower().endswith(ZIP_SUFFIX):
+                yield ArchiveEntry(archive, member)
+                continue
+            # Seeking backward in a compressed member decompresses it again from its start.
+            with TemporaryFile() as nested_file:
+                with _translate_zip_errors(), archive.open(member) as member_file:
+                    shutil.copyfileobj(member_file, nested_file)
+                yield from _walk_zip(nested_file, budget, depth + 1)
+
+
+def _open_zip(file: IO[bytes]) -> ZipFile:
+    with _translate_zip_errors():
+        return ZipFile(file)
+
+
+def _list_members(archive: ZipFile, budget: ArchiveBudget) -> list[ZipInfo]:
+    members = [
+        member
+        for member in archive.infolist()
+        if member.filename.lower().endswith((*RIDE_SUFFIXES, ZIP_SUFFIX))
+        and not PurePosixPath(member.filename).name.startswith(MACOS_METADATA_PREFIX)
+    ]
+    if any(member.flag_bits & ENCRYPTED_FLAG for member in members):
+        raise EncryptedArchiveError
+    budget.add_members(members)
+    return members
+
+
+@contextmanager
+def _translate_zip_errors() -> Iterator[None]:
+    try:
+        yield
+    except ZIP_ERRORS as error:
+        raise CorruptedFileError from error

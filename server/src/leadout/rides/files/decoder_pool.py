@@ -1,0 +1,41 @@
+"""Decodes files in child processes, because pure-Python decoding would hold the API's GIL."""
+
+import multiprocessing
+import os
+import signal
+from concurrent.futures import BrokenExecutor, ProcessPoolExecutor
+from functools import cache
+from threading import Thread
+
+from leadout.core.errors import UnavailableError
+from leadout.rides.activity import Activity
+from leadout.rides.files.reader import read_activity
+
+DECODER_PROCESS_COUNT = 2
+
+
+def read_activity_in_pool(content: bytes) -> Activity:
+    try:
+        return _get_pool().submit(read_activity, content).result()
+    except BrokenExecutor as error:
+        _get_pool.cache_clear()
+        raise UnavailableError("unavailable", "The import was interrupted. Try again.") from error
+
+
+@cache
+def _get_pool() -> ProcessPoolExecutor:
+    # Forking is unsafe in a process that has threads.
+    process_context = multiprocessing.get_context("spawn")
+    return ProcessPoolExecutor(DECODER_PROCESS_COUNT, process_context, _bind_to_parent)
+
+
+def _bind_to_parent() -> None:
+    """Make the child exit with its parent, which skips the pool's shutdown on a signal."""
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    Thread(target=_exit_after_parent, daemon=True).start()
+
+
+def _exit_after_parent() -> None:
+    if parent := multiprocessing.parent_process():
+        parent.join()
+        os._exit(0)

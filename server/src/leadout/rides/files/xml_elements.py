@@ -1,0 +1,99 @@
+"""Streams the elements of an untrusted XML file, and reads track points from them."""
+
+import codecs
+import math
+from collections.abc import Iterator, Mapping
+from contextlib import suppress
+from datetime import UTC, datetime
+from typing import Literal, cast
+
+from lxml import etree
+
+from leadout.rides.errors import CorruptedFileError, RideTooLongError, XmlEntityError
+from leadout.rides.limits import MAX_XML_TAG_COUNT
+
+Element = etree._Element
+
+CHUNK_BYTES = 64 * 1024
+
+
+def read_root_name(content: bytes) -> str | None:
+    """Return the root element's local name, or None if content is not XML."""
+    parser = _create_parser("start")
+    with suppress(etree.XMLSyntaxError):
+        parser.feed(_strip_preamble(content[:CHUNK_BYTES]))
+    root = next(_read_elements(parser), None)
+    if root is None:
+        return None
+    if root.getroottree().docinfo.internalDTD is not None:
+        raise XmlEntityError
+    return get_local_name(root)
+
+
+def iterate_elements(content: bytes, *local_names: str) -> Iterator[Element]:
+    """Yield each complete element with one of local_names, in any namespace, then free it.
+
+    The parser is never closed, so a truncated file yields the elements before the cut.
+    """
+    if content.count(b"<") > MAX_XML_TAG_COUNT:
+        raise RideTooLongError
+    content = _strip_preamble(content)
+    parser = _create_parser("end", [f"{{*}}{name}" for name in local_names])
+    for offset in range(0, len(content), CHUNK_BYTES):
+        try:
+            parser.feed(content[offset : offset + CHUNK_BYTES])
+        except etree.XMLSyntaxError as error:
+            raise CorruptedFileError from error
+        for element in _read_elements(parser):
+            yield element
+            element.clear()
+
+
+def get_local_name(element: Element | None) -> str:
+    """Return the tag without its namespace, or its prefix where that is undeclared."""
+    return "" if element is None else element.tag.rpartition("}")[2].rpartition(":")[2]
+
+
+def read_row(point: Element, column_by_tag: Mapping[str, str]) -> dict[str, float]:
+    """Return the values below point. Vendors nest and capitalise their extensions differently."""
+    row = {}
+    for element in point.iter("{*}*"):
+        column = column_by_tag.get(get_local_name(element).lower())
+        if column == "timestamp_s":
+            row[column] = parse_timestamp(element.text)
+        elif column is not None:
+            row[column] = parse_number(element.text)
+    return row
+
+
+def parse_number(text: str | None) -> float:
+    """Return NaN unless text is a finite number. Some apps write a decimal comma."""
+    try:
+        number = float((text or "").replace(",", "."))
+    except ValueError:
+        return math.nan
+    return number if math.isfinite(number) else math.nan
+
+
+def parse_timestamp(text: str | None) -> float:
+    """Return ISO 8601 text as Unix time, or NaN. Both formats define a bare time as UTC."""
+    try:
+        moment = datetime.fromisoformat((text or "").strip())
+    except ValueError:
+        return math.nan
+    return moment.replace(tzinfo=moment.tzinfo or UTC).timestamp()
+
+
+def _create_parser(
+    event: Literal["start", "end"], tags: list[str] | None = None
+) -> etree.XMLPullParser:
+    return etree.XMLPullParser(events=[event], tag=tags, resolve_entities=False, no_network=True)
+
+
+def _read_elements(parser: etree.XMLPullParser) -> Iterator[Element]:
+    return (cast(Element, element) for _, element in parser.read_events())
+
+
+def _strip_preamble(content: bytes) -> bytes:
+    """Strava's exports put spaces before the XML declaration, which XML forbids."""
+    return content.lstrip().removeprefix(codecs.BOM_UTF8).lstrip()

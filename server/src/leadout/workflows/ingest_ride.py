@@ -1,0 +1,51 @@
+"""The one pipeline for rides from files, the player, manual entry and the platforms."""
+
+from uuid import UUID
+
+from leadout.accounts.models import User
+from leadout.core.context import Context
+from leadout.rides.activity import RecordingInput
+from leadout.rides.history import recompute_history
+from leadout.rides.models import Ride
+from leadout.rides.recordings import StoredRide, store_recording
+from leadout.workflows.remove_rides import delete_rides
+
+
+def ingest_ride(
+    context: Context,
+    user: User,
+    recording_input: RecordingInput,
+    *,
+    is_history: bool = False,
+    workout_id: UUID | None = None,
+) -> Ride:
+    """workout_id names the workout that the player ran. History gets no Coach review."""
+    if is_history:
+        return ingest_history(context, user, [recording_input])[0]
+    stored = store_ride(context, user, recording_input)
+    recompute_history(context, user, stored.first_changed_date)
+    return stored.ride
+
+
+def ingest_history(
+    context: Context, user: User, recording_inputs: list[RecordingInput]
+) -> list[Ride]:
+    stored_rides = [store_ride(context, user, recording) for recording in recording_inputs]
+    return apply_history(context, user, stored_rides)
+
+
+def store_ride(context: Context, user: User, recording_input: RecordingInput) -> StoredRide:
+    stored = store_recording(context, user, recording_input)
+    delete_rides(context, user, stored.merged_rides)
+    return stored
+
+
+def apply_history(context: Context, user: User, stored_rides: list[StoredRide]) -> list[Ride]:
+    """Run the steps that follow storage once for a whole batch, and return its distinct rides."""
+    if not stored_rides:
+        return []
+    merged_rides = {ride for stored in stored_rides for ride in stored.merged_rides}
+    distinct_rides = dict.fromkeys(stored.ride for stored in stored_rides)
+    rides = [ride for ride in distinct_rides if ride not in merged_rides]
+    recompute_history(context, user, min(stored.first_changed_date for stored in stored_rides))
+    return rides
