@@ -94,6 +94,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_availability_overrides")),
     )
     op.create_table(
+        "daily_fitness",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("fitness", sa.Double(), nullable=False),
+        sa.Column("fatigue", sa.Double(), nullable=False),
+        sa.Column("form", sa.Double(), nullable=False),
+        sa.Column("load", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_daily_fitness_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_daily_fitness")),
+    )
+    op.create_table(
         "day_cursors",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("open_date", sa.Date(), nullable=False),
@@ -297,6 +310,112 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "ride_archives",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "importing", "done", "failed", name="archivestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_count", sa.Integer(), nullable=True),
+        sa.Column("processed_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ride_archives_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ride_archives")),
+    )
+    op.create_index(
+        op.f("ix_ride_archives_status_updated_at"),
+        "ride_archives",
+        ["status", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ride_archives_user_id_created_at"),
+        "ride_archives",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "rides",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("custom_name", sa.Text(), nullable=True),
+        sa.Column("rpe", sa.Integer(), nullable=True),
+        sa.Column("is_power_excluded", sa.Boolean(), nullable=False),
+        sa.Column("is_ftp_prompt_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("workout_id", sa.Uuid(), nullable=True),
+        sa.Column("avg_power", sa.Double(), nullable=True),
+        sa.Column("max_power", sa.Double(), nullable=True),
+        sa.Column("weighted_power", sa.Double(), nullable=True),
+        sa.Column("work_kj", sa.Double(), nullable=True),
+        sa.Column("avg_hr", sa.Double(), nullable=True),
+        sa.Column("max_hr", sa.Double(), nullable=True),
+        sa.Column("avg_cadence", sa.Double(), nullable=True),
+        sa.Column("avg_temperature_c", sa.Double(), nullable=True),
+        sa.Column("power_curve", sa.ARRAY(sa.Double()), nullable=False),
+        sa.Column("fatigued_power_curve", sa.ARRAY(sa.Double()), nullable=False),
+        sa.Column("ftp_w", sa.Double(), nullable=True),
+        sa.Column("thr_hr", sa.Integer(), nullable=True),
+        sa.Column("weight_kg", sa.Double(), nullable=True),
+        sa.Column("intensity", sa.Double(), nullable=True),
+        sa.Column("load", sa.Double(), nullable=False),
+        sa.Column(
+            "load_source",
+            sa.Enum("power", "hr", "rpe", name="targetmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "zone_mode",
+            sa.Enum("power", "hr", "rpe", name="targetmode", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("zone_times_s", sa.ARRAY(sa.Integer()), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "manual",
+                "strava",
+                "wahoo",
+                "garmin",
+                "player",
+                "file",
+                name="ridesource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column("distance_m", sa.Double(), nullable=True),
+        sa.Column("elevation_gain_m", sa.Double(), nullable=True),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("is_indoor", sa.Boolean(), nullable=False),
+        sa.Column("is_power_estimated", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_rides_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rides")),
+    )
+    op.create_index(op.f("ix_rides_user_id_date"), "rides", ["user_id", "date"], unique=False)
+    op.create_index(
+        op.f("ix_rides_user_id_start_at"), "rides", ["user_id", "start_at"], unique=False
+    )
+    op.create_index(op.f("ix_rides_workout_id"), "rides", ["workout_id"], unique=False)
+    op.create_table(
         "threshold_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -349,6 +468,25 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "personal_bests",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("watts", sa.Double(), nullable=False),
+        sa.Column("previous_watts", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ride_id"], ["rides.id"], name=op.f("fk_personal_bests_ride_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_personal_bests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ride_id", "duration_s", name=op.f("pk_personal_bests")),
+    )
+    op.create_index(
+        op.f("ix_personal_bests_user_id_date"), "personal_bests", ["user_id", "date"], unique=False
+    )
+    op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -375,6 +513,149 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_plans_goal_event_id"), "plans", ["goal_event_id"], unique=False)
     op.create_index(op.f("ix_plans_user_id_status"), "plans", ["user_id", "status"], unique=False)
+    op.create_table(
+        "ride_archive_chunks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("archive_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["archive_id"],
+            ["ride_archives.id"],
+            name=op.f("fk_ride_archive_chunks_archive_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_ride_archive_chunks_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("archive_id", "index", name=op.f("pk_ride_archive_chunks")),
+    )
+    op.create_index(
+        op.f("ix_ride_archive_chunks_user_id"), "ride_archive_chunks", ["user_id"], unique=False
+    )
+    op.create_table(
+        "ride_archive_files",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "imported",
+                "duplicate",
+                "skipped",
+                "failed",
+                name="fileoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column("ride_id", sa.Uuid(), nullable=True),
+        sa.Column("archive_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["archive_id"],
+            ["ride_archives.id"],
+            name=op.f("fk_ride_archive_files_archive_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["ride_id"],
+            ["rides.id"],
+            name=op.f("fk_ride_archive_files_ride_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_ride_archive_files_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("archive_id", "index", name=op.f("pk_ride_archive_files")),
+    )
+    op.create_index(
+        op.f("ix_ride_archive_files_ride_id"), "ride_archive_files", ["ride_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_ride_archive_files_user_id"), "ride_archive_files", ["user_id"], unique=False
+    )
+    op.create_table(
+        "ride_recordings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("has_power", sa.Boolean(), nullable=False),
+        sa.Column("has_heart_rate", sa.Boolean(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "manual",
+                "strava",
+                "wahoo",
+                "garmin",
+                "player",
+                "file",
+                name="ridesource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column("distance_m", sa.Double(), nullable=True),
+        sa.Column("elevation_gain_m", sa.Double(), nullable=True),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("is_indoor", sa.Boolean(), nullable=False),
+        sa.Column("is_power_estimated", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ride_id"], ["rides.id"], name=op.f("fk_ride_recordings_ride_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ride_recordings_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ride_recordings")),
+        sa.UniqueConstraint(
+            "user_id",
+            "source",
+            "external_id",
+            name=op.f("uq_ride_recordings_user_id_source_external_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_ride_recordings_ride_id"), "ride_recordings", ["ride_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_ride_recordings_user_id_start_at"),
+        "ride_recordings",
+        ["user_id", "start_at"],
+        unique=False,
+    )
+    op.create_table(
+        "recording_samples",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recording_id", sa.Uuid(), nullable=False),
+        sa.Column("compressed_streams", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recording_id"],
+            ["ride_recordings.id"],
+            name=op.f("fk_recording_samples_recording_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_recording_samples_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("recording_id", name=op.f("pk_recording_samples")),
+    )
+    op.create_index(
+        op.f("ix_recording_samples_user_id"), "recording_samples", ["user_id"], unique=False
+    )
     op.create_table(
         "workouts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -434,12 +715,31 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_workouts_user_id_date"), table_name="workouts")
     op.drop_index(op.f("ix_workouts_plan_id"), table_name="workouts")
     op.drop_table("workouts")
+    op.drop_index(op.f("ix_recording_samples_user_id"), table_name="recording_samples")
+    op.drop_table("recording_samples")
+    op.drop_index(op.f("ix_ride_recordings_user_id_start_at"), table_name="ride_recordings")
+    op.drop_index(op.f("ix_ride_recordings_ride_id"), table_name="ride_recordings")
+    op.drop_table("ride_recordings")
+    op.drop_index(op.f("ix_ride_archive_files_user_id"), table_name="ride_archive_files")
+    op.drop_index(op.f("ix_ride_archive_files_ride_id"), table_name="ride_archive_files")
+    op.drop_table("ride_archive_files")
+    op.drop_index(op.f("ix_ride_archive_chunks_user_id"), table_name="ride_archive_chunks")
+    op.drop_table("ride_archive_chunks")
     op.drop_index(op.f("ix_plans_user_id_status"), table_name="plans")
     op.drop_index(op.f("ix_plans_goal_event_id"), table_name="plans")
     op.drop_table("plans")
+    op.drop_index(op.f("ix_personal_bests_user_id_date"), table_name="personal_bests")
+    op.drop_table("personal_bests")
     op.drop_table("unavailable_periods")
     op.drop_index(op.f("ix_threshold_entries_user_id"), table_name="threshold_entries")
     op.drop_table("threshold_entries")
+    op.drop_index(op.f("ix_rides_workout_id"), table_name="rides")
+    op.drop_index(op.f("ix_rides_user_id_start_at"), table_name="rides")
+    op.drop_index(op.f("ix_rides_user_id_date"), table_name="rides")
+    op.drop_table("rides")
+    op.drop_index(op.f("ix_ride_archives_user_id_created_at"), table_name="ride_archives")
+    op.drop_index(op.f("ix_ride_archives_status_updated_at"), table_name="ride_archives")
+    op.drop_table("ride_archives")
     op.drop_index(op.f("ix_plan_changes_user_id_sequence_number"), table_name="plan_changes")
     op.drop_index(op.f("ix_plan_changes_user_id_created_at"), table_name="plan_changes")
     op.drop_index(
@@ -457,6 +757,7 @@ def downgrade() -> None:
     op.drop_table("device_sync_requests")
     op.drop_index(op.f("ix_day_cursors_due_at"), table_name="day_cursors")
     op.drop_table("day_cursors")
+    op.drop_table("daily_fitness")
     op.drop_table("availability_overrides")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")

@@ -13,8 +13,8 @@ from leadout.core.context import Context
 from leadout.rides.activity import Activity, RecordingInput
 from leadout.rides.errors import InvalidStartError
 from leadout.rides.limits import EARLIEST_START_AT, MAX_CLOCK_SKEW, MAX_NAME_LENGTH
-from leadout.rides.models import Ride, RideRecording, RideSource
-from leadout.rides.samples import pack_streams
+from leadout.rides.models import RecordingSamples, Ride, RideRecording, RideSource
+from leadout.rides.samples import compress_streams
 from leadout.rides.scoring import refresh_ride
 from leadout.rides.summary import ActivitySummary, summarize_activity
 
@@ -127,7 +127,9 @@ def _fill_recording(recording: RideRecording, activity: Activity, summary: Activ
     recording.elevation_gain_m = summary.elevation_gain_m
     recording.has_power = not np.isnan(summary.streams.power_w).all()
     recording.has_heart_rate = not np.isnan(summary.streams.heart_rate).all()
-    recording.samples = pack_streams(summary.streams)
+    recording.samples = RecordingSamples(
+        user_id=recording.user_id, compressed_streams=compress_streams(summary.streams)
+    )
 
 
 def _merge_ride(ride: Ride, *, into: Ride) -> None:

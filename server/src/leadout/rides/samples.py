@@ -5,7 +5,7 @@ from dataclasses import fields
 
 import numpy as np
 
-from leadout.rides.models import RecordingSamples, Ride
+from leadout.rides.models import Ride
 from leadout.training.ride_streams import RideStreams
 
 SAMPLE_TYPE = np.dtype("<f8")
@@ -13,16 +13,12 @@ CHANNEL_NAMES = [channel.name for channel in fields(RideStreams)]
 COMPRESSION_LEVEL = 3
 
 
-def pack_streams(streams: RideStreams) -> RecordingSamples:
+def compress_streams(streams: RideStreams) -> bytes:
     table = np.array([getattr(streams, name) for name in CHANNEL_NAMES], dtype=SAMPLE_TYPE)
-    return RecordingSamples(compressed_streams=zlib.compress(table.tobytes(), COMPRESSION_LEVEL))
-
-
-def unpack_streams(samples: RecordingSamples) -> RideStreams:
-    table = np.frombuffer(zlib.decompress(samples.compressed_streams), dtype=SAMPLE_TYPE)
-    return RideStreams(*np.split(table, len(CHANNEL_NAMES)))
+    return zlib.compress(table.tobytes(), COMPRESSION_LEVEL)
 
 
 def load_streams(ride: Ride) -> RideStreams:
     """Return the streams of the ride's best recording. A manual ride's have length 0."""
-    return unpack_streams(ride.ranked_recordings[0].samples)
+    content = zlib.decompress(ride.ranked_recordings[0].samples.compressed_streams)
+    return RideStreams(*np.split(np.frombuffer(content, dtype=SAMPLE_TYPE), len(CHANNEL_NAMES)))

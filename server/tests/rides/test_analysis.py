@@ -1,0 +1,56 @@
+from tests.support.rides import post_ride
+
+
+def get_analysis(rider, ride):
+    return rider.get(f"/rides/{ride['id']}/analysis").raise_for_status().json()
+
+
+def test_downsampled_chart_keeps_a_one_second_peak(rider):
+    ride = post_ride(rider, duration_s=10_000, power=[200] * 5000 + [1200] + [200] * 4999)
+
+    [chart] = get_analysis(rider, ride)["channelCharts"]
+
+    assert len(chart["peaks"]) <= 180
+    assert max(chart["peaks"]) == 1200
+
+
+def test_dropout_is_a_gap_in_the_chart(rider):
+    ride = post_ride(rider, duration_s=3, heart_rate=[140, None, 150])
+
+    assert get_analysis(rider, ride)["channelCharts"][0]["means"] == [140, None, 150]
+
+
+def test_time_in_zone_uses_power(rider):
+    ride = post_ride(rider, duration_s=900, power=[100] * 600 + [250] * 300, heart_rate=150)
+
+    zones = get_analysis(rider, ride)["zones"]
+
+    assert [zone["durationS"] for zone in zones] == [600, 0, 0, 300, 0, 0, 0]
+
+
+def test_time_in_zone_uses_heart_rate_without_power(rider):
+    zones = get_analysis(rider, post_ride(rider, heart_rate=144))["zones"]
+
+    assert [zone["durationS"] for zone in zones] == [0, 0, 3600, 0, 0]
+
+
+def test_best_effort_is_located_in_the_ride(rider):
+    ride = post_ride(rider, duration_s=260, power=[100] * 100 + [400] * 60 + [100] * 100)
+
+    effort = get_analysis(rider, ride)["bestEfforts"][-1]
+
+    assert effort == {"durationS": 60, "watts": 400, "startS": 100, "endS": 160}
+
+
+def test_power_is_charted_without_zones_when_ftp_is_unknown(create_rider):
+    rider = create_rider(ftpW=None)
+
+    chart = get_analysis(rider, post_ride(rider, power=200))["effortChart"]
+
+    assert chart["bars"][0] == {"value": 200, "zoneIndex": None}
+
+
+def test_ride_without_samples_has_no_charts(rider):
+    analysis = get_analysis(rider, post_ride(rider))
+
+    assert (analysis["effortChart"], analysis["channelCharts"]) == (None, [])
