@@ -3,6 +3,7 @@ from datetime import timedelta
 from leadout.accounts.models import User
 from leadout.billing.limits import get_limits
 from leadout.core.context import Context
+from leadout.plans.planner_state import get_planned_loads
 from leadout.rides.daily_fitness import list_fitness_days
 from leadout.rides.schemas import FitnessResponse
 from leadout.training.fitness_history import forecast_fitness
@@ -16,5 +17,5 @@ def describe_fitness(context: Context, user: User) -> FitnessResponse:
     end_date = today + timedelta(days=limits.forecast_days)
 
     history = list_fitness_days(context, user, start_date, today)
-    forecast = forecast_fitness(history[-1], {}, end_date)
+    forecast = forecast_fitness(history[-1], get_planned_loads(context, user, end_date), end_date)
     return FitnessResponse.model_validate({"history": history, "forecast": forecast})

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from leadout.accounts.models import User
 from leadout.core.context import Context
 from leadout.core.errors import ConflictError
+from leadout.plans.ride_adaptation import adapt_to_ride
 from leadout.rides.history import recompute_history
 from leadout.rides.inputs import build_manual_input
 from leadout.rides.models import Ride, RideSource
@@ -23,6 +24,7 @@ def edit_ride(context: Context, user: User, ride_id: UUID, update: RideUpdate) -
         setattr(ride, ATTRIBUTE_BY_FIELD.get(field_name, field_name), value)
     refresh_ride(ride)
     recompute_history(context, user, ride.date)
+    adapt_to_ride(context, user, ride)
     return ride
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from leadout.accounts.models import User
 from leadout.core.context import Context
+from leadout.plans.ride_adaptation import adapt_to_history, adapt_to_ride
 from leadout.rides.activity import RecordingInput
 from leadout.rides.history import recompute_history
 from leadout.rides.models import Ride
@@ -24,6 +25,7 @@ def ingest_ride(
         return ingest_history(context, user, [recording_input])[0]
     stored = store_ride(context, user, recording_input)
     recompute_history(context, user, stored.first_changed_date)
+    adapt_to_ride(context, user, stored.ride, workout_id)
     return stored.ride
 
 
@@ -48,4 +50,5 @@ def apply_history(context: Context, user: User, stored_rides: list[StoredRide]) 
     distinct_rides = dict.fromkeys(stored.ride for stored in stored_rides)
     rides = [ride for ride in distinct_rides if ride not in merged_rides]
     recompute_history(context, user, min(stored.first_changed_date for stored in stored_rides))
+    adapt_to_history(context, user, rides)
     return rides

@@ -1,5 +1,6 @@
 from leadout.accounts.models import User
 from leadout.core.context import Context
+from leadout.plans.ride_adaptation import release_rides
 from leadout.rides.history import recompute_history
 from leadout.rides.models import Ride, RideSource
 from leadout.rides.recordings import list_recordings
@@ -10,6 +11,7 @@ def delete_rides(context: Context, user: User, rides: list[Ride]) -> None:
     """Delete rides with all their recordings."""
     if not rides:
         return
+    release_rides(context, user, rides)
     for ride in rides:
         context.session.delete(ride)
     recompute_history(context, user, min(ride.date for ride in rides))

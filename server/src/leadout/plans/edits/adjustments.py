@@ -1,6 +1,6 @@
 """Edits that follow from what the rider did, not from a request."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
@@ -9,7 +9,7 @@ from leadout.plans.edits.workouts import WorkoutEdit
 from leadout.plans.models import ChangeKind
 from leadout.training import planner
 from leadout.training.planner import Candidate, PlannerState, WorkoutStatus
-from leadout.training.workouts import TYPE_NAMES, WorkoutType
+from leadout.training.workouts import TYPE_NAMES
 
 
 @dataclass(frozen=True)
@@ -53,14 +53,10 @@ class AutoEaseWeek(BaseEdit):
 
 @dataclass(frozen=True)
 class AdjustProgression(WorkoutEdit):
-    """The state has the levels after the workout; the schedule was built for previous_levels."""
-
-    previous_levels: dict[WorkoutType, int]
     kind: Literal[ChangeKind.PROGRESSION] = ChangeKind.PROGRESSION
 
     def build_candidate(self, state: PlannerState) -> Candidate:
-        previous_rider = replace(state.rider, levels=self.previous_levels)
-        return planner.replan(replace(state, rider=previous_rider), rider=state.rider)
+        return planner.adjust_levels(state, self.workout_id)
 
     def format_title(self, state: PlannerState) -> str:
         return f"Adjust your {TYPE_NAMES[self.get_workout(state).type]} workouts"
