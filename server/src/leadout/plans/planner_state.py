@@ -18,7 +18,7 @@ from leadout.plans.queries import (
     list_periods_from,
     list_workouts_between,
 )
-from leadout.rides.daily_fitness import get_fitness_day
+from leadout.rides.daily_fitness import get_starting_fitness
 from leadout.rides.models import Ride
 from leadout.training import planner
 
@@ -37,7 +37,7 @@ def load_planner_state(
         rider=_derive_levels(build_rider(context, user), workouts, rides),
         calendar=load_calendar(context, user, start_date),
         workouts=workouts,
-        fitness=get_fitness_day(context, user, today - timedelta(days=1)),
+        fitness=get_starting_fitness(context, user, today),
         rides=rides,
     )
 
