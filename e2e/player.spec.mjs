@@ -1,0 +1,92 @@
+import { createPlayerDriver } from './createPlayerDriver.mjs';
+import { test as baseTest, expect } from './fixtures.mjs';
+
+const SUCCESS_COLOR = 'rgb(79, 219, 156)';
+
+const test = baseTest.extend({
+  player: ({ page, app, server }, use) => use(createPlayerDriver({ page, app, server })),
+});
+
+const listRides = async rider => (await rider.get('/rides')).items;
+
+test('a watch that is silent for 10 s gives way to the trainer, with a spoken alert', async ({
+  page,
+  player,
+}) => {
+  await player.openWorkout();
+  await player.overrideRider({ heartRate: 150 });
+  await player.startRide();
+  await expect(page.getByTestId('live-heartRate').getByText('150', { exact: true })).toBeVisible();
+
+  await player.setDeviceMode('watch', 'silent');
+  await player.fastForward(10);
+
+  await expect(page.getByTestId('live-heartRate').getByText('147', { exact: true })).toBeVisible();
+  expect(await player.listUtterances()).toContain(
+    'Watch stopped sending. Using heart rate from your trainer.',
+  );
+});
+
+test('a cadence step of 85-95 shows an up arrow at 78 and green at 90', async ({
+  page,
+  player,
+}) => {
+  const isCadenceStep = step => step.cadenceLow === 85 && step.cadenceHigh === 95;
+  const { workout } = await player.openWorkout({
+    isMatch: ({ steps }) => steps.some(isCadenceStep),
+  });
+  await player.startRide();
+  await player.skipSteps(workout.steps.findIndex(isCadenceStep));
+
+  await player.overrideRider({ cadence: 78 });
+  await expect(page.getByLabel('Pedal faster')).toBeVisible();
+
+  await player.overrideRider({ cadence: 90 });
+  await expect(page.getByTestId('live-cadence').getByText('90')).toHaveCSS('color', SUCCESS_COLOR);
+});
+
+test('a ride that ends offline is uploaded on reconnection', async ({ app, player }) => {
+  const { rider } = await player.openWorkout();
+  await player.overrideRider({ power: 200 });
+  await player.startRide();
+  await app.setOffline(true);
+  await player.fastForward(120);
+  await player.saveRide();
+
+  await app.setOffline(false);
+
+  await expect.poll(() => listRides(rider)).toMatchObject([{ source: 'player', avgPower: 200 }]);
+});
+
+test('a ride resumes after the app is killed and is saved as one ride', async ({
+  page,
+  app,
+  player,
+}) => {
+  const { rider } = await player.openWorkout();
+  await player.startRide();
+  await player.fastForward(300);
+
+  await app.restart();
+  await player.pressButton('Resume ride');
+  await expect(page.getByRole('button', { name: 'Sensors: Trainer · Watch' })).toBeVisible();
+  await player.pressButton('Resume');
+  await player.fastForward(100);
+  await player.saveRide();
+
+  await expect.poll(() => listRides(rider)).toHaveLength(1);
+  expect((await listRides(rider))[0].durationS).toBeGreaterThanOrEqual(395);
+});
+
+test('a ramp test sets the FTP of a rider who had none', async ({ player }) => {
+  const rider = await player.openTest('ramp', { ftpW: null });
+  await player.overrideRider({ power: 320 });
+  await player.startRide();
+  await player.skipSteps(1);
+  await player.fastForward(300);
+  await player.saveRide();
+
+  await player.pressButton('Use 240 W');
+
+  await expect.poll(() => rider.get('/me')).toMatchObject({ ftpW: 240 });
+});

@@ -1,0 +1,61 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+
+import { buildRideUpload, isStrengthSession } from '../player/recording';
+import { createRecordingStorage } from '../player/recordingStorage';
+import { useServices } from '../ServicesContext';
+import { useOutbox } from './outbox';
+import { RIDER_KEY_PREFIX } from './riderStorage';
+
+export const RECORDING_KEY_PREFIX = `${RIDER_KEY_PREFIX}recordings/`;
+
+export function useRecordingStorage() {
+  const { storage } = useServices();
+
+  return useMemo(() => createRecordingStorage(storage, RECORDING_KEY_PREFIX), [storage]);
+}
+
+/** Returns the unfinished recordings that were stored when the component mounted or reloaded. */
+export function useStoredRecordings() {
+  const { crashReporter } = useServices();
+  const { listRecordings } = useRecordingStorage();
+  const [recordings, setRecordings] = useState([]);
+
+  const reloadRecordings = useCallback(() => {
+    listRecordings().then(setRecordings, crashReporter.recordError);
+  }, [crashReporter, listRecordings]);
+
+  useEffect(reloadRecordings, [reloadRecordings]);
+
+  return { recordings, reloadRecordings };
+}
+
+function buildWrite(recording) {
+  const { workout, samples } = recording;
+  if (isStrengthSession(workout)) {
+    return {
+      kind: 'completion',
+      request: { method: 'PUT', url: `/workouts/${workout.id}/completion` },
+      invalidates: ['plan'],
+    };
+  }
+  return {
+    kind: 'ride',
+    request: { method: 'POST', url: '/rides', body: buildRideUpload(recording) },
+    invalidates: ['rides', 'fitness', 'plan'],
+    meta: { startAt: recording.startAt, durationS: samples.length },
+  };
+}
+
+/** Returns a function that moves a Recording into the outbox and resolves to the item's id. */
+export function useQueueRecording() {
+  const { enqueueWrite } = useOutbox();
+  const { deleteRecording } = useRecordingStorage();
+
+  return async function queueRecording(recording) {
+    const { id, workout } = recording;
+    // The shared id makes a second save harmless if the app is killed between these two steps.
+    await enqueueWrite({ id, title: workout.name, ...buildWrite(recording) });
+    await deleteRecording(id);
+    return id;
+  };
+}

@@ -1,0 +1,105 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton, IntervalChart, Sheet, Text, useToast } from '../../components';
+import { useRecordingStorage, useStoredRecordings } from '../../data/recordings';
+import { formatDate, formatTimer } from '../../format';
+import { canResume } from '../../player/recording';
+import { useServices } from '../../ServicesContext';
+import { DiscardSheet } from './DiscardSheet';
+import { useSaveRecording } from './useSaveRecording';
+
+const CHART_HEIGHT = 72;
+
+/** Offers to resume or save a ride that was interrupted, typically by the app being killed. */
+export function RecoveryPrompt() {
+  // While the player covers the tabs, its own ride is among the stored recordings.
+  return useIsFocused() ? <FirstInterruptedRide /> : null;
+}
+
+function FirstInterruptedRide() {
+  const {
+    recordings: [recording],
+    reloadRecordings,
+  } = useStoredRecordings();
+
+  return recording ? (
+    <RecoverySheet key={recording.id} recording={recording} onResolved={reloadRecordings} />
+  ) : null;
+}
+
+function RecoverySheet({ recording, onResolved }) {
+  const { t } = useTranslation('player');
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { deleteRecording } = useRecordingStorage();
+  const saveRecording = useSaveRecording();
+  const showToast = useToast();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  const { id, startAt, workout, progress, samples } = recording;
+  const context = workout.type;
+  const isResumable = canResume(recording, clock.now());
+
+  const handleSave = async () => {
+    try {
+      const nextRoute = await saveRecording(recording);
+      if (nextRoute) navigation.navigate(nextRoute.name, nextRoute.params);
+      onResolved();
+    } catch {
+      showToast({ tone: 'error', message: t('end.saveFailedMessage') });
+    }
+  };
+
+  return (
+    <>
+      <Sheet
+        isOpen={!isDiscarding}
+        isDismissible={false}
+        tone="warning"
+        overline={t('recovery.overline', { context })}
+        title={workout.name}
+        footer={
+          <>
+            {isResumable && (
+              <ActionButton
+                label={t('recovery.resume', { context })}
+                onPress={() => navigation.navigate('Player', { recordingId: id })}
+              />
+            )}
+            <ActionButton
+              label={t('end.save', { context })}
+              variant={isResumable ? 'secondary' : 'primary'}
+              onPress={handleSave}
+            />
+            <ActionButton
+              label={t('end.discard')}
+              variant="textMuted"
+              size="medium"
+              onPress={() => setIsDiscarding(true)}
+            />
+          </>
+        }
+      >
+        <Text tone="muted">
+          {t('recovery.message', {
+            duration: formatTimer(samples.length),
+            date: formatDate(startAt, 'dateTime'),
+          })}
+        </Text>
+        <IntervalChart
+          steps={workout.steps}
+          height={CHART_HEIGHT}
+          positionS={samples.length + progress.skippedS}
+        />
+      </Sheet>
+      <DiscardSheet
+        isOpen={isDiscarding}
+        workout={workout}
+        onConfirm={() => deleteRecording(id).then(onResolved)}
+        onClose={() => setIsDiscarding(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  ActionButton,
+  Glow,
+  Headline,
+  IntervalChart,
+  ListGroup,
+  ListRow,
+  Overline,
+  Screen,
+  StackHeader,
+  Text,
+} from '../../components';
+import { formatDuration, joinDetails } from '../../format';
+import { isStrengthSession } from '../../player/recording';
+import { useServices } from '../../ServicesContext';
+import { useStyles } from '../../theme';
+import { MuteButton } from './MuteButton';
+import { SensorPairing } from './sensors/SensorPairing';
+import { useObservedState } from './useObservedState';
+
+const CHART_HEIGHT = 72;
+const METRICS_BY_TEST_KIND = { ramp: 'power', threshold_hr: 'heartRate' };
+
+function getStartLabelKey(workout, measuredMetrics) {
+  if (isStrengthSession(workout)) return 'setup.startStrength';
+  if (workout.testKind) {
+    const canMeasure = measuredMetrics.includes(METRICS_BY_TEST_KIND[workout.testKind]);
+    return canMeasure ? 'setup.startTest' : 'setup.startUnmeasuredTest';
+  }
+  return measuredMetrics.length > 0 ? 'setup.startRide' : 'setup.startTimerOnly';
+}
+
+export function RideSetup({ session, sensors }) {
+  const { t } = useTranslation('player');
+  const { clock } = useServices();
+  const styles = useStyles(createStyles);
+  const workout = useObservedState(session, state => state.workout);
+  const measuredMetrics = useObservedState(session, state => state.measuredMetrics);
+
+  const startRide = () => session.start(new Date(clock.now()).toISOString());
+
+  return (
+    <Screen
+      background={<Glow preset="corner" />}
+      header={<StackHeader isModal buttonVariant="translucent" actions={<MuteButton />} />}
+      footer={
+        <ActionButton
+          label={t(getStartLabelKey(workout, measuredMetrics))}
+          icon={Play}
+          isIconFilled
+          onPress={startRide}
+        />
+      }
+    >
+      <View style={styles.heading}>
+        <Overline>
+          {joinDetails([
+            t('setup.overline', { context: workout.type }),
+            formatDuration(workout.durationS),
+          ])}
+        </Overline>
+        <Headline>{workout.name}</Headline>
+        <Text tone="muted">
+          {workout.testKind ? t(`tests.${workout.testKind}.instructions`) : workout.purpose}
+        </Text>
+      </View>
+      {isStrengthSession(workout) ? (
+        <ListGroup title={t('setup.rounds', { count: workout.exercises[0].setCount })}>
+          {workout.exercises.map(({ name, cue, repetitions }) => (
+            <ListRow key={name} title={name} subtitle={cue} value={repetitions} />
+          ))}
+        </ListGroup>
+      ) : (
+        <>
+          <IntervalChart steps={workout.steps} height={CHART_HEIGHT} />
+          <SensorPairing session={session} sensors={sensors} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  heading: { gap: spacing[6] },
+});

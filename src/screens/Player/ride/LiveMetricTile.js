@@ -1,0 +1,81 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatRange } from '../../../format';
+import { useStyles, useTheme } from '../../../theme';
+import { formatLiveValue, formatTarget } from '../stepText';
+import { useObservedState } from '../useObservedState';
+import { FittedNumber } from './FittedNumber';
+import { IsCompactContext } from './IsCompactContext';
+import { getRangeAppearance } from './rangeAppearance';
+import { RangeIcon } from './RangeIcon';
+import { RideText } from './RideText';
+
+function getIconSize({ rangeStatus, isNarrow, isCompact }) {
+  if (!rangeStatus) return 0;
+  if (isNarrow) return 22;
+  return rangeStatus === 'inRange' || isCompact ? 30 : 48;
+}
+
+export function LiveMetricTile({ session, metric, isNarrow }) {
+  const { t } = useTranslation('player');
+  const { tones } = useTheme();
+  const styles = useStyles(createStyles);
+  const isCompact = useContext(IsCompactContext);
+  const { value, rangeStatus } = useObservedState(session, state => state[metric]);
+  const range = useObservedState(session, state => state.targets[metric]);
+
+  const { tone } = getRangeAppearance(rangeStatus);
+  const iconSize = getIconSize({ rangeStatus, isNarrow, isCompact });
+  const rangeText =
+    range && (isNarrow ? formatRange(range.low, range.high) : formatTarget(metric, range));
+
+  return (
+    <View
+      testID={`live-${metric}`}
+      style={[
+        styles.tile,
+        isNarrow && styles.narrowTile,
+        isCompact && styles.compactTile,
+        rangeStatus && { backgroundColor: tones[tone].background },
+      ]}
+    >
+      <RideText variant="headline" weight="bold" tone={rangeStatus ? tone : 'muted'}>
+        {t(`common:metrics.${metric}`)}
+      </RideText>
+      <FittedNumber
+        variant="playerSecondary"
+        text={formatLiveValue(value)}
+        tone={value === null ? 'muted' : tone}
+        reservedWidth={iconSize}
+        accessory={
+          rangeStatus && (
+            <RangeIcon
+              metric={metric}
+              rangeStatus={rangeStatus}
+              size={iconSize}
+              style={styles.icon}
+            />
+          )
+        }
+      />
+      <RideText tone={range ? 'default' : 'muted'}>
+        {rangeText ?? t(`metrics.${metric}.unit`)}
+      </RideText>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) => ({
+  tile: {
+    flex: 1,
+    paddingHorizontal: spacing.cardInset,
+    paddingVertical: spacing[14],
+    borderRadius: radii.hero,
+    backgroundColor: colors.backgroundCard,
+  },
+  narrowTile: { paddingHorizontal: spacing[12] },
+  compactTile: { paddingVertical: spacing[6], borderRadius: radii.card },
+  icon: { marginLeft: 'auto' },
+});

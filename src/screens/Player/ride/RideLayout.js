@@ -1,0 +1,91 @@
+import { StatusBar, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { selectIsUnavailable } from '../../../bluetooth/sensorManager';
+import { Glow } from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
+import { useObservedState } from '../useObservedState';
+import { IsCompactContext } from './IsCompactContext';
+import { LiveMetrics } from './LiveMetrics';
+import { RideAlert } from './RideAlert';
+import { RideControls } from './RideControls';
+import { RideHeader } from './RideHeader';
+import { StepTimer } from './StepTimer';
+import { TargetCard } from './TargetCard';
+import { WorkoutProgress } from './WorkoutProgress';
+
+const MIN_REGULAR_HEIGHT = 740;
+
+/** Fits the ride on one screen without scrolling: the large numbers shrink when space runs out. */
+export function RideLayout({ session, sensors, onSensorsPress, onEndPress }) {
+  const { spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isBluetoothUnavailable = useObservedState(sensors, selectIsUnavailable);
+  const hasReadings = useObservedState(session, state => state.measuredMetrics.length > 0);
+
+  const isLandscape = width > height;
+  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const isTimerOnly = isBluetoothUnavailable || !hasReadings;
+  const sideInset = Math.max(
+    insets.left,
+    insets.right,
+    isCompact ? spacing[14] : spacing.screenInset,
+  );
+  const padding = {
+    paddingTop: Math.max(insets.top, spacing[8]) + spacing[4],
+    paddingBottom: Math.max(insets.bottom, spacing[10]),
+    paddingHorizontal: sideInset,
+  };
+  const columnStyle = [styles.column, isCompact && styles.compactColumn];
+
+  const metrics = isTimerOnly ? (
+    <TargetCard session={session} hasDetails />
+  ) : (
+    <LiveMetrics session={session} />
+  );
+  const alert = <RideAlert session={session} sensors={sensors} />;
+
+  return (
+    <IsCompactContext value={isCompact}>
+      <View style={[styles.screen, padding]}>
+        <StatusBar barStyle="light-content" />
+        <ZoneGlow session={session} />
+        <View style={columnStyle}>
+          <RideHeader session={session} sensors={sensors} onSensorsPress={onSensorsPress} />
+          {!isLandscape && alert}
+          <StepTimer session={session} isProminent={isTimerOnly && !isLandscape} />
+          {!isLandscape && metrics}
+          <WorkoutProgress session={session} />
+          <RideControls session={session} onEndPress={onEndPress} />
+        </View>
+        {isLandscape && (
+          <View style={[columnStyle, styles.metricsColumn]}>
+            {alert}
+            {metrics}
+          </View>
+        )}
+      </View>
+    </IsCompactContext>
+  );
+}
+
+function ZoneGlow({ session }) {
+  const { zoneColors } = useTheme();
+  const zoneIndex = useObservedState(session, state => state.step.zoneIndex);
+
+  return <Glow preset="top" color={zoneColors[zoneIndex]} />;
+}
+
+const createStyles = ({ colors, spacing }) => ({
+  screen: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing[24],
+    backgroundColor: colors.backgroundBase,
+  },
+  column: { flex: 1, justifyContent: 'space-between', gap: spacing[8] },
+  compactColumn: { gap: spacing[4] },
+  metricsColumn: { justifyContent: 'space-around' },
+});

@@ -1,0 +1,28 @@
+import { useContext } from 'react';
+
+import { Text } from '../../../components';
+import { IsCompactContext } from './IsCompactContext';
+
+const COMPACT_VARIANTS = {
+  display: 'title1',
+  title1: 'title2',
+  title2: 'headline',
+  headline: 'caption',
+};
+// The ride does not scroll, and its text is already larger than the rest of the app's.
+const MAX_FONT_SCALE = 1.2;
+
+/** One line of Text, a size smaller on a short screen. */
+export function RideText({ variant = 'title2', ...textProps }) {
+  const isCompact = useContext(IsCompactContext);
+
+  return (
+    <Text
+      variant={isCompact ? COMPACT_VARIANTS[variant] : variant}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+    />
+  );
+}
