@@ -63,7 +63,7 @@ test('a screen reader decrements a day by 15 minutes', async () => {
 
 test.each([
   ['to the top of the track', '3 hours 30 minutes', 0],
-  ['far above the track', '8 hours', -5000],
+  ['far above the track', '12 hours', -5000],
   ['below the track', 'Rest day', 5000],
 ])('a drag %s sets %p', async (_, expected, y) => {
   await renderScreen(<StatefulEditor />);

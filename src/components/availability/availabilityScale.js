@@ -1,7 +1,7 @@
 import clamp from 'lodash-es/clamp';
 
 export const STEP_MINUTES = 15;
-export const MAX_DAY_MINUTES = 480;
+export const MAX_DAY_MINUTES = 720;
 
 const MIN_SCALE_MINUTES = 210;
 const HEADROOM_MINUTES = 30;
