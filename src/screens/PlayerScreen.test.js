@@ -169,6 +169,7 @@ describe('ending', () => {
   test('a strength session completes its workout', async () => {
     const strength = buildPlayerWorkout({
       type: 'strength',
+      exercises: [{ name: 'Squat', repetitions: '15', cue: 'Chest up', setCount: 1 }],
       steps: [buildPlayerStep({ durationS: 10 })],
     });
     const { server } = await startRide({ workout: strength, sensorNames: [] });
