@@ -53,3 +53,14 @@ export function formatDateRange(startDate, endDate) {
 export function formatWeekday(weekday, style = 'weekday') {
   return formatDate(addDays(parseLocalDate(REFERENCE_MONDAY), weekday), style);
 }
+
+/** Returns the range of the week that starts on `monday`. */
+export function formatWeekRange(monday) {
+  return formatDateRange(monday, endOfISOWeek(parseLocalDate(monday)));
+}
+
+/** Returns "Friday" within a week of `referenceDate`, else "23 Apr". */
+export function formatNearbyDate(date, referenceDate) {
+  const weekOffset = differenceInWeeks(parseLocalDate(date), parseLocalDate(referenceDate));
+  return formatDate(date, weekOffset === 0 ? 'weekday' : 'dayMonthShort');
+}

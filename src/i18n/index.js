@@ -9,13 +9,26 @@ import common from './en/common.json';
 import connections from './en/connections.json';
 import fitness from './en/fitness.json';
 import plan from './en/plan.json';
+import planChanges from './en/planChanges.json';
 import player from './en/player.json';
 import rides from './en/rides.json';
 
 i18n.use(initReactI18next).init({
   lng: 'en',
   resources: {
-    en: { account, app, billing, coach, common, connections, fitness, plan, player, rides },
+    en: {
+      account,
+      app,
+      billing,
+      coach,
+      common,
+      connections,
+      fitness,
+      plan,
+      planChanges,
+      player,
+      rides,
+    },
   },
   defaultNS: 'common',
   initAsync: false,

@@ -1,0 +1,73 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionButton, Card, Overline, StatusBanner, Text, TintedCard } from '../..';
+import { useStyles } from '../../../theme';
+import { DiffRow } from './DiffRow';
+import { buildDiffRows } from './diffRows';
+import { LaterWeeks } from './LaterWeeks';
+import { RaceDayEffect } from './RaceDayEffect';
+
+// A new goal changes hundreds of workouts, so the rows are revealed a page at a time.
+const INITIAL_ROW_COUNT = 3;
+const PAGE_ROW_COUNT = 20;
+
+/** Shows a PlanChange's `diff`. `isInline` omits the cards, for use inside another card. */
+export function PlanChangeDiff({ diff, isInline }) {
+  const { t } = useTranslation('planChanges');
+  const styles = useStyles(createStyles);
+  const [visibleRowCount, setVisibleRowCount] = useState(INITIAL_ROW_COUNT);
+  const rows = useMemo(() => buildDiffRows(diff.items), [diff.items]);
+
+  const hiddenRowCount = rows.length - visibleRowCount;
+  const Section = isInline ? View : Card;
+  const RaceDaySection = isInline ? View : TintedCard;
+  const sectionStyle = isInline ? styles.inlineSection : styles.card;
+
+  return (
+    <View style={styles.sections}>
+      {diff.conflicts.length > 0 && (
+        <StatusBanner title={t('diff.conflictTitle')} message={diff.conflicts.join('\n')} />
+      )}
+      {rows.length === 0 && diff.laterWeeks.length === 0 && (
+        <Section style={sectionStyle}>
+          <Text>{t('diff.empty')}</Text>
+        </Section>
+      )}
+      {rows.slice(0, visibleRowCount).map(row => (
+        <Section key={row.id} style={sectionStyle}>
+          <DiffRow row={row} />
+        </Section>
+      ))}
+      {hiddenRowCount > 0 && (
+        <ActionButton
+          variant="secondary"
+          size="medium"
+          label={t('diff.showMore', { count: hiddenRowCount })}
+          onPress={() => setVisibleRowCount(visibleRowCount + PAGE_ROW_COUNT)}
+        />
+      )}
+      {diff.raceDay && (
+        <RaceDaySection style={sectionStyle}>
+          <Overline icon={Flag} tone="brand">
+            {t('diff.raceDay')}
+          </Overline>
+          <RaceDayEffect raceDay={diff.raceDay} />
+        </RaceDaySection>
+      )}
+      {diff.laterWeeks.length > 0 && (
+        <Section style={sectionStyle}>
+          <LaterWeeks weeks={diff.laterWeeks} />
+        </Section>
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  sections: { gap: spacing.listGap },
+  card: { paddingVertical: spacing[12] },
+  inlineSection: { gap: spacing[6], paddingVertical: spacing[4] },
+});
