@@ -57,7 +57,9 @@ class Ride(UuidPrimaryKey, UserOwned, RecordingColumns, Base):
     rpe: Mapped[int | None]
     is_power_excluded: Mapped[bool] = mapped_column(default=False)
     is_ftp_prompt_dismissed: Mapped[bool] = mapped_column(default=False)
-    workout_id: Mapped[UUID | None] = mapped_column(index=True)
+    workout_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("workouts.id", ondelete="SET NULL"), index=True
+    )
 
     avg_power: Mapped[float | None]
     max_power: Mapped[float | None]

@@ -3,9 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
+
 from leadout.accounts.models import User
 from leadout.core.context import Context
 from leadout.core.schemas import Page
+from leadout.plans.models import Workout
 from leadout.rides.analysis import analyze_ride
 from leadout.rides.ftp_prompt import find_ftp_prompt
 from leadout.rides.models import Ride
@@ -30,13 +33,20 @@ def describe_ride_page(
 
 def describe_ride_analysis(context: Context, user: User, ride_id: UUID) -> RideAnalysis:
     ride = get_ride(context, user, ride_id)
-    return analyze_ride(ride, [])
+    workout = context.session.get(Workout, ride.workout_id) if ride.workout_id else None
+    return analyze_ride(ride, workout.content.steps if workout else [])
 
 
 def _describe_rides(context: Context, user: User, rides: list[Ride]) -> list[RideResponse]:
     ftp_prompt = find_ftp_prompt(context, user)
+    workouts = context.session.scalars(
+        select(Workout).where(Workout.id.in_([ride.workout_id for ride in rides]))
+    )
+    name_by_workout_id = {workout.id: workout.content.name for workout in workouts}
     responses = [RideResponse.model_validate(ride) for ride in rides]
     for response in responses:
+        if response.workout_id is not None:
+            response.workout_name = name_by_workout_id[response.workout_id]
         if ftp_prompt is not None and ftp_prompt.ride_id == response.id:
             response.ftp_prompt = FtpPromptResponse.model_validate(ftp_prompt)
     return responses
