@@ -23,15 +23,15 @@ def test_dropout_is_a_gap_in_the_chart(rider):
 def test_time_in_zone_uses_power(rider):
     ride = post_ride(rider, duration_s=900, power=[100] * 600 + [250] * 300, heart_rate=150)
 
-    zones = get_analysis(rider, ride)["zones"]
+    zone_times_s = get_analysis(rider, ride)["zoneTimesS"]
 
-    assert [zone["durationS"] for zone in zones] == [600, 0, 0, 300, 0, 0, 0]
+    assert zone_times_s == [600, 0, 0, 300, 0, 0, 0]
 
 
 def test_time_in_zone_uses_heart_rate_without_power(rider):
-    zones = get_analysis(rider, post_ride(rider, heart_rate=144))["zones"]
+    zone_times_s = get_analysis(rider, post_ride(rider, heart_rate=144))["zoneTimesS"]
 
-    assert [zone["durationS"] for zone in zones] == [0, 0, 3600, 0, 0]
+    assert zone_times_s == [0, 0, 3600, 0, 0]
 
 
 def test_best_effort_is_located_in_the_ride(rider):

@@ -13,7 +13,6 @@ from leadout.rides.schemas import (
     EffortBar,
     EffortChart,
     RideAnalysis,
-    ZoneTime,
 )
 from leadout.training.power_curve import (
     PERSONAL_BEST_DURATIONS_S,
@@ -25,13 +24,13 @@ from leadout.training.ride_charts import (
     compute_bucket_means,
     compute_bucket_peaks,
 )
-from leadout.training.ride_metrics import ScoredChannel, compute_zone_times, select_scored_channel
+from leadout.training.ride_metrics import ScoredChannel, select_scored_channel
 from leadout.training.ride_streams import RideStreams, Series
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts.steps import Step
-from leadout.training.zones import compute_zone_ranges, get_zone_index
+from leadout.training.zones import get_zone_index
 
-MAX_BAR_COUNT = 54
+MAX_BAR_COUNT = 72
 MAX_LINE_POINT_COUNT = 180
 
 
@@ -44,7 +43,7 @@ def analyze_ride(ride: Ride, planned_steps: Sequence[Step]) -> RideAnalysis:
         channel_charts=_list_channel_charts(streams),
         best_efforts=_list_best_efforts(ride, streams),
         zone_mode=ride.zone_mode,
-        zones=_list_zone_times(channel) if channel else [],
+        zone_times_s=ride.zone_times_s or [],
         intervals=compare_intervals(channel, planned_steps) if channel else [],
     )
 
@@ -76,7 +75,7 @@ def _list_channel_charts(streams: RideStreams) -> list[ChannelChart]:
     bucket_s = compute_bucket_duration(len(streams.elapsed_s), MAX_LINE_POINT_COUNT)
     values_by_channel = {
         "power": streams.power_w,
-        "heartRate": streams.heart_rate,
+        "hr": streams.heart_rate,
         "cadence": streams.cadence,
         "altitude": streams.altitude_m,
     }
@@ -106,12 +105,4 @@ def _list_best_efforts(ride: Ride, streams: RideStreams) -> list[BestEffort]:
             end_s=effort.end_index,
         )
         for duration_s, effort in efforts_by_duration.items()
-    ]
-
-
-def _list_zone_times(channel: ScoredChannel) -> list[ZoneTime]:
-    zones = compute_zone_ranges(channel.threshold, channel.mode)
-    return [
-        ZoneTime(index=zone.index, low=zone.low, high=zone.high, duration_s=duration_s)
-        for zone, duration_s in zip(zones, compute_zone_times(channel), strict=True)
     ]

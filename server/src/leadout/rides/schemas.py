@@ -132,7 +132,7 @@ class EffortChart(ApiModel):
 
 
 class ChannelChart(ApiModel):
-    channel: Literal["power", "heartRate", "cadence", "altitude"]
+    channel: Literal["power", "hr", "cadence", "altitude"]
     bucket_s: int
     means: list[ChartValue | None]
     peaks: list[ChartValue | None]
@@ -143,13 +143,6 @@ class BestEffort(ApiModel):
     watts: float
     start_s: int
     end_s: int
-
-
-class ZoneTime(ApiModel):
-    index: int
-    low: int
-    high: int | None
-    duration_s: int
 
 
 class IntervalResult(ApiModel):
@@ -172,7 +165,7 @@ class RideAnalysis(ApiModel):
     channel_charts: list[ChannelChart]
     best_efforts: list[BestEffort]
     zone_mode: TargetMode | None
-    zones: list[ZoneTime]
+    zone_times_s: list[int]
     intervals: list[IntervalResult]
 
 

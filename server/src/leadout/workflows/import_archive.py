@@ -12,6 +12,7 @@ from leadout.accounts.models import User
 from leadout.accounts.users import lock_user
 from leadout.core.context import Context, open_context
 from leadout.core.services import Services
+from leadout.notifications.updates import publish_update
 from leadout.rides.activity import RecordingInput
 from leadout.rides.archives import IMPORT_JOB_NAME, copy_archive_content, finish_archive
 from leadout.rides.errors import (
@@ -108,6 +109,7 @@ def _store_batch(
     apply_history(context, user, stored_rides)
     archive.attempt_count = 0
     archive.updated_at = context.now
+    publish_update(context, user.id, "rides")
 
 
 def _store_entry(

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import Bike from 'lucide-react-native/icons/bike';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { EmptyPlaceholder, IconButton, QueryContent, Screen, StackHeader } from '../components';
+import { PagedList } from '../components/rides/PagedList';
+import { dropLaterRidePages, listPageItems, useListRidesInfiniteQuery } from '../data/rides';
+import { AddRideSheet } from './Rides/AddRideSheet';
+import { ImportStatus } from './Rides/ImportStatus';
+import { RideRow } from './Rides/RideRow';
+import { useFileImport } from './Rides/useFileImport';
+
+export function RidesScreen() {
+  const { t } = useTranslation('rides');
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const ridesQuery = useListRidesInfiniteQuery();
+  const { importFile, isPicking } = useFileImport();
+  const [isAdding, setIsAdding] = useState(false);
+
+  useEffect(() => () => void dispatch(dropLaterRidePages()), [dispatch]);
+
+  const rides = listPageItems(ridesQuery.data);
+  const addButton = (
+    <IconButton
+      icon={Plus}
+      accessibilityLabel={t('add.title')}
+      isLoading={isPicking}
+      onPress={() => setIsAdding(true)}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeader title={t('list.title')} actions={addButton} />}
+    >
+      <PagedList
+        query={ridesQuery}
+        data={rides}
+        renderItem={({ item, index }) => (
+          <RideRow ride={item} previousDate={rides[index - 1]?.date} />
+        )}
+        ListHeaderComponent={ImportStatus}
+        ListEmptyComponent={
+          <QueryContent query={ridesQuery} errorTitle={t('list.errorTitle')}>
+            {() => (
+              <EmptyPlaceholder
+                icon={Bike}
+                title={t('list.emptyTitle')}
+                message={t('list.emptyMessage')}
+                actionLabel={t('add.file')}
+                onActionPress={importFile}
+                secondaryLabel={t('add.connect')}
+                onSecondaryPress={() => navigation.navigate('Connections')}
+              />
+            )}
+          </QueryContent>
+        }
+      />
+      <AddRideSheet isOpen={isAdding} onClose={() => setIsAdding(false)} onImport={importFile} />
+    </Screen>
+  );
+}
