@@ -345,6 +345,159 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "threshold_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "ftp_w", "thr_hr", "weight_kg", name="thresholdkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("effective_date", sa.Date(), nullable=False),
+        sa.Column("value", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_threshold_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threshold_entries")),
+    )
+    op.create_index(
+        op.f("ix_threshold_entries_user_id"), "threshold_entries", ["user_id"], unique=False
+    )
+    op.create_table(
+        "unavailable_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "ill", "injured", "away", name="unavailablereason", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "start_date <= end_date", name=op.f("ck_unavailable_periods_date_order")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_unavailable_periods_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unavailable_periods")),
+        sa.UniqueConstraint(
+            "user_id",
+            "end_date",
+            "start_date",
+            "reason",
+            name=op.f("uq_unavailable_periods_user_id_end_date_start_date_reason"),
+        ),
+    )
+    op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("goal_event_id", sa.Uuid(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "archived", name="planstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_next_goal_dismissed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_plans_date_order")),
+        sa.ForeignKeyConstraint(
+            ["goal_event_id"],
+            ["events.id"],
+            name=op.f("fk_plans_goal_event_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_index(op.f("ix_plans_goal_event_id"), "plans", ["goal_event_id"], unique=False)
+    op.create_index(op.f("ix_plans_user_id_status"), "plans", ["user_id", "status"], unique=False)
+    op.create_table(
+        "ride_archive_chunks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("archive_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["archive_id"],
+            ["ride_archives.id"],
+            name=op.f("fk_ride_archive_chunks_archive_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_ride_archive_chunks_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("archive_id", "index", name=op.f("pk_ride_archive_chunks")),
+    )
+    op.create_index(
+        op.f("ix_ride_archive_chunks_user_id"), "ride_archive_chunks", ["user_id"], unique=False
+    )
+    op.create_table(
+        "workouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("structure_key", sa.Text(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column("planned_load", sa.Double(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "planned",
+                "done",
+                "missed",
+                "skipped",
+                "moved",
+                name="workoutstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_key", sa.Boolean(), nullable=False),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
+        sa.Column("moved_from", sa.Date(), nullable=True),
+        sa.Column(
+            "device_sync_state",
+            sa.Enum(
+                "pending",
+                "sent",
+                "failed",
+                "off",
+                name="devicesyncstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("manual_ride_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_workouts_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_workouts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workouts")),
+    )
+    op.create_index(op.f("ix_workouts_plan_id"), "workouts", ["plan_id"], unique=False)
+    op.create_index(op.f("ix_workouts_user_id_date"), "workouts", ["user_id", "date"], unique=False)
+    op.create_table(
         "rides",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -408,6 +561,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_rides_user_id"), ondelete="CASCADE"
         ),
+        sa.ForeignKeyConstraint(
+            ["workout_id"], ["workouts.id"], name=op.f("fk_rides_workout_id"), ondelete="SET NULL"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_rides")),
     )
     op.create_index(op.f("ix_rides_user_id_date"), "rides", ["user_id", "date"], unique=False)
@@ -415,58 +571,6 @@ def upgrade() -> None:
         op.f("ix_rides_user_id_start_at"), "rides", ["user_id", "start_at"], unique=False
     )
     op.create_index(op.f("ix_rides_workout_id"), "rides", ["workout_id"], unique=False)
-    op.create_table(
-        "threshold_entries",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "ftp_w", "thr_hr", "weight_kg", name="thresholdkind", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("effective_date", sa.Date(), nullable=False),
-        sa.Column("value", sa.Double(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_threshold_entries_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_threshold_entries")),
-    )
-    op.create_index(
-        op.f("ix_threshold_entries_user_id"), "threshold_entries", ["user_id"], unique=False
-    )
-    op.create_table(
-        "unavailable_periods",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("start_date", sa.Date(), nullable=False),
-        sa.Column("end_date", sa.Date(), nullable=False),
-        sa.Column(
-            "reason",
-            sa.Enum(
-                "ill", "injured", "away", name="unavailablereason", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.CheckConstraint(
-            "start_date <= end_date", name=op.f("ck_unavailable_periods_date_order")
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"],
-            ["users.id"],
-            name=op.f("fk_unavailable_periods_user_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_unavailable_periods")),
-        sa.UniqueConstraint(
-            "user_id",
-            "end_date",
-            "start_date",
-            "reason",
-            name=op.f("uq_unavailable_periods_user_id_end_date_start_date_reason"),
-        ),
-    )
     op.create_table(
         "personal_bests",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -485,56 +589,6 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_personal_bests_user_id_date"), "personal_bests", ["user_id", "date"], unique=False
-    )
-    op.create_table(
-        "plans",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("goal_event_id", sa.Uuid(), nullable=True),
-        sa.Column("start_date", sa.Date(), nullable=False),
-        sa.Column("end_date", sa.Date(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum("active", "archived", name="planstatus", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("is_next_goal_dismissed", sa.Boolean(), nullable=False),
-        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_plans_date_order")),
-        sa.ForeignKeyConstraint(
-            ["goal_event_id"],
-            ["events.id"],
-            name=op.f("fk_plans_goal_event_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_plans_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
-    )
-    op.create_index(op.f("ix_plans_goal_event_id"), "plans", ["goal_event_id"], unique=False)
-    op.create_index(op.f("ix_plans_user_id_status"), "plans", ["user_id", "status"], unique=False)
-    op.create_table(
-        "ride_archive_chunks",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("content", sa.LargeBinary(), nullable=False),
-        sa.Column("archive_id", sa.Uuid(), nullable=False),
-        sa.Column("index", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["archive_id"],
-            ["ride_archives.id"],
-            name=op.f("fk_ride_archive_chunks_archive_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"],
-            ["users.id"],
-            name=op.f("fk_ride_archive_chunks_user_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("archive_id", "index", name=op.f("pk_ride_archive_chunks")),
-    )
-    op.create_index(
-        op.f("ix_ride_archive_chunks_user_id"), "ride_archive_chunks", ["user_id"], unique=False
     )
     op.create_table(
         "ride_archive_files",
@@ -656,65 +710,11 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_recording_samples_user_id"), "recording_samples", ["user_id"], unique=False
     )
-    op.create_table(
-        "workouts",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("plan_id", sa.Uuid(), nullable=False),
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.Column("structure_key", sa.Text(), nullable=False),
-        sa.Column("level", sa.Integer(), nullable=False),
-        sa.Column("duration_s", sa.Integer(), nullable=False),
-        sa.Column("planned_load", sa.Double(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "planned",
-                "done",
-                "missed",
-                "skipped",
-                "moved",
-                name="workoutstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("is_key", sa.Boolean(), nullable=False),
-        sa.Column("is_pinned", sa.Boolean(), nullable=False),
-        sa.Column("moved_from", sa.Date(), nullable=True),
-        sa.Column(
-            "device_sync_state",
-            sa.Enum(
-                "pending",
-                "sent",
-                "failed",
-                "off",
-                name="devicesyncstate",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("manual_ride_id", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["plan_id"], ["plans.id"], name=op.f("fk_workouts_plan_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_workouts_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_workouts")),
-    )
-    op.create_index(op.f("ix_workouts_plan_id"), "workouts", ["plan_id"], unique=False)
-    op.create_index(op.f("ix_workouts_user_id_date"), "workouts", ["user_id", "date"], unique=False)
     # ### end Alembic commands ###
 
 
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
-    op.drop_index(op.f("ix_workouts_user_id_date"), table_name="workouts")
-    op.drop_index(op.f("ix_workouts_plan_id"), table_name="workouts")
-    op.drop_table("workouts")
     op.drop_index(op.f("ix_recording_samples_user_id"), table_name="recording_samples")
     op.drop_table("recording_samples")
     op.drop_index(op.f("ix_ride_recordings_user_id_start_at"), table_name="ride_recordings")
@@ -723,20 +723,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ride_archive_files_user_id"), table_name="ride_archive_files")
     op.drop_index(op.f("ix_ride_archive_files_ride_id"), table_name="ride_archive_files")
     op.drop_table("ride_archive_files")
+    op.drop_index(op.f("ix_personal_bests_user_id_date"), table_name="personal_bests")
+    op.drop_table("personal_bests")
+    op.drop_index(op.f("ix_rides_workout_id"), table_name="rides")
+    op.drop_index(op.f("ix_rides_user_id_start_at"), table_name="rides")
+    op.drop_index(op.f("ix_rides_user_id_date"), table_name="rides")
+    op.drop_table("rides")
+    op.drop_index(op.f("ix_workouts_user_id_date"), table_name="workouts")
+    op.drop_index(op.f("ix_workouts_plan_id"), table_name="workouts")
+    op.drop_table("workouts")
     op.drop_index(op.f("ix_ride_archive_chunks_user_id"), table_name="ride_archive_chunks")
     op.drop_table("ride_archive_chunks")
     op.drop_index(op.f("ix_plans_user_id_status"), table_name="plans")
     op.drop_index(op.f("ix_plans_goal_event_id"), table_name="plans")
     op.drop_table("plans")
-    op.drop_index(op.f("ix_personal_bests_user_id_date"), table_name="personal_bests")
-    op.drop_table("personal_bests")
     op.drop_table("unavailable_periods")
     op.drop_index(op.f("ix_threshold_entries_user_id"), table_name="threshold_entries")
     op.drop_table("threshold_entries")
-    op.drop_index(op.f("ix_rides_workout_id"), table_name="rides")
-    op.drop_index(op.f("ix_rides_user_id_start_at"), table_name="rides")
-    op.drop_index(op.f("ix_rides_user_id_date"), table_name="rides")
-    op.drop_table("rides")
     op.drop_index(op.f("ix_ride_archives_user_id_created_at"), table_name="ride_archives")
     op.drop_index(op.f("ix_ride_archives_status_updated_at"), table_name="ride_archives")
     op.drop_table("ride_archives")

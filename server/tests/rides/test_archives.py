@@ -14,6 +14,12 @@ from tests.support.rides import list_rides, upload_file
 DAILY_RIDES = {f"{day}.fit": build_fit(start_at=get_time(-day * 86400)) for day in range(12)}
 
 
+@pytest.fixture
+def ten_files_per_job(monkeypatch):
+    monkeypatch.setattr(import_archive, "MAX_BATCH_FILE_COUNT", 10)
+    monkeypatch.setattr(import_archive, "JOB_DURATION_S", 0)
+
+
 def upload_archive(rider, content_by_name):
     return upload_file(rider, build_zip(content_by_name), "export.zip", "/ride-archives").json()
 
@@ -49,8 +55,8 @@ def test_each_file_gets_its_own_result(rider, run_jobs):
     }
 
 
-def test_progress_is_reported_between_jobs(rider, services, monkeypatch):
-    monkeypatch.setattr(import_archive, "JOB_DURATION_S", 0)
+@pytest.mark.usefixtures("ten_files_per_job")
+def test_progress_is_reported_between_jobs(rider, services):
     archive = upload_archive(rider, DAILY_RIDES)
 
     import_archive.import_archive(services, archive["id"])
@@ -63,8 +69,8 @@ def test_progress_is_reported_between_jobs(rider, services, monkeypatch):
     )
 
 
+@pytest.mark.usefixtures("ten_files_per_job")
 def test_import_continues_across_jobs_and_chunks(rider, run_jobs, monkeypatch):
-    monkeypatch.setattr(import_archive, "JOB_DURATION_S", 0)
     monkeypatch.setattr(archives, "CHUNK_BYTES", 500)
     upload_archive(rider, DAILY_RIDES)
 

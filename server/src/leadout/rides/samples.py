@@ -18,7 +18,11 @@ def compress_streams(streams: RideStreams) -> bytes:
     return zlib.compress(table.tobytes(), COMPRESSION_LEVEL)
 
 
+def decompress_streams(content: bytes) -> RideStreams:
+    table = np.frombuffer(zlib.decompress(content), dtype=SAMPLE_TYPE)
+    return RideStreams(*np.split(table, len(CHANNEL_NAMES)))
+
+
 def load_streams(ride: Ride) -> RideStreams:
     """Return the streams of the ride's best recording. A manual ride's have length 0."""
-    content = zlib.decompress(ride.ranked_recordings[0].samples.compressed_streams)
-    return RideStreams(*np.split(np.frombuffer(content, dtype=SAMPLE_TYPE), len(CHANNEL_NAMES)))
+    return decompress_streams(ride.ranked_recordings[0].samples.compressed_streams)

@@ -3,6 +3,7 @@
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from copy import copy
 from itertools import islice
 from tempfile import TemporaryFile
 from typing import IO
@@ -28,7 +29,9 @@ from leadout.rides.models import ArchiveFile, ArchiveStatus, FileOutcome, RideAr
 from leadout.rides.recordings import StoredRide, clean_name
 from leadout.workflows.ingest_ride import apply_history, store_ride
 
-BATCH_FILE_COUNT = 10
+# Every batch makes the rider's open apps refetch, so quick files go in larger batches.
+BATCH_DURATION_S = 3
+MAX_BATCH_FILE_COUNT = 5000
 # After this long the job enqueues itself again, so that other riders' jobs get a worker.
 JOB_DURATION_S = 60
 MAX_ATTEMPT_COUNT = 5
@@ -72,9 +75,9 @@ def _import_entries(
     services: Services, archive_id: UUID, file: IO[bytes], start_index: int
 ) -> None:
     deadline_s = time.monotonic() + JOB_DURATION_S
-    decoded_entries = map(_decode_entry, islice(iterate_entries(file), start_index, None))
+    entries = islice(iterate_entries(file), start_index, None)
     # Decoding, the slow part, happens before the rider is locked.
-    while batch := list(islice(decoded_entries, BATCH_FILE_COUNT)):
+    while batch := _decode_batch(entries):
         with _lock_archive(services, archive_id) as (context, user, archive):
             if archive.processed_count != start_index:
                 raise ObsoleteJobError
@@ -87,13 +90,23 @@ def _import_entries(
                 return
 
 
+def _decode_batch(entries: Iterator[ArchiveEntry]) -> list[DecodedEntry]:
+    deadline_s = time.monotonic() + BATCH_DURATION_S
+    batch = []
+    for entry in islice(entries, MAX_BATCH_FILE_COUNT):
+        batch.append(_decode_entry(entry))
+        if time.monotonic() > deadline_s:
+            break
+    return batch
+
+
 def _decode_entry(entry: ArchiveEntry) -> DecodedEntry:
     try:
         content = entry.read_content()
         return entry.name, build_file_input(content, read_activity(content))
     except RideFileError as error:
-        # A traceback would keep the file's content in memory for the whole batch.
-        return entry.name, error.with_traceback(None)
+        # The copy has no traceback, which would keep the file in memory for the whole batch.
+        return entry.name, copy(error)
 
 
 def _store_batch(
