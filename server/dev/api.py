@@ -5,6 +5,7 @@ import uvicorn
 from fastapi import FastAPI
 
 from dev import routes
+from dev.platforms import routes as platform_routes
 from dev.services import create_dev_services
 from dev.settings import API_PORT, HOST
 from leadout.core.logs import configure_logging
@@ -17,6 +18,7 @@ def create_dev_app() -> FastAPI:
     email_validator.TEST_ENVIRONMENT = True
     app = create_app(create_dev_services())
     app.include_router(routes.router, include_in_schema=False)
+    app.include_router(platform_routes.router, include_in_schema=False)
     return app
 
 

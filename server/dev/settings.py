@@ -5,6 +5,7 @@ import os
 from pydantic import SecretStr
 from sqlalchemy import make_url
 
+from dev.platforms.settings import build_platform_settings
 from leadout.settings import RateLimitSettings, Settings, SmtpSettings
 
 HOST = "127.0.0.1"
@@ -13,6 +14,7 @@ PREVIEW_PORT = int(os.environ.get("PREVIEW_PORT", "5173"))
 STAND_IN_PORT = API_PORT + 100
 SMTP_PORT = API_PORT + 101
 STAND_IN_URL = f"http://{HOST}:{STAND_IN_PORT}"
+PLATFORMS_URL = f"{STAND_IN_URL}/platforms"
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/leadout")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
 
@@ -30,6 +32,7 @@ def create_dev_settings(database_url: str = DATABASE_URL) -> Settings:
         smtp=SmtpSettings(
             host=HOST, port=SMTP_PORT, security="none", sender="Leadout <hello@leadout.example>"
         ),
+        platforms=build_platform_settings(PLATFORMS_URL),
         rate_limits=RateLimitSettings(
             sign_in_requests_per_address_per_hour=1_000_000,
             requests_per_rider_per_minute=1_000_000,

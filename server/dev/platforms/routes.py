@@ -1,0 +1,58 @@
+"""Development API routes that forward a rider's dev controls to a platform's stand-in."""
+
+from typing import Literal
+
+import httpx
+
+from dev.platforms.stand_in import Json
+from leadout.accounts.schemas import Email
+from leadout.accounts.users import find_user_by_email
+from leadout.connections.grants import request_catch_up
+from leadout.connections.models import Connection
+from leadout.connections.platforms.registry import find_provider_settings
+from leadout.connections.providers import Provider
+from leadout.connections.queries import get_connection
+from leadout.core.context import Context
+from leadout.core.errors import ConflictError, NotFoundError
+from leadout.routes.http import RequestContext, create_router
+
+router = create_router("dev")
+
+
+@router.get("/dev/platforms/{provider}/calendar")
+def get_platform_calendar(context: RequestContext, provider: Provider, email: Email) -> Json:
+    connection = get_rider_connection(context, provider, email)
+    return call_control(context, connection, "GET", "calendar").json()
+
+
+@router.post("/dev/platforms/{provider}/{control}", status_code=204)
+def run_platform_control(
+    context: RequestContext,
+    provider: Provider,
+    control: Literal["rides", "expiry", "revocation", "fault"],
+    email: Email,
+    body: Json | None = None,
+) -> None:
+    connection = get_rider_connection(context, provider, email)
+    call_control(context, connection, "POST", control, body or {})
+    if control != "rides":
+        # Leadout notices the change at once, instead of at its next call to the platform.
+        request_catch_up(context, connection)
+
+
+def get_rider_connection(context: Context, provider: Provider, email: str) -> Connection:
+    user = find_user_by_email(context, email)
+    if user is None:
+        raise NotFoundError("not_found", f"No rider has the email {email}.")
+    return get_connection(context, user, provider)
+
+
+def call_control(
+    context: Context, connection: Connection, method: str, control: str, body: Json | None = None
+) -> httpx.Response:
+    api_url = find_provider_settings(context.settings, connection.provider).api_url
+    url = f"{api_url}/controls/{connection.grant.account_id}/{control}"
+    response = httpx.request(method, url, json=body)
+    if response.is_error:
+        raise ConflictError("stand_in_error", response.text)
+    return response

@@ -1,0 +1,1 @@
+"""Workout encoders, one module per format."""

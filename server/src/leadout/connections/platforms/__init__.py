@@ -1,0 +1,1 @@
+"""HTTP clients of the platforms. They know nothing of the database."""

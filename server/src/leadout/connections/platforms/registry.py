@@ -1,0 +1,61 @@
+"""Selects the settings and the clients of a provider."""
+
+from leadout.connections.platforms.errors import PlatformError
+from leadout.connections.platforms.garmin import GarminClient
+from leadout.connections.platforms.garmin_calendar import GarminCalendar
+from leadout.connections.platforms.interfaces import CalendarClient, PlatformClient
+from leadout.connections.platforms.oauth import OAuthClient
+from leadout.connections.platforms.session import AccessTokenSource, PlatformSession
+from leadout.connections.platforms.strava import StravaClient
+from leadout.connections.platforms.transport import Transport
+from leadout.connections.platforms.wahoo import WahooClient
+from leadout.connections.platforms.wahoo_calendar import WahooCalendar
+from leadout.connections.providers import Provider
+from leadout.core.services import Services
+from leadout.settings import Settings
+from leadout.settings.platforms import ProviderSettings
+
+CLIENT_CLASSES: dict[Provider, type[PlatformClient]] = {
+    Provider.STRAVA: StravaClient,
+    Provider.GARMIN: GarminClient,
+    Provider.WAHOO: WahooClient,
+}
+CALENDAR_CLASSES: dict[Provider, type[CalendarClient]] = {
+    Provider.GARMIN: GarminCalendar,
+    Provider.WAHOO: WahooCalendar,
+}
+
+
+def find_provider_settings(settings: Settings, provider: Provider) -> ProviderSettings | None:
+    provider_settings: ProviderSettings | None = getattr(settings.platforms, provider)
+    return provider_settings
+
+
+def create_oauth_client(services: Services, provider: Provider) -> OAuthClient:
+    return OAuthClient(
+        settings=_get_provider_settings(services, provider),
+        transport=_create_transport(services, provider),
+        scope=CLIENT_CLASSES[provider].scope,
+        has_pkce=CLIENT_CLASSES[provider].has_pkce,
+    )
+
+
+def create_platform_session(
+    services: Services, provider: Provider, get_access_token: AccessTokenSource
+) -> PlatformSession:
+    settings = _get_provider_settings(services, provider)
+    return PlatformSession(settings, _create_transport(services, provider), get_access_token)
+
+
+def _get_provider_settings(services: Services, provider: Provider) -> ProviderSettings:
+    provider_settings = find_provider_settings(services.settings, provider)
+    if provider_settings is None:
+        raise PlatformError(f"provider={provider} has no credentials")
+    return provider_settings
+
+
+def _create_transport(services: Services, provider: Provider) -> Transport:
+    return Transport(
+        services.settings.platforms.request_timeout_s,
+        lambda headers: CLIENT_CLASSES[provider].read_retry_after_s(headers, services.clock.now()),
+    )

@@ -1,0 +1,65 @@
+"""Send to device, and the workout files for riders without a device platform."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import update
+
+from leadout.accounts.models import User
+from leadout.connections.device_workouts import build_device_workout, require_ride
+from leadout.connections.exports.fit_workout import encode_fit_workout
+from leadout.connections.exports.zwo_workout import encode_zwo_workout
+from leadout.connections.models import CalendarEntry
+from leadout.connections.queries import list_device_connections
+from leadout.connections.schemas import ExportFormat
+from leadout.core.context import Context
+from leadout.core.errors import ConflictError
+from leadout.notifications.updates import publish_update
+from leadout.plans.device_sync import request_device_sync
+from leadout.plans.models import DeviceSyncState
+from leadout.plans.workouts import get_visible_workout
+
+
+@dataclass(frozen=True)
+class WorkoutFile:
+    name: str
+    media_type: str
+    content: bytes
+
+
+def send_workout(context: Context, user: User, workout_id: UUID) -> None:
+    """Send the workout even if it was sent before: the rider may have deleted that copy."""
+    workout = get_visible_workout(context, user, workout_id)
+    require_ride(workout)
+    if user.external_plan:
+        raise ConflictError(
+            "external_plan", "Your plan lives in another app, so Leadout sends no workouts."
+        )
+    if not workout.is_pending or workout.date < user.get_local_date(context.now):
+        raise ConflictError("workout_not_upcoming", "Only an upcoming workout can be sent.")
+    connections = list_device_connections(context, user)
+    grant_ids = [item.grant_id for item in connections if not item.grant.is_expired]
+    if not grant_ids:
+        raise ConflictError("no_device", "Connect Garmin Connect or Wahoo to send workouts.")
+
+    context.session.execute(
+        update(CalendarEntry)
+        .where(CalendarEntry.grant_id.in_(grant_ids), CalendarEntry.workout_id == workout.id)
+        .values(content_hash=None)
+    )
+    workout.device_sync_state = DeviceSyncState.PENDING
+    request_device_sync(context, user)
+    publish_update(context, user.id, "plan")
+
+
+def build_workout_file(
+    context: Context, user: User, workout_id: UUID, export_format: ExportFormat
+) -> WorkoutFile:
+    workout = get_visible_workout(context, user, workout_id)
+    require_ride(workout)
+    device_workout = build_device_workout(workout, user)
+    name = f"leadout-{workout.date}-{workout.content.type}.{export_format}"
+    if export_format is ExportFormat.FIT:
+        content = encode_fit_workout(device_workout, context.now)
+        return WorkoutFile(name, "application/vnd.ant.fit", content)
+    return WorkoutFile(name, "application/xml", encode_zwo_workout(device_workout))

@@ -1,0 +1,60 @@
+import pytest
+import vobject
+
+from dev.platforms.expected_calendar import list_upcoming_rides
+from tests.support.platforms import apply_edit
+
+
+@pytest.fixture
+def feed_url(rider, workout):
+    return rider.post("/calendar-feed").json()["url"]
+
+
+def read_events(client, feed_url):
+    return vobject.readOne(client.get(feed_url).text, validate=True).contents.get("vevent", [])
+
+
+def test_there_is_no_feed_until_the_rider_asks(rider):
+    assert rider.get("/calendar-feed").json() == {"url": None}
+
+
+def test_the_feed_holds_the_visible_plan_and_no_more(rider, client, feed_url):
+    events = [
+        (str(event.dtstart.value), event.summary.value.split(" · ")[0])
+        for event in read_events(client, feed_url)
+    ]
+
+    assert events == [(item["date"], item["name"]) for item in list_upcoming_rides(rider)]
+    assert events[-1][0] <= "2027-04-25"
+
+
+def test_a_moved_workout_keeps_its_uid(rider, client, workout, feed_url):
+    uid = read_events(client, feed_url)[0].uid.value
+
+    apply_edit(rider, workout, "move", date="2027-04-14")
+
+    event = read_events(client, feed_url)[0]
+    assert (event.uid.value, str(event.dtstart.value)) == (uid, "2027-04-14")
+
+
+def test_a_skipped_workout_leaves_the_feed(rider, client, workout, feed_url):
+    apply_edit(rider, workout, "skip")
+
+    assert workout["id"] not in client.get(feed_url).text
+
+
+def test_an_external_plan_empties_the_feed(rider, client, feed_url):
+    rider.put("/me", json={"externalPlan": True})
+
+    assert read_events(client, feed_url) == []
+
+
+def test_asking_again_keeps_the_address(rider, feed_url):
+    assert rider.post("/calendar-feed").json()["url"] == feed_url
+
+
+def test_a_revoked_address_never_works_again(rider, client, feed_url):
+    rider.delete("/calendar-feed")
+    rider.post("/calendar-feed")
+
+    assert client.get(feed_url).status_code == 404

@@ -1,0 +1,134 @@
+from sqlalchemy import func, select
+
+from dev.platforms.expected_calendar import build_expected_calendar
+from dev.platforms.stand_in import Fault
+from leadout.connections.models import PlatformGrant
+from leadout.core.context import open_context
+from tests.support.platforms import get_connection, list_rides
+
+
+def count_grants(services):
+    with open_context(services) as context:
+        return context.session.scalar(select(func.count(PlatformGrant.id)))
+
+
+def test_disconnecting_revokes_and_deletes_the_tokens(
+    rider, services, platform, connect, run_until_idle
+):
+    connect(platform)
+
+    rider.delete(f"/connections/{platform.provider}").raise_for_status()
+    run_until_idle()
+
+    assert platform.account.refresh_token is None
+    assert count_grants(services) == 0
+
+
+def test_disconnecting_deletes_only_the_rides_that_it_announced(rider, strava, garmin, connect):
+    for hours_ago in (2, 26, 50):
+        strava.add_ride(hours_ago)
+    garmin.add_ride(hours_ago=2, should_notify=False)
+    connect(strava)
+    connect(garmin)
+    assert rider.get("/connections/strava/removal").json() == {"rideCount": 2}
+
+    rider.delete("/connections/strava")
+
+    assert [ride["source"] for ride in list_rides(rider)] == ["garmin"]
+
+
+def test_disconnecting_clears_the_device_calendar(rider, workout, device, connect, run_until_idle):
+    connect(device)
+
+    rider.delete(f"/connections/{device.provider}")
+    run_until_idle()
+
+    assert device.list_calendar() == []
+    assert rider.get(f"/workouts/{workout['id']}").json()["deviceSyncState"] == "off"
+
+
+def test_a_revocation_outlasts_an_outage(rider, strava, connect, run_until_idle, advance_time):
+    connect(strava)
+    strava.fail_once(Fault.SERVER_ERROR, "POST", "/oauth/revoke")
+    rider.delete("/connections/strava").raise_for_status()
+    run_until_idle()
+
+    advance_time(seconds=15)
+
+    assert strava.account.refresh_token is None
+
+
+def test_reconnecting_cancels_a_waiting_revocation(rider, workout, device, connect, advance_time):
+    connect(device)
+    rider.delete(f"/connections/{device.provider}")
+
+    connect(device)
+    advance_time(hours=12)
+
+    assert get_connection(rider, device)["status"] == "connected"
+    assert device.list_calendar() == build_expected_calendar(rider)
+
+
+def test_deleting_the_account_revokes_every_token(
+    rider, services, workout, platforms, connect, run_until_idle
+):
+    for platform in platforms.values():
+        connect(platform)
+
+    rider.delete("/me").raise_for_status()
+    run_until_idle()
+
+    assert {platform.account.refresh_token for platform in platforms.values()} == {None}
+    assert count_grants(services) == 0
+
+
+def test_a_revocation_on_the_platform_expires_the_connection(
+    rider, garmin, connect, run_until_idle
+):
+    connect(garmin)
+
+    garmin.stand_in.revoke_access(garmin.account)
+    run_until_idle()
+
+    connection = get_connection(rider, garmin)
+    assert (connection["status"], connection["disconnectsAt"]) == (
+        "expired",
+        "2027-04-19T09:00:00Z",
+    )
+
+
+def test_rides_are_deleted_a_week_after_a_revocation(
+    rider, strava, connect, run_until_idle, advance_time
+):
+    strava.add_ride()
+    connect(strava)
+    strava.stand_in.revoke_access(strava.account)
+    run_until_idle()
+
+    advance_time(days=7)
+
+    assert list_rides(rider) == []
+    assert get_connection(rider, strava)["status"] == "disconnected"
+
+
+def test_an_expiry_without_a_revocation_keeps_the_rides(rider, strava, connect, advance_time):
+    strava.add_ride()
+    connect(strava)
+    strava.account.invalidate_tokens()
+    advance_time(days=1)
+
+    advance_time(days=60)
+
+    assert len(list_rides(rider)) == 1
+
+
+def test_a_revocation_that_strava_does_not_confirm_changes_nothing(
+    rider, strava, connect, run_until_idle, advance_time
+):
+    connect(strava)
+    strava.stand_in.notify_revocation(strava.account)
+    run_until_idle()
+
+    advance_time(days=7)
+
+    assert get_connection(rider, strava)["status"] == "connected"

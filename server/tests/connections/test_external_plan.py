@@ -1,0 +1,45 @@
+import pytest
+
+from dev.platforms.expected_calendar import build_expected_calendar
+from tests.support.platforms import apply_edit, list_rides
+
+
+@pytest.fixture(autouse=True)
+def enable_external_plan(rider, workout, device, connect, run_until_idle):
+    connect(device)
+    rider.put("/me", json={"externalPlan": True}).raise_for_status()
+    run_until_idle()
+
+
+def test_acceptance_11_an_edited_workout_is_not_pushed_and_its_state_is_off(
+    rider, workout, device, run_until_idle
+):
+    device.stand_in.request_count = 0
+
+    apply_edit(rider, workout, "shorten", durationS=2400)
+    run_until_idle()
+
+    assert device.stand_in.request_count == 0
+    assert rider.get(f"/workouts/{workout['id']}").json()["deviceSyncState"] == "off"
+
+
+def test_future_workouts_leave_the_calendar(device):
+    assert device.account.schedules == device.account.definitions == {}
+
+
+def test_send_to_device_is_refused(rider, workout):
+    assert rider.post(f"/workouts/{workout['id']}/send").json()["code"] == "external_plan"
+
+
+def test_imports_continue(rider, device, run_until_idle):
+    device.add_ride()
+    run_until_idle()
+
+    assert len(list_rides(rider)) == 1
+
+
+def test_turning_it_off_sends_the_plan_again(rider, device, run_until_idle):
+    rider.put("/me", json={"externalPlan": False})
+    run_until_idle()
+
+    assert device.list_calendar() == build_expected_calendar(rider) != []
