@@ -4,9 +4,10 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from leadout.training.fitness import FitnessDay
-from leadout.training.planner.dates import ONE_DAY, format_date
+from leadout.training.planner.dates import format_date
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.events import Event, Priority
+from leadout.training.planner.forecast import project_race_morning
 from leadout.training.planner.state import PlannerState, ScheduledWorkout, WorkoutStatus
 from leadout.training.workouts import format_duration
 
@@ -78,11 +79,6 @@ def compute_race_day_effect(state: PlannerState, candidate: Candidate) -> RaceDa
         project_race_morning(Draft(state), event),
         project_race_morning(Draft(candidate.state), event),
     )
-
-
-def project_race_morning(draft: Draft, event: Event) -> FitnessDay:
-    eve = draft.project_fitness(event.date - ONE_DAY)[-1]
-    return FitnessDay(event.date, eve.fitness, eve.fatigue, form=eve.fitness - eve.fatigue)
 
 
 def _describe_workout(workout: ScheduledWorkout) -> str:

@@ -25,6 +25,8 @@ PEAK_SHARE = 0.2
 MAX_BUILD_WEEKS = 16
 MAX_PEAK_WEEKS = 6
 MIN_WEEKS_WITH_BASE = 5
+NOVICE_WEEKLY_HOURS = 2
+NOVICE_BASE_WEEKS = 3
 # A week belongs to the phase that holds its Thursday, and so most of its days.
 THURSDAY = 3
 
@@ -80,11 +82,14 @@ def outline_weeks(rider: Rider, calendar: Calendar, plan: Plan) -> list[WeekOutl
     if goal:
         phases = _list_event_phases(plan, goal, week_count)
         last_index = phases.index(Phase.TAPER) - 1
+        if rider.recent_weekly_hours < NOVICE_WEEKLY_HOURS:
+            base_count = min(NOVICE_BASE_WEEKS, last_index + 1)
+            phases[:base_count] = [Phase.BASE] * base_count
         # The taper is a rest already, so a recovery week just before it comes a week earlier.
         recovery_indexes = {
             min(index, last_index - 1) for index in recovery_indexes if index <= last_index
         } - {1}
-        test_indexes = {index for index in test_indexes if index <= last_index}
+        test_indexes = {index for index in test_indexes if index < last_index}
     else:
         block_indexes = (max(index - offset, 0) // block_size for index in range(week_count))
         phases = [
@@ -114,6 +119,12 @@ def outline_calendar(rider: Rider, calendar: Calendar) -> dict[date, WeekOutline
             if owner == plan or week.start_date not in outlines:
                 outlines[week.start_date] = week
     return outlines
+
+
+def list_recovery_mondays(rider: Rider, calendar: Calendar) -> list[date]:
+    return [
+        monday for monday, week in outline_calendar(rider, calendar).items() if week.is_recovery
+    ]
 
 
 def _get_week_index(plan: Plan, day: date) -> int:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from leadout.training.planner.dates import get_monday
 from leadout.training.planner.draft import Candidate, Draft
-from leadout.training.planner.outline import outline_calendar
+from leadout.training.planner.outline import list_recovery_mondays
 from leadout.training.planner.state import PlannerState, Rider, RideSummary, ScheduledWorkout
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import MAX_LEVEL, MIN_LEVEL, TYPE_NAMES, build_workout
@@ -81,15 +81,14 @@ def _has_level(workout: ScheduledWorkout) -> bool:
 
 
 def _list_next_workouts(draft: Draft, done: ScheduledWorkout) -> list[ScheduledWorkout]:
-    outlines = outline_calendar(draft.rider, draft.state.calendar)
-    loading_mondays = {monday for monday, week in outlines.items() if not week.is_recovery}
+    recovery_mondays = list_recovery_mondays(draft.rider, draft.state.calendar)
     workouts = [
         workout
         for workout in draft.list_upcoming()
         if workout.type is done.type
         and _has_level(workout)
         and not workout.is_pinned
-        and get_monday(workout.date) in loading_mondays
+        and get_monday(workout.date) not in recovery_mondays
         and draft.get_day(workout.date).taper_event is None
     ]
     return workouts[:ADJUSTED_WORKOUT_COUNT]

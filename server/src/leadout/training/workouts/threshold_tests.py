@@ -5,7 +5,7 @@ from enum import StrEnum
 from leadout.training.thresholds import Thresholds
 from leadout.training.workouts.intervals import build_cooldown, build_warmup
 from leadout.training.workouts.steps import EASY, NATURAL_RPM, Effort, Step, StepRole, sum_durations
-from leadout.training.workouts.structure import MIN_LEVEL, Prescription
+from leadout.training.workouts.structure import MAX_LEVEL, MIN_LEVEL, Prescription
 
 
 class ThresholdTestKind(StrEnum):
@@ -13,9 +13,10 @@ class ThresholdTestKind(StrEnum):
     RAMP = "ramp"
 
 
+# The ramp has every step, because a rider who tests outside a plan may have no FTP yet.
 TEST_PRESCRIPTIONS = {
     ThresholdTestKind.THRESHOLD_HR: Prescription("test_threshold_hr", MIN_LEVEL, 3300),
-    ThresholdTestKind.RAMP: Prescription("test_ramp", MIN_LEVEL, 2700),
+    ThresholdTestKind.RAMP: Prescription("test_ramp", MAX_LEVEL, 2700),
 }
 MIN_TEST_DURATION_S = {ThresholdTestKind.THRESHOLD_HR: 2100, ThresholdTestKind.RAMP: 1200}
 TEST_NAMES = {
@@ -29,7 +30,9 @@ TEST_PURPOSES = {
 
 TIME_TRIAL = Effort("Test", (96, 104), (97, 103), (8, 9))
 RAMP_STEP_S = 60
-RAMP_POWER_PCT = range(58, 167, 6)
+RAMP_POWER_PCT = range(58, 203, 6)
+# A rider fails near 133% of FTP. MIN_LEVEL ends at 148%, and each level adds a step.
+RAMP_BASE_STEP_COUNT = 15
 MIN_RAMP_EASY_S = 300
 RAMP_MAX_HR_PCT = 108
 TYPICAL_FTP_W_PER_KG = 2.5
@@ -41,10 +44,10 @@ def estimate_ftp(thresholds: Thresholds) -> float:
     return thresholds.ftp_w or (thresholds.weight_kg or TYPICAL_WEIGHT_KG) * TYPICAL_FTP_W_PER_KG
 
 
-def build_test_steps(kind: ThresholdTestKind, duration_s: int) -> list[Step]:
-    """Return the fixed protocol, with the rest of duration_s as warm-up and cool-down."""
-    main = _build_ramp(duration_s) if kind is ThresholdTestKind.RAMP else _build_time_trial()
-    spare_s = duration_s - sum_durations(main)
+def build_test_steps(kind: ThresholdTestKind, prescription: Prescription) -> list[Step]:
+    """Return the fixed protocol, with the rest of the time as warm-up and cool-down."""
+    main = _build_ramp(prescription) if kind is ThresholdTestKind.RAMP else _build_time_trial()
+    spare_s = prescription.duration_s - sum_durations(main)
     warmup_s = spare_s * 3 // 5
     if kind is ThresholdTestKind.RAMP:
         warmup = [Step(warmup_s, EASY, StepRole.WARMUP, "Spin easily before the test")]
@@ -62,9 +65,9 @@ def _build_time_trial() -> list[Step]:
     ]
 
 
-def _build_ramp(duration_s: int) -> list[Step]:
-    """A rider at their FTP fails near 133% of it. The later steps measure an improvement."""
-    powers_pct = RAMP_POWER_PCT[: (duration_s - MIN_RAMP_EASY_S) // RAMP_STEP_S]
+def _build_ramp(prescription: Prescription) -> list[Step]:
+    fitting_count = (prescription.duration_s - MIN_RAMP_EASY_S) // RAMP_STEP_S
+    powers_pct = RAMP_POWER_PCT[: min(RAMP_BASE_STEP_COUNT + prescription.level, fitting_count)]
     cue = "Stay seated, and end the test when you cannot hold the pace"
     return [
         Step(

@@ -57,7 +57,7 @@ TYPICAL_RPE = {
 }
 TEST_RPE = 8
 # Riders rate an endurance ride one point higher from this duration on.
-TIRING_DURATION_S = 9000
+TIRING_DURATION_S = 7200
 TEST_KINDS = {prescription.structure_key: kind for kind, prescription in TEST_PRESCRIPTIONS.items()}
 
 
@@ -135,7 +135,7 @@ def build_workout(prescription: Prescription) -> Workout:
 
 def _build_test(prescription: Prescription) -> Workout:
     kind = TEST_KINDS[prescription.structure_key]
-    steps = tuple(build_test_steps(kind, prescription.duration_s))
+    steps = tuple(build_test_steps(kind, prescription))
     return Workout(
         WorkoutType.THRESHOLD,
         TEST_NAMES[kind],

@@ -35,9 +35,9 @@ class Increase:
         return max(weekly_hours * self.share, self.hours)
 
 
-STARTING_INCREASE = Increase(0.15, 1.5)
+STARTING_INCREASE = Increase(0.2, 1.5)
 MAX_FIRST_WEEK_INCREASE = Increase(0.3, 2)
-WEEKLY_INCREASE = Increase(0.05, 0.4)
+WEEKLY_INCREASE = Increase(0.06, 0.4)
 MAX_SEASON_INCREASE = Increase(0.6, 7)
 
 

@@ -9,22 +9,24 @@ from dataclasses import dataclass
 from datetime import date
 from itertools import combinations
 
+from leadout.training.fitness import LOAD_PER_HOUR
 from leadout.training.load import SECONDS_PER_HOUR
 from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, list_week_dates
 from leadout.training.planner.days import MIN_RIDE_S
 from leadout.training.planner.draft import Draft
+from leadout.training.planner.generation.budget import Budget
 from leadout.training.planner.outline import WeekOutline
 from leadout.training.workouts.variants import DURATION_STEP_S
 
 MIN_LONG_RIDE_S = 7200
 ADEQUATE_HARD_RIDE_S = 2400
-AMPLE_HARD_RIDE_S = 5400
+AMPLE_HARD_RIDE_S = 3600
 AMPLE_LONG_RIDE_S = 18000
 MIN_RIDE_COUNT = 3
 # A week of more hours than each of these has one more ride.
 RIDE_COUNT_HOURS = (4, 6.5, 10)
-NOVICE_WEEKLY_HOURS = 2
-NOVICE_WEEK_COUNT = 4
+# A week needs more hours than these for a second and a third hard workout.
+HARD_COUNT_HOURS = (3, 4)
 # By weekday, from Monday. Higher is better.
 HARD_DAY_PREFERENCE = (1, 5, 3, 4, 1, 2, 0)
 EASY_DAY_PREFERENCE = (0, 3, 4, 2, 1, 6, 5)
@@ -39,15 +41,15 @@ class WeekLayout:
     long_date: date | None
 
 
-def lay_out_week(draft: Draft, week: WeekOutline, duration_s: float) -> WeekLayout:
-    """Return the layout of a week with about duration_s of workouts."""
+def lay_out_week(draft: Draft, week: WeekOutline, budget: Budget) -> WeekLayout:
     days = [draft.get_day(day) for day in list_week_dates(week.start_date)]
     capacity_s = {
         day.date: max(day.usual_s, day.available_s) // DURATION_STEP_S * DURATION_STEP_S
         for day in days
         if max(day.usual_s, day.available_s) >= MIN_RIDE_S and not day.has_club_ride
     }
-    hard_dates = _choose_hard_dates(draft, week, capacity_s)
+    hard_count = _count_hard_workouts(draft, week, capacity_s, budget.duration_s / SECONDS_PER_HOUR)
+    hard_dates = _choose_hard_dates(draft, week, capacity_s, hard_count)
     easy_dates = sorted(
         (day for day in capacity_s if day not in hard_dates),
         key=lambda day: (capacity_s[day], EASY_DAY_PREFERENCE[day.weekday()]),
@@ -55,37 +57,44 @@ def lay_out_week(draft: Draft, week: WeekOutline, duration_s: float) -> WeekLayo
     )
     ranked = [*hard_dates, *easy_dates]
     club_rides = [event for day in days for event in day.events if event.is_club_ride]
-    ride_count = MIN_RIDE_COUNT + bisect_left(RIDE_COUNT_HOURS, duration_s / SECONDS_PER_HOUR)
-    ride_count = min(ride_count, DAYS_PER_WEEK - 1 - len(club_rides))
-    while (
-        ride_count < len(ranked)
-        and sum(capacity_s[day] for day in ranked[:ride_count]) < duration_s
-    ):
-        ride_count += 1
+    expected_s = min(
+        budget.duration_s, budget.load / LOAD_PER_HOUR[draft.rider.target_mode] * SECONDS_PER_HOUR
+    )
+    ride_count = _count_rides([capacity_s[day] for day in ranked], expected_s, len(club_rides))
     long_date = max([*easy_dates, *hard_dates], key=capacity_s.__getitem__, default=None)
     if any(event.expected_duration_s >= MIN_LONG_RIDE_S for event in club_rides):
         long_date = None
     return WeekLayout({day: capacity_s[day] for day in ranked[:ride_count]}, hard_dates, long_date)
 
 
-def _count_hard_workouts(draft: Draft, week: WeekOutline, capacity_s: dict[date, int]) -> int:
-    is_novice = draft.rider.recent_weekly_hours < NOVICE_WEEKLY_HOURS
-    limit = 1 if is_novice and week.index < NOVICE_WEEK_COUNT else draft.rider.max_hard_days
-    count = limit - sum(
-        draft.get_day(day).has_hard_event for day in list_week_dates(week.start_date)
-    )
+def _count_rides(capacities_s: list[int], duration_s: float, club_ride_count: int) -> int:
+    """The week keeps a rest day unless duration_s does not fit without it."""
+    count = MIN_RIDE_COUNT + bisect_left(RIDE_COUNT_HOURS, duration_s / SECONDS_PER_HOUR)
+    count = max(min(count, DAYS_PER_WEEK - 1 - club_ride_count), 0)
+    while count < len(capacities_s) and sum(capacities_s[:count]) < duration_s:
+        count += 1
+    return count
+
+
+def _count_hard_workouts(
+    draft: Draft, week: WeekOutline, capacity_s: dict[date, int], hours: float
+) -> int:
+    event_count = sum(draft.get_day(day).has_hard_event for day in list_week_dates(week.start_date))
+    count = draft.rider.max_hard_days - event_count
+    if not week.is_recovery:
+        count = min(count, 1 + bisect_left(HARD_COUNT_HOURS, hours))
     if len(capacity_s) > 1 and max(capacity_s.values()) >= MIN_LONG_RIDE_S:
         count = min(count, len(capacity_s) - 1)
     return max(count, 0)
 
 
 def _choose_hard_dates(
-    draft: Draft, week: WeekOutline, capacity_s: dict[date, int]
+    draft: Draft, week: WeekOutline, capacity_s: dict[date, int], max_count: int
 ) -> tuple[date, ...]:
     eligible = [day for day in capacity_s if _is_eligible_for_hard_work(draft, day)]
     options = [
         dates
-        for count in range(_count_hard_workouts(draft, week, capacity_s) + 1)
+        for count in range(max_count + 1)
         for dates in combinations(eligible, count)
         # Monday and Sunday are adjacent once the layout repeats.
         if all(

@@ -29,7 +29,7 @@ from leadout.training.planner.generation.budget import (
 )
 from leadout.training.planner.generation.selection import WorkoutSelector
 from leadout.training.planner.generation.sizing import Rides
-from leadout.training.planner.generation.taper import apply_taper
+from leadout.training.planner.generation.taper import Taper
 from leadout.training.planner.generation.week import WeekDesigner, sum_club_rides
 from leadout.training.planner.outline import WeekOutline, outline_calendar
 from leadout.training.planner.ramp import limit_ramp
@@ -37,8 +37,8 @@ from leadout.training.planner.state import PlannerState
 from leadout.training.workouts.variants import DURATION_STEP_S, resize_prescription
 
 # A fitter rider keeps more Load in a recovery week, or it would undo the block's gain.
-RECOVERY_FITNESS = (60, 160)
-RECOVERY_LOAD_SHARES = (0.59, 0.65)
+RECOVERY_FITNESS = (60, 160, 220)
+RECOVERY_LOAD_SHARES = (0.59, 0.65, 0.675)
 MIN_RECOVERY_LOAD_SHARE = 0.55
 RECOVERY_TIME_SHARE = 0.9
 CONSOLIDATION_DAYS = 38
@@ -80,7 +80,7 @@ class SeasonGenerator:
         for day in dates:
             event = draft.get_day(day).taper_event
             if event and event.date == day + ONE_DAY:
-                apply_taper(draft, event, self._untapered_rides)
+                Taper(draft, event, self._untapered_rides).apply()
         for plan in draft.state.calendar.plans:
             if plan.start_date >= draft.today and plan.start_date + ONE_WEEK - ONE_DAY in dates:
                 _limit_first_week(draft, plan)

@@ -9,13 +9,13 @@ from leadout.training.planner.state import Rider
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import (
     MAX_LEVEL,
+    MIN_LEVEL,
     TEST_PRESCRIPTIONS,
     Prescription,
     ThresholdTestKind,
     WorkoutType,
     get_min_duration,
 )
-from leadout.training.workouts.variants import resize_prescription
 
 SWEETSPOT, THRESHOLD = WorkoutType.SWEETSPOT, WorkoutType.THRESHOLD
 VO2, ANAEROBIC = WorkoutType.VO2, WorkoutType.ANAEROBIC
@@ -106,5 +106,5 @@ def select_test(rider: Rider, available_s: int) -> Prescription | None:
         kinds.insert(0, ThresholdTestKind.THRESHOLD_HR)
     for test in (TEST_PRESCRIPTIONS[kind] for kind in kinds):
         if available_s >= get_min_duration(test.structure_key):
-            return resize_prescription(test, min(test.duration_s, available_s))
+            return Prescription(test.structure_key, MIN_LEVEL, min(test.duration_s, available_s))
     return None

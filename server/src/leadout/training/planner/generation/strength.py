@@ -14,15 +14,17 @@ SESSION_S = 1200
 SHORT_SESSION_S = 900
 MIN_DAY_FOR_FULL_SESSION_S = 4500
 MIN_SHARED_DAY_S = 2100
+MIN_WEEK_FOR_TWO_SESSIONS_S = 10800
 
 
 def place_strength_sessions(
-    draft: Draft, week: WeekOutline, layout: WeekLayout
+    draft: Draft, week: WeekOutline, layout: WeekLayout, duration_s: float
 ) -> dict[date, Prescription]:
-    """Return two sessions in a base or build loading week, and one otherwise, where they fit."""
-    if not draft.rider.includes_strength:
+    """Return two sessions in base and build, one in peak, and none in a recovery week."""
+    if not draft.rider.includes_strength or week.is_recovery:
         return {}
-    is_loading = week.phase in (Phase.BASE, Phase.BUILD) and not week.is_recovery
+    has_time_for_two = duration_s >= MIN_WEEK_FOR_TWO_SESSIONS_S
+    session_count = 2 if has_time_for_two and week.phase in (Phase.BASE, Phase.BUILD) else 1
     ranked = sorted(
         (day for day in list_week_dates(week.start_date) if _accepts_session(draft, layout, day)),
         key=lambda day: (
@@ -34,7 +36,7 @@ def place_strength_sessions(
     sessions: dict[date, Prescription] = {}
     for day in ranked:
         is_spaced = all(abs(day - other) > ONE_DAY for other in sessions)
-        if is_spaced and len(sessions) < (2 if is_loading else 1):
+        if is_spaced and len(sessions) < session_count:
             key = list(CIRCUITS)[(week.index + len(sessions)) % len(CIRCUITS)]
             has_time = draft.get_day(day).available_s >= MIN_DAY_FOR_FULL_SESSION_S
             sessions[day] = Prescription(key, MIN_LEVEL, SESSION_S if has_time else SHORT_SESSION_S)

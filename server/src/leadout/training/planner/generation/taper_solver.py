@@ -1,7 +1,7 @@
 """Solves a taper's daily Loads backward from race-morning Form.
 
-Fitness and Fatigue are linear in daily Load. The solver shifts a coach's taper shape up or down
-and tilts it earlier or later, rounds each day to a ride that exists, and scores the whole grid.
+Fitness and Fatigue are linear in daily Load. The solver tilts a coach's taper shape earlier or
+later, shifts it to each allowed total, rounds each day to a ride that exists, and scores the grid.
 """
 
 from collections.abc import Sequence
@@ -17,12 +17,14 @@ MAX_FORM = 25
 # The share of the Form range, at each end, that the solver avoids where it can.
 FORM_MARGIN_SHARE = 0.3
 MAX_FORM_MARGIN = 1.0
-# At a target of 60% of the reference Load, these allow 55 to 65% and 51 to 69%.
+# At a target of 60% of the reference Load, these allow 55 to 65%, and just inside 50 to 70%.
 PREFERRED_LOAD_ERROR = 0.08
-MAX_LOAD_ERROR = 0.15
+MAX_LOAD_ERROR = 0.16
+LOAD_ERRORS = np.linspace(-MAX_LOAD_ERROR, MAX_LOAD_ERROR, 17)
 # Cubing makes the grid finest near the coach's shape.
-SHIFTS = np.linspace(-1.4, 1.4, 71) ** 3
-TILTS = np.linspace(-2.2, 2.2, 71) ** 3
+TILTS = np.linspace(-3, 3, 151) ** 3
+MAX_SHIFT = 50.0
+BISECTION_COUNT = 16
 # Each penalty outweighs everything below it.
 LOAD_PENALTY = 10_000
 FORM_PENALTY = 1000
@@ -51,9 +53,11 @@ def solve_taper(days: Sequence[TaperDay], target_load: float, rested: FitnessDay
     form_costs = FATIGUE_WEIGHT * (1 - FATIGUE_WEIGHT) ** decay_days - fitness_gains
 
     lateness = (form_costs - form_costs.mean()) / max(np.ptp(form_costs), FITNESS_WEIGHT)
-    shifts, tilts = (axis.reshape(-1, 1) for axis in np.meshgrid(SHIFTS, TILTS))
+    errors, tilts = (axis.reshape(-1, 1) for axis in np.meshgrid(LOAD_ERRORS, TILTS))
+    weights = (ideal + scale) / 2
+    shapes = ideal + weights * tilts * lateness
     indexes, loads = _round_to_rides(
-        days, ideal + (ideal + scale) / 2 * (shifts + tilts * lateness)
+        days, _shift_to_totals(days, shapes, weights, target_load * (1 + errors))
     )
 
     costs = (
@@ -62,6 +66,19 @@ def solve_taper(days: Sequence[TaperDay], target_load: float, rested: FitnessDay
         + _score_form(rested.form - loads @ form_costs, rested.fitness + loads @ fitness_gains)
     )
     return [int(index) for index in indexes[costs.argmin()]]
+
+
+def _shift_to_totals(
+    days: Sequence[TaperDay], shapes: Values, weights: Values, totals: Values
+) -> Values:
+    """Add to each row the multiple of weights that gives it its total, within each day's range."""
+    min_loads = np.array([min(day.loads) for day in days])
+    max_loads = np.array([max(day.loads) for day in days])
+    shifts = np.zeros_like(totals)
+    for step in MAX_SHIFT / 2 ** np.arange(1, BISECTION_COUNT):
+        sums = np.clip(shapes + weights * shifts, min_loads, max_loads).sum(axis=1, keepdims=True)
+        shifts += step * np.sign(totals - sums)
+    return shapes + weights * shifts
 
 
 def _round_to_rides(days: Sequence[TaperDay], grid: Values) -> tuple[NDArray[np.intp], Values]:
@@ -78,7 +95,8 @@ def _round_to_rides(days: Sequence[TaperDay], grid: Values) -> tuple[NDArray[np.
 def _score_load(totals: Values, target_load: float) -> Values:
     error: Values = np.abs(totals / max(target_load, 1) - 1)
     limits = [error > MAX_LOAD_ERROR, error > PREFERRED_LOAD_ERROR]
-    return error + np.select(limits, [LOAD_PENALTY, PREFERENCE_PENALTY])
+    penalty: Values = np.select(limits, [LOAD_PENALTY, PREFERENCE_PENALTY])
+    return error + penalty
 
 
 def _score_form(form: Values, fitness: Values) -> Values:
@@ -86,4 +104,5 @@ def _score_form(form: Values, fitness: Values) -> Values:
     margin = np.minimum((MAX_FORM - min_form) * FORM_MARGIN_SHARE, MAX_FORM_MARGIN)
     clearance = np.minimum(form - min_form, MAX_FORM - form)
     distance: Values = np.maximum(-clearance, 0) / MAX_FORM
-    return distance + np.select([clearance < 0, clearance < margin], [FORM_PENALTY, MARGIN_PENALTY])
+    penalty: Values = np.select([clearance < 0, clearance < margin], [FORM_PENALTY, MARGIN_PENALTY])
+    return distance + penalty

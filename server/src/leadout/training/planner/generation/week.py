@@ -3,8 +3,6 @@
 from dataclasses import replace
 from datetime import date
 
-from leadout.training.fitness import LOAD_PER_HOUR
-from leadout.training.load import SECONDS_PER_HOUR
 from leadout.training.planner.dates import ONE_DAY, list_week_dates
 from leadout.training.planner.days import MIN_RIDE_S
 from leadout.training.planner.draft import Draft
@@ -36,7 +34,7 @@ from leadout.training.workouts.variants import MAX_RECOVERY_S
 MIN_RIDE_COUNT_WITH_RECOVERY = 5
 # A week that cannot reach this share of its Load gets a tempo ride.
 TIME_LIMITED_LOAD_SHARE = 0.85
-RECOVERY_LOAD_TOLERANCE = 0.05
+ACCEPTED_BUDGET_SHARES = (0.92, 1.03)
 RECOVERY_WEEK_HARD_KEYS = (WorkoutType.SWEETSPOT.value, WorkoutType.THRESHOLD.value)
 ENDURANCE_KEYS = list_structure_keys(WorkoutType.ENDURANCE)
 RECOVERY_KEYS = list_structure_keys(WorkoutType.RECOVERY)
@@ -55,9 +53,8 @@ class WeekDesigner:
         self._long_role = build_long_role(week.goal_duration_s)
         club = sum_club_rides(draft, week.start_date)
         load, duration_s = budget.load - club.load, budget.duration_s - club.duration_s
-        expected_s = min(duration_s, load / LOAD_PER_HOUR[self._mode] * SECONDS_PER_HOUR)
-        self._layout = lay_out_week(draft, week, expected_s)
-        self.strength_sessions = place_strength_sessions(draft, week, self._layout)
+        self._layout = lay_out_week(draft, week, Budget(load, duration_s))
+        self.strength_sessions = place_strength_sessions(draft, week, self._layout, duration_s)
         strength_s = {day: session.duration_s for day, session in self.strength_sessions.items()}
         self._budget = Budget(load, duration_s - sum(strength_s.values()))
         self._capacity_s = {
@@ -97,15 +94,21 @@ class WeekDesigner:
             for day, slot in slots.items()
         }
         attempts += [slots, self._add_tempo(slots)]
-        for day, key in zip(self._layout.hard_dates, RECOVERY_WEEK_HARD_KEYS, strict=False):
-            slots = slots | {day: self._build_slot(day, HARD, key)}
-            attempts.append(slots)
+        for day in self._layout.hard_dates:
+            for key in RECOVERY_WEEK_HARD_KEYS:
+                slots = slots | {day: self._build_slot(day, HARD, key)}
+                attempts.append(slots)
 
-        def measure_error(rides: Rides) -> float:
-            error = abs(sum_loads(rides, self._mode) - self._budget.load)
-            return max(error, self._budget.load * RECOVERY_LOAD_TOLERANCE)
+        min_load, max_load = (self._budget.load * share for share in ACCEPTED_BUDGET_SHARES)
+        sized = []
+        for attempt in attempts:
+            sized.append(self._size_rides(attempt))
+            if min_load <= sum_loads(sized[-1], self._mode) <= max_load:
+                return sized[-1]
+        return min(sized, key=self._measure_load_error)
 
-        return min((self._size_rides(attempt) for attempt in attempts), key=measure_error)
+    def _measure_load_error(self, rides: Rides) -> float:
+        return abs(sum_loads(rides, self._mode) - self._budget.load)
 
     def _size_rides(self, slots: dict[date, Slot]) -> Rides:
         min_count = 1 if self._week.is_recovery else MIN_RIDE_COUNT
