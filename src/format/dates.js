@@ -1,5 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInWeeks } from 'date-fns/differenceInWeeks';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';

@@ -1,6 +1,6 @@
 export * from './dates';
 export * from './details';
 export * from './durations';
+export * from './isoDates';
 export * from './numbers';
 export * from './units';
-export { countDaysBetween, getMonday, getWeekday, shiftDate } from './isoDates';

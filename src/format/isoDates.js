@@ -1,4 +1,7 @@
-import { addDays, differenceInCalendarDays, getISODay, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getISODay } from 'date-fns/getISODay';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { parseLocalDate, toIsoDate } from './dates';
 
