@@ -1,9 +1,12 @@
+from fastapi.responses import StreamingResponse
+
 from leadout.accounts.profile import describe_user
 from leadout.accounts.schemas import ProfileUpdate, ThresholdEntryResponse, UserResponse
 from leadout.accounts.thresholds import list_threshold_entries
 from leadout.core.schemas import ItemList
 from leadout.routes.http import CurrentUser, RequestContext, SignedInUser, create_router
 from leadout.workflows.delete_account import delete_account
+from leadout.workflows.export_account import export_account
 from leadout.workflows.update_profile import update_profile
 
 router = create_router("profile")
@@ -24,6 +27,19 @@ def update_me(context: RequestContext, user: SignedInUser, body: ProfileUpdate) 
 @router.delete("/me", status_code=204)
 def delete_me(context: RequestContext, user: SignedInUser) -> None:
     delete_account(context, user)
+
+
+@router.get(
+    "/me/export",
+    response_class=StreamingResponse,
+    responses={200: {"content": {"application/zip": {}}}},
+)
+def export_me(context: RequestContext, user: SignedInUser) -> StreamingResponse:
+    return StreamingResponse(
+        export_account(context, user),
+        media_type="application/zip",
+        headers={"Content-Disposition": 'attachment; filename="leadout-export.zip"'},
+    )
 
 
 @router.get("/me/thresholds")
