@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createFakes } from '../dev/fakes';
 import { createFakeNetwork } from '../dev/fakes/network';
 import { createFakeTokenStore } from '../dev/fakes/tokenStore';
+import { createMockLinks } from './createMockLinks';
 
 const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -42,6 +43,7 @@ export function createTestServices({ transport, isOnline, storage = createMemory
     DatePicker: props => <View testID="date-picker" {...props} />,
     files: createMockFiles(),
     haptics: { trigger: jest.fn() },
+    links: createMockLinks(),
     network: createFakeNetwork(transport, { isOffline: !isOnline }),
     SafeAreaProvider: props => <SafeAreaProvider initialMetrics={WINDOW_METRICS} {...props} />,
     SheetTextInput: TextInput,

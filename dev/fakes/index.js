@@ -1,6 +1,5 @@
 import { createBillingFakes } from './billing';
 import { createCoachFakes } from './coach';
-import { createConnectionsFakes } from './connections';
 import { createPlayerFakes } from './player';
 import { createFakePush } from './push';
 
@@ -13,7 +12,6 @@ export function createFakes(dependencies) {
     push: createFakePush(),
     ...createBillingFakes(dependencies),
     ...createCoachFakes(dependencies),
-    ...createConnectionsFakes(dependencies),
     ...createPlayerFakes(dependencies),
   };
 }

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { createFakeTokenStore } from '../../fakes/tokenStore';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
+import { links } from './links';
 import { SafeAreaProvider } from './SafeAreaProvider';
 
 /** Stand-ins for the native services that the phone's dev entry point leaves real. */
@@ -12,6 +13,7 @@ export const browserServices = {
   DatePicker,
   files,
   haptics: { trigger() {} },
+  links,
   SafeAreaProvider,
   SheetTextInput: TextInput,
   storage: AsyncStorage,

@@ -1,1 +1,5 @@
-export const connectionsNavigation = {};
+import { ConnectionsScreen } from '../../screens/ConnectionsScreen';
+
+export const connectionsNavigation = {
+  screens: { Connections: { screen: ConnectionsScreen, linking: 'connections' } },
+};

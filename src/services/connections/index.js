@@ -1,1 +1,3 @@
-export const connectionsServices = {};
+import { createLinks } from './links';
+
+export const connectionsServices = { links: createLinks() };
