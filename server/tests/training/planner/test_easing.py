@@ -109,9 +109,16 @@ def test_race_week_reached_as_planned_stays_as_it_is():
     assert compute_diff(state, resize_race_week(state)) == []
 
 
-def test_race_week_shrinks_for_a_slightly_tired_rider():
-    state = reach_race_week()
-    state = replace(state, fitness=replace(state.fitness, fatigue=state.fitness.fitness + 9.9))
+def test_race_week_grows_for_a_rider_heading_for_too_much_form():
+    state = replace(reach_race_week(), fitness=FitnessDay(get_date(76), fitness=70, fatigue=40))
+
+    effect = compute_race_day_effect(state, resize_race_week(state))
+
+    assert effect.after.form < effect.before.form
+
+
+def test_race_week_shrinks_for_a_rider_heading_for_too_little_form():
+    state = replace(reach_race_week(), fitness=FitnessDay(get_date(76), fitness=25, fatigue=34))
 
     effect = compute_race_day_effect(state, resize_race_week(state))
 

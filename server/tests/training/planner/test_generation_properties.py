@@ -42,9 +42,14 @@ def draw_plan(seed):
 
 @cache
 def draw_sustainable_plan(seed):
-    """Return a plan of 6 weeks or more, for a rider with a base and time to build on it."""
+    """Return a plan of 6 weeks or more, for a rider with a base and time to build on it.
+
+    With fewer or shorter days, the taper's Load and its Form range can contradict each other.
+    """
     random = Random(seed)
     rider, today = draw_rider(random), draw_start_date(random)
+    while sum(minutes >= 45 for minutes in rider.weekly_minutes) < 3 or 20 in rider.weekly_minutes:
+        rider = draw_rider(random)
     hours = min(max(rider.recent_weekly_hours, 2), 15, sum(rider.weekly_minutes) / 60 / 1.4)
     goal = build_event(today + timedelta(days=random.randint(42, 200)))
     return build_planned_state(

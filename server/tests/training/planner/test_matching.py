@@ -9,9 +9,7 @@ from leadout.training.planner import (
 )
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import (
-    TEST_PRESCRIPTIONS,
     Prescription,
-    ThresholdTestKind,
 )
 from tests.support.planner_states import (
     build_planned_state,
@@ -55,6 +53,6 @@ def test_late_upload_matches_a_missed_workout():
 
 
 def test_ramp_test_that_ends_at_failure_matches():
-    ramp = replace(VO2, prescription=TEST_PRESCRIPTIONS[ThresholdTestKind.RAMP])
+    ramp = replace(VO2, prescription=Prescription("test_ramp", 1, 2700))
 
     assert match_ride(RideSummary(ramp.date, 1500, 28, TargetMode.POWER), [ramp]) == ramp

@@ -9,7 +9,7 @@ from leadout.training.workouts import ThresholdTestKind
 
 MIN_DURATION_RATIO = 0.6
 MIN_RAMP_TEST_S = 900
-MIN_RAMP_INTENSITY_RATIO = 0.72
+MIN_RAMP_INTENSITY_RATIO = 0.8
 # The least intensity, relative to a hard workout's, that counts as an attempt at it. Heart rate
 # varies less between easy and hard rides than power does, and ratings vary more.
 MIN_INTENSITY_RATIOS = {TargetMode.POWER: 0.85, TargetMode.HR: 0.92, TargetMode.RPE: 0.65}

@@ -2,9 +2,9 @@
 
 from leadout.training.planner.dates import DAYS_PER_WEEK, list_dates
 from leadout.training.planner.days import find_upcoming_event
-from leadout.training.planner.diff import project_race_morning
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.events import Event, Priority
+from leadout.training.planner.forecast import project_race_morning
 from leadout.training.planner.generation.taper_solver import MAX_FORM, MIN_FORM_SHARE
 from leadout.training.planner.state import PlannerState
 from leadout.training.workouts.variants import scale_prescription

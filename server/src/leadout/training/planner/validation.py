@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 
-from leadout.training.planner.dates import format_date, get_monday
+from leadout.training.planner.dates import ONE_DAY, ONE_WEEK, format_date, get_monday, list_dates
 from leadout.training.planner.draft import Candidate, Draft
-from leadout.training.planner.state import PlannerState, WorkoutStatus
+from leadout.training.planner.state import PlannerState, ScheduledWorkout, WorkoutStatus
 from leadout.training.workouts import format_duration
 
 
@@ -34,23 +34,38 @@ def validate_schedule(state: PlannerState, candidate: Candidate) -> list[Violati
 
     One that state already has is a conflict that the rider accepted.
     """
-    accepted = {(found.rule, found.date): found.excess for found in _list_violations(state)}
+    changed = set(state.workouts) ^ set(candidate.state.workouts)
+    has_same_limits = (state.rider, state.calendar) == (
+        candidate.state.rider,
+        candidate.state.calendar,
+    )
+    dates = _list_affected_dates(changed) if has_same_limits else None
+    accepted = {(found.rule, found.date): found.excess for found in _list_violations(state, dates)}
     added = [
         found
-        for found in _list_violations(candidate.state)
+        for found in _list_violations(candidate.state, dates)
         if found.excess > accepted.get((found.rule, found.date), 0)
     ]
-    return [*added, *_check_history(state, candidate.state)]
+    return [*added, *_check_history(changed, state.today)]
 
 
-def _list_violations(state: PlannerState) -> list[Violation]:
+def _list_affected_dates(changed: set[ScheduledWorkout]) -> list[date]:
+    """Return the weeks of changed and the day on each side, which is as far as any rule reaches."""
+    mondays = {get_monday(workout.date) for workout in changed}
+    return sorted(
+        {day for monday in mondays for day in list_dates(monday - ONE_DAY, monday + ONE_WEEK)}
+    )
+
+
+def _list_violations(state: PlannerState, dates: list[date] | None) -> list[Violation]:
     draft = Draft(state)
+    workouts = draft.list_upcoming(dates)
     checks = (_check_availability, _check_shared_days, _check_spacing, _check_hard_day_counts)
-    return [violation for check in checks for violation in check(draft)]
+    return [violation for check in checks for violation in check(draft, workouts)]
 
 
-def _check_availability(draft: Draft) -> Iterator[Violation]:
-    for workout_date in sorted({workout.date for workout in draft.list_upcoming()}):
+def _check_availability(draft: Draft, workouts: list[ScheduledWorkout]) -> Iterator[Violation]:
+    for workout_date in sorted({workout.date for workout in workouts}):
         day = draft.get_day(workout_date)
         total_s = sum(workout.duration_s for workout in draft.list_active(day.date))
         if total_s > day.available_s:
@@ -58,19 +73,19 @@ def _check_availability(draft: Draft) -> Iterator[Violation]:
             yield Violation(Rule.AVAILABILITY, day.date, message, total_s - day.available_s)
 
 
-def _check_shared_days(draft: Draft) -> Iterator[Violation]:
-    for day in sorted({ride.date for ride in draft.list_upcoming_rides()}):
+def _check_shared_days(draft: Draft, workouts: list[ScheduledWorkout]) -> Iterator[Violation]:
+    for day in sorted({workout.date for workout in workouts if workout.is_ride}):
         names = [workout.name for workout in draft.list_active(day) if workout.is_ride]
         if len(names) > 1:
             message = f"{format_date(day)} would hold {' and '.join(names)}."
             yield Violation(Rule.SHARED_DAY, day, message, len(names) - 1)
 
 
-def _check_spacing(draft: Draft) -> Iterator[Violation]:
+def _check_spacing(draft: Draft, workouts: list[ScheduledWorkout]) -> Iterator[Violation]:
     """A violation's date is the first of the two hard days."""
     pairs = {
         (min(workout.date, other), max(workout.date, other))
-        for workout in draft.list_upcoming()
+        for workout in workouts
         if workout.is_hard
         for other in draft.list_adjacent_hard_dates(workout.date)
     }
@@ -79,9 +94,9 @@ def _check_spacing(draft: Draft) -> Iterator[Violation]:
         yield Violation(Rule.HARD_DAY_SPACING, first, message)
 
 
-def _check_hard_day_counts(draft: Draft) -> Iterator[Violation]:
+def _check_hard_day_counts(draft: Draft, workouts: list[ScheduledWorkout]) -> Iterator[Violation]:
     limit = draft.rider.max_hard_days
-    mondays = {get_monday(workout.date) for workout in draft.list_upcoming() if workout.is_hard}
+    mondays = {get_monday(workout.date) for workout in workouts if workout.is_hard}
     for monday in sorted(mondays):
         count = draft.count_hard_days(monday)
         if count > limit:
@@ -90,11 +105,11 @@ def _check_hard_day_counts(draft: Draft) -> Iterator[Violation]:
             yield Violation(Rule.HARD_DAY_COUNT, monday, message, count - limit)
 
 
-def _check_history(before: PlannerState, after: PlannerState) -> Iterator[Violation]:
+def _check_history(changed: set[ScheduledWorkout], today: date) -> Iterator[Violation]:
     """The only change to the past is that a missed workout moves to today or later."""
-    upcoming_ids = {workout.id for workout in Draft(after).list_upcoming()}
-    for workout in set(before.workouts) ^ set(after.workouts):
+    upcoming_ids = {workout.id for workout in changed if workout.is_pending}
+    for workout in changed:
         is_rescheduled = workout.status == WorkoutStatus.MISSED and workout.id in upcoming_ids
-        if (workout.is_done or workout.date < before.today) and not is_rescheduled:
+        if (workout.is_done or workout.date < today) and not is_rescheduled:
             message = f"{workout.name} on {format_date(workout.date)} can no longer change."
             yield Violation(Rule.HISTORY, workout.date, message)

@@ -141,12 +141,10 @@ class WeekDesigner:
 
     def _choose_recovery_date(self) -> date | None:
         """Return the day for a recovery spin: the shortest, preferably after a demanding one."""
-        demanding = [
-            self._layout.long_date,
-            *(() if self._week.is_recovery else self._layout.hard_dates),
-        ]
-        min_count = MIN_RIDE_COUNT if self._week.is_recovery else MIN_RIDE_COUNT_WITH_RECOVERY
-        if len(self._capacity_s) < min_count:
+        demanding = [self._layout.long_date]
+        if len(self._capacity_s) >= MIN_RIDE_COUNT_WITH_RECOVERY:
+            demanding += self._layout.hard_dates
+        elif not self._week.is_recovery or len(self._capacity_s) < MIN_RIDE_COUNT:
             return None
         return min(
             (day for day in self._capacity_s if day not in demanding),
