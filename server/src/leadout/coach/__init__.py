@@ -1,0 +1,1 @@
+"""The Coach: chat, memory, ride reviews and voice calls."""

@@ -1,0 +1,1 @@
+"""Articles of training science, and ranked search over them."""

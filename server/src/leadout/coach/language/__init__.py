@@ -1,0 +1,1 @@
+"""Turns a rider's words into requests. No database, HTTP or clock."""

@@ -1,0 +1,70 @@
+"""Grammar that rules a proposal out: negation, hypotheticals, questions and the past tense."""
+
+import re
+
+from leadout.coach.language.features import mask_text
+from leadout.coach.language.lexicon import build_concept_pattern
+from leadout.coach.language.requests import (
+    ABSENCE_INTENTS,
+    CHANGE_INTENTS,
+    MEMORY_INTENTS,
+    Intent,
+)
+
+EDIT_VERB = build_concept_pattern("skip", "move", "reduce")
+EDIT_INTENTS = CHANGE_INTENTS - ABSENCE_INTENTS
+ILLNESS = build_concept_pattern("illness")
+OPENING = r"^(?:(?:and|but|so|also|hey|hi|ok|coach|just|quick question|out of interest) )*"
+
+NEGATED_EDIT = re.compile(
+    r"(?<!why )(?<!if )\b(?:not|never|no need|no reason)"
+    r"(?: (?:to|want|need|going|have|you|be|asking|ask|planning|really|actually|ever|dare|me))*"
+    rf" (?:{EDIT_VERB}|{build_concept_pattern('skipping')}|change|touch)"
+    r"|^(?:please |but |and )?do not make\b"
+)
+HYPOTHETICAL = re.compile(
+    r"\bwhat (?:if|happens|would|will happen)\b|\bhypothetical|\bin theory\b|\bsuppos(?:e|ing) i\b"
+    r"|\b(?:should i|do you think i should|do i (?:really )?(?:need|have) to)\b"
+    r"|\b(?:is|would|will|does) (?:it|that) (?:be )?(?:really |so |a )?"
+    r"(?:bad|terrible|wise|smart|sensible|matter|hurt|harm|ruin|affect|big deal|mistake|worse)\b"
+    r"|\bnot sure (?:yet|if|whether)\b|\b(?:will|to) (?:let you know|confirm)\b"
+    rf"|{OPENING}if i (?!could|can\b)"
+)
+INFORMATION_QUESTION = re.compile(
+    rf"{OPENING}(?:why(?! not| do not)|what(?! about| do you say)|how(?! about)|which|who|where"
+    r"|when (?:is|do|does|can|should|will|did|was)|did|does(?! DAY work)|has|was (?:it|that|my))\b"
+)
+PAST_EDIT = re.compile(
+    rf"\bi (?:have |had |already |just )*{build_concept_pattern('skipped')}"
+    rf"|\b(?:had to|was going to|nearly|almost|thought about) {EDIT_VERB}"
+)
+REQUEST_CUE = re.compile(
+    rf"\b(?:can|could|would) (?:you|we)\b|\b(?:can|could) i\b|\bplease\b|(?<!to )(?<!i ){EDIT_VERB}"
+)
+NOT_ILL = re.compile(
+    rf"\b(?:not|no longer|no|over) (?:(?:have|got|a|an|the|my|that|feeling|really) )*{ILLNESS}"
+    r"(?<!not over the cold)(?<!not over my cold)|\bsick (?:of|and tired)\b"
+    r"|\b(?:it is|it was|so|too|freezing|bit|very|really) cold\b|\bcold (?:out|outside|weather)\b"
+)
+OTHERS_ILLNESS = re.compile(
+    rf"(?:{build_concept_pattern('other_person')}|\b(?:kids|son|daughter|everyone))"
+    rf" (?:is|are|has|have|got)\b(?: \w+){{0,3}} {ILLNESS}(?!.*\b(?:i|me)\b)"
+)
+
+
+def list_excluded_intents(text: str) -> set[Intent]:
+    """Return the intents that one normalised clause cannot have, whatever its words suggest."""
+    masked = mask_text(text)
+    excluded: set[Intent] = set()
+    if INFORMATION_QUESTION.search(masked):
+        excluded |= CHANGE_INTENTS | (MEMORY_INTENTS - {Intent.MEMORY_INJURY}) | {Intent.FORGET}
+    if HYPOTHETICAL.search(masked):
+        excluded |= EDIT_INTENTS | {Intent.AWAY}
+    for pattern in (NEGATED_EDIT, PAST_EDIT):
+        if pattern.search(masked) and not REQUEST_CUE.search(pattern.split(masked)[-1]):
+            excluded |= EDIT_INTENTS | {Intent.AWAY}
+    if NOT_ILL.search(masked) or OTHERS_ILLNESS.search(masked):
+        excluded.add(Intent.ILL)
+    if "RECURRING" in masked and not re.search(rf"DAY|WEEK|{EDIT_VERB}|\bmake\b", masked):
+        excluded |= EDIT_INTENTS | {Intent.AWAY}
+    return excluded

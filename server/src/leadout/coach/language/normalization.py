@@ -1,0 +1,56 @@
+"""Normalised text: lower-case words, numbers and punctuation, separated by single spaces."""
+
+import re
+import unicodedata
+from functools import lru_cache
+
+import snowballstemmer
+
+from leadout.coach.language.lexicon import STANDARD_SPELLINGS
+
+TOKEN = re.compile(
+    r"\d{4}-\d\d-\d\d|w/kg|w/o?|w'(?!\w)|v[o0]2(?:max)?|z\d\b|2(?:mor+ow?|mrw|moz|day|nite)\b"
+    r"|\d+(?:st|nd|rd|th)\b|\d+(?:[.:/]\d+)?|[a-z]+(?:'[a-z]+)?|[?,.]"
+)
+# Applied in order, before the text is split into tokens.
+REWRITES = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in [
+        (r"[’‘`′]", "'"),
+        (r"[\u0300-\u036f]", ""),
+        (r"[-=]?>|→", " to "),
+        (r"&", " and "),
+        (r"(?<=\d),(?=\d\b)", "."),
+        (r"(day|\b(?:mon|tues?|weds?|thur?s?|fri|sat|sun))\s?[-–]\s?"
+         r"(?=(?:mon|tue|wed|thu|fri|sat|sun))", r"\1 to "),
+        (r"(?<![\d-])(\d{1,2}(?:st|nd|rd|th)?)\s?[-–]\s?(?=\d{1,3}(?![\d-]))", r"\1 to "),
+        (r"[!;\n—]| [-–] ", " , "),
+        (r"\bcan not\b", "cannot"),
+        (r"\bwork out\b(?! my| how| the| what)", "workout"),
+        (r"\bit band\b", "itb"),
+        (r"\b(in|under|from|of) the sun\b", r"\1 the sunshine"),
+        (r"\b(i|was|just|been) sat\b", r"\1 sitting"),
+        (r"(^|[,.] |\b(?:so|and|but|think) )ill (?=(?:be|do|have|need|ride|skip|take|just)\b)",
+         r"\1i will "),
+    ]
+]  # fmt: skip
+COMPOUND_NUMBER = re.compile(r"\b([2-9])0 5\b")
+
+
+def normalize_text(text: str) -> str:
+    text = unicodedata.normalize("NFKD", text).lower()
+    for pattern, replacement in REWRITES:
+        text = pattern.sub(replacement, text)
+    words = " ".join(standardize_word(token) for token in TOKEN.findall(text))
+    return COMPOUND_NUMBER.sub(r"\g<1>5", words)
+
+
+def standardize_word(word: str) -> str:
+    base = word.removesuffix("'s")
+    return STANDARD_SPELLINGS.get(word) or STANDARD_SPELLINGS.get(base, base)
+
+
+@lru_cache(maxsize=20_000)
+def stem_word(word: str) -> str:
+    # A stemmer holds state, so threads cannot share one.
+    return str(snowballstemmer.stemmer("english").stemWord(word))

@@ -1,0 +1,111 @@
+"""Groups a message's classified clauses into one segment per request."""
+
+from dataclasses import dataclass, replace
+
+from leadout.coach.language.classifier import Scores
+from leadout.coach.language.lexicon import find_concepts
+from leadout.coach.language.mood import list_excluded_intents
+from leadout.coach.language.requests import (
+    CHANGE_INTENTS,
+    MEMORY_INTENTS,
+    QUESTION_INTENTS,
+    SMALL_TALK_INTENTS,
+    Intent,
+)
+from leadout.coach.language.slots import Segment
+
+MIN_ANCHOR_SCORE = -0.1
+MIN_OVERRIDING_SCORE = 0.1
+# A proposal or a deletion needs more evidence than an answer.
+MIN_WRITE_SCORE = -0.5
+MIN_ANSWER_SCORE = -0.7
+EDIT_CONCEPTS = {"skip": Intent.SKIP, "move": Intent.MOVE, "reduce": Intent.REDUCE}
+STANDALONE_INTENTS = CHANGE_INTENTS | MEMORY_INTENTS | QUESTION_INTENTS | {Intent.FORGET}
+
+
+@dataclass(frozen=True)
+class Clause:
+    wording: str
+    text: str
+    scores: Scores
+
+    @property
+    def intent(self) -> Intent:
+        return max(self.scores, key=self.scores.__getitem__)
+
+    @property
+    def score(self) -> float:
+        return self.scores[self.intent]
+
+    def exclude_intents(self, excluded: set[Intent]) -> "Clause":
+        scores = {intent: score for intent, score in self.scores.items() if intent not in excluded}
+        return replace(self, scores=scores)
+
+
+def find_segments(message: Clause, clauses: list[Clause]) -> list[Segment]:
+    """An anchor is a clause that states a request by itself. Other clauses join an anchor."""
+    message, clauses = apply_mood(message, clauses)
+    anchor_indexes = [
+        index
+        for index, clause in enumerate(clauses)
+        if clause.intent not in SMALL_TALK_INTENTS and clause.score >= MIN_ANCHOR_SCORE
+    ]
+    anchors = [clauses[index] for index in anchor_indexes]
+    # In "I can't do Thursday, but Friday is free", only the whole message is a move.
+    is_overriding = message.score >= MIN_OVERRIDING_SCORE and message.intent not in (
+        {anchor.intent for anchor in anchors} | SMALL_TALK_INTENTS
+    )
+    if is_overriding or not any(anchor.intent in STANDALONE_INTENTS for anchor in anchors):
+        return [build_single_segment(message, clauses)]
+    starts = [0, *anchor_indexes[1:]]
+    groups = [clauses[start:end] for start, end in zip(starts, [*starts[1:], None], strict=True)]
+    segments = [
+        Segment(
+            anchor.intent,
+            wording="".join(clause.wording for clause in group),
+            core=anchor.text,
+            text=" ".join(clause.text for clause in group),
+        )
+        for anchor, group in zip(anchors, groups, strict=True)
+    ]
+    return [
+        segment
+        for index, segment in enumerate(segments)
+        if not any(is_retraction(later, segment) for later in segments[index + 1 :])
+    ]
+
+
+def apply_mood(message: Clause, clauses: list[Clause]) -> tuple[Clause, list[Clause]]:
+    """The message loses each intent that the clause most like that intent cannot have."""
+    exclusions = [list_excluded_intents(clause.text) | {Intent.SAFETY} for clause in clauses]
+    pairs = list(zip(clauses, exclusions, strict=True))
+    excluded_from_message = {
+        intent
+        for intent in message.scores
+        if intent in max(pairs, key=lambda pair: pair[0].scores[intent])[1]
+    }
+    return (
+        message.exclude_intents(excluded_from_message),
+        [clause.exclude_intents(excluded) for clause, excluded in pairs],
+    )
+
+
+def build_single_segment(message: Clause, clauses: list[Clause]) -> Segment:
+    intent = message.intent
+    is_write = intent in CHANGE_INTENTS or intent is Intent.FORGET
+    if message.score < (MIN_WRITE_SCORE if is_write else MIN_ANSWER_SCORE):
+        return Segment(Intent.UNCLEAR, message.wording, message.text, message.text)
+    candidates = [clause for clause in clauses if intent in clause.scores]
+    core = max(candidates, key=lambda clause: clause.scores[intent])
+    return Segment(intent, message.wording, core.text, message.text)
+
+
+def is_retraction(later: Segment, earlier: Segment) -> bool:
+    """Tell "I'm away, but don't change anything" from "skip it, don't move it"."""
+    if later.intent is not Intent.KEEP or earlier.intent not in CHANGE_INTENTS:
+        return False
+    refused_intents = {EDIT_CONCEPTS[name] for name in find_concepts(later.core) & {*EDIT_CONCEPTS}}
+    if refused_intents:
+        return earlier.intent in refused_intents and "day" not in later.core
+    is_explicit = bool(find_concepts(earlier.core) & {*EDIT_CONCEPTS, "easier", "shorter"})
+    return not is_explicit and "day" not in later.core
