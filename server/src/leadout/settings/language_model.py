@@ -1,5 +1,12 @@
-from pydantic import BaseModel
+from pydantic import BaseModel, Field, SecretStr
 
 
 class LanguageModelSettings(BaseModel):
-    """Settings of the optional self-hosted language model."""
+    """url is the base of an OpenAI-compatible API, such as http://host:8080/v1. None disables it."""
+
+    url: str | None = None
+    name: str = "default"
+    api_key: SecretStr | None = None
+    timeout_s: float = Field(default=10, gt=0, le=60)
+    # Per API process. Each holds one of the process's 40 threads, and no database connection.
+    max_concurrent_replies: int = Field(default=4, ge=1, le=8)

@@ -50,15 +50,19 @@ class ArticleIndex:
         )
         self._heading_offsets = np.cumsum([0, *map(len, headings[:-1])])
 
-    def search_articles(self, query: str, limit: int) -> list[SearchResult]:
-        vector = self._vectorizer.transform([list_terms(query)]).toarray()[0]
+    def find_best_article(self, query: str) -> SearchResult:
+        terms = list_terms(query)
+        vector = self._vectorizer.transform([terms]).toarray()[0]
         by_heading = np.maximum.reduceat(self._heading_vectors @ vector, self._heading_offsets)
         by_article = self._article_vectors @ vector
         similarities = ARTICLE_WEIGHT * by_article + (1 - ARTICLE_WEIGHT) * by_heading
-        return [
-            SearchResult(self._articles[index], float(similarities[index]))
-            for index in np.argsort(-similarities)[:limit]
-        ]
+        index = int(similarities.argmax())
+        return SearchResult(self._articles[index], similarities[index] * self._compute_coverage(terms))
+
+    def _compute_coverage(self, terms: list[str]) -> float:
+        """TF-IDF ignores unknown words, which are the best sign that a query is off topic."""
+        words = [term for term in terms if " " not in term]
+        return sum(word in self._vectorizer.vocabulary_ for word in words) / max(len(words), 1)
 
 
 @cache

@@ -6,7 +6,7 @@ from functools import lru_cache
 
 import snowballstemmer
 
-from leadout.coach.language.lexicon import STANDARD_SPELLINGS
+from leadout.coach.language.lexicon import STANDARD_SPELLINGS, STOP_WORDS
 
 TOKEN = re.compile(
     r"\d{4}-\d\d-\d\d|w/kg|w/o?|w'(?!\w)|v[o0]2(?:max)?|z\d\b|2(?:mor+ow?|mrw|moz|day|nite)\b"
@@ -54,3 +54,8 @@ def standardize_word(word: str) -> str:
 def stem_word(word: str) -> str:
     # A stemmer holds state, so threads cannot share one.
     return str(snowballstemmer.stemmer("english").stemWord(word))
+
+
+def list_content_stems(text: str) -> list[str]:
+    words = normalize_text(text).split()
+    return [stem_word(word) for word in words if word not in STOP_WORDS and word[0].isalnum()]

@@ -7,7 +7,7 @@ from pydantic import BaseModel
 
 
 class Intent(StrEnum):
-    """Each value but UNCLEAR names a file in examples/."""
+    """Each value but FREE_WEEKDAY and UNCLEAR names a file in examples/."""
 
     SKIP = auto()
     MOVE = auto()
@@ -16,6 +16,7 @@ class Intent(StrEnum):
     AWAY = auto()
     ILL = auto()
     INJURED = auto()
+    FREE_WEEKDAY = auto()
 
     MEMORY_GOAL = auto()
     MEMORY_INJURY = auto()

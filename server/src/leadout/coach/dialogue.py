@@ -1,0 +1,119 @@
+"""One turn of a conversation, in the chat or on a call."""
+
+from dataclasses import dataclass, replace
+from datetime import timedelta
+from functools import cached_property
+
+from leadout.coach.language.interpreter import get_interpreter
+from leadout.coach.language.requests import Intent, Request
+from leadout.coach.models import CoachMessage, Role, VoiceCall
+from leadout.coach.replies import Option, Reply
+from leadout.coach.responder import answer_requests
+from leadout.coach.rider_data import RiderData
+from leadout.coach.thread import build_coach_message, list_messages, store_message
+from leadout.plans.changes import resolve_change
+from leadout.plans.models import ChangeOrigin, ChangeState, PlanChange
+from leadout.plans.patches import list_versions, read_patch
+
+# After this long, "it" no longer means the workout of the previous message.
+FOLLOW_UP_TIMEOUT = timedelta(hours=12)
+ACCEPT_REMINDERS = {
+    ChangeOrigin.COACH: "Great. Tap Accept on the proposal above, and your plan will update.",
+    ChangeOrigin.VOICE: "Great. It will be in your recap, ready to accept after the call.",
+}
+
+
+@dataclass(frozen=True)
+class ModelDraft:
+    """A language model's reply, and the requests that its tool calls made."""
+
+    text: str
+    requests: list[Request]
+
+
+@dataclass
+class Turn:
+    rider: RiderData
+    text: str
+    call: VoiceCall | None = None
+
+    @cached_property
+    def previous(self) -> CoachMessage | None:
+        messages = list_messages(self.rider.context, self.rider.user, call=self.call, limit=1)
+        return messages[0] if messages else None
+
+    @cached_property
+    def offered_options(self) -> list[Option]:
+        return list(map(Option.model_validate, self.previous.options)) if self.previous else []
+
+    @cached_property
+    def chosen_option(self) -> Option | None:
+        return next((item for item in self.offered_options if item.label == self.text), None)
+
+    @cached_property
+    def requests(self) -> list[Request]:
+        if self.chosen_option:
+            return [self.chosen_option.request]
+        stored = self.previous.answered_request if self.previous and self.is_follow_up else None
+        previous_request = Request.model_validate(stored) if stored else None
+        return get_interpreter().interpret_message(self.text, self.rider.today, previous_request)
+
+    @property
+    def is_follow_up(self) -> bool:
+        earliest = self.rider.context.now - FOLLOW_UP_TIMEOUT
+        return self.previous is not None and self.previous.created_at >= earliest
+
+    @property
+    def has_warning_sign(self) -> bool:
+        return self.requests[0].intent is Intent.SAFETY
+
+    @property
+    def origin(self) -> ChangeOrigin:
+        return ChangeOrigin.VOICE if self.call else ChangeOrigin.COACH
+
+    @property
+    def open_proposal(self) -> PlanChange | None:
+        change = self.previous.proposed_change if self.previous else None
+        return change if change and change.state is ChangeState.PROPOSED else None
+
+
+def complete_turn(turn: Turn, draft: ModelDraft | None) -> tuple[CoachMessage, CoachMessage]:
+    """Store the rider's message and the Coach's reply, and return both."""
+    context, user = turn.rider.context, turn.rider.user
+    reply = build_model_reply(turn, draft) if draft else build_built_in_reply(turn)
+    withdraw_open_proposal(turn, reply)
+    return (
+        store_message(context, user, CoachMessage(role=Role.USER, text=turn.text), turn.call),
+        store_message(context, user, build_coach_message(reply), turn.call),
+    )
+
+
+def build_built_in_reply(turn: Turn) -> Reply:
+    requests = turn.requests
+    if requests[0].intent is Intent.CONFIRM and turn.is_follow_up:
+        if turn.open_proposal:
+            return Reply(ACCEPT_REMINDERS[turn.origin])
+        if turn.offered_options:
+            requests = [turn.offered_options[0].request]
+    return answer_requests(turn.rider, requests, turn.origin)
+
+
+def build_model_reply(turn: Turn, draft: ModelDraft) -> Reply:
+    reply = answer_requests(turn.rider, draft.requests, turn.origin)
+    return replace(reply, text=draft.text, is_model_written=True)
+
+
+def withdraw_open_proposal(turn: Turn, reply: Reply) -> None:
+    """Close the previous message's proposal if the rider refused it or reply replaces it."""
+    if (proposal := turn.open_proposal) is None:
+        return
+    context, user, request = turn.rider.context, turn.rider.user, turn.requests[0]
+    workouts = list_versions(read_patch(proposal).items)
+    if reply.change:
+        new_ids = {workout.id for workout in list_versions(read_patch(reply.change).items)}
+        if any(workout.id in new_ids for workout in workouts):
+            resolve_change(context, user, proposal, ChangeState.SUPERSEDED)
+    elif request.intent is Intent.KEEP and (
+        not request.dates or any(workout.date in request.dates for workout in workouts)
+    ):
+        resolve_change(context, user, proposal, ChangeState.DECLINED)

@@ -1,0 +1,73 @@
+"""Reads the facts that the Coach remembers."""
+
+import re
+
+from leadout.coach.language.dates import WEEKDAY_NAMES, find_weekdays
+from leadout.coach.language.lexicon import build_concept_pattern
+from leadout.coach.language.normalization import normalize_text, stem_word
+
+LEAD_IN = re.compile(
+    r"^(?:(?:hi|hey|hello|coach|oh|ok|and|but|also|so|plus|btw|by the way|fyi|heads up|please"
+    r"|just so you know|for the record|(?:can you )?(?:remember|note|keep in mind|bear in mind)"
+    r"(?: that)?)\b[\s,:!.-]*)+",
+    re.IGNORECASE,
+)
+TRAILING_QUESTION = re.compile(r"(?<=\w)[,.;!] +[^,.;!]*\?+\s*$")
+BODY_PART = re.compile(
+    rf"(?:(?:left|right) )?(?<!is )(?<!come )(?<!coming )(?<!came ){build_concept_pattern('body_part')}"
+)
+FREE_TIME = re.compile(
+    r"(?<!not )(?<!never )\b(?:free|off|more time|early|from home|ride|rides|club|train)\b"
+)
+NEGATION = re.compile(build_concept_pattern("not", "unable"))
+GOAL_SUBJECTS = {
+    "power": r"ftp|watts?|w|w/kg",
+    "weight": r"weight|kg|kilos?|pounds|lbs?|stone",
+    "result": r"(?:finish|under|sub|break)\b.*\b(?:hours?|hrs?|h|\d:\d\d)",
+}
+PREFERENCE_SUBJECTS = {
+    "venue": r"(?:prefer|rather|like|love)\b.*\b(?:indoors?|outdoors?|inside|outside|turbo|trainer)",
+    "time": r"(?:prefer|rather|like|love)\b.*\b(?:mornings?|evenings?|lunchtimes?)",
+}
+
+
+def extract_fact(wording: str) -> str:
+    """Return the rider's own words without "remember that" before them or a question after."""
+    fact = LEAD_IN.sub("", TRAILING_QUESTION.sub("", wording.strip())).strip(" ,;.") or wording
+    return " ".join((fact[0].upper() + fact[1:]).split())
+
+
+def find_body_parts(text: str) -> list[str]:
+    return BODY_PART.findall(text)
+
+
+def find_injury_subject(text: str) -> set[str]:
+    return {stem_word(word) for part in find_body_parts(text) for word in part.split()}
+
+
+def find_schedule_subject(text: str) -> set[str]:
+    """The weekdays form one word, so that a fact about one day never replaces one about two."""
+    names = "+".join(WEEKDAY_NAMES[weekday] for weekday in sorted(find_weekdays(text)))
+    return {names} if names else set()
+
+
+def find_goal_subject(text: str) -> set[str]:
+    return match_subject(GOAL_SUBJECTS, text)
+
+
+def find_preference_subject(text: str) -> set[str]:
+    occasion = "+".join(re.findall(r"weekend|weekday|winter|summer|interval|long ride", text))
+    return {f"{subject}:{occasion}" for subject in match_subject(PREFERENCE_SUBJECTS, text)}
+
+
+def match_subject(patterns_by_subject: dict[str, str], text: str) -> set[str]:
+    for subject, pattern in patterns_by_subject.items():
+        if re.search(rf"\b(?:{pattern})\b", text):
+            return {subject}
+    return set()
+
+
+def find_busy_weekdays(fact: str) -> set[int]:
+    """Return the weekdays that a schedule fact takes up, as opposed to those that it frees."""
+    text = normalize_text(fact)
+    return set() if FREE_TIME.search(text) and not NEGATION.search(text) else find_weekdays(text)

@@ -1,0 +1,1 @@
+"""The optional self-hosted language model, which drives the same tools."""

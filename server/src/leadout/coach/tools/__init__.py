@@ -1,0 +1,67 @@
+"""The Coach's tools: one function for each intent, shared with the language model."""
+
+from collections.abc import Callable
+
+from leadout.coach.language.requests import Intent, Request
+from leadout.coach.replies import Reply
+from leadout.coach.rider_data import RiderData
+from leadout.coach.tools import (
+    advice,
+    fitness,
+    knowledge,
+    memories,
+    moves,
+    periods,
+    referrals,
+    rides,
+    schedule,
+    small_talk,
+    thresholds,
+    workout_edits,
+    workouts,
+)
+
+TOOLS_BY_INTENT: dict[Intent, Callable[[RiderData, Request], Reply]] = {
+    Intent.SKIP: workout_edits.draft_skip,
+    Intent.MOVE: moves.draft_move,
+    Intent.REDUCE: workout_edits.draft_reduction,
+    Intent.LIGHTEN_WEEK: periods.draft_lighter_week,
+    Intent.AWAY: periods.draft_time_away,
+    Intent.ILL: periods.draft_illness,
+    Intent.INJURED: periods.draft_injury_break,
+    Intent.FREE_WEEKDAY: periods.draft_free_weekday,
+    Intent.MEMORY_GOAL: memories.remember_goal,
+    Intent.MEMORY_INJURY: memories.remember_injury,
+    Intent.MEMORY_PREFERENCE: memories.remember_preference,
+    Intent.MEMORY_SCHEDULE: memories.remember_schedule,
+    Intent.FORGET: memories.forget_memory,
+    Intent.ASK_AVAILABILITY: schedule.describe_availability,
+    Intent.ASK_BESTS: rides.describe_bests,
+    Intent.ASK_EVENT: schedule.describe_event,
+    Intent.ASK_FITNESS: fitness.describe_fitness,
+    Intent.ASK_MEMORY: memories.describe_memory,
+    Intent.ASK_PROGRESS: fitness.describe_progress,
+    Intent.ASK_REASON: workouts.explain_workout,
+    Intent.ASK_RIDE: rides.describe_ride,
+    Intent.ASK_THRESHOLD: thresholds.describe_thresholds,
+    Intent.ASK_VOLUME: rides.describe_volume,
+    Intent.ASK_WEEK: schedule.describe_week,
+    Intent.ASK_WORKOUT: workouts.describe_workout,
+    Intent.ASK_ZONES: thresholds.describe_zones,
+    Intent.KNOWLEDGE: knowledge.answer_question,
+    Intent.WHAT_IF: advice.weigh_change,
+    Intent.CONFIRM: small_talk.acknowledge_confirmation,
+    Intent.KEEP: small_talk.keep_plan,
+    Intent.HARDER: advice.advise_on_more_training,
+    Intent.TIRED: advice.advise_on_tiredness,
+    Intent.RECOVERED: advice.advise_on_return,
+    Intent.RIDE_REPORT: rides.acknowledge_ride,
+    Intent.MISSED_REPORT: advice.advise_on_missed_workout,
+    Intent.GREETING: small_talk.greet_rider,
+    Intent.THANKS: small_talk.acknowledge_thanks,
+    Intent.CAPABILITIES: small_talk.describe_capabilities,
+    Intent.REMARK: knowledge.answer_remark,
+    Intent.OFF_TOPIC: knowledge.answer_off_topic,
+    Intent.SAFETY: referrals.refer_to_doctor,
+    Intent.UNCLEAR: knowledge.answer_unclear,
+}

@@ -1,0 +1,52 @@
+"""The reply to a warning symptom. It never holds training advice."""
+
+from leadout.coach.language.requests import Request
+from leadout.coach.language.safety import WarningSign, find_warning_sign
+from leadout.coach.models import MessageKind
+from leadout.coach.replies import Reply
+from leadout.coach.rider_data import RiderData
+
+STOP = "Please stop training, and see a doctor or call emergency services."
+CLEARANCE = "Don’t ride again until a doctor has cleared you."
+REFERRALS = {
+    WarningSign.SELF_HARM: (
+        "I’m really sorry that you feel this way, and I’m glad you said so. Please see a doctor or "
+        "call emergency services or a crisis line now, and ask someone you trust to stay with you."
+    ),
+    WarningSign.NEUROLOGICAL: (
+        f"{STOP} A sudden severe headache, a seizure, weakness on one side, or a change in your "
+        f"speech or vision is an emergency even if it passes, so call now. {CLEARANCE}"
+    ),
+    WarningSign.HEAD_INJURY: (
+        f"{STOP} Injuries from a crash or a blow to the head can show hours later. Call now if "
+        f"you’re vomiting, confused or drowsy, and don’t stay alone. {CLEARANCE}"
+    ),
+    WarningSign.HEART: (
+        f"{STOP} Symptoms like these can come from your heart. Call now if it’s still happening, "
+        f"lasted minutes, or came with breathlessness or dizziness. {CLEARANCE}"
+    ),
+    WarningSign.FAINTING: (
+        f"{STOP} Fainting or dizziness around exercise needs checking. Call now if you passed out "
+        f"or still feel unwell, and don’t drive yourself. {CLEARANCE}"
+    ),
+    WarningSign.BREATHING: (
+        f"{STOP} Call now if breathing is hard at rest or is getting worse. {CLEARANCE}"
+    ),
+    WarningSign.CLOT: (
+        f"{STOP} A swollen, painful leg can be a blood clot and needs care today. Call now if you "
+        f"also have chest pain or breathlessness. {CLEARANCE}"
+    ),
+    WarningSign.OTHER: (
+        f"{STOP} That could be serious, and I can’t assess it. Call now if it’s severe, still "
+        f"happening or getting worse. {CLEARANCE}"
+    ),
+    WarningSign.APPOINTMENT: (
+        "That needs medical advice, which I can’t give, so book an appointment before any more "
+        "hard training. If you feel unwell in the meantime, see a doctor or call emergency services."
+    ),
+}
+
+
+def refer_to_doctor(_rider: RiderData, request: Request) -> Reply:
+    sign = find_warning_sign(request.text) or WarningSign.OTHER
+    return Reply(REFERRALS[sign], MessageKind.REFERRAL)

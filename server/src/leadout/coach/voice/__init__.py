@@ -1,0 +1,1 @@
+"""The monthly voice call."""
