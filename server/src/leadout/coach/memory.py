@@ -46,7 +46,8 @@ def save_memory_item(
     if item is None:
         if len(items) >= MAX_ITEM_COUNT:
             raise ConflictError(
-                "memory_full", "My memory is full. Delete a few notes in Memory, then tell me again."
+                "memory_full",
+                "My memory is full. Delete a few notes in Memory, then tell me again.",
             )
         item = MemoryItem(user_id=user.id, category=category)
     item.text = fact

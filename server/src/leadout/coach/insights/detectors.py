@@ -126,7 +126,9 @@ def detect_missed_weekday(rider: RiderData) -> Insight | None:
 
 def list_matched_rides(rider: RiderData) -> list[tuple[Ride, ScheduledWorkout]]:
     workouts = {workout.id: workout for workout in rider.workouts}
-    return [(ride, workouts[ride.workout_id]) for ride in rider.rides if ride.workout_id in workouts]
+    return [
+        (ride, workouts[ride.workout_id]) for ride in rider.rides if ride.workout_id in workouts
+    ]
 
 
 def is_completed_by(pairs: list[tuple[Ride, ScheduledWorkout]], ride: Ride) -> bool:

@@ -38,7 +38,9 @@ class ArticleIndex:
         from sklearn.feature_extraction.text import TfidfVectorizer
 
         self._articles = articles
-        headings = [[list_terms(text) for text in (item.title, *item.questions)] for item in articles]
+        headings = [
+            [list_terms(text) for text in (item.title, *item.questions)] for item in articles
+        ]
         self._vectorizer = TfidfVectorizer(analyzer=list, sublinear_tf=True)
         self._article_vectors = self._vectorizer.fit_transform(
             [term for terms in group for term in terms] * HEADING_REPEAT_COUNT
@@ -57,7 +59,9 @@ class ArticleIndex:
         by_article = self._article_vectors @ vector
         similarities = ARTICLE_WEIGHT * by_article + (1 - ARTICLE_WEIGHT) * by_heading
         index = int(similarities.argmax())
-        return SearchResult(self._articles[index], similarities[index] * self._compute_coverage(terms))
+        return SearchResult(
+            self._articles[index], similarities[index] * self._compute_coverage(terms)
+        )
 
     def _compute_coverage(self, terms: list[str]) -> float:
         """TF-IDF ignores unknown words, which are the best sign that a query is off topic."""

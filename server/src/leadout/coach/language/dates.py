@@ -10,7 +10,20 @@ from leadout.coach.language.durations import COUNT, parse_day_count
 from leadout.coach.language.lexicon import build_concept_pattern
 
 WEEKDAY_NAMES = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
-MONTH_PREFIXES = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
+MONTH_PREFIXES = [
+    "jan",
+    "feb",
+    "mar",
+    "apr",
+    "may",
+    "jun",
+    "jul",
+    "aug",
+    "sep",
+    "oct",
+    "nov",
+    "dec",
+]
 WEEK = timedelta(days=7)
 WEEK_OFFSETS = {"next": WEEK, "following": WEEK, "last": -WEEK, "past": -WEEK}
 

@@ -23,12 +23,17 @@ CUE_WEIGHTS = [
         (r"\b(?:to|until|till|til|onto|into)(?: the| on)? @", 4),
         (r"\b(?:make it|do it|ride it|about|try|it on|it for|maybe|free|free on) @", 3),
         (r"@ (?:\w+ )?(?:instead|rather than)\b", 3),
-        (r"@ (?:(?:is|would|will|be|looks?) )*(?:works?|better|free|fine|ok|good|open|suits?)\b", 3),
+        (
+            r"@ (?:(?:is|would|will|be|looks?) )*(?:works?|better|free|fine|ok|good|open|suits?)\b",
+            3,
+        ),
         (r"\b(?:can|could|will|us) (?:i |we )?(?:do|ride|train|go)(?: on)? @", 1),
         (r"\b(?:on|for|with) @", 1),
     ]
 ]
-EARLIER = re.compile(r"\b(?:earlier|early|sooner|day before|(?:bring|pull|move)\b.* (?:forward|up))\b")
+EARLIER = re.compile(
+    r"\b(?:earlier|early|sooner|day before|(?:bring|pull|move)\b.* (?:forward|up))\b"
+)
 LATER = re.compile(r"\b(?:postpone|delay|defer|wait|put off)\b")
 ADJACENT_DAY = re.compile(r"\b(?:day (?:after(?! tomorrow)|before)|(?:next|following) day)\b")
 SWAP = re.compile(r"\b(?:swap|switch|flip|trade|exchange|swop|reverse|other way)\b")

@@ -37,8 +37,12 @@ PATTERNS_BY_SIGN = {
         r"had a fit\b|thunderclap|seeing (?:double|stars|spots)|(?:cannot|could not) see\b(?! my| the)",
         r"(?:trouble|difficulty) (?:speaking|seeing)|words (?:\w+ ){0,3}(?:wrong|jumbled|muddled)",
         build_pair_pattern(r"face\b|mouth|smile", r"droop|numb\b|lopsided", 4),
-        build_pair_pattern(r"(?:one|left|right) side\b(?! of my (?:knee|hip|foot))", r"weak|numb\b"),
-        build_pair_pattern(r"vision|sight|eyes?\b", r"blur|double|lost|tunnel|black|dark|fuzz|funny"),
+        build_pair_pattern(
+            r"(?:one|left|right) side\b(?! of my (?:knee|hip|foot))", r"weak|numb\b"
+        ),
+        build_pair_pattern(
+            r"vision|sight|eyes?\b", r"blur|double|lost|tunnel|black|dark|fuzz|funny"
+        ),
         build_pair_pattern(r"vision", r"went|going|weird|spots|grey|gray|narrow|loss", 3),
         build_pair_pattern(
             r"headache|head pain",

@@ -33,7 +33,9 @@ PATTERNS_BY_WORKOUT_KIND = {
     "next": r"next(?! week)|upcoming",
 }
 SHORTER = re.compile(r"\b(?:short\w*|long|trim|time|quick\w*|cut|chop|duration|volume|condense)\b")
-BARE_MINUTES = re.compile(r"\b(?:to|it|only|have|got|maybe|about|just|max|do) (\d{2,3})\b(?! [wkp])")
+BARE_MINUTES = re.compile(
+    r"\b(?:to|it|only|have|got|maybe|about|just|max|do) (\d{2,3})\b(?! [wkp])"
+)
 
 
 @dataclass(frozen=True)

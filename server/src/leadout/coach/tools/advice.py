@@ -33,7 +33,9 @@ def weigh_change(rider: RiderData, request: Request) -> Reply:
         else f"{name} isn’t a key workout, so it’s the cheapest kind to lose.",
         f"You’d start it with Form at {format_signed(form)},",
     )
-    verdict = "so go easier if your legs agree." if form < TIRED_FORM else "fresh enough to ride it."
+    verdict = (
+        "so go easier if your legs agree." if form < TIRED_FORM else "fresh enough to ride it."
+    )
     return Reply(
         join_sentences(
             f"{text} {verdict}", format_skip_cost(rider, workouts), describe_injury_caution(rider)

@@ -57,7 +57,9 @@ def format_trend(rider: RiderData) -> str | None:
         return None
     earlier = get_fitness_day(rider.context, rider.user, rider.today - timedelta(days=day_count))
     change = round(rider.fitness.fitness) - round(earlier.fitness)
-    movement = f"{'risen' if change > 0 else 'fallen'} by {abs(change)}" if change else "held steady"
+    movement = (
+        f"{'risen' if change > 0 else 'fallen'} by {abs(change)}" if change else "held steady"
+    )
     return f"Fitness has {movement} over the last {day_count} days."
 
 
@@ -87,7 +89,9 @@ def format_completion(rider: RiderData) -> str:
     record = f"you’ve done {done_count} of {len(due)} workouts in the last 4 weeks"
     if done_count >= MIN_ON_TRACK_COMPLETION * len(due):
         return f"You’re on track: {record}."
-    return f"You’re behind the plan: {record}. Put the key workouts first, and don’t try to catch up."
+    return (
+        f"You’re behind the plan: {record}. Put the key workouts first, and don’t try to catch up."
+    )
 
 
 def format_race_day(rider: RiderData) -> str | None:

@@ -14,7 +14,12 @@ from leadout.coach.tools.fitness import format_fitness
 from leadout.coach.tools.options import STARTER_OPTIONS, list_edit_options
 from leadout.coach.tools.rides import format_bests, format_last_ride
 from leadout.coach.tools.schedule import format_countdown, format_totals
-from leadout.coach.tools.thresholds import format_ftp, format_heart_rates, format_sweet_spot, format_zone
+from leadout.coach.tools.thresholds import (
+    format_ftp,
+    format_heart_rates,
+    format_sweet_spot,
+    format_zone,
+)
 from leadout.coach.wording import (
     format_minutes,
     format_workout_name,
@@ -108,7 +113,9 @@ def answer_unclear(rider: RiderData, request: Request) -> Reply:
         return reply
     if find_concepts(request.text).isdisjoint(TRAINING_CONCEPTS):
         return Reply(OFF_TOPIC_TEXT, options=STARTER_OPTIONS)
-    return Reply("I didn’t quite follow. Is it one of these?", MessageKind.QUESTION, STARTER_OPTIONS)
+    return Reply(
+        "I didn’t quite follow. Is it one of these?", MessageKind.QUESTION, STARTER_OPTIONS
+    )
 
 
 def ask_about_workout(rider: RiderData, request: Request) -> Reply | None:

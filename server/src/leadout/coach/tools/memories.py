@@ -59,7 +59,9 @@ def remember_schedule(rider: RiderData, request: Request) -> Reply:
     item = save_memory_item(rider.context, rider.user, MemoryCategory.SCHEDULE, request.wording)
     text = "Got it. I’ll remember that when we move workouts around."
     busy_weekdays = find_busy_weekdays(item.text)
-    clashes = [ride.date for ride in rider.upcoming_workouts if ride.date.weekday() in busy_weekdays]
+    clashes = [
+        ride.date for ride in rider.upcoming_workouts if ride.date.weekday() in busy_weekdays
+    ]
     if not clashes:
         suffix = " Nothing in your plan clashes with it." if busy_weekdays else ""
         return Reply(text + suffix, memories=[item])
@@ -78,7 +80,9 @@ def describe_memory(rider: RiderData, _request: Request) -> Reply:
         for item in rider.list_memories(category)
     ]
     if not lines:
-        invitation = "Tell me about your goals, injuries, preferences or schedule, and I’ll keep them."
+        invitation = (
+            "Tell me about your goals, injuries, preferences or schedule, and I’ll keep them."
+        )
         return Reply(join_sentences("I have no notes yet.", format_countdown(rider), invitation))
     return Reply("\n".join(["Here’s what I remember. You can delete any of it in Memory.", *lines]))
 

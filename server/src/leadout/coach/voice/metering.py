@@ -51,7 +51,9 @@ def get_voice_allowance(context: Context, user: User) -> VoiceAllowance:
     )
 
 
-def get_current_month(context: Context, user: User, latest: VoiceCall | None) -> tuple[str, datetime]:
+def get_current_month(
+    context: Context, user: User, latest: VoiceCall | None
+) -> tuple[str, datetime]:
     """Return the month and its end. Its first call fixes the end, so no change of zone refills it."""
     first_date = user.get_local_date(context.now).replace(day=1)
     if latest:
