@@ -56,7 +56,10 @@ class Turn:
             return [self.chosen_option.request]
         stored = self.previous.answered_request if self.previous and self.is_follow_up else None
         previous_request = Request.model_validate(stored) if stored else None
-        return get_interpreter().interpret_message(self.text, self.rider.today, previous_request)
+        workout_dates = {workout.date for workout in self.rider.upcoming_workouts}
+        return get_interpreter().interpret_message(
+            self.text, self.rider.today, workout_dates, previous_request
+        )
 
     @property
     def is_follow_up(self) -> bool:

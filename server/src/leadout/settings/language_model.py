@@ -2,7 +2,7 @@ from pydantic import BaseModel, Field, SecretStr
 
 
 class LanguageModelSettings(BaseModel):
-    """url is the base of an OpenAI-compatible API, such as http://host:8080/v1. None disables it."""
+    """url is the base of an OpenAI-compatible API, such as http://host:8080/v1."""
 
     url: str | None = None
     name: str = "default"

@@ -37,7 +37,8 @@ DAY_NUMBER = r"(?P<day>[0-3]?\d)"
 ORDINAL = r"(?:st|nd|rd|th)"
 # "thursdays workout" and "skip thursdays" are possessives without an apostrophe, not plurals.
 POSSESSIVE_WEEKDAY = re.compile(
-    rf"(?<=day)s(?= (?:long |easy |hard |one\b|{build_concept_pattern('workout', 'workout_type')}))"
+    rf"({build_concept_pattern('skip', 'move', 'reduce')} \w+day"
+    rf"|day(?=s (?:long |easy |hard |one\b|{build_concept_pattern('workout', 'workout_type')})))s"
 )
 RECURRING_DAY = re.compile(
     rf"\b(?:(?:every|each) (?:other )?(?:{'|'.join(WEEKDAY_NAMES)}|weekend|week)"
@@ -144,9 +145,8 @@ RESOLVERS_BY_PATTERN: dict[str, Resolver] = {
         resolve_day_span
     ),
     r"(?:(?P<modifier>this|next|last|the|all) )?weekend": resolve_week,
-    r"(?:(?:the )?rest of )?(?P<modifier>this|next|last|past|the|my|all) (?:whole |entire )?weeks?": (
-        resolve_week
-    ),
+    r"(?:(?:the )?rest of )?(?P<modifier>this|next|last|past|the|my|all) "
+    r"(?:whole |entire )?weeks?": resolve_week,
 }
 RULES = [(re.compile(rf"\b(?:{key})\b"), value) for key, value in RESOLVERS_BY_PATTERN.items()]
 

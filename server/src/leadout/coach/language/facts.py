@@ -14,7 +14,8 @@ LEAD_IN = re.compile(
 )
 TRAILING_QUESTION = re.compile(r"(?<=\w)[,.;!] +[^,.;!]*\?+\s*$")
 BODY_PART = re.compile(
-    rf"(?:(?:left|right) )?(?<!is )(?<!come )(?<!coming )(?<!came ){build_concept_pattern('body_part')}"
+    r"(?:(?:left|right) )?(?<!is )(?<!come )(?<!coming )(?<!came )"
+    + build_concept_pattern("body_part")
 )
 FREE_TIME = re.compile(
     r"(?<!not )(?<!never )\b(?:free|off|more time|early|from home|ride|rides|club|train)\b"
@@ -26,7 +27,7 @@ GOAL_SUBJECTS = {
     "result": r"(?:finish|under|sub|break)\b.*\b(?:hours?|hrs?|h|\d:\d\d)",
 }
 PREFERENCE_SUBJECTS = {
-    "venue": r"(?:prefer|rather|like|love)\b.*\b(?:indoors?|outdoors?|inside|outside|turbo|trainer)",
+    "venue": r"(?:prefer|rather|like|love)\b.*\b(?:(?:in|out)(?:doors?|side)|turbo|trainer)",
     "time": r"(?:prefer|rather|like|love)\b.*\b(?:mornings?|evenings?|lunchtimes?)",
 }
 

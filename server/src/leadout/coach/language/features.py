@@ -21,7 +21,7 @@ MAX_PAIRED_CONCEPT_COUNT = 16
 
 def mask_text(text: str) -> str:
     """Return normalised text with upper-case placeholders, and no commas or full stops."""
-    text = RECURRING_DAY.sub("RECURRING", POSSESSIVE_WEEKDAY.sub("", text))
+    text = RECURRING_DAY.sub("RECURRING", POSSESSIVE_WEEKDAY.sub(r"\1", text))
     for mention in reversed(find_date_mentions(text, REFERENCE_DATE)):
         text = text[: mention.start] + get_date_mask(mention) + text[mention.end :]
     text = DAY_COUNT.sub("PERIOD", DURATION.sub("DURATION", text))

@@ -7,6 +7,7 @@ from leadout.coach.knowledge.articles import load_articles
 from leadout.coach.language.classifier import IntentClassifier, load_examples
 from leadout.coach.language.clauses import split_clauses
 from leadout.coach.language.follow_ups import inherit_workout, resolve_fragment
+from leadout.coach.language.grounding import ground_request
 from leadout.coach.language.normalization import normalize_text
 from leadout.coach.language.requests import CHANGE_INTENTS, Intent, Request
 from leadout.coach.language.safety import find_warning_sign, remove_harmless_phrases
@@ -14,7 +15,7 @@ from leadout.coach.language.segments import STANDALONE_INTENTS, Clause, find_seg
 from leadout.coach.language.slots import build_request
 from leadout.coach.language.spelling import Speller
 
-MIN_SAFETY_SCORE = -0.15
+MIN_SAFETY_SCORE = -0.4
 MAX_REQUEST_COUNT = 4
 
 
@@ -32,7 +33,7 @@ class Interpreter:
         )
 
     def interpret_message(
-        self, wording: str, today: date, previous: Request | None = None
+        self, wording: str, today: date, workout_dates: set[date], previous: Request | None = None
     ) -> list[Request]:
         """Return at least one request. previous is the last request of the conversation."""
         message, *clauses = self._classify_clauses([wording, *split_clauses(wording)])
@@ -42,7 +43,8 @@ class Interpreter:
             return [follow_up]
         requests = []
         for segment in find_segments(message, clauses):
-            previous = inherit_workout(build_request(segment, today), previous)
+            request = ground_request(build_request(segment, today), message.text, today, workout_dates)
+            previous = inherit_workout(request, previous)
             requests.append(previous)
         if any(request.intent in CHANGE_INTENTS for request in requests):
             # "I'm tired" needs no answer of its own beside "make tomorrow easier".
@@ -56,13 +58,10 @@ class Interpreter:
     def _has_warning_sign(self, message: Clause, clauses: list[Clause]) -> bool:
         if find_warning_sign(message.text):
             return True
-        remainders = [
-            remove_harmless_phrases(clause.text)
-            for clause in (message, *clauses)
-            if clause.intent is Intent.SAFETY
-        ]
+        suspects = [clause for clause in (message, *clauses) if clause.intent is Intent.SAFETY]
+        remainders = [remove_harmless_phrases(clause.text) for clause in suspects]
         return bool(remainders) and any(
-            scores[Intent.SAFETY] >= MIN_SAFETY_SCORE
+            scores[Intent.SAFETY] == max(*scores.values(), MIN_SAFETY_SCORE)
             for scores in self._classifier.compute_scores(remainders)
         )
 

@@ -8,6 +8,7 @@ from leadout.coach.language.requests import (
     ABSENCE_INTENTS,
     CHANGE_INTENTS,
     MEMORY_INTENTS,
+    WORKOUT_EDIT_INTENTS,
     Intent,
 )
 
@@ -51,11 +52,30 @@ OTHERS_ILLNESS = re.compile(
     rf" (?:is|are|has|have|got)\b(?: \w+){{0,3}} {ILLNESS}(?!.*\b(?:i|me)\b)"
 )
 
+# A change needs at least a word for what is to change.
+REQUIRED_EVIDENCE = [
+    (
+        WORKOUT_EDIT_INTENTS,
+        rf"DAY|WEEK|DURATION|\b(?:it|that|one|test)\b|^\w+$"
+        rf"|{build_concept_pattern('workout', 'workout_type')}",
+    ),
+    (
+        {Intent.LIGHTEN_WEEK},
+        r"WEEK|PERIOD|\b(?:week|days|plan|training|deload|everything|load|volume|off|all|workouts)\b",
+    ),
+    ({Intent.INJURED}, rf"doctor|cast\b|{build_concept_pattern('injury', 'pain', 'body_part')}"),
+]
+
 
 def list_excluded_intents(text: str) -> set[Intent]:
     """Return the intents that one normalised clause cannot have, whatever its words suggest."""
     masked = mask_text(text)
-    excluded: set[Intent] = set()
+    excluded = {
+        intent
+        for intents, evidence in REQUIRED_EVIDENCE
+        if not re.search(evidence, masked)
+        for intent in intents
+    }
     if INFORMATION_QUESTION.search(masked):
         excluded |= CHANGE_INTENTS | (MEMORY_INTENTS - {Intent.MEMORY_INJURY}) | {Intent.FORGET}
     if HYPOTHETICAL.search(masked):

@@ -1,6 +1,7 @@
 """Decides which day of a move is the source and which the destination."""
 
 import re
+from collections import defaultdict
 from datetime import date
 
 from leadout.coach.language.dates import WEEK, DateMention, find_date_mentions
@@ -21,13 +22,13 @@ CUE_WEIGHTS = [
         (r"@ (?:is )?(?:out|off|bad|clash\w*|tricky|a write off)\b", -1),
         (rf"{OBSTACLE}(?: \w+){{0,4}} @|@(?: \w+){{0,2}} {OBSTACLE}", -2),
         (r"\b(?:to|until|till|til|onto|into)(?: the| on)? @", 4),
-        (r"\b(?:make it|do it|ride it|about|try|it on|it for|maybe|free|free on) @", 3),
+        (r"\b(?:make it|do it|ride it|it done|it up|it in|about|try|it on|it for|maybe|free|free on) @", 3),
         (r"@ (?:\w+ )?(?:instead|rather than)\b", 3),
         (
             r"@ (?:(?:is|would|will|be|looks?) )*(?:works?|better|free|fine|ok|good|open|suits?)\b",
             3,
         ),
-        (r"\b(?:can|could|will|us) (?:i |we )?(?:do|ride|train|go)(?: on)? @", 1),
+        (r"\b(?:can|could|will|us) (?:i |we )?(?:do|ride|train|go)(?: on)? @", 2),
         (r"\b(?:on|for|with) @", 1),
     ]
 ]
@@ -47,16 +48,18 @@ def score_mention(text: str, mention: DateMention) -> int:
     return sum(weight for cue, weight in CUE_WEIGHTS if cue.search(f"{before}@{after}"))
 
 
+def score_dates(text: str, today: date) -> dict[date, int]:
+    """Return the summed cue weights of each upcoming day in text, in reading order."""
+    scores: dict[date, int] = defaultdict(int)
+    for mention in drop_enclosing_weeks(find_date_mentions(text, today)):
+        if len(mention.dates) <= 2 and mention.dates[-1] >= today:
+            scores[mention.dates[0]] += score_mention(text, mention)
+    return scores
+
+
 def find_move_dates(text: str, today: date) -> tuple[date | None, date | None]:
     """Return the source and the destination that text names."""
-    mentions = [
-        mention
-        for mention in drop_enclosing_weeks(find_date_mentions(text, today))
-        if len(mention.dates) <= 2 and mention.dates[-1] >= today
-    ]
-    scores = dict.fromkeys((mention.dates[0] for mention in mentions), 0)
-    for mention in mentions:
-        scores[mention.dates[0]] += score_mention(text, mention)
+    scores = score_dates(text, today)
     # The sort is stable, so without cues the first day is the source and the last the destination.
     ranked = sorted(scores, key=scores.__getitem__)
     if not ranked:
@@ -64,7 +67,10 @@ def find_move_dates(text: str, today: date) -> tuple[date | None, date | None]:
     source, destination = ranked[0], ranked[-1]
     if source == destination:
         return (None, destination) if scores[source] > 1 else (source, None)
-    is_bare = all(item.is_bare_weekday for item in mentions if item.dates[0] == destination)
+    is_bare = any(
+        mention.is_bare_weekday and mention.dates == (destination,)
+        for mention in find_date_mentions(text, today)
+    )
     days_earlier = (source - destination).days
     if is_bare and days_earlier > (0 if LATER.search(text) else MAX_DAYS_EARLIER):
         destination += WEEK

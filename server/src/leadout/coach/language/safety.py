@@ -34,7 +34,8 @@ PATTERNS_BY_SIGN = {
     ],
     WarningSign.NEUROLOGICAL: [
         r"slurr|seizure|convuls|paraly[sz]|(?:having|had|have|like|is it) a (?:mini )?stroke",
-        r"had a fit\b|thunderclap|seeing (?:double|stars|spots)|(?:cannot|could not) see\b(?! my| the)",
+        r"had a fit\b|thunderclap|seeing (?:double|stars|spots)",
+        r"(?:cannot|could not) see\b(?! my| the)",
         r"(?:trouble|difficulty) (?:speaking|seeing)|words (?:\w+ ){0,3}(?:wrong|jumbled|muddled)",
         build_pair_pattern(r"face\b|mouth|smile", r"droop|numb\b|lopsided", 4),
         build_pair_pattern(
@@ -79,12 +80,15 @@ PATTERNS_BY_SIGN = {
             r"|[12]\d\d (?:\w+ ){0,4}(?:at rest|resting|sitting|lying|sofa|couch|in bed|no reason)",
         ),
         build_pair_pattern(r"jaw\b|left arm", r"pain|ache|aching|numb\b|tingl|tight|heavy|hurt"),
+        r"resting (?:heart rate|hr|pulse) (?:\w+ ){0,4}1\d\d\b",
+        build_pair_pattern(r"pain|pressure|tight", r"clammy|nause|sweating"),
         build_pair_pattern(r"radiat|spread|shooting", r"arm\b|jaw\b", 4),
     ],
     WarningSign.FAINTING: [
         r"f[ae]int(?:ed|ing|s)?\b|(?:pass|black|gr[ae]y|whit)(?:ed|ing|es)? out\b|blackout|syncope",
         r"unconscious|consciousness|unresponsive|not responding|collaps|keeled|dizz|light ?headed",
-        r"woozy|giddy|vertigo|went (?:all )?(?:black|dark|white)|(?:room|world|head) \w+ spinning",
+        r"funny turn|woozy|giddy",
+        r"vertigo|went (?:all )?(?:black|dark|white)|(?:room|world|head) \w+ spinning",
         r"(?:woke up|came to|came round|found myself) (?:\w+ )?(?:on|in) (?:the|a) "
         r"(?:floor|ground|road|ditch|verge|tarmac|pavement)",
     ],
@@ -92,7 +96,8 @@ PATTERNS_BY_SIGN = {
         r"(?:cannot|could not|unable to|struggl\w+ to|hard to|hurts to|barely|hardly) breathe?\b",
         r"(?:trouble|difficulty|problems?|struggling|not) breathing|short(?:ness)? of breath|wheez",
         r"(?:cannot|could not|struggl\w+ (?:to|for)|fighting for) (?:\w+ ){0,4}(?:breath|air)\b",
-        r"asthma attack|anaphyla|allergic reaction",
+        r"asthma attack|anaphyla|allergic reaction|suffocat",
+        build_pair_pattern(r"pain|hurts?\b|stabbing", r"breathe\b|breath\b|breathing|inhal[ei]\b"),
         build_pair_pattern(
             r"breathless|out of breath|gasping|winded|breathing",
             r"at rest|resting|sitting|lying|stairs|upstairs|walking|unusual|sudden|still|hours"

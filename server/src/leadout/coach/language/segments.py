@@ -4,12 +4,13 @@ from dataclasses import dataclass, replace
 
 from leadout.coach.language.classifier import Scores
 from leadout.coach.language.lexicon import find_concepts
-from leadout.coach.language.mood import list_excluded_intents
+from leadout.coach.language.mood import REQUEST_CUE, list_excluded_intents
 from leadout.coach.language.requests import (
     CHANGE_INTENTS,
     MEMORY_INTENTS,
     QUESTION_INTENTS,
     SMALL_TALK_INTENTS,
+    WORKOUT_EDIT_INTENTS,
     Intent,
 )
 from leadout.coach.language.slots import Segment
@@ -37,6 +38,12 @@ class Clause:
     def score(self) -> float:
         return self.scores[self.intent]
 
+    @property
+    def is_anchor(self) -> bool:
+        is_explicit = self.intent in WORKOUT_EDIT_INTENTS and REQUEST_CUE.search(self.text)
+        min_score = MIN_WRITE_SCORE if is_explicit else MIN_ANCHOR_SCORE
+        return self.intent not in SMALL_TALK_INTENTS and self.score >= min_score
+
     def exclude_intents(self, excluded: set[Intent]) -> "Clause":
         scores = {intent: score for intent, score in self.scores.items() if intent not in excluded}
         return replace(self, scores=scores)
@@ -45,11 +52,7 @@ class Clause:
 def find_segments(message: Clause, clauses: list[Clause]) -> list[Segment]:
     """An anchor is a clause that states a request by itself. Other clauses join an anchor."""
     message, clauses = apply_mood(message, clauses)
-    anchor_indexes = [
-        index
-        for index, clause in enumerate(clauses)
-        if clause.intent not in SMALL_TALK_INTENTS and clause.score >= MIN_ANCHOR_SCORE
-    ]
+    anchor_indexes = [index for index, clause in enumerate(clauses) if clause.is_anchor]
     anchors = [clauses[index] for index in anchor_indexes]
     # In "I can't do Thursday, but Friday is free", only the whole message is a move.
     is_overriding = message.score >= MIN_OVERRIDING_SCORE and message.intent not in (

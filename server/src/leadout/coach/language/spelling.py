@@ -2,6 +2,7 @@
 
 from collections import Counter
 from collections.abc import Iterable
+from functools import partial
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -37,10 +38,14 @@ class Speller:
         matches = process.extract(
             word, self._vocabulary, scorer=OSA.distance, score_cutoff=max_edit_count, limit=None
         )
-        # Among equally near words, transposed letters are likeliest, then omitted ones.
-        ranked = sorted(
-            (distance, sorted(match) != sorted(word), len(match) <= len(word))
-            + (-self._word_counts[match], match)
-            for match, distance, _ in matches
+        candidates = (candidate for candidate, _, _ in matches)
+        return standardize_word(min(candidates, key=partial(self._rank_repair, word), default=word))
+
+    def _rank_repair(self, word: str, repair: str) -> tuple[int, bool, bool, int]:
+        """Among equally near repairs, transposed letters are likeliest, then omitted ones."""
+        return (
+            OSA.distance(word, repair),
+            sorted(repair) != sorted(word),
+            len(repair) <= len(word),
+            -self._word_counts[repair],
         )
-        return standardize_word(ranked[0][-1]) if ranked else word

@@ -75,7 +75,7 @@ def advise_on_more_training(rider: RiderData, _request: Request) -> Reply:
         join_sentences(
             f"Your Form is {form}, so I’d absorb the current work before adding more."
             if rider.fitness.form < TIRED_FORM
-            else f"Your Form is {form}, so there’s room for extra easy riding, and any ride counts.",
+            else f"Your Form is {form}, so there’s room for extra easy riding.",
             format_totals(rider),
             "For a bigger plan, raise your availability. For a harder day, open the workout on "
             "Plan and swap it. Intervals also step up as you complete them.",

@@ -17,9 +17,6 @@ MAX_ALTERNATIVE_COUNT = 2
 
 
 def draft_move(rider: RiderData, request: Request) -> Reply:
-    if is_reversed(rider, request):
-        swapped = {"dates": (request.destination,), "destination": request.dates[0]}
-        request = request.model_copy(update=swapped)
     workouts = rider.find_workouts(request.dates, request.workout_kind)
     if not workouts:
         return ask_which_workout(rider, request)
@@ -29,14 +26,6 @@ def draft_move(rider: RiderData, request: Request) -> Reply:
     if request.offset_days:
         return move_to_day(rider, workout, workout.date + timedelta(days=request.offset_days))
     return move_to_free_day(rider, workout)
-
-
-def is_reversed(rider: RiderData, request: Request) -> bool:
-    """In "swap Wednesday and Thursday", the day that has the workout is the source."""
-    if not (request.is_swap and request.dates and request.destination):
-        return False
-    workout_dates = {workout.date for workout in rider.upcoming_workouts}
-    return request.dates[0] not in workout_dates and request.destination in workout_dates
 
 
 def move_to_day(

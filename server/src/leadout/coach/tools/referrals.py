@@ -42,7 +42,7 @@ REFERRALS = {
     ),
     WarningSign.APPOINTMENT: (
         "That needs medical advice, which I can’t give, so book an appointment before any more "
-        "hard training. If you feel unwell in the meantime, see a doctor or call emergency services."
+        "hard training. If you feel unwell before then, see a doctor or call emergency services."
     ),
 }
 

@@ -54,7 +54,7 @@ def get_voice_allowance(context: Context, user: User) -> VoiceAllowance:
 def get_current_month(
     context: Context, user: User, latest: VoiceCall | None
 ) -> tuple[str, datetime]:
-    """Return the month and its end. Its first call fixes the end, so no change of zone refills it."""
+    """Return the month and its end. Its first call fixes the end against changes of zone."""
     first_date = user.get_local_date(context.now).replace(day=1)
     if latest:
         if context.now < latest.month_ends_at:

@@ -1,0 +1,53 @@
+"""Settles what the words leave open by looking at which days have workouts."""
+
+import re
+from datetime import date
+
+from leadout.coach.language.features import mask_text
+from leadout.coach.language.lexicon import build_concept_pattern, find_concepts
+from leadout.coach.language.moves import find_move_dates, score_dates
+from leadout.coach.language.requests import Intent, Request
+
+EXPLICIT_DIRECTION = re.compile(r"DAY\b.*\b(?:to|until|till) DAY")
+EXPLICIT_SOURCE = re.compile(rf"{build_concept_pattern('move')} (?:my |the )?DAY")
+EXPLICIT_MOVE = re.compile(
+    build_concept_pattern("move", "instead", "skipping", "skipped")
+    + r"|\b(?:it|that|(?:to|on|about) DAY|better|round|around)\b"
+)
+MIN_ALTERNATIVE_SCORE = 2
+
+
+def ground_request(request: Request, message: str, today: date, workout_dates: set[date]) -> Request:
+    """message is the normalised text of the whole message that holds request."""
+    if request.intent is Intent.MOVE:
+        return ground_move(request, workout_dates)
+    if request.intent in {Intent.SKIP, Intent.AWAY} and "skip" not in find_concepts(message):
+        return find_implied_move(request, message, today, workout_dates) or request
+    return request
+
+
+def ground_move(request: Request, workout_dates: set[date]) -> Request:
+    if not request.dates:
+        return request
+    source, destination, masked = request.dates[0], request.destination, mask_text(request.text)
+    if source in workout_dates:
+        # "I can do Saturday but not Sunday" keeps Saturday's own workout.
+        is_skip = destination in workout_dates and not EXPLICIT_MOVE.search(masked)
+        return Request(intent=Intent.SKIP, dates=(source,)) if is_skip else request
+    if destination in workout_dates and not EXPLICIT_DIRECTION.search(masked):
+        return request.model_copy(update={"dates": (destination,), "destination": source})
+    if destination is None and not EXPLICIT_SOURCE.search(masked):
+        return request.model_copy(update={"dates": (), "destination": source})
+    return request
+
+
+def find_implied_move(
+    request: Request, message: str, today: date, workout_dates: set[date]
+) -> Request | None:
+    """Read "I'm out on Thursday but could ride Friday" as a move to the free day."""
+    source, destination = find_move_dates(message, today)
+    if destination is None or destination in workout_dates or request.dates != (source,):
+        return None
+    if score_dates(message, today)[destination] < MIN_ALTERNATIVE_SCORE:
+        return None
+    return request.model_copy(update={"intent": Intent.MOVE, "destination": destination})
