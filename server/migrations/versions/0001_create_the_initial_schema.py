@@ -184,6 +184,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_digest", name=op.f("uq_calendar_feeds_token_digest")),
     )
     op.create_table(
+        "coach_threads",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("quota_week", sa.Date(), nullable=True),
+        sa.Column("quota_resets_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("used_message_count", sa.Integer(), nullable=False),
+        sa.Column("last_insight_date", sa.Date(), nullable=True),
+        sa.Column("memory_deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coach_threads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_coach_threads")),
+    )
+    op.create_table(
         "connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -522,6 +535,37 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "voice_calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("month_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("allowance_s", sa.Integer(), nullable=False),
+        sa.Column("seconds_used", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("metered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_heartbeat", sa.Boolean(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("recap", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "seconds_used BETWEEN 0 AND allowance_s", name=op.f("ck_voice_calls_within_allowance")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_voice_calls_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_voice_calls")),
+    )
+    op.create_index(
+        op.f("ix_voice_calls_user_id"),
+        "voice_calls",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_voice_calls_user_id_month"), "voice_calls", ["user_id", "month"], unique=False
+    )
+    op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -732,6 +776,109 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_rides_workout_id"), "rides", ["workout_id"], unique=False)
     op.create_table(
+        "coach_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "coach", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "initiated_by",
+            sa.Enum("user", "coach", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text",
+                "question",
+                "referral",
+                "recap",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_unread", sa.Boolean(), nullable=False),
+        sa.Column("is_spoken", sa.Boolean(), nullable=False),
+        sa.Column("is_model_written", sa.Boolean(), nullable=False),
+        sa.Column(
+            "insight_kind",
+            sa.Enum(
+                "personal_best",
+                "notable_ride",
+                "missed_weekday",
+                "hard_easy_days",
+                "rising_rpe",
+                name="insightkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sources", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("form_effect", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("answered_request", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("proposed_change_id", sa.Uuid(), nullable=True),
+        sa.Column("ride_id", sa.Uuid(), nullable=True),
+        sa.Column("voice_call_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["proposed_change_id"],
+            ["plan_changes.id"],
+            name=op.f("fk_coach_messages_proposed_change_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["ride_id"], ["rides.id"], name=op.f("fk_coach_messages_ride_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_coach_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["voice_call_id"],
+            ["voice_calls.id"],
+            name=op.f("fk_coach_messages_voice_call_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coach_messages")),
+    )
+    op.create_index(
+        op.f("ix_coach_messages_proposed_change_id"),
+        "coach_messages",
+        ["proposed_change_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_coach_messages_ride_id"), "coach_messages", ["ride_id"], unique=False)
+    op.create_index(
+        op.f("ix_coach_messages_user_id"),
+        "coach_messages",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("is_unread"),
+    )
+    op.create_index(
+        op.f("ix_coach_messages_user_id_insight_kind"),
+        "coach_messages",
+        ["user_id", "insight_kind"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_coach_messages_user_id_sequence_number"),
+        "coach_messages",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_coach_messages_voice_call_id"), "coach_messages", ["voice_call_id"], unique=False
+    )
+    op.create_table(
         "personal_bests",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("ride_id", sa.Uuid(), nullable=False),
@@ -852,6 +999,42 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "memory_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "goal",
+                "injury",
+                "preference",
+                "schedule",
+                name="memorycategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["coach_messages.id"],
+            name=op.f("fk_memory_items_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memory_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memory_items")),
+    )
+    op.create_index(
+        op.f("ix_memory_items_message_id"), "memory_items", ["message_id"], unique=False
+    )
+    op.create_index(op.f("ix_memory_items_user_id"), "memory_items", ["user_id"], unique=False)
+    op.create_table(
         "recording_samples",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("recording_id", sa.Uuid(), nullable=False),
@@ -877,6 +1060,9 @@ def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
     op.drop_index(op.f("ix_recording_samples_user_id"), table_name="recording_samples")
     op.drop_table("recording_samples")
+    op.drop_index(op.f("ix_memory_items_user_id"), table_name="memory_items")
+    op.drop_index(op.f("ix_memory_items_message_id"), table_name="memory_items")
+    op.drop_table("memory_items")
     op.drop_index(op.f("ix_ride_recordings_user_id_start_at"), table_name="ride_recordings")
     op.drop_index(op.f("ix_ride_recordings_ride_id"), table_name="ride_recordings")
     op.drop_table("ride_recordings")
@@ -885,6 +1071,17 @@ def downgrade() -> None:
     op.drop_table("ride_archive_files")
     op.drop_index(op.f("ix_personal_bests_user_id_date"), table_name="personal_bests")
     op.drop_table("personal_bests")
+    op.drop_index(op.f("ix_coach_messages_voice_call_id"), table_name="coach_messages")
+    op.drop_index(op.f("ix_coach_messages_user_id_sequence_number"), table_name="coach_messages")
+    op.drop_index(op.f("ix_coach_messages_user_id_insight_kind"), table_name="coach_messages")
+    op.drop_index(
+        op.f("ix_coach_messages_user_id"),
+        table_name="coach_messages",
+        postgresql_where=sa.text("is_unread"),
+    )
+    op.drop_index(op.f("ix_coach_messages_ride_id"), table_name="coach_messages")
+    op.drop_index(op.f("ix_coach_messages_proposed_change_id"), table_name="coach_messages")
+    op.drop_table("coach_messages")
     op.drop_index(op.f("ix_rides_workout_id"), table_name="rides")
     op.drop_index(op.f("ix_rides_user_id_start_at"), table_name="rides")
     op.drop_index(op.f("ix_rides_user_id_date"), table_name="rides")
@@ -904,6 +1101,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_plans_user_id_status"), table_name="plans")
     op.drop_index(op.f("ix_plans_goal_event_id"), table_name="plans")
     op.drop_table("plans")
+    op.drop_index(op.f("ix_voice_calls_user_id_month"), table_name="voice_calls")
+    op.drop_index(
+        op.f("ix_voice_calls_user_id"),
+        table_name="voice_calls",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_table("voice_calls")
     op.drop_table("unavailable_periods")
     op.drop_index(op.f("ix_threshold_entries_user_id"), table_name="threshold_entries")
     op.drop_table("threshold_entries")
@@ -931,6 +1135,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_connections_catch_up_due_at"), table_name="connections")
     op.drop_index(op.f("ix_connections_calendar_due_at"), table_name="connections")
     op.drop_table("connections")
+    op.drop_table("coach_threads")
     op.drop_table("calendar_feeds")
     op.drop_table("calendar_entries")
     op.drop_table("availability_overrides")

@@ -14,6 +14,7 @@ from leadout.coach.thread import build_coach_message, list_messages, store_messa
 from leadout.plans.changes import resolve_change
 from leadout.plans.models import ChangeOrigin, ChangeState, PlanChange
 from leadout.plans.patches import list_versions, read_patch
+from leadout.training.planner import WorkoutStatus
 
 # After this long, "it" no longer means the workout of the previous message.
 FOLLOW_UP_TIMEOUT = timedelta(hours=12)
@@ -56,7 +57,11 @@ class Turn:
             return [self.chosen_option.request]
         stored = self.previous.answered_request if self.previous and self.is_follow_up else None
         previous_request = Request.model_validate(stored) if stored else None
-        workout_dates = {workout.date for workout in self.rider.upcoming_workouts}
+        workout_dates = {
+            workout.date
+            for workout in self.rider.workouts
+            if workout.is_pending or workout.status is WorkoutStatus.MISSED
+        }
         return get_interpreter().interpret_message(
             self.text, self.rider.today, workout_dates, previous_request
         )

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from uuid import UUID
 
 from pydantic import BaseModel
 
@@ -32,6 +33,7 @@ class Reply:
     sources: Sequence[Source] = ()
     memories: Sequence[MemoryItem] = ()
     edits: Sequence[PlanEdit] = ()
+    ride_id: UUID | None = None
     change: PlanChange | None = None
     form_effect: FormEffect | None = None
     answered_request: Request | None = None
@@ -48,4 +50,5 @@ def merge_replies(replies: Sequence[Reply]) -> Reply:
         sources=list(dict.fromkeys(source for reply in replies for source in reply.sources)),
         memories=list(dict.fromkeys(item for reply in replies for item in reply.memories)),
         edits=[edit for reply in replies for edit in reply.edits],
+        ride_id=next((reply.ride_id for reply in replies if reply.ride_id), None),
     )

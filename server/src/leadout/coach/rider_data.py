@@ -60,6 +60,12 @@ class RiderData:
         return [item for item in self.workouts if item.is_pending and item.date >= self.today]
 
     @cached_property
+    def longest_workouts(self) -> dict[date, ScheduledWorkout]:
+        """The longest workout of each week, by the week's Monday."""
+        by_duration = sorted(self.workouts, key=lambda item: item.duration_s)
+        return {get_monday(item.date): item for item in by_duration}
+
+    @cached_property
     def weeks(self) -> dict[date, WeekOutline]:
         return outline_calendar(self.state.rider, self.state.calendar)
 
@@ -96,7 +102,7 @@ class RiderData:
 
     def find_workouts(self, dates: Collection[date], kind: str | None) -> list[ScheduledWorkout]:
         """Return the upcoming workouts on dates, or with no dates, the next one of kind."""
-        of_kind = [item for item in self.upcoming_workouts if kind in list_kinds(item)]
+        of_kind = [item for item in self.upcoming_workouts if kind in self.list_kinds(item)]
         if not dates:
             return of_kind[:1]
         on_dates = [item for item in self.upcoming_workouts if item.date in dates]
@@ -116,14 +122,13 @@ class RiderData:
             loads[workout.date] += workout.planned_load
         return project_fitness(self.state.fitness, loads, day)[-1]
 
-
-def list_kinds(workout: ScheduledWorkout) -> list[str]:
-    """Return the values of Request.workout_kind that describe workout."""
-    conditions = {
-        workout.type.value: True,
-        "next": workout.is_ride,
-        "hard": workout.is_hard,
-        "test": workout.is_test,
-        "long": workout.is_key and not workout.is_hard,
-    }
-    return [kind for kind, is_met in conditions.items() if is_met]
+    def list_kinds(self, workout: ScheduledWorkout) -> list[str]:
+        """Return the values of Request.workout_kind that describe workout."""
+        conditions = {
+            workout.type.value: True,
+            "next": workout.is_ride,
+            "hard": workout.is_hard,
+            "test": workout.is_test,
+            "long": workout is self.longest_workouts[get_monday(workout.date)],
+        }
+        return [kind for kind, is_met in conditions.items() if is_met]

@@ -40,6 +40,7 @@ def build_coach_message(reply: Reply) -> CoachMessage:
         sources=[asdict(source) for source in reply.sources],
         form_effect=reply.form_effect.model_dump(mode="json") if reply.form_effect else None,
         answered_request=request.model_dump(mode="json") if request else None,
+        ride_id=reply.ride_id,
         proposed_change=reply.change,
         saved_memories=list(reply.memories),
     )

@@ -19,6 +19,7 @@ from leadout.coach.schemas import (
 from leadout.core.schemas import ItemList, Page
 from leadout.routes.http import AppServices, CurrentUser, RequestContext, create_router
 from leadout.routes.http.authentication import BearerToken
+from leadout.routes.http.plan_user import PlanUser
 
 
 @asynccontextmanager
@@ -42,7 +43,7 @@ def draft_chat_reply(
 def send_coach_message(
     draft: Annotated[ModelDraft | None, Depends(draft_chat_reply)],
     context: RequestContext,
-    user: CurrentUser,
+    user: PlanUser,
     body: MessageRequest,
 ) -> ExchangeResponse:
     return chat.send_message(context, user, body.text, draft)
@@ -80,11 +81,11 @@ def list_memory_items(context: RequestContext, user: CurrentUser) -> ItemList[Me
     return ItemList(items=[MemoryItemResponse.model_validate(item) for item in items])
 
 
-@router.delete("/memory/{id}", status_code=204)
-def delete_memory_item(context: RequestContext, user: CurrentUser, id: UUID) -> None:
-    memory.delete_memory_item(context, user, id)
+@router.delete("/memory/{item_id}", status_code=204)
+def delete_memory_item(context: RequestContext, user: CurrentUser, item_id: UUID) -> None:
+    memory.delete_memory_item(context, user, item_id)
 
 
-@router.get("/rides/{id}/review")
-def get_ride_review(context: RequestContext, user: CurrentUser, id: UUID) -> RideReview:
-    return ride_reviews.get_ride_review(context, user, id)
+@router.get("/rides/{ride_id}/review")
+def get_ride_review(context: RequestContext, user: CurrentUser, ride_id: UUID) -> RideReview:
+    return ride_reviews.get_ride_review(context, user, ride_id)

@@ -17,6 +17,7 @@ from leadout.coach.schemas import (
 from leadout.coach.voice import calls
 from leadout.routes.http import AppServices, CurrentUser, RequestContext, create_router
 from leadout.routes.http.authentication import BearerToken
+from leadout.routes.http.plan_user import PlanUser
 
 router = create_router("coach")
 
@@ -45,7 +46,7 @@ def send_voice_heartbeat(
 def take_voice_turn(
     draft: Annotated[ModelDraft | None, Depends(draft_spoken_reply)],
     context: RequestContext,
-    user: CurrentUser,
+    user: PlanUser,
     body: VoiceTurnRequest,
 ) -> VoiceTurnResponse:
     return calls.take_turn(context, user, body.id, body.text, draft)
@@ -58,6 +59,6 @@ def end_voice_call(
     return calls.end_call(context, user, body.id, body.seconds_used)
 
 
-@router.get("/voice/calls/{id}")
-def get_voice_call(context: RequestContext, user: CurrentUser, id: UUID) -> VoiceCallResponse:
-    return calls.build_call_response(context, user, calls.get_call(context, user, id))
+@router.get("/voice/calls/{call_id}")
+def get_voice_call(context: RequestContext, user: CurrentUser, call_id: UUID) -> VoiceCallResponse:
+    return calls.build_call_response(context, user, calls.get_call(context, user, call_id))

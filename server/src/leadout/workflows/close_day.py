@@ -4,6 +4,7 @@ import logging
 
 from leadout.accounts.models import User
 from leadout.accounts.users import lock_user
+from leadout.coach.insights.delivery import react_to_closed_day
 from leadout.core.context import Context, open_context
 from leadout.core.services import Services
 from leadout.notifications.updates import publish_update
@@ -28,6 +29,7 @@ def close_day(context: Context, user: User) -> None:
         advance_plans(context, user)
         repair_missed_workouts(context, user, missed_ids)
         size_race_week(context, user)
+        react_to_closed_day(context, user)
         # Another day has entered the range that the devices show.
         request_device_sync(context, user)
         publish_update(context, user.id, "plan")

@@ -3,6 +3,7 @@
 from uuid import UUID, uuid4
 
 from leadout.accounts.models import User
+from leadout.coach.insights.delivery import react_to_rating
 from leadout.core.context import Context
 from leadout.core.errors import ConflictError
 from leadout.plans.ride_adaptation import adapt_to_ride
@@ -25,6 +26,7 @@ def edit_ride(context: Context, user: User, ride_id: UUID, update: RideUpdate) -
     refresh_ride(ride)
     recompute_history(context, user, ride.date)
     adapt_to_ride(context, user, ride)
+    react_to_rating(context, user, ride)
     return ride
 
 

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from leadout.accounts.models import User
+from leadout.coach.insights.delivery import react_to_ride
 from leadout.core.context import Context
 from leadout.plans.ride_adaptation import adapt_to_history, adapt_to_ride
 from leadout.rides.activity import RecordingInput
@@ -26,6 +27,8 @@ def ingest_ride(
     stored = store_ride(context, user, recording_input)
     recompute_history(context, user, stored.first_changed_date)
     adapt_to_ride(context, user, stored.ride, workout_id)
+    if stored.is_new:
+        react_to_ride(context, user, stored.ride)
     return stored.ride
 
 

@@ -2,6 +2,7 @@
 
 import re
 from datetime import date
+from functools import lru_cache
 from itertools import combinations
 
 from leadout.coach.language.dates import (
@@ -19,6 +20,7 @@ REFERENCE_DATE = date(2024, 1, 1)
 MAX_PAIRED_CONCEPT_COUNT = 16
 
 
+@lru_cache(maxsize=64)
 def mask_text(text: str) -> str:
     """Return normalised text with upper-case placeholders, and no commas or full stops."""
     text = RECURRING_DAY.sub("RECURRING", POSSESSIVE_WEEKDAY.sub(r"\1", text))

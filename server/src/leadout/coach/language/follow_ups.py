@@ -4,7 +4,6 @@ import re
 from datetime import date
 
 from leadout.coach.language.features import mask_text
-from leadout.coach.language.lexicon import build_concept_pattern
 from leadout.coach.language.periods import find_dates
 from leadout.coach.language.requests import (
     ABSENCE_INTENTS,
@@ -17,10 +16,12 @@ from leadout.coach.language.slots import Segment, build_request
 
 SLOT = r"DAY|WEEKEND|WEEK|DURATION|PERIOD"
 FRAGMENT = re.compile(
-    rf"(?:(?:{SLOT}|no|not|nah|ok|yes|oh|hmm|sorry|actually|wait|and|or|but|what|how|about|i|meant"
-    r"|mean|make|it|that|do|try|let|us|say|maybe|rather|instead|then|please|the|one|on|for|from|to"
-    r"|until|till|just|only|is|would|be|better|works|too|as|well|can|we|morning|evening|night|\?"
-    rf"|{build_concept_pattern('workout')})(?: |$))+"
+    r"(?:(?:no|nah|ok|yes|oh|hmm|sorry|actually|wait|and|or|but|what about|how about|i meant?"
+    r"|make (?:it|that)|(?:let us|can we|could we) (?:do|try|say)|do it|try|maybe|just|only|on|for"
+    r"|from|until|till|the one on) )*"
+    rf"(?:{SLOT})(?: (?:to|until|till|and) (?:{SLOT}))?"
+    r"(?: (?:instead|then|please|too|as well|one|morning|evening|night|works"
+    r"|(?:is |would be )?better|\?))*"
 )
 WORKOUT_INTENTS = WORKOUT_EDIT_INTENTS | {Intent.ASK_WORKOUT, Intent.ASK_REASON, Intent.WHAT_IF}
 DATED_INTENTS = WORKOUT_INTENTS | CHANGE_INTENTS | {Intent.ASK_WEEK, Intent.ASK_RIDE}
@@ -32,7 +33,8 @@ def resolve_fragment(text: str, previous: Request, today: date) -> Request | Non
     slots = re.findall(SLOT, masked)
     max_slot_count = 2 if previous.intent in ABSENCE_INTENTS and not previous.dates else 1
     is_fragment = 0 < len(slots) <= max_slot_count and FRAGMENT.fullmatch(masked)
-    if not is_fragment or previous.intent not in DATED_INTENTS:
+    # "No, Friday" corrects the previous request, but "no Friday" is a new one.
+    if not is_fragment or re.fullmatch(r"no \w+day", text) or previous.intent not in DATED_INTENTS:
         return None
     if slots == ["DURATION"]:
         request = build_request(Segment(Intent.REDUCE, text, text, text), today)

@@ -14,13 +14,24 @@ EXPLICIT_MOVE = re.compile(
     build_concept_pattern("move", "instead", "skipping", "skipped")
     + r"|\b(?:it|that|(?:to|on|about) DAY|better|round|around)\b"
 )
+ABSENCE_END = re.compile(r"\b(?:to|until|till|til|back|home|return|returning)(?: on)? (?:DAY|WEEK)")
+SEVERAL_DAYS = re.compile(r"WEEK|PERIOD|week|everything")
 MIN_ALTERNATIVE_SCORE = 2
 
 
-def ground_request(request: Request, message: str, today: date, workout_dates: set[date]) -> Request:
+def ground_request(
+    request: Request, message: str, today: date, workout_dates: set[date]
+) -> Request:
     """message is the normalised text of the whole message that holds request."""
     if request.intent is Intent.MOVE:
         return ground_move(request, workout_dates)
+    masked = mask_text(message)
+    if (
+        request.intent is Intent.LIGHTEN_WEEK
+        and "DAY" in masked
+        and not SEVERAL_DAYS.search(masked)
+    ):
+        return request.model_copy(update={"intent": Intent.REDUCE})
     if request.intent in {Intent.SKIP, Intent.AWAY} and "skip" not in find_concepts(message):
         return find_implied_move(request, message, today, workout_dates) or request
     return request
@@ -46,8 +57,11 @@ def find_implied_move(
 ) -> Request | None:
     """Read "I'm out on Thursday but could ride Friday" as a move to the free day."""
     source, destination = find_move_dates(message, today)
-    if destination is None or destination in workout_dates or request.dates != (source,):
+    scores = score_dates(message, today)
+    if destination is None or destination in workout_dates or source not in request.dates:
         return None
-    if score_dates(message, today)[destination] < MIN_ALTERNATIVE_SCORE:
+    if len(scores) > 2 or scores[destination] < MIN_ALTERNATIVE_SCORE:
         return None
-    return request.model_copy(update={"intent": Intent.MOVE, "destination": destination})
+    if ABSENCE_END.search(mask_text(message)):
+        return None
+    return Request(intent=Intent.MOVE, text=message, dates=(source,), destination=destination)

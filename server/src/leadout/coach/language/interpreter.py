@@ -6,6 +6,7 @@ from functools import cache
 from leadout.coach.knowledge.articles import load_articles
 from leadout.coach.language.classifier import IntentClassifier, load_examples
 from leadout.coach.language.clauses import split_clauses
+from leadout.coach.language.evidence import penalize_missing_evidence
 from leadout.coach.language.follow_ups import inherit_workout, resolve_fragment
 from leadout.coach.language.grounding import ground_request
 from leadout.coach.language.normalization import normalize_text
@@ -15,7 +16,8 @@ from leadout.coach.language.segments import STANDALONE_INTENTS, Clause, find_seg
 from leadout.coach.language.slots import build_request
 from leadout.coach.language.spelling import Speller
 
-MIN_SAFETY_SCORE = -0.4
+MIN_MESSAGE_SAFETY_SCORE = -0.4
+MIN_CLAUSE_SAFETY_SCORE = 0
 MAX_REQUEST_COUNT = 4
 
 
@@ -36,14 +38,16 @@ class Interpreter:
         self, wording: str, today: date, workout_dates: set[date], previous: Request | None = None
     ) -> list[Request]:
         """Return at least one request. previous is the last request of the conversation."""
-        message, *clauses = self._classify_clauses([wording, *split_clauses(wording)])
+        message, *clauses = self._classify_message(wording)
         if self._has_warning_sign(message, clauses):
             return [Request(intent=Intent.SAFETY, text=message.text)]
         if previous and (follow_up := resolve_fragment(message.text, previous, today)):
             return [follow_up]
         requests = []
         for segment in find_segments(message, clauses):
-            request = ground_request(build_request(segment, today), message.text, today, workout_dates)
+            request = ground_request(
+                build_request(segment, today), message.text, today, workout_dates
+            )
             previous = inherit_workout(request, previous)
             requests.append(previous)
         if any(request.intent in CHANGE_INTENTS for request in requests):
@@ -51,19 +55,28 @@ class Interpreter:
             requests = [request for request in requests if request.intent in STANDALONE_INTENTS]
         return requests[:MAX_REQUEST_COUNT]
 
-    def _classify_clauses(self, wordings: list[str]) -> list[Clause]:
+    def _classify_message(self, message: str) -> list[Clause]:
+        """Return the whole message as one clause, followed by its own clauses."""
+        wordings = [message, *split_clauses(message)]
         texts = [self._speller.repair_text(normalize_text(wording)) for wording in wordings]
-        return list(map(Clause, wordings, texts, self._classifier.compute_scores(texts)))
+        rows = zip(wordings, texts, self._classifier.compute_scores(texts), strict=True)
+        return [
+            Clause(wording, text, penalize_missing_evidence(scores, text, message=texts[0]))
+            for wording, text, scores in rows
+        ]
 
     def _has_warning_sign(self, message: Clause, clauses: list[Clause]) -> bool:
-        if find_warning_sign(message.text):
-            return True
-        suspects = [clause for clause in (message, *clauses) if clause.intent is Intent.SAFETY]
-        remainders = [remove_harmless_phrases(clause.text) for clause in suspects]
-        return bool(remainders) and any(
-            scores[Intent.SAFETY] == max(*scores.values(), MIN_SAFETY_SCORE)
-            for scores in self._classifier.compute_scores(remainders)
+        return (
+            find_warning_sign(message.text) is not None
+            or self._resembles_warning(message, MIN_MESSAGE_SAFETY_SCORE)
+            or any(self._resembles_warning(clause, MIN_CLAUSE_SAFETY_SCORE) for clause in clauses)
         )
+
+    def _resembles_warning(self, clause: Clause, min_score: float) -> bool:
+        if clause.intent is not Intent.SAFETY:
+            return False
+        [scores] = self._classifier.compute_scores([remove_harmless_phrases(clause.text)])
+        return scores[Intent.SAFETY] >= max(*scores.values(), min_score)
 
 
 @cache

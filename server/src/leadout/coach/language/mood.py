@@ -5,15 +5,13 @@ import re
 from leadout.coach.language.features import mask_text
 from leadout.coach.language.lexicon import build_concept_pattern
 from leadout.coach.language.requests import (
-    ABSENCE_INTENTS,
     CHANGE_INTENTS,
     MEMORY_INTENTS,
-    WORKOUT_EDIT_INTENTS,
     Intent,
 )
 
 EDIT_VERB = build_concept_pattern("skip", "move", "reduce")
-EDIT_INTENTS = CHANGE_INTENTS - ABSENCE_INTENTS
+ELECTIVE_INTENTS = CHANGE_INTENTS - {Intent.ILL, Intent.INJURED}
 ILLNESS = build_concept_pattern("illness")
 OPENING = r"^(?:(?:and|but|so|also|hey|hi|ok|coach|just|quick question|out of interest) )*"
 
@@ -36,55 +34,47 @@ INFORMATION_QUESTION = re.compile(
     r"|when (?:is|do|does|can|should|will|did|was)|did|does(?! DAY work)|has|was (?:it|that|my))\b"
 )
 PAST_EDIT = re.compile(
-    rf"\bi (?:have |had |already |just )*{build_concept_pattern('skipped')}"
+    rf"(?:\b(?:i|he|she|they)|{build_concept_pattern('other_person')}) "
+    rf"(?:have |had |already |just )*{build_concept_pattern('skipped')}"
     rf"|\b(?:had to|was going to|nearly|almost|thought about) {EDIT_VERB}"
 )
 REQUEST_CUE = re.compile(
     rf"\b(?:can|could|would) (?:you|we)\b|\b(?:can|could) i\b|\bplease\b|(?<!to )(?<!i ){EDIT_VERB}"
 )
+LASTING_TASTE = re.compile(rf"{OPENING}i (?:really |much |generally )?(?:like|love|prefer|enjoy)\b")
 NOT_ILL = re.compile(
     rf"\b(?:not|no longer|no|over) (?:(?:have|got|a|an|the|my|that|feeling|really) )*{ILLNESS}"
     r"(?<!not over the cold)(?<!not over my cold)|\bsick (?:of|and tired)\b"
-    r"|\b(?:it is|it was|so|too|freezing|bit|very|really) cold\b|\bcold (?:out|outside|weather)\b"
+    r"|\b(?:it is|it was|so|too|freezing|bit|very|in the) cold\b|\bcold (?:out|outside|weather)\b"
+    r"|\b(?:if|when|in case|hope) i (?:do not )?(?:get|am|catch|fall|were)\b"
 )
 OTHERS_ILLNESS = re.compile(
     rf"(?:{build_concept_pattern('other_person')}|\b(?:kids|son|daughter|everyone))"
     rf" (?:is|are|has|have|got)\b(?: \w+){{0,3}} {ILLNESS}(?!.*\b(?:i|me)\b)"
 )
 
-# A change needs at least a word for what is to change.
-REQUIRED_EVIDENCE = [
-    (
-        WORKOUT_EDIT_INTENTS,
-        rf"DAY|WEEK|DURATION|\b(?:it|that|one|test)\b|^\w+$"
-        rf"|{build_concept_pattern('workout', 'workout_type')}",
-    ),
-    (
-        {Intent.LIGHTEN_WEEK},
-        r"WEEK|PERIOD|\b(?:week|days|plan|training|deload|everything|load|volume|off|all|workouts)\b",
-    ),
-    ({Intent.INJURED}, rf"doctor|cast\b|{build_concept_pattern('injury', 'pain', 'body_part')}"),
-]
-
 
 def list_excluded_intents(text: str) -> set[Intent]:
     """Return the intents that one normalised clause cannot have, whatever its words suggest."""
     masked = mask_text(text)
-    excluded = {
-        intent
-        for intents, evidence in REQUIRED_EVIDENCE
-        if not re.search(evidence, masked)
-        for intent in intents
-    }
+    excluded: set[Intent] = set()
     if INFORMATION_QUESTION.search(masked):
         excluded |= CHANGE_INTENTS | (MEMORY_INTENTS - {Intent.MEMORY_INJURY}) | {Intent.FORGET}
     if HYPOTHETICAL.search(masked):
-        excluded |= EDIT_INTENTS | {Intent.AWAY}
+        excluded |= ELECTIVE_INTENTS
     for pattern in (NEGATED_EDIT, PAST_EDIT):
         if pattern.search(masked) and not REQUEST_CUE.search(pattern.split(masked)[-1]):
-            excluded |= EDIT_INTENTS | {Intent.AWAY}
+            excluded |= ELECTIVE_INTENTS
     if NOT_ILL.search(masked) or OTHERS_ILLNESS.search(masked):
         excluded.add(Intent.ILL)
-    if "RECURRING" in masked and not re.search(rf"DAY|WEEK|{EDIT_VERB}|\bmake\b", masked):
-        excluded |= EDIT_INTENTS | {Intent.AWAY}
+    if re.search(r"\b(?:today|tonight|tomorrow)\b", text) and "RECURRING" not in masked:
+        excluded.add(Intent.MEMORY_SCHEDULE)
+    if is_habit(text, masked):
+        excluded |= ELECTIVE_INTENTS
     return excluded
+
+
+def is_habit(text: str, masked: str) -> bool:
+    if re.search(rf"\b(?:today|tonight|tomorrow|this|next|make)\b|{EDIT_VERB}", text):
+        return False
+    return bool(LASTING_TASTE.search(text)) or ("RECURRING" in masked and "DAY" not in masked)

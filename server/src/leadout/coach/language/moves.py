@@ -22,13 +22,17 @@ CUE_WEIGHTS = [
         (r"@ (?:is )?(?:out|off|bad|clash\w*|tricky|a write off)\b", -1),
         (rf"{OBSTACLE}(?: \w+){{0,4}} @|@(?: \w+){{0,2}} {OBSTACLE}", -2),
         (r"\b(?:to|until|till|til|onto|into)(?: the| on)? @", 4),
-        (r"\b(?:make it|do it|ride it|it done|it up|it in|about|try|it on|it for|maybe|free|free on) @", 3),
+        (
+            r"\b(?:make it|do it|ride it|it done|it up|it in|about|try|it on|it for|maybe|free|free on) @",
+            3,
+        ),
         (r"@ (?:\w+ )?(?:instead|rather than)\b", 3),
         (
             r"@ (?:(?:is|would|will|be|looks?) )*(?:works?|better|free|fine|ok|good|open|suits?)\b",
             3,
         ),
         (r"\b(?:can|could|will|us) (?:i |we )?(?:do|ride|train|go)(?: on)? @", 2),
+        (r"^ ?@ ?$", 2),
         (r"\b(?:on|for|with) @", 1),
     ]
 ]
@@ -36,7 +40,10 @@ EARLIER = re.compile(
     r"\b(?:earlier|early|sooner|day before|(?:bring|pull|move)\b.* (?:forward|up))\b"
 )
 LATER = re.compile(r"\b(?:postpone|delay|defer|wait|put off)\b")
-ADJACENT_DAY = re.compile(r"\b(?:day (?:after(?! tomorrow)|before)|(?:next|following) day)\b")
+ADJACENT_DAY = re.compile(
+    r"\b(?:day (?:after(?! tomorrow)|before)|(?:next|following) day|24 hours)\b"
+)
+MAKE_UP_CUE = re.compile(r"\b(?:do|move|reschedule|missed|make up) $")
 SWAP = re.compile(r"\b(?:swap|switch|flip|trade|exchange|swop|reverse|other way)\b")
 # "Move Sunday to Monday" means the day after, not the Monday six days before.
 MAX_DAYS_EARLIER = 4
@@ -49,10 +56,11 @@ def score_mention(text: str, mention: DateMention) -> int:
 
 
 def score_dates(text: str, today: date) -> dict[date, int]:
-    """Return the summed cue weights of each upcoming day in text, in reading order."""
+    """Return the summed cue weights of each day in text, in reading order."""
     scores: dict[date, int] = defaultdict(int)
     for mention in drop_enclosing_weeks(find_date_mentions(text, today)):
-        if len(mention.dates) <= 2 and mention.dates[-1] >= today:
+        is_missed_workout = MAKE_UP_CUE.search(text[: mention.start])
+        if len(mention.dates) <= 2 and (mention.dates[-1] >= today or is_missed_workout):
             scores[mention.dates[0]] += score_mention(text, mention)
     return scores
 

@@ -3,6 +3,7 @@
 from dataclasses import dataclass, replace
 
 from leadout.coach.language.classifier import Scores
+from leadout.coach.language.features import mask_text
 from leadout.coach.language.lexicon import find_concepts
 from leadout.coach.language.mood import REQUEST_CUE, list_excluded_intents
 from leadout.coach.language.requests import (
@@ -15,7 +16,9 @@ from leadout.coach.language.requests import (
 )
 from leadout.coach.language.slots import Segment
 
-MIN_ANCHOR_SCORE = -0.1
+MIN_ANCHOR_SCORE = 0.15
+MIN_SUPPORTED_ANCHOR_SCORE = -0.2
+MIN_SUPPORTING_SCORE = -0.65
 MIN_OVERRIDING_SCORE = 0.1
 # A proposal or a deletion needs more evidence than an answer.
 MIN_WRITE_SCORE = -0.5
@@ -38,12 +41,6 @@ class Clause:
     def score(self) -> float:
         return self.scores[self.intent]
 
-    @property
-    def is_anchor(self) -> bool:
-        is_explicit = self.intent in WORKOUT_EDIT_INTENTS and REQUEST_CUE.search(self.text)
-        min_score = MIN_WRITE_SCORE if is_explicit else MIN_ANCHOR_SCORE
-        return self.intent not in SMALL_TALK_INTENTS and self.score >= min_score
-
     def exclude_intents(self, excluded: set[Intent]) -> "Clause":
         scores = {intent: score for intent, score in self.scores.items() if intent not in excluded}
         return replace(self, scores=scores)
@@ -52,13 +49,9 @@ class Clause:
 def find_segments(message: Clause, clauses: list[Clause]) -> list[Segment]:
     """An anchor is a clause that states a request by itself. Other clauses join an anchor."""
     message, clauses = apply_mood(message, clauses)
-    anchor_indexes = [index for index, clause in enumerate(clauses) if clause.is_anchor]
+    anchor_indexes = [index for index, clause in enumerate(clauses) if is_anchor(clause, message)]
     anchors = [clauses[index] for index in anchor_indexes]
-    # In "I can't do Thursday, but Friday is free", only the whole message is a move.
-    is_overriding = message.score >= MIN_OVERRIDING_SCORE and message.intent not in (
-        {anchor.intent for anchor in anchors} | SMALL_TALK_INTENTS
-    )
-    if is_overriding or not any(anchor.intent in STANDALONE_INTENTS for anchor in anchors):
+    if is_single_request(message, anchors):
         return [build_single_segment(message, clauses)]
     starts = [0, *anchor_indexes[1:]]
     groups = [clauses[start:end] for start, end in zip(starts, [*starts[1:], None], strict=True)]
@@ -76,6 +69,33 @@ def find_segments(message: Clause, clauses: list[Clause]) -> list[Segment]:
         for index, segment in enumerate(segments)
         if not any(is_retraction(later, segment) for later in segments[index + 1 :])
     ]
+
+
+def is_anchor(clause: Clause, message: Clause) -> bool:
+    """A fragment is easily misread, so a weak match counts only if the whole message supports it."""
+    if clause.intent in SMALL_TALK_INTENTS:
+        return False
+    if clause.intent in WORKOUT_EDIT_INTENTS and REQUEST_CUE.search(clause.text):
+        return clause.score >= MIN_WRITE_SCORE
+    is_supported = message.scores.get(clause.intent, -1) >= MIN_SUPPORTING_SCORE
+    return clause.score >= (MIN_SUPPORTED_ANCHOR_SCORE if is_supported else MIN_ANCHOR_SCORE)
+
+
+def is_single_request(message: Clause, anchors: list[Clause]) -> bool:
+    intents = [anchor.intent for anchor in anchors]
+    standalone_intents = STANDALONE_INTENTS.intersection(intents)
+    if not standalone_intents:
+        return True
+    if message.score < MIN_OVERRIDING_SCORE or message.intent in SMALL_TALK_INTENTS:
+        return False
+    # In "I have Friday off, so let me do Sunday's ride then", the first clause is not a skip.
+    is_one_move = (
+        message.intent is Intent.MOVE
+        and standalone_intents <= CHANGE_INTENTS
+        and mask_text(message.text).count("DAY") <= 2
+        and find_concepts(message.text).isdisjoint({"skip", "reduce", "easier", "shorter"})
+    )
+    return is_one_move or message.intent not in intents
 
 
 def apply_mood(message: Clause, clauses: list[Clause]) -> tuple[Clause, list[Clause]]:

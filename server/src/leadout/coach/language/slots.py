@@ -61,7 +61,7 @@ def build_request(segment: Segment, today: date) -> Request:
     if segment.intent is Intent.MOVE:
         return fill_move(request, segment, today)
     slots: dict[str, object] = {"dates": find_segment_dates(segment, today)}
-    if segment.intent is Intent.REDUCE:
+    if segment.intent in {Intent.REDUCE, Intent.LIGHTEN_WEEK}:
         slots["reduction"] = find_reduction(segment.text)
     return request.model_copy(update=slots)
 

@@ -1,5 +1,7 @@
 """The messages that start a language model's turn."""
 
+from sqlalchemy import or_
+
 from leadout.coach.dialogue import Turn
 from leadout.coach.language.requests import Intent, Request
 from leadout.coach.language_model.client import ChatMessage
@@ -31,7 +33,7 @@ def build_prompt(turn: Turn) -> list[ChatMessage]:
 def list_history(turn: Turn) -> list[ChatMessage]:
     """Omit the built-in Coach's messages, which may quote Strava rides."""
     context, user = turn.rider.context, turn.rider.user
-    conditions = [(CoachMessage.role == Role.USER) | CoachMessage.is_model_written]
+    conditions = [or_(CoachMessage.role == Role.USER, CoachMessage.is_model_written)]
     thread = context.session.get(CoachThread, user.id)
     if thread and thread.memory_deleted_at:
         conditions.append(CoachMessage.created_at > thread.memory_deleted_at)

@@ -26,22 +26,21 @@ def weigh_change(rider: RiderData, request: Request) -> Reply:
         return describe_day_without_workout(rider, request)
     workout = next((item for item in workouts if item.is_key), workouts[0])
     form = rider.project_day(workout.date).form
-    name = format_workout_name(workout, rider.today)
+    verdict = "so go easier if your legs agree" if form < TIRED_FORM else "fresh enough to ride it"
     text = join_sentences(
-        f"{name} is a key workout, so moving or shortening it beats skipping it."
-        if workout.is_key
-        else f"{name} isn’t a key workout, so it’s the cheapest kind to lose.",
-        f"You’d start it with Form at {format_signed(form)},",
+        f"{format_workout_name(workout, rider.today)} {format_importance(rider, workout)}.",
+        f"You’d start it with Form at {format_signed(form)}, {verdict}.",
+        format_skip_cost(rider, workouts),
+        describe_injury_caution(rider),
     )
-    verdict = (
-        "so go easier if your legs agree." if form < TIRED_FORM else "fresh enough to ride it."
-    )
-    return Reply(
-        join_sentences(
-            f"{text} {verdict}", format_skip_cost(rider, workouts), describe_injury_caution(rider)
-        ),
-        options=list_edit_options(rider, workout),
-    )
+    return Reply(text, options=list_edit_options(rider, workout))
+
+
+def format_importance(rider: RiderData, workout: ScheduledWorkout) -> str:
+    if workout.is_key or "long" in rider.list_kinds(workout):
+        role = "a key workout" if workout.is_key else "your longest of the week"
+        return f"is {role}, so moving or shortening it beats skipping it"
+    return "isn’t a key workout, so you can afford to lose it"
 
 
 def format_skip_cost(rider: RiderData, workouts: list[ScheduledWorkout]) -> str:

@@ -9,7 +9,12 @@ from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.options import ask_which_workout, target_workout
 from leadout.coach.wording import format_day, format_workout_name, join_sentences
 from leadout.plans.edits import MoveWorkout
-from leadout.training.planner import ScheduledWorkout, move_workout
+from leadout.training.planner import (
+    ScheduledWorkout,
+    WorkoutStatus,
+    move_workout,
+    validate_schedule,
+)
 from leadout.training.planner.dates import list_dates
 
 SEARCH_RADIUS = timedelta(days=3)
@@ -17,7 +22,11 @@ MAX_ALTERNATIVE_COUNT = 2
 
 
 def draft_move(rider: RiderData, request: Request) -> Reply:
-    workouts = rider.find_workouts(request.dates, request.workout_kind)
+    workouts = rider.find_workouts(request.dates, request.workout_kind) or [
+        workout
+        for workout in rider.workouts
+        if workout.date in request.dates and workout.status is WorkoutStatus.MISSED
+    ]
     if not workouts:
         return ask_which_workout(rider, request)
     workout = workouts[0]
@@ -79,7 +88,7 @@ def list_free_days(rider: RiderData, workout: ScheduledWorkout) -> list[date]:
     ]
 
     def rank_day(day: date) -> tuple[int, timedelta, bool]:
-        conflicts = move_workout(rider.state, workout.id, day).conflicts
+        conflicts = validate_schedule(rider.state, move_workout(rider.state, workout.id, day))
         return len(conflicts), abs(day - workout.date), day < workout.date
 
     return sorted(days, key=rank_day)

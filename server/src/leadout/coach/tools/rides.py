@@ -38,7 +38,7 @@ def describe_ride(rider: RiderData, request: Request) -> Reply:
         )
     ride = rides[-1]
     review = write_review(rider.context, ride) if is_premium(rider.context, rider.user) else None
-    return Reply(join_sentences(format_ride(rider, ride), review))
+    return Reply(join_sentences(format_ride(rider, ride), review), ride_id=ride.id)
 
 
 def acknowledge_ride(rider: RiderData, _request: Request) -> Reply:

@@ -40,7 +40,7 @@ def describe_workout(rider: RiderData, request: Request) -> Reply:
             f"{format_on_day(workout.date, rider.today)} you have {workout.name} "
             f"({format_workout_size(workout)}), {'a hard' if workout.is_hard else 'an easy'} day.",
             format_main_set(rider, workout),
-            workout.content.purpose,
+            format_purpose(workout),
             describe_injury_caution(rider),
             format_venue_preference(rider),
         )
@@ -61,9 +61,9 @@ def explain_workout(rider: RiderData, request: Request) -> Reply:
     return Reply(
         join_sentences(
             f"{format_workout_name(workout, rider.today)} is {role}.",
-            workout.content.purpose,
-            f"It takes {format_minutes(workout.duration_s)} of the {format_minutes(available_s)} "
-            f"that you have on {workout.date:%A}s."
+            format_purpose(workout),
+            format_main_set(rider, workout),
+            f"At {format_minutes(workout.duration_s)}, it fits your time on {workout.date:%A}s."
             if available_s >= workout.duration_s
             else None,
             format_phase(rider, workout.date),
@@ -85,6 +85,11 @@ def describe_day_without_workout(rider: RiderData, request: Request) -> Reply:
         f"There’s no workout {format_on_day(day, rider.today)}: it’s a rest day, and rest is when "
         f"you adapt. {format_next_up(rider)}"
     )
+
+
+def format_purpose(workout: ScheduledWorkout) -> str:
+    purpose = workout.content.purpose
+    return f"Its purpose: {purpose[0].lower()}{purpose[1:]}"
 
 
 def format_main_set(rider: RiderData, workout: ScheduledWorkout) -> str | None:

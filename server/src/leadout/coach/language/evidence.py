@@ -1,0 +1,45 @@
+"""Lowers the score of a proposal or a memory when the text has no word that suggests one."""
+
+import re
+
+from leadout.coach.language.classifier import Scores
+from leadout.coach.language.features import mask_text
+from leadout.coach.language.lexicon import build_concept_pattern
+from leadout.coach.language.requests import WORKOUT_EDIT_INTENTS, Intent
+
+PENALTY = 0.45
+
+
+def compile_evidence(concepts: str, words: str) -> re.Pattern[str]:
+    return re.compile(rf"{build_concept_pattern(*concepts.split())}|\b(?:{words})\b")
+
+
+REDUCTION = compile_evidence(
+    "reduce easier shorter hard limit",
+    "DURATION|NUMBER|time|too|down|back|off|full|whole|recovery|spin|zone|intensity|rest|break",
+)
+ACTION_EVIDENCE = {
+    Intent.SKIP: compile_evidence("skip skipping skipped unable not rest", "out|free|zero|except"),
+    Intent.MOVE: compile_evidence(
+        "move instead skipping skipped", "DAY.*DAY|PERIOD|day|(?:it|that|about) .*DAY|24|else"
+    ),
+    Intent.REDUCE: REDUCTION,
+    Intent.LIGHTEN_WEEK: REDUCTION,
+    Intent.AWAY: compile_evidence("travel unable not rest skip", "out|to|until|till|in|at|gone"),
+    Intent.ILL: compile_evidence("illness", "well|weather|rough|down|nose|stomach|tummy|positive"),
+    Intent.INJURED: compile_evidence("injury pain body_part", "doctor|cast"),
+    Intent.MEMORY_INJURY: compile_evidence("injury pain body_part", "asthma|diabetic|diagnosed"),
+    Intent.MEMORY_SCHEDULE: compile_evidence("habit", "RECURRING|PERIOD|work|never|only|schedule"),
+}
+WORKOUT_EVIDENCE = compile_evidence("workout workout_type", "DAY|WEEKEND|WEEK|DURATION|it|that|one")
+
+
+def penalize_missing_evidence(scores: Scores, clause: str, message: str) -> Scores:
+    """The action must show in the clause, but its workout can be anywhere in the message."""
+    masked = mask_text(clause)
+    lacking = [
+        intent for intent, evidence in ACTION_EVIDENCE.items() if not evidence.search(masked)
+    ]
+    if not WORKOUT_EVIDENCE.search(mask_text(message)):
+        lacking += WORKOUT_EDIT_INTENTS
+    return {intent: score - PENALTY * lacking.count(intent) for intent, score in scores.items()}
