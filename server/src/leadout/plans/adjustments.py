@@ -14,12 +14,13 @@ from leadout.notifications.updates import publish_update
 from leadout.plans.changes import apply_plan_change, revert_plan_change
 from leadout.plans.edits import PlanEdit
 from leadout.plans.models import ChangeKind, ChangeOrigin, ChangeState, PlanChange
-from leadout.plans.patches import read_patch
 from leadout.plans.planner_state import load_planner_state
 from leadout.plans.proposals import draft_change, store_change
+from leadout.training.planner import compute_diff
 
 PLAN_LINK = "leadout://plan"
 REVERSAL_WINDOW = timedelta(days=14)
+EFFECT_HORIZON = timedelta(weeks=6)
 
 
 def submit_adjustment(
@@ -33,10 +34,10 @@ def submit_adjustment(
     """Apply or propose edit, by tier. Return None if it changes no workout or already happened."""
     if user.external_plan or (deduplication_key and is_key_used(context, user, deduplication_key)):
         return None
+    if not _has_effect(context, user, edit):
+        return None
     origin = ChangeOrigin.REPAIR if edit.kind is ChangeKind.REPAIR else ChangeOrigin.AUTO
     change = draft_change(load_planner_state(context, user), origin, [edit])
-    if not read_patch(change).items:
-        return None
     change.trigger_ids = list(trigger_ids)
     change.deduplication_key = deduplication_key
     store_change(context, user, change)
@@ -88,3 +89,9 @@ def list_proposed_adjustments(context: Context, user: User) -> Sequence[PlanChan
 def withdraw_proposed_adjustments(context: Context, user: User) -> None:
     for change in list_proposed_adjustments(context, user):
         revert_plan_change(context, user, change)
+
+
+def _has_effect(context: Context, user: User, edit: PlanEdit) -> bool:
+    """Most rides and most days change nothing, which the next few weeks are enough to tell."""
+    state = load_planner_state(context, user, user.get_local_date(context.now) + EFFECT_HORIZON)
+    return bool(compute_diff(state, edit.build_candidate(state)))

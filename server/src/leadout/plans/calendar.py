@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from datetime import date
 
+from sqlalchemy import select
+
 from leadout.accounts.models import User
 from leadout.billing.limits import get_last_visible_date
 from leadout.core.context import Context
@@ -10,10 +12,16 @@ from leadout.core.errors import InvalidInputError
 from leadout.plans.events import describe_event
 from leadout.plans.models import Workout
 from leadout.plans.planner_state import load_calendar
-from leadout.plans.schemas.calendar import CalendarDay, CalendarResponse, DateRangeQuery
+from leadout.plans.schemas.calendar import (
+    CalendarDay,
+    CalendarResponse,
+    CalendarRide,
+    DateRangeQuery,
+)
 from leadout.plans.weeks import build_weeks
 from leadout.plans.workout_responses import build_workout_responses
 from leadout.plans.workouts import list_visible_workouts
+from leadout.rides.models import Ride
 from leadout.training.planner import Calendar
 from leadout.training.planner.dates import (
     ONE_WEEK,
@@ -73,6 +81,13 @@ def build_days(
             days[workout.date].workout_ids.append(workout.id)
         if workout.moved_from in days and workout.moved_from != workout.date:
             days[workout.moved_from].moved_workout_ids.append(workout.id)
+    rides = context.session.execute(
+        select(Ride.date, Ride.id, Ride.name, Ride.duration_s, Ride.load, Ride.workout_id)
+        .where(Ride.user_id == user.id, Ride.date.between(dates[0], dates[-1]))
+        .order_by(Ride.start_at)
+    )
+    for ride in rides:
+        days[ride.date].rides.append(CalendarRide.model_validate(ride))
     return list(days.values())
 
 

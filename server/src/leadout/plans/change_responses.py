@@ -6,7 +6,8 @@ from datetime import date
 from leadout.accounts.models import User
 from leadout.billing.limits import get_last_visible_date
 from leadout.core.context import Context
-from leadout.plans.edits import EDITS_ADAPTER, RemoveEvent, SaveEvent
+from leadout.plans.edits import EDITS_ADAPTER, RemoveEvent, SaveEvent, WorkoutEdit
+from leadout.plans.edits.base import DEFAULT_TITLE
 from leadout.plans.models import PlanChange
 from leadout.plans.patches import Patch, list_versions, read_patch
 from leadout.plans.schemas.changes import (
@@ -34,6 +35,9 @@ MAX_PROFILED_ITEM_COUNT = 20
 
 def build_change_response(context: Context, user: User, change: PlanChange) -> PlanChangeResponse:
     edit = EDITS_ADAPTER.validate_python(change.edits)[0]
+    diff = _build_diff(read_patch(change), get_last_visible_date(context, user))
+    # After a downgrade, the title can name a workout that is now hidden.
+    is_title_hidden = change.cause is None and isinstance(edit, WorkoutEdit) and diff.later_weeks
     return PlanChangeResponse(
         id=change.id,
         plan_id=change.plan_id,
@@ -41,9 +45,9 @@ def build_change_response(context: Context, user: User, change: PlanChange) -> P
         origin=change.origin,
         kind=change.kind,
         state=change.state,
-        title=change.title,
+        title=DEFAULT_TITLE if is_title_hidden else change.title,
         cause=change.cause,
-        diff=_build_diff(read_patch(change), get_last_visible_date(context, user)),
+        diff=diff,
         superseded_by_id=change.superseded_by_id,
         created_at=change.created_at,
         resolved_at=change.resolved_at,

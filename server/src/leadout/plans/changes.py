@@ -7,7 +7,13 @@ from leadout.notifications.updates import publish_update
 from leadout.plans.device_sync import request_device_sync
 from leadout.plans.models import ChangeState, PlanChange
 from leadout.plans.patch_writer import write_patch
-from leadout.plans.patches import Patch, is_applicable, read_patch, reverse_patch
+from leadout.plans.patches import (
+    Patch,
+    is_applicable,
+    mark_overdue_as_missed,
+    read_patch,
+    reverse_patch,
+)
 from leadout.plans.planner_state import load_planner_state
 from leadout.plans.tier_checks import require_plan_allowance
 
@@ -25,12 +31,19 @@ def decline_plan_change(context: Context, user: User, change: PlanChange) -> Non
     resolve_change(context, user, change, ChangeState.DECLINED)
 
 
-def revert_plan_change(context: Context, user: User, change: PlanChange) -> bool:
-    """Withdraw a proposal or undo an applied change. Return False if it is too late to."""
+def revert_plan_change(
+    context: Context, user: User, change: PlanChange, *, restores_past_days: bool = False
+) -> bool:
+    """Withdraw a proposal or undo an applied change. Return False if it is too late to.
+
+    With restores_past_days, a workout whose day has passed since the change returns as missed.
+    """
     if change.state is ChangeState.PROPOSED:
         resolve_change(context, user, change, ChangeState.SUPERSEDED)
         return True
     patch = reverse_patch(read_patch(change))
+    if restores_past_days:
+        patch = mark_overdue_as_missed(patch, user.get_local_date(context.now))
     if not is_applicable(patch, load_planner_state(context, user)):
         return False
     _publish_patch(context, user, patch)

@@ -196,8 +196,8 @@ class PlanChange(UuidPrimaryKey, UserOwned, Base):
     state: Mapped[ChangeState]
     title: Mapped[str]
     cause: Mapped[str | None]
-    edits: Mapped[list[dict[str, Any]]]
-    # Kept out of the export, because it holds workouts that the rider's tier may hide.
+    # Both are kept out of the export, because they hold workouts that the rider's tier may hide.
+    edits: Mapped[list[dict[str, Any]]] = mapped_column(info={"secret": True})
     patch: Mapped[dict[str, Any]] = mapped_column(info={"secret": True})
     # The missed workouts, or the ride, that caused an automatic change.
     trigger_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)

@@ -1,5 +1,6 @@
 """Everything that the Plan tab shows, in one response that the app keeps for offline use."""
 
+from collections.abc import Sequence
 from datetime import date
 
 from leadout.accounts.models import User
@@ -34,7 +35,7 @@ def build_overview(context: Context, user: User) -> PlanOverview:
     today = user.get_local_date(context.now)
     monday = get_monday(today)
     dates = list_dates(monday, monday + DETAILED_WEEK_COUNT * ONE_WEEK - ONE_DAY)
-    plan = next(iter(list_active_plans(context, user)), None)
+    plan = _select_plan(today, list_active_plans(context, user))
     chart_start, chart_end = _get_chart_range(plan, dates)
     calendar = load_calendar(context, user, chart_start)
     workouts = list_calendar_workouts(context, user, dates[0], dates[-1])
@@ -52,6 +53,12 @@ def build_overview(context: Context, user: User) -> PlanOverview:
         pending_change=build_change_response(context, user, change) if change else None,
         next_goal_prompt=find_next_goal_prompt(context, user),
     )
+
+
+def _select_plan(today: date, plans: Sequence[Plan]) -> Plan | None:
+    """In the easy week after one goal, the countdown to the next has already begun."""
+    upcoming = [plan for plan in plans if plan.goal_event and plan.goal_event.date >= today]
+    return next(iter(upcoming or plans), None)
 
 
 def _get_chart_range(plan: Plan | None, dates: list[date]) -> tuple[date, date]:

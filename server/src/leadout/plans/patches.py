@@ -15,11 +15,13 @@ from leadout.training.planner import (
     RaceDayEffect,
     ScheduledWorkout,
     Violation,
+    WorkoutStatus,
     compute_diff,
     compute_race_day_effect,
     validate_schedule,
 )
 from leadout.training.planner.dates import get_monday
+from leadout.training.planner.validation import Rule
 from leadout.training.thresholds import list_target_modes
 
 
@@ -78,8 +80,8 @@ def create_patch(state: PlannerState, candidate: Candidate) -> Patch:
         items=items,
         removed=before - after,
         added=after - before,
-        violations=validate_schedule(state, candidate),
-        undo_violations=validate_schedule(candidate.state, Candidate(state, reasons={})),
+        violations=_list_violations(state, candidate.state),
+        undo_violations=_list_violations(candidate.state, state),
         weeks=[WeekChange(week, totals_before[week], totals_after[week]) for week in week_starts],
         race_day=compute_race_day_effect(state, candidate),
     )
@@ -98,21 +100,45 @@ def reverse_patch(patch: Patch) -> Patch:
     )
 
 
+def mark_overdue_as_missed(patch: Patch, today: date) -> Patch:
+    """Return patch with the status that the end of each day before today gave its workouts."""
+
+    def mark_workout(workout: ScheduledWorkout | None) -> ScheduledWorkout | None:
+        if workout and workout.is_pending and workout.date < today:
+            return replace(workout, status=WorkoutStatus.MISSED)
+        return workout
+
+    items = [
+        replace(item, before=mark_workout(item.before), after=mark_workout(item.after))
+        for item in patch.items
+    ]
+    return replace(patch, items=items)
+
+
 def is_applicable(patch: Patch, state: PlannerState) -> bool:
     """Return whether patch still has exactly the effect that it had when it was created."""
     if not _has_current_workouts(patch, state) or not _has_usable_inputs(patch, state):
         return False
     result = _apply_patch(patch, state)
     before, after = capture_inputs(state), capture_inputs(result)
-    plan_ids = {plan.id for plan in result.calendar.plans}
     return (
         (before - after, after - before) == (patch.removed, patch.added)
-        and all(
-            workout.plan_id in plan_ids
-            for workout in result.workouts
-            if workout.is_pending and workout.date >= state.today
-        )
-        and set(validate_schedule(state, Candidate(result, reasons={}))) <= set(patch.violations)
+        and not _has_orphaned_workout(result)
+        and set(_list_violations(state, result)) <= set(patch.violations)
+    )
+
+
+def _list_violations(state: PlannerState, result: PlannerState) -> list[Violation]:
+    """Rule.HISTORY is left out, because undoing a repair returns a workout to a past day."""
+    violations = validate_schedule(state, Candidate(result, reasons={}))
+    return [violation for violation in violations if violation.rule is not Rule.HISTORY]
+
+
+def _has_orphaned_workout(state: PlannerState) -> bool:
+    plan_ids = {plan.id for plan in state.calendar.plans}
+    return any(
+        workout.is_pending and workout.date >= state.today and workout.plan_id not in plan_ids
+        for workout in state.workouts
     )
 
 

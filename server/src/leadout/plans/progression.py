@@ -22,8 +22,9 @@ def adjust_progression(context: Context, user: User, ride: Ride) -> None:
     workout = convert_workout(context.session.get_one(Workout, ride.workout_id))
     key = f"progression:{ride.id}:{workout.id}:{assess_outcome(workout, convert_ride(ride))}"
     _revert_adjustments(context, user, ride, kept_key=key)
-    edit = AdjustProgression(workout.id)
-    submit_adjustment(context, user, edit, trigger_ids=[ride.id], deduplication_key=key)
+    if workout.is_hard:
+        edit = AdjustProgression(workout.id)
+        submit_adjustment(context, user, edit, trigger_ids=[ride.id], deduplication_key=key)
 
 
 def _revert_adjustments(context: Context, user: User, ride: Ride, kept_key: str | None) -> None:

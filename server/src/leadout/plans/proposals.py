@@ -7,6 +7,7 @@ from leadout.accounts.models import User
 from leadout.core.context import Context
 from leadout.core.errors import InvalidInputError
 from leadout.plans.edits import EDITS_ADAPTER, MoveWorkout, PlanEdit, WorkoutEdit
+from leadout.plans.edits.base import DEFAULT_TITLE
 from leadout.plans.models import ChangeOrigin, ChangeState, PlanChange
 from leadout.plans.patches import PATCH_ADAPTER, create_patch, list_versions
 from leadout.plans.planner_state import load_planner_state
@@ -38,7 +39,7 @@ def draft_change(
     """Return a proposal that is not yet stored. An impossible edit raises InvalidInputError."""
     try:
         candidate = _run_edits(state, edits)
-        title = edits[0].format_title(state) if len(edits) == 1 else "Update your plan"
+        title = edits[0].format_title(state) if len(edits) == 1 else DEFAULT_TITLE
     except PlanningError as error:
         raise InvalidInputError(error.code, error.message) from error
     patch = create_patch(state, candidate)

@@ -10,8 +10,11 @@ from leadout.training.planner import EventKind, find_race_week_event, needs_race
 from leadout.training.planner.dates import ONE_WEEK
 
 
-def size_race_week(context: Context, user: User) -> None:
-    """Resize the taper at most once, and cut it at most once. Nothing follows the cut."""
+def size_race_week(context: Context, user: User, *, is_new_day: bool = False) -> None:
+    """Resize the taper at most once, and cut it at most once. Nothing follows the cut.
+
+    Only a new day resizes, because today's hard ride may call for the cut tomorrow.
+    """
     if not _has_race_within_week(context, user):
         return
     state = load_planner_state(context, user)
@@ -20,9 +23,10 @@ def size_race_week(context: Context, user: User) -> None:
         return
     cut_key = f"race_week_cut:{event.id}:{event.date}"
     resize_key = f"race_week_resize:{event.id}:{event.date}"
-    if not is_key_used(context, user, cut_key):
-        key = cut_key if needs_race_week_cut(state) else resize_key
-        submit_adjustment(context, user, ResizeRaceWeek(), deduplication_key=key)
+    if needs_race_week_cut(state):
+        submit_adjustment(context, user, ResizeRaceWeek(), deduplication_key=cut_key)
+    elif is_new_day and not is_key_used(context, user, cut_key):
+        submit_adjustment(context, user, ResizeRaceWeek(), deduplication_key=resize_key)
 
 
 def _has_race_within_week(context: Context, user: User) -> bool:

@@ -49,7 +49,7 @@ def link_ride(context: Context, user: User, ride: Ride, workout: Workout) -> Non
     """Complete workout, and withdraw or undo each repair that wrongly took it for missed."""
     missed_ids = []
     for repair in _list_repairs_after_ride(context, user, ride, workout):
-        if revert_plan_change(context, user, repair):
+        if revert_plan_change(context, user, repair, restores_past_days=True):
             missed_ids += repair.trigger_ids
     # A move that could not be undone leaves the rest of the week as it is.
     if workout.moved_from == ride.date:

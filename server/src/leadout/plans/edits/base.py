@@ -3,6 +3,7 @@ from datetime import date, timedelta
 
 from leadout.training.planner import Candidate, PlannerState, PlanningError
 
+DEFAULT_TITLE = "Update your plan"
 MAX_LEAD_TIME = timedelta(days=730)
 
 

@@ -80,6 +80,8 @@ class RemoveEvent(BaseEdit):
     kind: Literal[ChangeKind.REMOVE_EVENT] = ChangeKind.REMOVE_EVENT
 
     def build_candidate(self, state: PlannerState) -> Candidate:
+        if all(event.id != self.event.id for event in state.calendar.events):
+            raise PlanningError("event_not_editable", "That event can no longer be removed.")
         calendar = replace(
             state.calendar, events=self._remove_occurrences(state), plans=self._clear_goal(state)
         )

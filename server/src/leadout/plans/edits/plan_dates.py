@@ -14,6 +14,8 @@ def find_general_plan(calendar: Calendar) -> Plan | None:
 
 
 def require_goal_date(today: date, goal: Event) -> None:
+    if goal.repeats_weekly:
+        raise PlanningError("goal_repeats", "Your target event needs a single date.")
     if goal.date > today + MAX_GOAL_LEAD_TIME:
         raise PlanningError(
             "event_too_far",

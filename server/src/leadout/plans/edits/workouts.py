@@ -21,7 +21,7 @@ class WorkoutEdit(BaseEdit):
         for workout in state.workouts:
             if workout.id == self.workout_id:
                 return workout
-        raise PlanningError("workout_not_pending", "That workout can no longer be changed.")
+        raise PlanningError("workout_not_editable", "That workout can no longer be changed.")
 
     def format_subject(self, state: PlannerState) -> str:
         workout = self.get_workout(state)

@@ -45,12 +45,21 @@ class CalendarWeek(ApiModel):
     workout_count: int = 0
 
 
+class CalendarRide(ApiModel):
+    id: UUID
+    name: str | None
+    duration_s: int
+    load: float
+    workout_id: UUID | None
+
+
 class CalendarDay(ApiModel):
     date: dt.date
     workout_ids: list[UUID] = Field(default_factory=list)
     moved_workout_ids: list[UUID] = Field(
         default_factory=list, description="The workouts that moved away from date."
     )
+    rides: list[CalendarRide] = Field(default_factory=list)
     events: list[EventResponse]
     available_minutes: int
     has_override: bool

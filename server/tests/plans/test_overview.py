@@ -1,0 +1,134 @@
+import pytest
+
+from tests.support.plans import (
+    FRIDAY,
+    MONDAY,
+    THURSDAY,
+    TUESDAY,
+    apply_change,
+    create_plan,
+    format_day,
+    get_overview,
+    get_workout_on,
+    list_items,
+    list_workouts,
+    propose_workout_edit,
+    read_json,
+    upload_power,
+)
+
+
+def test_rider_without_a_plan_gets_the_empty_state(rider):
+    overview = get_overview(rider)
+
+    assert (overview["plan"], overview["workouts"]) == (None, [])
+
+
+@pytest.mark.parametrize(
+    ("day_count", "expected"),
+    [
+        (0, {"dayCount": 64, "weekCount": 9, "unit": "weeks"}),
+        (58, {"dayCount": 6, "weekCount": 1, "unit": "days"}),
+        (64, {"dayCount": 0, "weekCount": 0, "unit": "race_day"}),
+    ],
+)
+def test_countdown_changes_unit_as_the_event_nears(rider, clock, day_count, expected):
+    create_plan(rider, goal_day_index=64)
+
+    clock.advance_time(days=day_count)
+
+    assert get_overview(rider)["countdown"] == expected
+
+
+def test_free_rider_sees_the_phase_and_load_of_every_week(rider):
+    create_plan(rider, goal_day_index=111)
+
+    weeks = get_overview(rider)["weeks"]
+
+    phases = list(dict.fromkeys(week["phase"] for week in weeks))
+    assert phases == ["base", "build", "peak", "taper", "transition"]
+    assert all(week["plannedLoad"] > 0 for week in weeks)
+
+
+def test_week_of_the_goal_is_the_last_that_counts(rider):
+    create_plan(rider, goal_day_index=111)
+
+    [week] = [week for week in get_overview(rider)["weeks"] if week["hasGoalEvent"]]
+
+    assert (week["startDate"], week["number"], week["weekCount"]) == (format_day(105), 16, 16)
+
+
+def test_week_sums_the_load_of_its_rides(rider):
+    upload_power(rider, format_day(MONDAY), [250] * 3600)
+
+    assert get_overview(rider)["weeks"][0]["actualLoad"] == 100
+
+
+def test_day_lists_an_unplanned_ride(rider):
+    ride = upload_power(rider, format_day(MONDAY), [250] * 3600)
+
+    assert [each["id"] for each in get_overview(rider)["days"][MONDAY]["rides"]] == [ride["id"]]
+
+
+def test_day_lists_the_workout_that_moved_away_from_it(rider):
+    create_plan(rider)
+    workout = get_workout_on(rider, THURSDAY)
+    apply_change(rider, propose_workout_edit(rider, workout, "move", date=format_day(FRIDAY)))
+
+    days = get_overview(rider)["days"]
+
+    assert days[THURSDAY]["movedWorkoutIds"] == days[FRIDAY]["workoutIds"] == [workout["id"]]
+
+
+def test_step_has_a_target_in_each_mode(rider):
+    create_plan(rider)
+
+    warm_up = get_workout_on(rider, TUESDAY)["steps"][0]
+
+    assert warm_up["targets"] == {
+        "power": {"low": 118, "high": 132},
+        "hr": {"low": 96, "high": 109},
+        "rpe": {"low": 1, "high": 2},
+    }
+
+
+def test_time_in_zones_adds_up_to_the_duration_in_each_mode(rider):
+    create_plan(rider)
+
+    workout = get_workout_on(rider, TUESDAY)
+
+    assert {sum(times) for times in workout["timeInZones"].values()} == {workout["durationS"]}
+
+
+def test_ramp_test_has_watts_for_a_rider_without_an_ftp(create_rider):
+    tests = list_items(create_rider(ftpW=None), "/threshold-tests")
+
+    [ramp] = [test for test in tests if test["testKind"] == "ramp"]
+
+    assert all(step["targets"]["power"]["low"] > 0 for step in ramp["steps"])
+
+
+def test_workouts_are_paged_without_gaps(premium_rider, monkeypatch):
+    create_plan(premium_rider, goal_day_index=27)
+    workouts = list_workouts(premium_rider)
+    monkeypatch.setattr("leadout.plans.workouts.PAGE_SIZE", 12)
+
+    page = read_json(premium_rider.get("/workouts"))
+    later = list_items(premium_rider, "/workouts", cursor=page["nextCursor"])
+
+    assert page["items"] + later == workouts
+
+
+@pytest.mark.parametrize("last_day_index", [-1, 500])
+def test_reversed_or_oversized_calendar_range_is_refused(rider, last_day_index):
+    params = {"from": format_day(0), "to": format_day(last_day_index)}
+
+    assert rider.get("/calendar", params=params).status_code == 422
+
+
+def test_planned_workouts_raise_the_forecast(rider):
+    forecast = read_json(rider.get("/fitness"))["forecast"]
+
+    create_plan(rider)
+
+    assert read_json(rider.get("/fitness"))["forecast"][-1]["fitness"] > forecast[-1]["fitness"]

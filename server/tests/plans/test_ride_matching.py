@@ -1,0 +1,134 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.plans import (
+    MONDAY,
+    THURSDAY,
+    TUESDAY,
+    apply_change,
+    create_plan,
+    format_day,
+    get_workout_on,
+    list_items,
+    list_workouts,
+    post_workout_edit,
+    propose_workout_edit,
+    read_error,
+    read_json,
+    reload_workout,
+    ride_workout,
+    upload_power,
+)
+
+COMMUTE_POWER_W = [120] * 900
+
+
+@pytest.fixture
+def workout(rider, clock):
+    create_plan(rider)
+    clock.advance_time(days=1)
+    return get_workout_on(rider, TUESDAY)
+
+
+def test_ride_as_prescribed_completes_the_workout(rider, workout):
+    ride = ride_workout(rider, workout)
+
+    assert ride["workoutId"] == workout["id"]
+    assert reload_workout(rider, workout)["status"] == "done"
+
+
+def test_short_commute_does_not_complete_the_workout(rider, workout):
+    upload_power(rider, workout["date"], COMMUTE_POWER_W)
+
+    assert reload_workout(rider, workout) == workout
+
+
+def test_ride_from_the_player_completes_the_workout_that_it_ran(rider, workout):
+    thursday = get_workout_on(rider, THURSDAY)
+
+    upload_power(rider, workout["date"], [180] * 3600, workoutId=thursday["id"])
+
+    assert reload_workout(rider, thursday)["status"] == "done"
+
+
+def test_ride_of_a_workout_that_no_longer_exists_is_stored(rider, workout):
+    ride = upload_power(rider, workout["date"], COMMUTE_POWER_W, workoutId=str(uuid4()))
+
+    assert ride["workoutId"] is None
+
+
+def test_manual_link_survives_a_rating(rider, workout):
+    ride = upload_power(rider, workout["date"], COMMUTE_POWER_W)
+    rider.put(f"/rides/{ride['id']}/workout", json={"workoutId": workout["id"]})
+
+    rider.patch(f"/rides/{ride['id']}", json={"rpe": 2})
+
+    assert reload_workout(rider, workout)["rideId"] == ride["id"]
+
+
+def test_manual_unlink_survives_a_rating(rider, workout):
+    ride = ride_workout(rider, workout)
+    rider.delete(f"/rides/{ride['id']}/workout")
+
+    rider.patch(f"/rides/{ride['id']}", json={"rpe": 6})
+
+    assert reload_workout(rider, workout) == workout
+
+
+def test_linking_another_workout_reopens_the_first(rider, workout):
+    ride = ride_workout(rider, workout)
+    candidate = list_items(rider, f"/rides/{ride['id']}/workout-candidates")[0]
+
+    rider.put(f"/rides/{ride['id']}/workout", json={"workoutId": candidate["id"]})
+
+    assert reload_workout(rider, workout) == workout
+
+
+def test_done_workout_takes_no_second_ride(rider, workout):
+    ride_workout(rider, workout)
+    commute = upload_power(rider, format_day(MONDAY), COMMUTE_POWER_W)
+
+    response = rider.put(f"/rides/{commute['id']}/workout", json={"workoutId": workout["id"]})
+
+    assert read_error(response) == (409, "workout_done")
+
+
+@pytest.mark.parametrize(("day_count", "expected_status"), [(0, "planned"), (1, "missed")])
+def test_deleting_the_ride_reopens_its_workout(rider, workout, clock, day_count, expected_status):
+    ride = ride_workout(rider, workout)
+    clock.advance_time(days=day_count)
+
+    rider.delete(f"/rides/{ride['id']}")
+
+    assert reload_workout(rider, workout)["status"] == expected_status
+
+
+def test_ride_completes_a_workout_that_is_moved_to_its_day_afterwards(rider, clock):
+    create_plan(rider)
+    workout = get_workout_on(rider, TUESDAY)
+    ride_workout(rider, workout | {"date": format_day(MONDAY)})
+    apply_change(rider, propose_workout_edit(rider, workout, "move", date=format_day(MONDAY)))
+
+    clock.advance_time(days=1)
+
+    assert reload_workout(rider, workout)["status"] == "done"
+
+
+def test_done_workout_cannot_be_edited(rider, workout):
+    ride_workout(rider, workout)
+
+    assert post_workout_edit(rider, workout, "skip").status_code == 422
+
+
+def test_strength_session_is_completed_without_a_ride(create_rider):
+    rider = create_rider(strengthEnabled=True)
+    create_plan(rider)
+    session = next(each for each in list_workouts(rider) if each["type"] == "strength")
+
+    assert read_json(rider.put(f"/workouts/{session['id']}/completion"))["status"] == "done"
+    assert read_json(rider.delete(f"/workouts/{session['id']}/completion")) == session
+
+
+def test_cycling_workout_is_not_completed_without_a_ride(rider, workout):
+    assert read_error(rider.put(f"/workouts/{workout['id']}/completion")) == (422, "ride_required")
