@@ -190,6 +190,29 @@ def test_one_failing_platform_does_not_hold_up_the_other(
     assert wahoo.list_calendar() == build_expected_calendar(rider)
 
 
+def test_a_change_during_a_sync_reaches_the_calendar(rider, workout, garmin, connect):
+    def skip_during_first_upload(method, path):
+        if "/workoutportal/" in path:
+            garmin.set_fault(None)
+            apply_edit(rider, workout, "skip")
+
+    garmin.stand_in.choose_fault = skip_during_first_upload
+
+    connect(garmin)
+
+    assert workout["date"] not in [item.date for item in garmin.list_calendar()]
+    assert garmin.list_calendar() == build_expected_calendar(rider)
+
+
+def test_strength_sessions_are_not_sent(rider, garmin, connect):
+    rider.put("/me", json={"strengthEnabled": True})
+
+    connect(garmin)
+
+    workouts = rider.get("/workouts").json()["items"]
+    assert {item["deviceSyncState"] for item in workouts if item["type"] == "strength"} == {"off"}
+
+
 def test_a_change_survives_the_loss_of_its_job(
     rider, services, workout, garmin, connect, advance_time
 ):

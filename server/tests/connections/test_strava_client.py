@@ -8,6 +8,13 @@ from leadout.connections.platforms.strava import StravaClient
 from tests.support.platforms import list_rides
 
 
+def override_activity_fields(monkeypatch, fields):
+    describe_activity = strava_stand_in.describe_activity
+    monkeypatch.setattr(
+        strava_stand_in, "describe_activity", lambda *args: describe_activity(*args) | fields
+    )
+
+
 @pytest.mark.parametrize(("usage", "expected_s"), [("101,400", 600), ("12,1000", 6900)])
 def test_a_pause_lasts_until_the_exhausted_limit_resets(usage, expected_s):
     headers = httpx.Headers({"X-ReadRateLimit-Limit": "100,1000", "X-ReadRateLimit-Usage": usage})
@@ -20,16 +27,22 @@ def test_a_pause_lasts_until_the_exhausted_limit_resets(usage, expected_s):
 def test_estimated_and_e_bike_power_set_no_personal_best(
     rider, strava, connect, monkeypatch, fields
 ):
-    describe_activity = strava_stand_in.describe_activity
-    monkeypatch.setattr(
-        strava_stand_in, "describe_activity", lambda *args: describe_activity(*args) | fields
-    )
+    override_activity_fields(monkeypatch, fields)
     strava.add_ride()
 
     connect(strava)
 
     assert len(list_rides(rider)) == 1
     assert rider.get("/personal-bests").json()["items"] == []
+
+
+def test_a_ride_with_power_keeps_its_recorded_stops(rider, strava, connect, monkeypatch):
+    override_activity_fields(monkeypatch, {"moving_time": 600})
+    strava.add_ride(duration_s=900)
+
+    connect(strava)
+
+    assert list_rides(rider)[0]["durationS"] == pytest.approx(900, abs=2)
 
 
 def test_a_manual_ride_is_imported_without_samples(rider, strava, connect):

@@ -114,6 +114,8 @@ class StravaClient(PlatformClient):
         if activity.sport_type not in CYCLING_SPORT_TYPES:
             raise NotCyclingError(activity.sport_type)
         streams = self._fetch_streams(path)
+        # Load needs the duration that the samples cover, and moving_time omits recorded stops.
+        has_sensor_data = "watts" in streams or "heartrate" in streams
         return Activity(
             start_at=activity.start_date,
             time_s=streams.get("time", []),
@@ -123,7 +125,7 @@ class StravaClient(PlatformClient):
             distance_m=streams.get("distance", []),
             altitude_m=streams.get("altitude", []),
             temperature_c=streams.get("temp", []),
-            total_duration_s=activity.moving_time,
+            total_duration_s=None if has_sensor_data else activity.moving_time,
             total_distance_m=activity.distance,
             total_ascent_m=activity.total_elevation_gain,
             name=activity.name,
