@@ -45,6 +45,18 @@ test('a cadence step of 85-95 shows an up arrow at 78 and green at 90', async ({
   await expect(page.getByTestId('live-cadence').getByText('90')).toHaveCSS('color', SUCCESS_COLOR);
 });
 
+test('a workout ridden to its end opens its ride and is done', async ({ page, player }) => {
+  const { rider, workout } = await player.openWorkout({
+    isMatch: ({ durationS }) => durationS <= 3600,
+  });
+  await player.startRide();
+
+  await player.fastForward(workout.durationS);
+
+  await expect(page.getByText('Weighted Power').first()).toBeVisible();
+  await expect.poll(() => rider.get(`/workouts/${workout.id}`)).toMatchObject({ status: 'done' });
+});
+
 test('a ride that ends offline is uploaded on reconnection', async ({ app, player }) => {
   const { rider } = await player.openWorkout();
   await player.overrideRider({ power: 200 });

@@ -30,7 +30,7 @@ export function useStoredRecordings() {
 }
 
 function buildWrite(recording) {
-  const { workout, samples } = recording;
+  const { workout } = recording;
   if (isStrengthSession(workout)) {
     return {
       kind: 'completion',
@@ -42,7 +42,6 @@ function buildWrite(recording) {
     kind: 'ride',
     request: { method: 'POST', url: '/rides', body: buildRideUpload(recording) },
     invalidates: ['rides', 'fitness', 'plan'],
-    meta: { startAt: recording.startAt, durationS: samples.length },
   };
 }
 

@@ -11,8 +11,9 @@ export function createAutosave({ recording, recordingStorage, onResult }) {
     const { workout } = recording;
     const sampleCount = recording.samples.length;
     try {
-      if (workout !== savedWorkout) await recordingStorage.saveHeader(recording);
       await recordingStorage.saveSamples(recording, savedSampleCount);
+      // The header comes last, so that a listed recording always has samples.
+      if (workout !== savedWorkout) await recordingStorage.saveHeader(recording);
       savedWorkout = workout;
       savedSampleCount = sampleCount;
       onResult({ hasSaveFailed: false });

@@ -13,6 +13,7 @@ export function listCues(previous, state) {
   return [
     findStepCue(previous, state),
     findHeartRateCue(previous, state),
+    state.power.value === null && previous.power.value !== null && { type: 'powerLost' },
     state.isErgEased && !previous.isErgEased && { type: 'ergEased' },
   ].filter(Boolean);
 }

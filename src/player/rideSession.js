@@ -1,7 +1,7 @@
 import { clamp, findLastIndex, inRange, isEqual } from 'lodash-es';
 
 import { createObservableState } from '../bluetooth/observableState';
-import { selectHasErgTrainer } from '../bluetooth/sensorManager';
+import { selectHasErgTrainer, selectIsUnavailable } from '../bluetooth/sensorManager';
 import { EASY_POWER_W } from '../bluetooth/trainerControl';
 import { createAutosave } from './autosave';
 import { createCollapseDetector } from './cadenceCollapse';
@@ -196,12 +196,12 @@ export class RideSession {
     const { intensityPct } = this.recording.progress;
     const [step, nextStep = null] = workout.steps.slice(position.stepIndex);
     const targets = computeTargets(workout, step, intensityPct);
-    const liveMetrics = this.#readLiveMetrics(targets, nowMs);
+    const sensorState = this.#sensors.store.getState();
+    const isRunning = this.#status === 'running';
+    const liveMetrics = this.#readLiveMetrics(isRunning ? targets : null, nowMs);
     const isCollapsed = this.#detectCollapse(liveMetrics.cadence.value, nowMs);
     const isErgActive =
-      this.#isErgEnabled &&
-      targets.ergPowerW !== null &&
-      selectHasErgTrainer(this.#sensors.store.getState());
+      this.#isErgEnabled && targets.ergPowerW !== null && selectHasErgTrainer(sensorState);
     return {
       ...position,
       ...liveMetrics,
@@ -212,10 +212,12 @@ export class RideSession {
       targets,
       nextStep,
       nextTargets: nextStep && computeTargets(workout, nextStep, intensityPct),
-      measuredMetrics: this.#selection.listMeasuredMetrics(),
+      measuredMetrics: selectIsUnavailable(sensorState)
+        ? []
+        : this.#selection.listMeasuredMetrics(),
       valuesBySensor: this.#selection.getValuesBySensor(nowMs),
       heartRateLoss: this.#selection.getHeartRateLoss(nowMs),
-      isErgEased: this.#status === 'running' && isErgActive && isCollapsed,
+      isErgEased: isRunning && isErgActive && isCollapsed,
     };
   }
 

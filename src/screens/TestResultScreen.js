@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +14,6 @@ import {
   StatRow,
   Text,
   useToast,
-  ValueText,
 } from '../components';
 import { useOutbox } from '../data/outbox';
 import { useRider } from '../data/rider';
@@ -88,7 +88,10 @@ function ResultConfirmation({ testKind, result, onDone }) {
       <View style={styles.heading}>
         <Overline>{t('tests.complete')}</Overline>
         <Headline>{t(`tests.${testKind}.resultTitle`)}</Headline>
-        <ValueText variant="playerTimer" value={formatNumber(result)} unit={unit} />
+        <Text variant="playerTimer">
+          {formatNumber(result)}
+          <Text variant="title1" tone="muted">{` ${unit}`}</Text>
+        </Text>
         <Text variant="bodyLarge" tone="muted">
           {t(`tests.${testKind}.resultMessage`)}
         </Text>
@@ -119,6 +122,7 @@ function MissingResult({ testKind, onDone }) {
   return (
     <Screen>
       <EmptyPlaceholder
+        icon={Gauge}
         title={t('tests.missingTitle')}
         message={t(`tests.${testKind}.missingMessage`)}
         actionLabel={t('tests.openRide')}

@@ -36,7 +36,8 @@ function RecoverySheet({ recording, onResolved }) {
   const { deleteRecording } = useRecordingStorage();
   const saveRecording = useSaveRecording();
   const showToast = useToast();
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  // A dismissed prompt returns the next time that the tabs gain focus.
+  const [openSheet, setOpenSheet] = useState('recovery');
 
   const { id, startAt, workout, progress, samples } = recording;
   const context = workout.type;
@@ -55,8 +56,8 @@ function RecoverySheet({ recording, onResolved }) {
   return (
     <>
       <Sheet
-        isOpen={!isDiscarding}
-        isDismissible={false}
+        isOpen={openSheet === 'recovery'}
+        onClose={() => setOpenSheet(null)}
         tone="warning"
         overline={t('recovery.overline', { context })}
         title={workout.name}
@@ -77,7 +78,7 @@ function RecoverySheet({ recording, onResolved }) {
               label={t('end.discard')}
               variant="textMuted"
               size="medium"
-              onPress={() => setIsDiscarding(true)}
+              onPress={() => setOpenSheet('discard')}
             />
           </>
         }
@@ -85,7 +86,7 @@ function RecoverySheet({ recording, onResolved }) {
         <Text tone="muted">
           {t('recovery.message', {
             duration: formatTimer(samples.length),
-            date: formatDate(startAt, 'dateTime'),
+            date: formatDate(startAt),
           })}
         </Text>
         <IntervalChart
@@ -95,10 +96,10 @@ function RecoverySheet({ recording, onResolved }) {
         />
       </Sheet>
       <DiscardSheet
-        isOpen={isDiscarding}
+        isOpen={openSheet === 'discard'}
         workout={workout}
         onConfirm={() => deleteRecording(id).then(onResolved)}
-        onClose={() => setIsDiscarding(false)}
+        onClose={() => setOpenSheet('recovery')}
       />
     </>
   );

@@ -44,6 +44,7 @@ const FORMATTERS = {
   heartRateLost: loss => Object.values(describeHeartRateLoss(loss)).join('. '),
   heartRateRestored: ({ kind }) =>
     t('heartRateRestored', { sensor: i18n.t(`player:kinds.${kind}.noun`) }),
+  powerLost: () => t('powerLost'),
   ergEased: () => t('ergEased'),
   finished: () => t('finished'),
 };

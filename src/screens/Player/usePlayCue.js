@@ -8,6 +8,7 @@ import { formatCue } from './cueText';
 const HAPTICS_BY_CUE_TYPE = {
   step: 'heavyImpact',
   heartRateLost: 'warning',
+  powerLost: 'warning',
   ergEased: 'warning',
   finished: 'success',
 };

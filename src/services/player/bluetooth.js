@@ -61,6 +61,13 @@ function startScan({ serviceUuids, onDevice, onError }) {
     onDevice({ id: device.id, name, serviceUuids: device.serviceUUIDs ?? [] });
   }
 
+  // A sensor that iOS has already connected, such as a strap paired in Settings, does not advertise.
+  async function reportConnectedDevices(serviceUuid) {
+    const devices = await getManager().connectedDevices([serviceUuid]);
+    devices.forEach(({ id, name }) => onDevice({ id, name, serviceUuids: [serviceUuid] }));
+  }
+
+  Promise.all(serviceUuids.map(reportConnectedDevices)).catch(onError);
   const options = { scanMode: ScanMode.LowLatency };
   getManager().startDeviceScan(serviceUuids, options, handleScanResult).catch(onError);
   return () => {

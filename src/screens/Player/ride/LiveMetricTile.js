@@ -12,10 +12,13 @@ import { getRangeAppearance } from './rangeAppearance';
 import { RangeIcon } from './RangeIcon';
 import { RideText } from './RideText';
 
-function getIconSize({ rangeStatus, isNarrow, isCompact }) {
+const ICON_SIZES = { small: 22, medium: 30, large: 48 };
+
+function getIconSize({ rangeStatus, digitCount, isNarrow, isCompact }) {
   if (!rangeStatus) return 0;
-  if (isNarrow) return 22;
-  return rangeStatus === 'inRange' || isCompact ? 30 : 48;
+  if (isNarrow) return ICON_SIZES.small;
+  const isLargeArrow = rangeStatus !== 'inRange' && digitCount < 3 && !isCompact;
+  return isLargeArrow ? ICON_SIZES.large : ICON_SIZES.medium;
 }
 
 export function LiveMetricTile({ session, metric, isNarrow }) {
@@ -27,7 +30,8 @@ export function LiveMetricTile({ session, metric, isNarrow }) {
   const range = useObservedState(session, state => state.targets[metric]);
 
   const { tone } = getRangeAppearance(rangeStatus);
-  const iconSize = getIconSize({ rangeStatus, isNarrow, isCompact });
+  const valueText = formatLiveValue(value);
+  const iconSize = getIconSize({ rangeStatus, digitCount: valueText.length, isNarrow, isCompact });
   const rangeText =
     range && (isNarrow ? formatRange(range.low, range.high) : formatTarget(metric, range));
 
@@ -46,7 +50,7 @@ export function LiveMetricTile({ session, metric, isNarrow }) {
       </RideText>
       <FittedNumber
         variant="playerSecondary"
-        text={formatLiveValue(value)}
+        text={valueText}
         tone={value === null ? 'muted' : tone}
         reservedWidth={iconSize}
         accessory={
@@ -75,7 +79,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderRadius: radii.hero,
     backgroundColor: colors.backgroundCard,
   },
-  narrowTile: { paddingHorizontal: spacing[12] },
+  narrowTile: { paddingLeft: spacing[10], paddingRight: spacing[4] },
   compactTile: { paddingVertical: spacing[6], borderRadius: radii.card },
   icon: { marginLeft: 'auto' },
 });

@@ -19,15 +19,16 @@ export function PrimaryMetric({ session, metric }) {
   const range = useObservedState(session, state => state.targets[state.targets.metric]);
   const intensityText = useObservedState(session, formatIntensity);
 
+  const rangeText = formatRange(range.low, range.high);
+
   return (
     <View testID={`live-${metric}`} style={styles.section}>
       <PrimaryValue session={session} metric={metric} range={range} />
       <IntensityControl session={session}>
         <RideText align="center">
-          {joinDetails([
-            t('ride.target', { range: formatRange(range.low, range.high) }),
-            intensityText,
-          ])}
+          {intensityText
+            ? joinDetails([rangeText, intensityText])
+            : t('ride.target', { range: rangeText })}
         </RideText>
       </IntensityControl>
     </View>

@@ -7,7 +7,7 @@ import { IsCompactContext } from './IsCompactContext';
 
 const TARGET_WIDTH_PCT = 40;
 const SIDE_WIDTH_PCT = (100 - TARGET_WIDTH_PCT) / 2;
-const MARKER_MARGIN_PCT = 3;
+const MARKER_MARGIN_PCT = 1;
 const MARKER_WIDTH = 16;
 
 function computeMarkerPct(value, { low, high }) {

@@ -1,5 +1,6 @@
 import { uniq } from 'lodash-es';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { isStrengthSession } from '../../../player/recording';
 import { useStyles } from '../../../theme';
 import { MuteButton } from '../MuteButton';
 import { useObservedState } from '../useObservedState';
+import { IsCompactContext } from './IsCompactContext';
 import { RideText } from './RideText';
 
 export function RideHeader({ session, sensors, onSensorsPress }) {
@@ -52,6 +54,7 @@ export function RideHeader({ session, sensors, onSensorsPress }) {
 function SensorsButton({ sensors, onPress }) {
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
+  const isCompact = useContext(IsCompactContext);
   const connections = Object.values(useObservedState(sensors, state => state.connections));
 
   const connected = connections.filter(({ status }) => status === 'connected');
@@ -70,10 +73,10 @@ function SensorsButton({ sensors, onPress }) {
       <RideText
         variant="headline"
         weight="bold"
-        adjustsFontSizeToFit={false}
+
         style={styles.shrinkable}
       >
-        {summary}
+        {isCompact && connected.length > 1 ? connected.length : summary}
       </RideText>
     </Touchable>
   );

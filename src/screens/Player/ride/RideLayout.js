@@ -1,20 +1,19 @@
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { selectIsUnavailable } from '../../../bluetooth/sensorManager';
-import { Glow } from '../../../components';
+import { Glow, StatusBanner } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { useObservedState } from '../useObservedState';
 import { IsCompactContext } from './IsCompactContext';
 import { LiveMetrics } from './LiveMetrics';
-import { RideAlert } from './RideAlert';
 import { RideControls } from './RideControls';
 import { RideHeader } from './RideHeader';
 import { StepTimer } from './StepTimer';
 import { TargetCard } from './TargetCard';
+import { useRideAlert } from './useRideAlert';
 import { WorkoutProgress } from './WorkoutProgress';
 
-const MIN_REGULAR_HEIGHT = 740;
+const MIN_REGULAR_HEIGHTS = { portrait: 740, landscape: 380 };
 
 /** Fits the ride on one screen without scrolling: the large numbers shrink when space runs out. */
 export function RideLayout({ session, sensors, onSensorsPress, onEndPress }) {
@@ -22,12 +21,12 @@ export function RideLayout({ session, sensors, onSensorsPress, onEndPress }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isBluetoothUnavailable = useObservedState(sensors, selectIsUnavailable);
-  const hasReadings = useObservedState(session, state => state.measuredMetrics.length > 0);
+  const alert = useRideAlert(session, sensors);
+  const isTimerOnly = useObservedState(session, state => state.measuredMetrics.length === 0);
 
   const isLandscape = width > height;
-  const isCompact = height < MIN_REGULAR_HEIGHT;
-  const isTimerOnly = isBluetoothUnavailable || !hasReadings;
+  const isCompact = height < MIN_REGULAR_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
+  const hasRoomForBanner = !isLandscape && !isCompact;
   const sideInset = Math.max(
     insets.left,
     insets.right,
@@ -45,7 +44,13 @@ export function RideLayout({ session, sensors, onSensorsPress, onEndPress }) {
   ) : (
     <LiveMetrics session={session} />
   );
-  const alert = <RideAlert session={session} sensors={sensors} />;
+  const banner =
+    alert &&
+    (isCompact ? (
+      <StatusBanner {...alert} icon={null} message={null} />
+    ) : (
+      <StatusBanner {...alert} />
+    ));
 
   return (
     <IsCompactContext value={isCompact}>
@@ -54,18 +59,13 @@ export function RideLayout({ session, sensors, onSensorsPress, onEndPress }) {
         <ZoneGlow session={session} />
         <View style={columnStyle}>
           <RideHeader session={session} sensors={sensors} onSensorsPress={onSensorsPress} />
-          {!isLandscape && alert}
+          {hasRoomForBanner && banner}
           <StepTimer session={session} isProminent={isTimerOnly && !isLandscape} />
           {!isLandscape && metrics}
-          <WorkoutProgress session={session} />
+          <WorkoutProgress session={session} chartReplacement={hasRoomForBanner ? null : banner} />
           <RideControls session={session} onEndPress={onEndPress} />
         </View>
-        {isLandscape && (
-          <View style={[columnStyle, styles.metricsColumn]}>
-            {alert}
-            {metrics}
-          </View>
-        )}
+        {isLandscape && <View style={[columnStyle, styles.metricsColumn]}>{metrics}</View>}
       </View>
     </IsCompactContext>
   );
@@ -87,5 +87,5 @@ const createStyles = ({ colors, spacing }) => ({
   },
   column: { flex: 1, justifyContent: 'space-between', gap: spacing[8] },
   compactColumn: { gap: spacing[4] },
-  metricsColumn: { justifyContent: 'space-around' },
+  metricsColumn: { justifyContent: 'center' },
 });

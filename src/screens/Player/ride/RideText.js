@@ -1,4 +1,5 @@
 import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '../../../components';
 import { IsCompactContext } from './IsCompactContext';
@@ -13,16 +14,20 @@ const COMPACT_VARIANTS = {
 const MAX_FONT_SCALE = 1.2;
 
 /** One line of Text, a size smaller on a short screen. */
-export function RideText({ variant = 'title2', ...textProps }) {
+export function RideText({ variant = 'title2', style, ...textProps }) {
   const isCompact = useContext(IsCompactContext);
 
   return (
     <Text
       variant={isCompact ? COMPACT_VARIANTS[variant] : variant}
       numberOfLines={1}
-      adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.text, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 0 },
+});

@@ -11,6 +11,8 @@ import { FittedNumber } from './FittedNumber';
 import { IsCompactContext } from './IsCompactContext';
 import { RideText } from './RideText';
 
+const MAX_LARGE_LABEL_LENGTH = 10;
+
 /** The current step and its remaining time. With `isProminent` the time is the largest number. */
 export function StepTimer({ session, isProminent }) {
   const { t } = useTranslation('player');
@@ -24,6 +26,7 @@ export function StepTimer({ session, isProminent }) {
   const nextStepText = useObservedState(session, formatNextStep);
 
   const label = isPaused ? t('ride.paused') : getStepLabel(step);
+  const labelVariant = label.length > MAX_LARGE_LABEL_LENGTH ? 'title2' : 'title1';
   // The grey of zone 1 has too little contrast for text.
   const zoneColor = step.zoneIndex === 0 ? colors.foregroundMuted : zoneColors[step.zoneIndex];
   const labelColor = isPaused ? colors.warningForeground : zoneColor;
@@ -45,11 +48,17 @@ export function StepTimer({ session, isProminent }) {
             <RemainingTime {...timeProps} variant="playerTimer" />
           </View>
           <View style={styles.labels}>
-            <RideText variant="title1" color={labelColor} align="right" role="heading">
+            <RideText
+              variant={labelVariant}
+              color={labelColor}
+              align="right"
+              role="heading"
+              numberOfLines={2}
+            >
               {label}
             </RideText>
             {repetition && (
-              <RideText variant="title1" align="right">
+              <RideText variant={labelVariant} align="right">
                 {repetition}
               </RideText>
             )}
@@ -57,7 +66,12 @@ export function StepTimer({ session, isProminent }) {
         </View>
       )}
       <StepProgressBar session={session} color={zoneColor} />
-      <RideText tone="muted" weight="semiBold" align={isProminent ? 'center' : 'left'}>
+      <RideText
+        tone="muted"
+        weight="semiBold"
+        numberOfLines={2}
+        align={isProminent ? 'center' : 'left'}
+      >
         {nextStepText}
       </RideText>
     </View>

@@ -18,7 +18,7 @@ function selectMarkerPositionS({ positionS, step, stepRemainingS }) {
   return positionS - ((step.durationS - stepRemainingS) % MARKER_RESOLUTION_S);
 }
 
-export function WorkoutProgress({ session }) {
+export function WorkoutProgress({ session, chartReplacement }) {
   const styles = useStyles(createStyles);
   const isCompact = useContext(IsCompactContext);
   const workout = useObservedState(session, state => state.workout);
@@ -26,11 +26,13 @@ export function WorkoutProgress({ session }) {
 
   return (
     <View style={!isCompact && styles.section}>
-      <IntervalChart
-        steps={workout.steps}
-        height={isCompact ? COMPACT_CHART_HEIGHT : CHART_HEIGHT}
-        positionS={positionS}
-      />
+      {chartReplacement ?? (
+        <IntervalChart
+          steps={workout.steps}
+          height={isCompact ? COMPACT_CHART_HEIGHT : CHART_HEIGHT}
+          positionS={positionS}
+        />
+      )}
       <TotalTimes session={session} workoutType={workout.type} />
     </View>
   );

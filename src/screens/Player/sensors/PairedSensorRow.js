@@ -22,6 +22,7 @@ export function PairedSensorRow({ session, sensors, sensor, onForget }) {
 
   const { kind } = connection ?? sensor;
   const metric = METRICS_BY_KIND[kind];
+  const valueText = t(`metrics.${metric}.value`, { value: formatNumber(values?.[metric] ?? null) });
   const name = getSensorName(sensor);
   const isConnected = connection?.status === 'connected';
 
@@ -29,12 +30,7 @@ export function PairedSensorRow({ session, sensors, sensor, onForget }) {
     <ListRow
       leading={<SensorIcon kind={kind} tone={isConnected ? 'success' : 'warning'} />}
       title={name}
-      subtitle={formatConnection(connection)}
-      value={
-        isConnected
-          ? t(`metrics.${metric}.value`, { value: formatNumber(values?.[metric] ?? null) })
-          : undefined
-      }
+      subtitle={formatConnection(connection, valueText)}
       trailing={
         <IconButton
           icon={X}

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectIsUnavailable } from '../../../bluetooth/sensorManager';
-import { ListGroup } from '../../../components';
+import { ListGroup, StatusBanner } from '../../../components';
 import { usePlayerSettings } from '../../../data/player';
 import { useObservedState } from '../useObservedState';
-import { AvailabilityBanner } from './AvailabilityBanner';
 import { NearbySensors } from './NearbySensors';
 import { PairedSensorRow } from './PairedSensorRow';
 import { PowerSourcePicker } from './PowerSourcePicker';
+import { useAvailabilityAlert } from './useAvailabilityAlert';
 
 export function SensorPairing({ session, sensors }) {
   const { t } = useTranslation('player');
   const [{ pairedSensors }, updateSettings] = usePlayerSettings();
-  const isUnavailable = useObservedState(sensors, selectIsUnavailable);
+  const availabilityAlert = useAvailabilityAlert(sensors);
   const canScan = useObservedState(sensors, state => state.availability === 'on');
 
   const pairSensor = sensor => updateSettings({ pairedSensors: [...pairedSensors, sensor] });
@@ -21,7 +20,7 @@ export function SensorPairing({ session, sensors }) {
 
   return (
     <>
-      {isUnavailable && <AvailabilityBanner sensors={sensors} />}
+      {availabilityAlert && <StatusBanner {...availabilityAlert} />}
       {pairedSensors.length > 0 && (
         <ListGroup title={t('sensors.paired')}>
           {pairedSensors.map(sensor => (

@@ -5,14 +5,15 @@ const t = i18n.getFixedT(null, 'player');
 
 export const getSensorName = ({ name, kind }) => name || t(`kinds.${kind}.name`);
 
-export function formatConnection(connection) {
-  if (!connection) return t('sensors.statuses.unavailable');
-  const { status, supportsErg, batteryPct } = connection;
-  const isConnected = status === 'connected';
+export function formatConnection(connection, valueText) {
+  const { status = 'unavailable', supportsErg, batteryPct } = connection ?? {};
+  const statusText = t(`sensors.statuses.${status}`);
+  if (status !== 'connected') return statusText;
   return joinDetails([
-    t(`sensors.statuses.${status}`),
-    isConnected && supportsErg && t('ride.erg'),
-    isConnected && batteryPct !== null && t('sensors.battery', { batteryPct }),
+    statusText,
+    valueText,
+    supportsErg && t('ride.erg'),
+    batteryPct !== null && t('sensors.battery', { batteryPct }),
   ]);
 }
 
