@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 from pytest import approx
 
-from leadout.training.fitness import project_fitness
+from leadout.training.fitness import FitnessDay, project_fitness
 from leadout.training.planner import (
     RideSummary,
     WorkoutStatus,

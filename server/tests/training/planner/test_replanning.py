@@ -167,3 +167,25 @@ def test_first_threshold_replaces_the_first_week_test():
     state = replan(state, rider=build_rider(TargetMode.POWER)).state
 
     assert not any(workout.is_test for workout in list_workouts(state, MONDAY, 7))
+
+
+def test_hard_workouts_resume_at_the_level_before_a_long_illness():
+    state = add_illness(0, 13).state
+
+    first = next(workout for workout in state.workouts if workout.type == "sweetspot")
+
+    assert first.prescription.level == STATE.rider.get_level(first.type)
+
+
+def test_losing_a_weekday_lays_weeks_out_again_instead_of_moving_workouts():
+    rider = replace(STATE.rider, weekly_minutes=(0, 0, 60, 75, 0, 180, 120))
+
+    assert {workout.status for workout in replan(STATE, rider=rider).state.workouts} == {"planned"}
+
+
+def test_ride_and_strength_session_together_fit_an_override():
+    state = edit_calendar(STATE, overrides={get_date(6): 40}).state
+
+    candidate = replan(state, rider=replace(state.rider, includes_strength=True))
+
+    assert validate_schedule(state, candidate) == []

@@ -5,7 +5,7 @@ from datetime import date
 
 from leadout.training.planner.calendar import UnavailableReason
 from leadout.training.planner.dates import ONE_DAY, list_week_dates
-from leadout.training.planner.days import Day
+from leadout.training.planner.days import MIN_RIDE_S, Day
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.fitting import fit_to_limits
 from leadout.training.planner.generation.strength import is_race_week
@@ -60,15 +60,10 @@ def resolve_hard_days(previous: Draft, draft: Draft) -> None:
 
 
 def _is_tighter(old: Day, new: Day) -> bool:
-    return (
-        new.available_s < old.available_s
-        or new.max_ride_s < old.max_ride_s
-        or bool(
-            (new.easy and not old.easy)
-            or (new.period and not old.period)
-            or (new.events and not old.events)
-        )
-    )
+    """A day with no availability can hold a workout that the rider moved there."""
+    is_newly_blocked = bool(new.period or new.events) and not (old.period or old.events)
+    is_easier = new.easy is not None and (old.easy is None or new.easy.share < old.easy.share)
+    return new.available_s < old.available_s or is_newly_blocked or is_easier
 
 
 def _conform_day(draft: Draft, day: Day) -> None:
@@ -78,9 +73,7 @@ def _conform_day(draft: Draft, day: Day) -> None:
     for workout in sorted(
         draft.list_upcoming([day.date]), key=lambda workout: -workout.planned_load
     ):
-        fitted = fit_to_limits(
-            replace(day, max_ride_s=day.max_ride_s - used_s), workout.prescription
-        )
+        fitted = fit_to_limits(day, workout.prescription, used_s)
         if fitted:
             used_s += draft.prescribe(workout, fitted, reason).duration_s
         elif not _save_key_workout(draft, day, workout, lack_of_time):
@@ -88,9 +81,13 @@ def _conform_day(draft: Draft, day: Day) -> None:
 
 
 def _save_key_workout(draft: Draft, day: Day, workout: ScheduledWorkout, reason: str) -> bool:
-    """A hard event replaces the workout, and a rider who is ill or injured does not catch up."""
+    """Move a key workout whose day is lost just this once, and return whether it moved.
+
+    A hard event replaces the workout, and a rider who is ill or injured does not catch up.
+    """
     is_unwell = day.period is not None and day.period.reason != UnavailableReason.AWAY
-    if not workout.is_key or day.has_hard_event or is_unwell:
+    is_lost_weekly = day.usual_s < MIN_RIDE_S or any(event.repeats_weekly for event in day.events)
+    if not workout.is_key or day.has_hard_event or is_unwell or is_lost_weekly:
         return False
     return relocate_workout(draft, workout, list_week_dates(day.date), reason) is not None
 

@@ -65,6 +65,9 @@ class Draft:
             if workout.is_pending or workout.is_done
         ]
 
+    def sum_active_duration(self, day: date) -> int:
+        return sum(workout.duration_s for workout in self.list_active(day))
+
     def is_settled(self, day: date) -> bool:
         """Return whether day holds a decision that generation must not override."""
         return any(

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from leadout.training.planner.days import Day
+from leadout.training.planner.days import MIN_RIDE_S, Day
 from leadout.training.planner.draft import Draft
 from leadout.training.workouts import (
     HARD_TYPES,
@@ -18,12 +18,13 @@ MAX_OPENERS_S = 2700
 RECOVERY_SPIN_DAYS_AFTER_EVENT = 3
 
 
-def fit_to_limits(day: Day, prescription: Prescription) -> Prescription | None:
-    """Return prescription as shortened or eased for day, or None if day has no room for it."""
+def fit_to_limits(day: Day, prescription: Prescription, used_s: int) -> Prescription | None:
+    """Return prescription as shortened or eased for day, or None if used_s leaves no room."""
+    free_s = day.max_ride_s - used_s
     workout_type = build_workout(prescription).type
-    if not day.allows_ride or (day.easy and workout_type is WorkoutType.STRENGTH):
+    if free_s < MIN_RIDE_S or (day.easy and workout_type is WorkoutType.STRENGTH):
         return None
-    duration_s = min(prescription.duration_s, day.max_ride_s)
+    duration_s = min(prescription.duration_s, free_s)
     if day.easy is None:
         return resize_prescription(prescription, duration_s)
     event = day.easy.event
@@ -38,7 +39,7 @@ def fit_to_limits(day: Day, prescription: Prescription) -> Prescription | None:
 
 def fit_to_day(draft: Draft, day: date, prescription: Prescription) -> Prescription | None:
     """As fit_to_limits, for a workout to be added: it also respects the hard days around it."""
-    fitted = fit_to_limits(draft.get_day(day), prescription)
+    fitted = fit_to_limits(draft.get_day(day), prescription, draft.sum_active_duration(day))
     if fitted and build_workout(fitted).type in HARD_TYPES and not draft.accepts_hard_workout(day):
         return prescribe_type(WorkoutType.ENDURANCE, fitted.duration_s)
     return fitted

@@ -46,7 +46,7 @@ def _scale_rides(state: PlannerState, event: Event, factor: float, reason: str) 
     for workout in draft.list_upcoming_rides(list_dates(state.today, event.date)):
         scaled = scale_prescription(workout.prescription, factor)
         added_s = scaled.duration_s - workout.duration_s
-        used_s = sum(other.duration_s for other in draft.list_active(workout.date))
+        used_s = draft.sum_active_duration(workout.date)
         has_room = used_s + added_s <= draft.get_day(workout.date).max_ride_s
         if added_s < 0 or (added_s > 0 and has_room and not workout.is_pinned):
             draft.pin(workout, scaled, reason)

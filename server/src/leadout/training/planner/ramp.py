@@ -13,9 +13,7 @@ from leadout.training.workouts.variants import DURATION_STEP_S, resize_prescript
 # The product's limit is 6. The margin absorbs the rounding of displayed values.
 MAX_WEEKLY_RISE = 5.8
 MIN_RIDE_BESIDE_CLUB_RIDE_S = 1800
-REASON = "so that your Fitness rises by at most 6 a week after the break"
-WEEKS_LIMITED_AFTER_BREAK = 6
-MIN_BREAK_DAYS = 7
+REASON = "so that your Fitness rises by at most 6 a week"
 
 
 def limit_ramp(draft: Draft, first: date, last: date, start: FitnessDay | None = None) -> None:
@@ -32,11 +30,6 @@ def limit_ramp(draft: Draft, first: date, last: date, start: FitnessDay | None =
             shorter = resize_prescription(ride.prescription, ride.duration_s - DURATION_STEP_S)
             draft.prescribe(ride, shorter, REASON)
             days = draft.project_fitness(last, start)
-
-
-def limit_ramp_after_break(draft: Draft, return_date: date) -> None:
-    """The weeks after a break were sized for Fitness that the rider no longer has."""
-    limit_ramp(draft, return_date, return_date + ONE_WEEK * WEEKS_LIMITED_AFTER_BREAK)
 
 
 def _choose_ride_to_shorten(draft: Draft, first: date, window_end: date) -> ScheduledWorkout | None:

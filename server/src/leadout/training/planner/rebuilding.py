@@ -97,7 +97,10 @@ def _explain_new_layout(old: Day, new: Day) -> str | None:
     if not new.period and (new_load < old_load or (old.has_hard_event and not new.has_hard_event)):
         change = "has changed" if new.events else "is no longer on that week's calendar"
         return f"because {old.events[0].name} {change}"
-    if (old.period and not new.period) or (old.easy and not new.easy and new.allows_ride):
+    ended_easy = old.easy if new.allows_hard_ride else None
+    if ended_easy and ended_easy.event:
+        return f"because that week no longer needs easy days for {ended_easy.event.name}"
+    if ended_easy or (old.period and not new.period):
         return "because you can train again that week"
     return None
 

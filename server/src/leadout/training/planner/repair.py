@@ -3,9 +3,9 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from leadout.training.planner.breaks import MIN_BREAK_DAYS, resume_after_break
 from leadout.training.planner.dates import ONE_DAY, ONE_WEEK, list_dates, list_week_dates
 from leadout.training.planner.draft import Candidate, Draft
-from leadout.training.planner.ramp import MIN_BREAK_DAYS, limit_ramp_after_break
 from leadout.training.planner.relocation import Importance, get_importance, relocate_workout
 from leadout.training.planner.state import PlannerState, ScheduledWorkout
 
@@ -35,7 +35,7 @@ def repair_week(state: PlannerState, missed_ids: Collection[UUID]) -> Candidate:
         else:
             draft.put(workout, LET_GO_REASON)
     if missed and _is_after_break(draft):
-        limit_ramp_after_break(draft, state.today)
+        resume_after_break(draft, state.today)
     return draft.to_candidate()
 
 

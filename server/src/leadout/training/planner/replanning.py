@@ -2,12 +2,12 @@
 
 from dataclasses import replace
 
+from leadout.training.planner.breaks import MIN_BREAK_DAYS, resume_after_break
 from leadout.training.planner.calendar import Calendar
 from leadout.training.planner.conforming import assign_plans, conform_schedule, resolve_hard_days
 from leadout.training.planner.dates import ONE_DAY, ONE_WEEK
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.generation.selection import select_test
-from leadout.training.planner.ramp import MIN_BREAK_DAYS, limit_ramp_after_break
 from leadout.training.planner.rebuilding import rebuild_changed_weeks
 from leadout.training.planner.state import PlannerState, Rider
 from leadout.training.thresholds import TargetMode
@@ -31,7 +31,7 @@ def replan(
     resolve_hard_days(previous, draft)
     for period in draft.state.calendar.unavailable_periods:
         if period not in state.calendar.unavailable_periods and period.day_count >= MIN_BREAK_DAYS:
-            limit_ramp_after_break(draft, period.end_date + ONE_DAY)
+            resume_after_break(draft, period.end_date + ONE_DAY)
     return draft.to_candidate()
 
 

@@ -67,7 +67,7 @@ def _list_violations(state: PlannerState, dates: list[date] | None) -> list[Viol
 def _check_availability(draft: Draft, workouts: list[ScheduledWorkout]) -> Iterator[Violation]:
     for workout_date in sorted({workout.date for workout in workouts}):
         day = draft.get_day(workout_date)
-        total_s = sum(workout.duration_s for workout in draft.list_active(day.date))
+        total_s = draft.sum_active_duration(day.date)
         if total_s > day.available_s:
             message = f"This plans {format_duration(total_s)}, but {day.describe_availability()}."
             yield Violation(Rule.AVAILABILITY, day.date, message, total_s - day.available_s)

@@ -5,11 +5,13 @@ from itertools import pairwise
 
 from leadout.training.load import SECONDS_PER_MINUTE
 from leadout.training.thresholds import TargetMode
+from leadout.training.workouts.library import LONG_RIDE_KEYS
 from leadout.training.workouts.structure import MIN_DURATION_S, MIN_LEVEL, Prescription, WorkoutType
 from leadout.training.workouts.workout import build_workout, get_min_duration
 
 DURATION_STEP_S = 300
 MAX_RECOVERY_S = 5400
+MIN_SHORTENED_LONG_RIDE_S = 5400
 INTENSITY_ORDER = (
     WorkoutType.ANAEROBIC,
     WorkoutType.VO2,
@@ -32,7 +34,8 @@ def prescribe_type(
 
 def resize_prescription(prescription: Prescription, duration_s: int) -> Prescription:
     """Return the same structure at duration_s, or an endurance ride where it does not fit."""
-    if duration_s < get_min_duration(prescription.structure_key):
+    key = prescription.structure_key
+    if duration_s < (MIN_SHORTENED_LONG_RIDE_S if key in LONG_RIDE_KEYS else get_min_duration(key)):
         return prescribe_type(WorkoutType.ENDURANCE, duration_s)
     return replace(prescription, duration_s=duration_s)
 

@@ -81,11 +81,18 @@ def _count_hard_workouts(
 ) -> int:
     event_count = sum(draft.get_day(day).has_hard_event for day in list_week_dates(week.start_date))
     count = draft.rider.max_hard_days - event_count
+    if _holds_a_event(draft, week):
+        return min(max(count, 0), 1)
     if not week.is_recovery:
         count = min(count, 1 + bisect_left(HARD_COUNT_HOURS, hours))
     if len(capacity_s) > 1 and max(capacity_s.values()) >= MIN_LONG_RIDE_S:
         count = min(count, len(capacity_s) - 1)
     return max(count, 0)
+
+
+def _holds_a_event(draft: Draft, week: WeekOutline) -> bool:
+    event = draft.get_day(week.start_date).taper_event
+    return event is not None and event.date in list_week_dates(week.start_date)
 
 
 def _choose_hard_dates(
@@ -103,14 +110,14 @@ def _choose_hard_dates(
         )
     ]
 
-    is_race_week = draft.get_day(week.start_date).taper_event is not None
+    is_tapering = draft.get_day(week.start_date).taper_event is not None
 
     def rank_option(dates: tuple[date, ...]) -> tuple[int, ...]:
         days = [draft.get_day(day) for day in dates]
         longest_easy_s = max((capacity_s[day] for day in capacity_s if day not in dates), default=0)
         return (
             len(dates),
-            is_race_week and any(day >= draft.today for day in dates),
+            is_tapering and any(day >= draft.today for day in dates),
             sum(min(day.available_s, ADEQUATE_HARD_RIDE_S) for day in days),
             min(longest_easy_s, AMPLE_LONG_RIDE_S),
             sum(min(day.available_s, AMPLE_HARD_RIDE_S) for day in days),

@@ -50,7 +50,7 @@ class WeekDesigner:
         self._week = week
         self._selector = selector
         self._mode = draft.rider.target_mode
-        self._long_role = build_long_role(week.goal_duration_s)
+        self._long_role = build_long_role(0 if week.is_recovery else week.goal_duration_s)
         club = sum_club_rides(draft, week.start_date)
         load, duration_s = budget.load - club.load, budget.duration_s - club.duration_s
         self._layout = lay_out_week(draft, week, Budget(load, duration_s))
@@ -142,13 +142,17 @@ class WeekDesigner:
     def _choose_recovery_date(self) -> date | None:
         """Return the day for a recovery spin: the shortest, preferably after a demanding one."""
         demanding = [self._layout.long_date]
-        if len(self._capacity_s) >= MIN_RIDE_COUNT_WITH_RECOVERY:
+        club_count = sum(
+            self._draft.get_day(day).has_club_ride for day in list_week_dates(self._week.start_date)
+        )
+        if len(self._capacity_s) + club_count >= MIN_RIDE_COUNT_WITH_RECOVERY:
             demanding += self._layout.hard_dates
         elif not self._week.is_recovery or len(self._capacity_s) < MIN_RIDE_COUNT:
             return None
         return min(
             (day for day in self._capacity_s if day not in demanding),
             key=lambda day: (self._capacity_s[day], day - ONE_DAY not in demanding),
+            default=None,
         )
 
     def _build_hard_slot(self, day: date, workout_type: WorkoutType, level: int) -> Slot:
