@@ -4,6 +4,7 @@ import uvicorn
 from aiosmtpd.controller import Controller
 from fastapi import FastAPI
 
+from dev.language_model import create_language_model_app
 from dev.mailbox import Mailbox
 from dev.platforms.app import create_platforms_app, create_stand_ins, create_webhook_sender
 from dev.services import create_dev_services
@@ -16,6 +17,7 @@ def main() -> None:
     platforms = create_stand_ins(PLATFORMS_URL, services.clock, send_webhook)
     app = FastAPI(openapi_url=None)
     app.mount("/platforms", create_platforms_app(platforms))
+    app.mount("/language-model", create_language_model_app())
 
     smtp_server = Controller(Mailbox(services), hostname=HOST, port=SMTP_PORT, server_hostname=HOST)
     smtp_server.start()

@@ -44,7 +44,7 @@ def drop_redundant_replies(rider: RiderData, replies: list[Reply]) -> list[Reply
     kept: list[Reply] = []
     edited_ids: set[UUID] = set()
     has_edits = any(reply.edits for reply in replies)
-    for reply in sorted(replies[::-1], key=count_days_off, reverse=True):
+    for reply in sorted(replies, key=count_days_off)[::-1]:
         workout_ids = {item for edit in reply.edits for item in list_workout_ids(rider, edit)}
         is_needless_question = has_edits and reply.kind is MessageKind.QUESTION
         is_repeated = reply.edits and any(reply.edits == other.edits for other in kept)

@@ -4,7 +4,7 @@ import re
 
 from leadout.coach.language.dates import WEEKDAY_NAMES, find_weekdays
 from leadout.coach.language.lexicon import build_concept_pattern
-from leadout.coach.language.normalization import normalize_text, stem_word
+from leadout.coach.language.normalization import list_content_stems, normalize_text, stem_word
 
 LEAD_IN = re.compile(
     r"^(?:(?:hi|hey|hello|coach|oh|ok|and|but|also|so|plus|btw|by the way|fyi|heads up|please"
@@ -47,9 +47,12 @@ def find_injury_subject(text: str) -> set[str]:
 
 
 def find_schedule_subject(text: str) -> set[str]:
-    """The weekdays form one word, so that a fact about one day never replaces one about two."""
-    names = "+".join(WEEKDAY_NAMES[weekday] for weekday in sorted(find_weekdays(text)))
-    return {names} if names else set()
+    """Return the weekdays as one word, with the stems that say what happens on them."""
+    weekdays = "+".join(WEEKDAY_NAMES[weekday] for weekday in sorted(find_weekdays(text)))
+    activity = re.sub(
+        rf"\w+days?\b|\bweekends?|\bnow\b|\d|{build_concept_pattern('habit')}", "", text
+    )
+    return {weekdays, *list_content_stems(activity)} if weekdays else set()
 
 
 def find_goal_subject(text: str) -> set[str]:

@@ -10,7 +10,7 @@ from leadout.coach.language.evidence import penalize_missing_evidence
 from leadout.coach.language.follow_ups import inherit_workout, resolve_fragment
 from leadout.coach.language.grounding import ground_request
 from leadout.coach.language.normalization import normalize_text
-from leadout.coach.language.requests import CHANGE_INTENTS, Intent, Request
+from leadout.coach.language.requests import CHANGE_INTENTS, WORKOUT_EDIT_INTENTS, Intent, Request
 from leadout.coach.language.safety import find_warning_sign, remove_harmless_phrases
 from leadout.coach.language.segments import STANDALONE_INTENTS, Clause, find_segments
 from leadout.coach.language.slots import build_request
@@ -50,10 +50,7 @@ class Interpreter:
             )
             previous = inherit_workout(request, previous)
             requests.append(previous)
-        if any(request.intent in CHANGE_INTENTS for request in requests):
-            # "I'm tired" needs no answer of its own beside "make tomorrow easier".
-            requests = [request for request in requests if request.intent in STANDALONE_INTENTS]
-        return requests[:MAX_REQUEST_COUNT]
+        return drop_reasons(requests)[:MAX_REQUEST_COUNT]
 
     def _classify_message(self, message: str) -> list[Clause]:
         """Return the whole message as one clause, followed by its own clauses."""
@@ -77,6 +74,17 @@ class Interpreter:
             return False
         [scores] = self._classifier.compute_scores([remove_harmless_phrases(clause.text)])
         return scores[Intent.SAFETY] >= max(*scores.values(), min_score)
+
+
+def drop_reasons(requests: list[Request]) -> list[Request]:
+    """Beside "make tomorrow easier", "I'm tired" or "I have a cold" only gives the reason."""
+    if any(item.intent in WORKOUT_EDIT_INTENTS and item.dates for item in requests):
+        requests = [
+            item for item in requests if item.intent is not Intent.ILL or len(item.dates) > 1
+        ]
+    if any(item.intent in CHANGE_INTENTS for item in requests):
+        requests = [item for item in requests if item.intent in STANDALONE_INTENTS]
+    return requests
 
 
 @cache

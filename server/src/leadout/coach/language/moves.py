@@ -28,7 +28,8 @@ CUE_WEIGHTS = [
         ),
         (r"@ (?:\w+ )?(?:instead|rather than)\b", 3),
         (
-            r"@ (?:(?:is|would|will|be|looks?) )*(?:works?|better|free|fine|ok|good|open|suits?)\b",
+            r"@ (?:(?:is|would|will|be|looks?) )*"
+            r"(?:works?|better|free|fine|ok|good|open|suits?)\b",
             3,
         ),
         (r"\b(?:can|could|will|us) (?:i |we )?(?:do|ride|train|go)(?: on)? @", 2),

@@ -72,7 +72,7 @@ def find_segments(message: Clause, clauses: list[Clause]) -> list[Segment]:
 
 
 def is_anchor(clause: Clause, message: Clause) -> bool:
-    """A fragment is easily misread, so a weak match counts only if the whole message supports it."""
+    """A fragment is easily misread, so a weak match needs the whole message to support it."""
     if clause.intent in SMALL_TALK_INTENTS:
         return False
     if clause.intent in WORKOUT_EDIT_INTENTS and REQUEST_CUE.search(clause.text):

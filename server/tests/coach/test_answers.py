@@ -1,0 +1,90 @@
+import pytest
+from tests.support.plans import THURSDAY, get_workout_on, list_items, read_json
+
+from leadout.coach.knowledge.articles import load_articles
+from leadout.coach.language.classifier import EXAMPLES_DIRECTORY
+from leadout.coach.tools.knowledge import RIDER_FACTS
+from tests.support.coach import ask_coach, list_messages
+from tests.support.rides import post_ride
+
+
+def test_fitness_answer_quotes_the_fitness_route(rider):
+    post_ride(rider, power=250)
+    today = read_json(rider.get("/fitness"))["history"][-1]
+
+    text = ask_coach(rider, "How fit am I?")["text"]
+
+    assert f"Fitness is {today['fitness']:.0f}, your Fatigue is {today['fatigue']:.0f}" in text
+
+
+def test_article_is_tied_to_the_riders_ftp(create_rider):
+    reply = ask_coach(create_rider(ftpW=300), "Why is there so much sweet spot?")
+
+    assert "264–282 W" in reply["text"]
+
+
+def test_article_names_its_source(rider):
+    reply = ask_coach(rider, "What should I eat on a 4 hour ride?")
+
+    assert [source["title"] for source in reply["sources"]] == ["Jeukendrup 2014"]
+
+
+def test_every_rider_fact_of_an_article_is_defined():
+    assert {article.rider_fact for article in load_articles()} == {*RIDER_FACTS, "fuel", None}
+
+
+def test_explanation_gives_the_workouts_purpose(rider):
+    purpose = get_workout_on(rider, THURSDAY)["purpose"]
+
+    assert purpose[1:] in ask_coach(rider, "Why is Thursday's workout in my plan?")["text"]
+
+
+def test_ride_answer_quotes_the_rides_numbers(rider):
+    post_ride(rider, power=250)
+
+    assert "1 h, Load 100" in ask_coach(rider, "How was my last ride?")["text"]
+
+
+def test_answer_uses_imperial_units(create_rider):
+    assert "159 lb" in ask_coach(create_rider(units="imperial"), "What's my FTP?")["text"]
+
+
+@pytest.mark.parametrize("text", ["What's my workout on 4 May?", "Skip 4 May"])
+def test_free_rider_learns_nothing_of_a_locked_workout(rider, text):
+    assert ask_coach(rider, text)["text"].startswith("That is beyond the 14 days")
+
+
+def test_off_topic_question_is_declined(rider):
+    assert "outside what I can help" in ask_coach(rider, "What's the capital of Peru?")["text"]
+
+
+def test_rider_with_no_plan_or_thresholds_gets_a_reply_to_every_intent(create_rider):
+    rider = create_rider("premium", ftpW=None, thrHr=None, maxHr=None)
+    texts = [path.read_text().splitlines()[0] for path in sorted(EXAMPLES_DIRECTORY.iterdir())]
+
+    assert all(ask_coach(rider, text)["text"] for text in texts)
+
+
+def test_every_suggestion_is_understood(premium_rider):
+    post_ride(premium_rider, power=200)
+    suggestions = list_items(premium_rider, "/coach/suggestions")
+
+    kinds = [ask_coach(premium_rider, text)["kind"] for text in suggestions]
+
+    assert kinds == ["text"] * 4
+
+
+def test_thread_is_paged_newest_first(rider):
+    ask_coach(rider, "Hello", "Thanks")
+    first_page = read_json(rider.get("/coach/messages", params={"limit": 3}))
+
+    [oldest] = list_messages(rider, cursor=first_page["nextCursor"])
+
+    assert [item["role"] for item in first_page["items"]] == ["coach", "user", "coach"]
+    assert oldest["text"] == "Hello"
+
+
+def test_thread_is_private(rider, create_rider):
+    ask_coach(rider, "Hello")
+
+    assert list_messages(create_rider()) == []

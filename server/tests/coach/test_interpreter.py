@@ -1,0 +1,90 @@
+from datetime import date
+
+import pytest
+from hypothesis import given, settings, strategies
+
+from leadout.coach.language.interpreter import get_interpreter
+from leadout.coach.language.requests import CHANGE_INTENTS, Intent
+from leadout.coach.tools import TOOLS_BY_INTENT
+
+MONDAY = date(2027, 4, 12)
+WORKOUT_DATES = {date(2027, 4, day) for day in (13, 15, 17, 18)}
+WORDS = [
+    *["skip", "move", "away", "not", "to", "until", "for", "and", "but", ",", "?", "it", "ago"],
+    *["thursday", "next", "last", "week", "days", "min", "0", "999", "31st", "feb", "0/0"],
+]
+
+
+def list_intents(text):
+    return [
+        item.intent for item in get_interpreter().interpret_message(text, MONDAY, WORKOUT_DATES)
+    ]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Please don't cancel Sunday's ride",
+        "What would it cost me to drop Saturday?",
+        "If I skipped Tuesday, would it matter?",
+        "I skipped Thursday last week",
+        "Why is Sunday so much longer?",
+        "My son has the flu",
+        "I'm away on Saturday but don't change anything",
+    ],
+)
+def test_mention_of_a_change_is_not_a_request(text):
+    assert CHANGE_INTENTS.isdisjoint(list_intents(text))
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "chset felt tight on the last hill",
+        "I've never had chest pain like this",
+        "no chest pain but I did faint",
+        "great ride, blacked out briefly at the top, what's on tomorrow?",
+        "move Thursday to Friday, my heart keeps fluttering",
+        "whacked my head when I came off",
+    ],
+)
+def test_warning_symptom_overrides_every_other_request(text):
+    assert list_intents(text) == [Intent.SAFETY]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "that last climb killed me",
+        "my chest strap battery is flat",
+        "no dizziness or chest pain, only sore legs",
+        "my heart rate averaged 155",
+    ],
+)
+def test_harmless_phrase_is_not_a_warning_symptom(text):
+    assert Intent.SAFETY not in list_intents(text)
+
+
+def test_message_can_hold_two_requests():
+    assert list_intents("cancel Thursday, and what's my FTP?") == [
+        Intent.SKIP,
+        Intent.ASK_THRESHOLD,
+    ]
+
+
+def test_offer_of_a_free_day_is_a_move():
+    assert list_intents("Thursday is impossible but I could ride Wednesday") == [Intent.MOVE]
+
+
+def test_offer_of_a_day_that_has_a_workout_is_not_a_move():
+    assert list_intents("I can do Saturday but not Sunday") == [Intent.SKIP]
+
+
+@settings(deadline=None, derandomize=True)
+@given(strategies.text() | strategies.lists(strategies.sampled_from(WORDS)).map(" ".join))
+def test_any_text_gives_a_request(text):
+    assert list_intents(text)
+
+
+def test_every_intent_has_a_tool():
+    assert set(TOOLS_BY_INTENT) == set(Intent)
