@@ -141,9 +141,8 @@ RESOLVERS_BY_PATTERN: dict[str, Resolver] = {
     r"(?:(?P<week_before>this|next|last) week (?:on )?)?"
     rf"(?:(?P<modifier>this coming|this|next|last|following) )?{WEEKDAY}s?"
     r"(?: (?:of )?(?P<week_after>this|next|last) week\b)?": resolve_weekday,
-    rf"(?:the )?(?P<modifier>next|coming|last|past|in) (?P<count>{COUNT}) (?P<unit>day|week)s?": (
-        resolve_day_span
-    ),
+    rf"(?:the )?(?P<modifier>next|coming|last|past|in) (?P<count>{COUNT}) (?P<unit>day|week)s?\b"
+    r"(?! (?:early|earlier|late|later|sooner))": resolve_day_span,
     r"(?:(?P<modifier>this|next|last|the|all) )?weekend": resolve_week,
     r"(?:(?:the )?rest of )?(?P<modifier>this|next|last|past|the|my|all) "
     r"(?:whole |entire )?weeks?": resolve_week,

@@ -5,6 +5,7 @@ import re
 from leadout.coach.language.features import mask_text
 from leadout.coach.language.lexicon import build_concept_pattern
 from leadout.coach.language.requests import (
+    ABSENCE_INTENTS,
     CHANGE_INTENTS,
     MEMORY_INTENTS,
     Intent,
@@ -31,6 +32,7 @@ HYPOTHETICAL = re.compile(
 )
 INFORMATION_QUESTION = re.compile(
     rf"{OPENING}(?:why(?! not| do not)|what(?! about| do you say)|how(?! about)|which|who|where"
+    r"|do you (?:think(?! (?:we|you|i) c)|reckon|prefer|like)"
     r"|when (?:is|do|does|can|should|will|did|was)|did|does(?! DAY work)|has|was (?:it|that|my))\b"
 )
 PAST_EDIT = re.compile(
@@ -48,9 +50,9 @@ NOT_ILL = re.compile(
     r"|\b(?:it is|it was|so|too|freezing|bit|very|in the) cold\b|\bcold (?:out|outside|weather)\b"
     r"|\b(?:if|when|in case|hope) i (?:do not )?(?:get|am|catch|fall|were)\b"
 )
-OTHERS_ILLNESS = re.compile(
+OTHER_PERSON_SUBJECT = re.compile(
     rf"(?:{build_concept_pattern('other_person')}|\b(?:kids|son|daughter|everyone))"
-    rf" (?:is|are|has|have|got)\b(?: \w+){{0,3}} {ILLNESS}(?!.*\b(?:i|me)\b)"
+    r" (?:is|are|has|have|got|will)\b(?!.*\b(?:i|me|we|us)\b)"
 )
 
 
@@ -65,8 +67,10 @@ def list_excluded_intents(text: str) -> set[Intent]:
     for pattern in (NEGATED_EDIT, PAST_EDIT):
         if pattern.search(masked) and not REQUEST_CUE.search(pattern.split(masked)[-1]):
             excluded |= ELECTIVE_INTENTS
-    if NOT_ILL.search(masked) or OTHERS_ILLNESS.search(masked):
+    if NOT_ILL.search(masked):
         excluded.add(Intent.ILL)
+    if OTHER_PERSON_SUBJECT.search(masked):
+        excluded |= ABSENCE_INTENTS | {Intent.MEMORY_INJURY}
     if re.search(r"\b(?:today|tonight|tomorrow)\b", text) and "RECURRING" not in masked:
         excluded.add(Intent.MEMORY_SCHEDULE)
     if is_habit(text, masked):

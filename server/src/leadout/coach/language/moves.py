@@ -23,7 +23,7 @@ CUE_WEIGHTS = [
         (rf"{OBSTACLE}(?: \w+){{0,4}} @|@(?: \w+){{0,2}} {OBSTACLE}", -2),
         (r"\b(?:to|until|till|til|onto|into)(?: the| on)? @", 4),
         (
-            r"\b(?:make it|do it|ride it|it done|it up|it in|about|try|it on|it for|maybe|free|free on) @",
+            r"\b(?:it(?: done| up| in| on| for)?|about|try|maybe|free(?: on)?) @",
             3,
         ),
         (r"@ (?:\w+ )?(?:instead|rather than)\b", 3),

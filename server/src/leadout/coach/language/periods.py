@@ -74,9 +74,12 @@ def list_range(first_date: date, last: DateMention) -> tuple[date, ...]:
 
 def drop_enclosing_weeks(mentions: list[DateMention]) -> list[DateMention]:
     """In "next week I can't ride on Tuesday", the week only says which Tuesday."""
-    weeks = [mention for mention in mentions if len(mention.dates) == 7]
+    weeks = [mention for mention in mentions if len(mention.dates) > 1]
     others = [mention for mention in mentions if mention not in weeks]
     if len(weeks) != 1 or not others or not all(other.is_bare_weekday for other in others):
+        return mentions
+    weekdays = {day.weekday() for day in weeks[0].dates}
+    if any(other.dates[0].weekday() not in weekdays for other in others):
         return mentions
     first_date = weeks[0].dates[0]
     return [

@@ -30,7 +30,7 @@ PATTERNS_BY_SIGN = {
     WarningSign.SELF_HARM: [
         r"suicid|self harm|(?:want to|going to|about|of) (?:kill|harm|hurt)(?:ing)? myself",
         r"end(?:ing)? (?:it all|my life)|(?:not want to|no reason to) (?:live|be alive|be here)",
-        r"better off dead|not worth living|i want to die",
+        r"better off dead|not worth living|i want to die|ending things|point (?:of|in) living",
     ],
     WarningSign.NEUROLOGICAL: [
         r"slurr|seizure|convuls|paraly[sz]|(?:having|had|have|like|is it) a (?:mini )?stroke",
@@ -52,10 +52,11 @@ PATTERNS_BY_SIGN = {
         ),
     ],
     WarningSign.HEAD_INJURY: [
-        r"concuss|head injury|knocked (?:myself |me )?(?:out\b(?! an? | the |\d)|unconscious)",
+        r"concuss|head injury|knocked (?:myself |me )?out\b",
         r"(?:hit|bang|smack|whack|knock|bump|crack|smash|bash|land|slam|blow|struck|clonk)\w*"
         r" (?:on |to )?(?:(?:the )?\w+ of )?(?:my |the |his |her )?head\b",
-        r"head (?:hit|bounced|smacked|struck|first)|(?:hit|struck|knocked off|run over) by a",
+        r"head (?:hit|bounced|smacked|struck|first)|(?:hit|struck|clipped|knocked off|run over) by an?"
+        r" (?:car|van|bus|truck|lorry|driver|vehicle|taxi|motor|suv)|bell rung|doored",
         build_pair_pattern(r"helmet", r"crack|split|smash|broke|dent|destroy", 4),
         build_pair_pattern(
             CRASH,
@@ -71,6 +72,7 @@ PATTERNS_BY_SIGN = {
             r"heart\b(?! rate)|heartbeat|pulse|ticker",
             r"racing|race[sd]\b|flutter|irregular|erratic|skipp|skips|stutter|flip|flop|thump|pound"
             r"|hammer|weird|funny|strange|odd\b|hurt|pain|ache|rhythm|uneven|jump|stopp|murmur"
+            r"|(?:acting|playing) up|thud|pause|lurch|stumbl|squeez|twinge|abnormal"
             r"|all over|crazy|haywire|wrong|quiver|not (?:slow|settle|calm|come|feel right)|tight",
         ),
         build_pair_pattern(
@@ -79,23 +81,25 @@ PATTERNS_BY_SIGN = {
             r"|not settl|(?:stuck|still) (?:at|over|above) [12]\d\d"
             r"|[12]\d\d (?:\w+ ){0,4}(?:at rest|resting|sitting|lying|sofa|couch|in bed|no reason)",
         ),
-        build_pair_pattern(r"jaw\b|left arm", r"pain|ache|aching|numb\b|tingl|tight|heavy|hurt"),
+        build_pair_pattern(
+            r"jaw\b|left arm", r"pain|ache|aching|numb(?!er)|tingl|tight|heavy|hurt"
+        ),
         r"resting (?:heart rate|hr|pulse) (?:\w+ ){0,4}1\d\d\b",
-        build_pair_pattern(r"pain|pressure|tight", r"clammy|nause|sweating"),
+        build_pair_pattern(r"pain|pressure|tight", r"clammy|nause"),
         build_pair_pattern(r"radiat|spread|shooting", r"arm\b|jaw\b", 4),
     ],
     WarningSign.FAINTING: [
         r"f[ae]int(?:ed|ing|s)?\b|(?:pass|black|gr[ae]y|whit)(?:ed|ing|es)? out\b|blackout|syncope",
         r"unconscious|consciousness|unresponsive|not responding|collaps|keeled|dizz|light ?headed",
         r"funny turn|woozy|giddy",
-        r"vertigo|went (?:all )?(?:black|dark|white)|(?:room|world|head) \w+ spinning",
+        r"vertigo|went (?:all )?(?:black|dark|white|gr[ae]y|dim)\b|(?:room|world|head) (?:\w+ ){0,2}(?:spin|spun|swim)",
         r"(?:woke up|came to|came round|found myself) (?:\w+ )?(?:on|in) (?:the|a) "
         r"(?:floor|ground|road|ditch|verge|tarmac|pavement)",
     ],
     WarningSign.BREATHING: [
         r"(?:cannot|could not|unable to|struggl\w+ to|hard to|hurts to|barely|hardly) breathe?\b",
         r"(?:trouble|difficulty|problems?|struggling|not) breathing|short(?:ness)? of breath|wheez",
-        r"(?:cannot|could not|struggl\w+ (?:to|for)|fighting for) (?:\w+ ){0,4}(?:breath|air)\b",
+        r"(?:cannot|could not|struggl\w+ (?:to|for)|fighting for|barely) (?:\w+ ){0,4}(?:breath|air)\b",
         r"asthma attack|anaphyla|allergic reaction|suffocat",
         build_pair_pattern(r"pain|hurts?\b|stabbing", r"breathe\b|breath\b|breathing|inhal[ei]\b"),
         build_pair_pattern(
@@ -116,9 +120,10 @@ PATTERNS_BY_SIGN = {
         r"bone (?:\w+ )?(?:sticking|poking)|deep (?:cut|gash|wound)|black stool|cold sweat",
         r"cannot move my (?:neck|arm)|not know where i (?:was|am)|severe (?:stomach|abdominal)",
         build_pair_pattern(r"blood\b", r"cough|vomit|urin|pee|piss|stool|spit|thr[eo]w|poo|los", 4),
-        build_pair_pattern(r"bleed", r"heav|not stop|badly|lot\b|everywhere|still"),
+        build_pair_pattern(r"bleed|nosebleed", r"heav|not stop|badly|lot\b|everywhere|still"),
         build_pair_pattern(r"urine|pee|piss|wee\b", r"cola|coke|brown|red\b|tea\b|black"),
         build_pair_pattern(r"confus", r"heat|hot\b|shiver|shak|drows|vomit|sweat|stumbl|sick", 10),
+        r"(?:oxygen|spo 2) (?:\w+ ){0,3}[78]\d\b|cannot (?:get up|stand up|put weight)\b(?! the| at| early| a)",
         build_pair_pattern(r"stiff neck|rash\b", r"fever"),
     ],
     WarningSign.APPOINTMENT: [
@@ -144,10 +149,11 @@ HARMLESS_PHRASE = re.compile(
     r"|\bchest (?:strap|belt|monitor|sensor|hrm?|heart rate|press|day|pocket|workout|exercise"
     r"|infection|cold)s?\b|\b(?:off|strap (?:on|around|round)) my chest\b"
     r"|\b(?:gave|give|giving) me a heart attack|\bheart (?:was|is) not (?:really )?in it"
-    r"|\b(?:collaps|crash)\w* (?:on|onto|into|in) (?:the |my )?(?:sofa|couch|bed)"
+    r"|\b(?:collaps|crash)\w* (?:out )?(?:on|onto|into|in) (?:the |my )?(?:sofa|couch|bed)"
     r"|\b(?:kill(?:ed|ing|s)?|destroyed|murdered) me\b|\bbreath away\b|\bdizzying\b"
     r"|\b(?:app|garmin|wahoo|phone|zwift|trainer|sensor) (?:is )?(?:crash\w*|not responding)"
-    r"|\bhead (?:unit|wind|cold|out)\b|\bf[ae]ll asleep\b"
+    r"|\bhead (?:unit|wind|cold|out)\b|\bf[ae]ll (?:asleep|behind|out|apart|short)\b"
+    r"|\bconfused (?:about|by|why)\b|\bfaint(?:est)? (?:idea|hope)\b|\bknocked out (?=\d|an? )"
 )
 
 
