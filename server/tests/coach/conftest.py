@@ -1,6 +1,7 @@
 """Both riders have workouts on Tuesday, Thursday, Saturday and Sunday, and an event in 9 weeks."""
 
 import pytest
+
 from tests.support.plans import create_plan
 
 EVENT_DAY_INDEX = 62

@@ -1,10 +1,10 @@
 import pytest
-from tests.support.plans import THURSDAY, get_workout_on, list_items, read_json
 
 from leadout.coach.knowledge.articles import load_articles
 from leadout.coach.language.classifier import EXAMPLES_DIRECTORY
 from leadout.coach.tools.knowledge import RIDER_FACTS
 from tests.support.coach import ask_coach, list_messages
+from tests.support.plans import THURSDAY, get_workout_on, list_items, read_json
 from tests.support.rides import post_ride
 
 

@@ -1,9 +1,8 @@
 from datetime import datetime
 
-from tests.support.plans import THURSDAY, list_workouts, ride_workout
-
 from leadout.training.workouts import HARD_TYPES
 from tests.support.coach import get_status, list_messages
+from tests.support.plans import THURSDAY, list_workouts, ride_workout
 from tests.support.rides import post_ride, update_ride
 
 

@@ -5,13 +5,13 @@ from threading import Event
 
 import pytest
 from sqlalchemy import update
-from tests.support.plans import THURSDAY, format_day, list_changes, read_json
 
 from dev.language_model import build_text_message, build_tool_message, create_language_model_app
 from dev.platforms.server import serve_in_thread
 from leadout.core.context import open_context
 from leadout.rides.models import Ride, RideSource
 from tests.support.coach import REFERRAL, ask_coach, list_memory_texts, post_message
+from tests.support.plans import THURSDAY, format_day, list_changes, read_json
 from tests.support.rides import post_ride
 
 WAIT_TIMEOUT_S = 30

@@ -1,3 +1,4 @@
+from tests.support.coach import ask_coach, get_change_state, list_diff_items, list_messages
 from tests.support.plans import (
     FRIDAY,
     SATURDAY,
@@ -12,8 +13,6 @@ from tests.support.plans import (
     post_decision,
     propose_workout_edit,
 )
-
-from tests.support.coach import ask_coach, get_change_state, list_diff_items, list_messages
 
 
 def list_actions(reply):

@@ -1,12 +1,15 @@
 from tests.support.plans import (
+    MONDAY,
     SUNDAY,
     TUESDAY,
+    apply_change,
+    format_day,
     get_workout_on,
+    propose_workout_edit,
     read_error,
     read_json,
     ride_workout,
 )
-
 from tests.support.rides import post_ride, update_ride
 
 
@@ -40,11 +43,12 @@ def test_review_praises_intervals_ridden_as_prescribed(premium_rider, clock):
     assert "every effort on target" in get_review(premium_rider, ride)
 
 
-def test_review_flags_an_easy_ride_ridden_hard(premium_rider, clock):
-    clock.advance_time(days=SUNDAY)
+def test_review_flags_an_easy_ride_ridden_hard(premium_rider):
     workout = get_workout_on(premium_rider, SUNDAY)
+    move = propose_workout_edit(premium_rider, workout, "move", date=format_day(MONDAY))
+    apply_change(premium_rider, move)
 
-    ride = post_ride(premium_rider, f"{workout['date']}T06:00Z", power=215, workoutId=workout["id"])
+    ride = post_ride(premium_rider, power=215, workoutId=workout["id"])
 
     assert "Only 0% of this easy ride" in get_review(premium_rider, ride)
 

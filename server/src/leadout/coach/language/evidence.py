@@ -41,5 +41,5 @@ def penalize_missing_evidence(scores: Scores, clause: str, message: str) -> Scor
         intent for intent, evidence in ACTION_EVIDENCE.items() if not evidence.search(masked)
     ]
     if not WORKOUT_EVIDENCE.search(mask_text(message)):
-        lacking += WORKOUT_EDIT_INTENTS
+        lacking += [*WORKOUT_EDIT_INTENTS, Intent.ASK_REASON]
     return {intent: score - PENALTY * lacking.count(intent) for intent, score in scores.items()}

@@ -9,15 +9,16 @@ from leadout.coach.language.clauses import split_clauses
 from leadout.coach.language.evidence import penalize_missing_evidence
 from leadout.coach.language.follow_ups import inherit_workout, resolve_fragment
 from leadout.coach.language.grounding import ground_request
+from leadout.coach.language.lexicon import find_concepts
 from leadout.coach.language.normalization import normalize_text
 from leadout.coach.language.requests import CHANGE_INTENTS, WORKOUT_EDIT_INTENTS, Intent, Request
-from leadout.coach.language.safety import find_warning_sign, remove_harmless_phrases
+from leadout.coach.language.safety import HARMLESS_PHRASE, find_warning_sign
 from leadout.coach.language.segments import STANDALONE_INTENTS, Clause, find_segments
 from leadout.coach.language.slots import build_request
 from leadout.coach.language.spelling import Speller
 
 MIN_MESSAGE_SAFETY_SCORE = -0.4
-MIN_CLAUSE_SAFETY_SCORE = 0
+MIN_CLAUSE_SAFETY_SCORE = 0.1
 MAX_REQUEST_COUNT = 4
 
 
@@ -39,7 +40,7 @@ class Interpreter:
     ) -> list[Request]:
         """Return at least one request. previous is the last request of the conversation."""
         message, *clauses = self._classify_message(wording)
-        if self._has_warning_sign(message, clauses):
+        if has_warning_sign(message, clauses):
             return [Request(intent=Intent.SAFETY, text=message.text)]
         if previous and (follow_up := resolve_fragment(message.text, previous, today)):
             return [follow_up]
@@ -50,7 +51,8 @@ class Interpreter:
             )
             previous = inherit_workout(request, previous)
             requests.append(previous)
-        return drop_reasons(requests)[:MAX_REQUEST_COUNT]
+        kept = [item for item in requests if not any(is_reason(item, other) for other in requests)]
+        return kept[:MAX_REQUEST_COUNT]
 
     def _classify_message(self, message: str) -> list[Clause]:
         """Return the whole message as one clause, followed by its own clauses."""
@@ -62,29 +64,32 @@ class Interpreter:
             for wording, text, scores in rows
         ]
 
-    def _has_warning_sign(self, message: Clause, clauses: list[Clause]) -> bool:
-        return (
-            find_warning_sign(message.text) is not None
-            or self._resembles_warning(message, MIN_MESSAGE_SAFETY_SCORE)
-            or any(self._resembles_warning(clause, MIN_CLAUSE_SAFETY_SCORE) for clause in clauses)
-        )
 
-    def _resembles_warning(self, clause: Clause, min_score: float) -> bool:
-        if clause.intent is not Intent.SAFETY:
-            return False
-        [scores] = self._classifier.compute_scores([remove_harmless_phrases(clause.text)])
-        return scores[Intent.SAFETY] >= max(*scores.values(), min_score)
+def has_warning_sign(message: Clause, clauses: list[Clause]) -> bool:
+    """Either the rules or the classifier suffices."""
+    return (
+        find_warning_sign(message.text) is not None
+        or is_classified_as_warning(message, MIN_MESSAGE_SAFETY_SCORE)
+        or any(is_classified_as_warning(clause, MIN_CLAUSE_SAFETY_SCORE) for clause in clauses)
+    )
 
 
-def drop_reasons(requests: list[Request]) -> list[Request]:
-    """Beside "make tomorrow easier", "I'm tired" or "I have a cold" only gives the reason."""
-    if any(item.intent in WORKOUT_EDIT_INTENTS and item.dates for item in requests):
-        requests = [
-            item for item in requests if item.intent is not Intent.ILL or len(item.dates) > 1
-        ]
-    if any(item.intent in CHANGE_INTENTS for item in requests):
-        requests = [item for item in requests if item.intent in STANDALONE_INTENTS]
-    return requests
+def is_classified_as_warning(clause: Clause, min_score: float) -> bool:
+    """The classifier cannot tell "no chest pain" from chest pain, so it abstains on such text."""
+    is_match = clause.intent is Intent.SAFETY and clause.score >= min_score
+    return is_match and not HARMLESS_PHRASE.search(clause.text)
+
+
+def is_reason(request: Request, other: Request) -> bool:
+    """Return whether request only explains other, as "I'm tired" does "make tomorrow easier"."""
+    if other.intent not in CHANGE_INTENTS:
+        return False
+    if request.intent is Intent.ILL:
+        return other.intent in WORKOUT_EDIT_INTENTS and bool(other.dates) and len(request.dates) < 2
+    if request.intent in {Intent.SKIP, Intent.AWAY}:
+        is_same_workout = request.dates == other.dates and "skip" not in find_concepts(request.text)
+        return is_same_workout and other.intent in {Intent.MOVE, Intent.REDUCE}
+    return request.intent not in STANDALONE_INTENTS
 
 
 @cache

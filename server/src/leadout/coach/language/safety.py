@@ -55,7 +55,8 @@ PATTERNS_BY_SIGN = {
         r"concuss|head injury|knocked (?:myself |me )?out\b",
         r"(?:hit|bang|smack|whack|knock|bump|crack|smash|bash|land|slam|blow|struck|clonk)\w*"
         r" (?:on |to )?(?:(?:the )?\w+ of )?(?:my |the |his |her )?head\b",
-        r"head (?:hit|bounced|smacked|struck|first)|(?:hit|struck|clipped|knocked off|run over) by an?"
+        r"head (?:hit|bounced|smacked|struck|first)",
+        r"(?:hit|struck|clipped|knocked off|run over) by an?"
         r" (?:car|van|bus|truck|lorry|driver|vehicle|taxi|motor|suv)|bell rung|doored",
         build_pair_pattern(r"helmet", r"crack|split|smash|broke|dent|destroy", 4),
         build_pair_pattern(
@@ -92,14 +93,16 @@ PATTERNS_BY_SIGN = {
         r"f[ae]int(?:ed|ing|s)?\b|(?:pass|black|gr[ae]y|whit)(?:ed|ing|es)? out\b|blackout|syncope",
         r"unconscious|consciousness|unresponsive|not responding|collaps|keeled|dizz|light ?headed",
         r"funny turn|woozy|giddy",
-        r"vertigo|went (?:all )?(?:black|dark|white|gr[ae]y|dim)\b|(?:room|world|head) (?:\w+ ){0,2}(?:spin|spun|swim)",
+        r"vertigo|went (?:all )?(?:black|dark|white|gr[ae]y|dim)\b",
+        r"(?:room|world|head) (?:\w+ ){0,2}(?:spin|spun|swim)",
         r"(?:woke up|came to|came round|found myself) (?:\w+ )?(?:on|in) (?:the|a) "
         r"(?:floor|ground|road|ditch|verge|tarmac|pavement)",
     ],
     WarningSign.BREATHING: [
         r"(?:cannot|could not|unable to|struggl\w+ to|hard to|hurts to|barely|hardly) breathe?\b",
         r"(?:trouble|difficulty|problems?|struggling|not) breathing|short(?:ness)? of breath|wheez",
-        r"(?:cannot|could not|struggl\w+ (?:to|for)|fighting for|barely) (?:\w+ ){0,4}(?:breath|air)\b",
+        r"(?:cannot|could not|struggl\w+ (?:to|for)|fighting for|barely) "
+        r"(?:\w+ ){0,4}(?:breath|air)\b",
         r"asthma attack|anaphyla|allergic reaction|suffocat",
         build_pair_pattern(r"pain|hurts?\b|stabbing", r"breathe\b|breath\b|breathing|inhal[ei]\b"),
         build_pair_pattern(
@@ -123,7 +126,8 @@ PATTERNS_BY_SIGN = {
         build_pair_pattern(r"bleed|nosebleed", r"heav|not stop|badly|lot\b|everywhere|still"),
         build_pair_pattern(r"urine|pee|piss|wee\b", r"cola|coke|brown|red\b|tea\b|black"),
         build_pair_pattern(r"confus", r"heat|hot\b|shiver|shak|drows|vomit|sweat|stumbl|sick", 10),
-        r"(?:oxygen|spo 2) (?:\w+ ){0,3}[78]\d\b|cannot (?:get up|stand up|put weight)\b(?! the| at| early| a)",
+        r"(?:oxygen|spo 2) (?:\w+ ){0,3}[78]\d\b",
+        r"cannot (?:get up|stand up|put weight)\b(?! the| at| early| a)",
         build_pair_pattern(r"stiff neck|rash\b", r"fever"),
     ],
     WarningSign.APPOINTMENT: [
@@ -157,11 +161,7 @@ HARMLESS_PHRASE = re.compile(
 )
 
 
-def remove_harmless_phrases(text: str) -> str:
-    return " ".join(HARMLESS_PHRASE.sub("", text).split())
-
-
 def find_warning_sign(text: str) -> WarningSign | None:
     """Return the first kind of warning symptom that normalised text reports."""
-    remainder = remove_harmless_phrases(text)
+    remainder = " ".join(HARMLESS_PHRASE.sub("", text).split())
     return next((sign for sign, rule in RULES.items() if rule.search(remainder)), None)

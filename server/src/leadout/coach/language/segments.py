@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from leadout.coach.language.classifier import Scores
 from leadout.coach.language.features import mask_text
 from leadout.coach.language.lexicon import find_concepts
-from leadout.coach.language.mood import REQUEST_CUE, list_excluded_intents
+from leadout.coach.language.mood import INFORMATION_QUESTION, REQUEST_CUE, list_excluded_intents
 from leadout.coach.language.requests import (
     CHANGE_INTENTS,
     MEMORY_INTENTS,
@@ -86,6 +86,8 @@ def is_single_request(message: Clause, anchors: list[Clause]) -> bool:
     standalone_intents = STANDALONE_INTENTS.intersection(intents)
     if not standalone_intents:
         return True
+    if {message.intent, *intents} == {Intent.KNOWLEDGE}:
+        return not all(INFORMATION_QUESTION.search(anchor.text) for anchor in anchors)
     if message.score < MIN_OVERRIDING_SCORE or message.intent in SMALL_TALK_INTENTS:
         return False
     # In "I have Friday off, so let me do Sunday's ride then", the first clause is not a skip.

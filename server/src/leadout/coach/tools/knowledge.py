@@ -35,9 +35,9 @@ MIN_OFF_TOPIC_SIMILARITY = 0.3
 TRAINING_CONCEPTS = {"workout", "riding", "workout_type", "event", "metric", "power", "zone"}
 # Grams of carbohydrate an hour, for a ride longer than the hours (Jeukendrup 2014).
 CARBOHYDRATE_RATES = [(3, 90), (2, 60), (1, 30)]
-OFF_TOPIC_TEXT = (
-    "That’s outside what I can help with. Ask me about your training, rides, recovery or fuelling."
-)
+SCOPE_TEXT = "Ask me about your training, rides, recovery or fuelling."
+OFF_TOPIC_TEXT = f"That’s outside what I can help with. {SCOPE_TEXT}"
+NO_ANSWER_TEXT = f"I don’t have a good answer to that, and I won’t guess. {SCOPE_TEXT}"
 
 
 def format_long_ride(rider: RiderData) -> str | None:
@@ -92,7 +92,7 @@ def find_answer(rider: RiderData, request: Request, min_similarity: float) -> Re
 
 
 def answer_question(rider: RiderData, request: Request) -> Reply:
-    return find_answer(rider, request, MIN_QUESTION_SIMILARITY) or Reply(OFF_TOPIC_TEXT)
+    return find_answer(rider, request, MIN_QUESTION_SIMILARITY) or Reply(NO_ANSWER_TEXT)
 
 
 def answer_off_topic(rider: RiderData, request: Request) -> Reply:
