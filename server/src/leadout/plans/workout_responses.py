@@ -22,16 +22,18 @@ from leadout.plans.schemas.workouts import (
 )
 from leadout.rides.models import Ride
 from leadout.training import workouts
+from leadout.training.planner import WorkoutStatus
 from leadout.training.thresholds import TargetMode, Thresholds
 from leadout.training.workouts import Prescription, Step, StepGroup, ThresholdTestKind
 
+CONTENT_CACHE_SIZE = 2048
 STEP_CACHE_SIZE = 4096
 
 
 def build_workout_responses(
     context: Context, user: User, rows: Sequence[Workout]
 ) -> list[WorkoutResponse]:
-    done_ids = [row.id for row in rows if not row.is_pending]
+    done_ids = [row.id for row in rows if row.status is WorkoutStatus.DONE]
     links = select(Ride.workout_id, Ride.id).where(Ride.workout_id.in_(done_ids))
     ride_ids = {link.workout_id: link.id for link in context.session.execute(links)}
     return [
@@ -55,8 +57,14 @@ def build_workout_response(context: Context, user: User, row: Workout) -> Workou
 
 
 def build_content(user: User, prescription: Prescription) -> WorkoutContentResponse:
+    return _build_content(prescription, user.thresholds, user.target_mode)
+
+
+@lru_cache(maxsize=CONTENT_CACHE_SIZE)
+def _build_content(
+    prescription: Prescription, thresholds: Thresholds, mode: TargetMode
+) -> WorkoutContentResponse:
     content = workouts.build_workout(prescription)
-    thresholds, mode = user.thresholds, user.target_mode
     if content.test_kind is ThresholdTestKind.RAMP:
         thresholds = replace(thresholds, ftp_w=workouts.estimate_ftp(thresholds))
         mode = TargetMode.POWER

@@ -29,7 +29,8 @@ def close_day(context: Context, user: User) -> None:
         advance_plans(context, user)
         repair_missed_workouts(context, user, missed_ids)
         size_race_week(context, user, is_new_day=True)
-        react_to_closed_day(context, user)
+        if missed_ids:
+            react_to_closed_day(context, user)
         # Another day has entered the range that the devices show.
         request_device_sync(context, user)
         publish_update(context, user.id, "plan")
