@@ -1,4 +1,18 @@
+import numpy as np
+import pytest
+
+from leadout.rides.interval_results import compare_intervals
+from leadout.training.ride_metrics import ScoredChannel
+from leadout.training.thresholds import TargetMode
+from leadout.training.workouts.steps import LIGHT, REST, THRESHOLD, Step, StepRole
 from tests.support.rides import post_ride
+
+TWO_INTERVALS = [
+    Step(600, LIGHT, StepRole.WARMUP, cue=""),
+    Step(600, THRESHOLD, StepRole.WORK, cue=""),
+    Step(600, REST, StepRole.RECOVERY, cue=""),
+    Step(600, THRESHOLD, StepRole.WORK, cue=""),
+]
 
 
 def get_analysis(rider, ride):
@@ -54,3 +68,34 @@ def test_ride_without_samples_has_no_charts(rider):
     analysis = get_analysis(rider, post_ride(rider))
 
     assert (analysis["effortChart"], analysis["channelCharts"]) == (None, [])
+
+
+@pytest.mark.parametrize(
+    ("effort", "expected_outcome"), [(1, "on_target"), (0.85, "below"), (1.15, "above")]
+)
+def test_intervals_are_compared_with_their_targets(effort, expected_outcome):
+    power_w = np.repeat([150.0, 248 * effort, 125, 248 * effort], 600)
+
+    intervals = compare_intervals(ScoredChannel(TargetMode.POWER, power_w, 250), TWO_INTERVALS)
+
+    assert [interval.outcome for interval in intervals] == [expected_outcome] * 2
+
+
+def test_interval_after_an_early_finish_is_not_ridden():
+    power_w = np.repeat([150.0, 248.0], 600)
+
+    intervals = compare_intervals(ScoredChannel(TargetMode.POWER, power_w, 250), TWO_INTERVALS)
+
+    assert [interval.actual for interval in intervals] == [248, None]
+
+
+def test_planned_workout_ridden_as_prescribed_is_on_target(rider, clock):
+    rider.post("/plans", json={})
+    workout = rider.get("/workouts?from=2027-04-13&to=2027-04-13").json()["items"][0]
+    power = [step["height"] * 250 for step in workout["steps"] for _ in range(step["durationS"])]
+    clock.advance_time(days=1)
+
+    ride = post_ride(rider, "2027-04-13T06:00:00Z", len(power), power)
+
+    assert ride["workoutName"] == workout["name"]
+    assert {item["outcome"] for item in get_analysis(rider, ride)["intervals"]} == {"on_target"}

@@ -106,6 +106,15 @@ def test_file_whose_header_was_never_finalised_is_read():
     assert summarize_file(unfinished_content).duration_s == 60
 
 
+def test_file_cut_inside_a_record_is_read_although_its_header_states_its_size():
+    content = encode_fit(build_records(range(60), power=200))[:-5]
+    body_size = len(content) - content[0] - 2
+
+    resized_content = content[:4] + body_size.to_bytes(4, "little") + content[8:]
+
+    assert summarize_file(resized_content).duration_s == 59
+
+
 def test_padding_after_the_checksum_is_ignored():
     assert summarize_file(build_fit() + bytes(100)).duration_s == 60
 

@@ -78,6 +78,18 @@ def test_gpx_of_another_sport_is_refused(sport):
         read_activity(build_gpx(sport=sport))
 
 
+def test_slow_gpx_that_is_named_as_a_run_is_refused():
+    content = build_gpx(extensions="", sport="", name="Morning Run")
+    slow_content = content.replace(b'lat="47.', b'lat="47.0')
+
+    with pytest.raises(errors.NotCyclingError):
+        read_activity(slow_content)
+
+
+def test_club_run_at_cycling_speed_is_a_ride():
+    assert read_activity(build_gpx(extensions="", sport="", name="Club run")).name == "Club run"
+
+
 def test_gpx_without_times_is_a_route():
     with pytest.raises(errors.RouteFileError):
         read_activity(re.sub(rb"<time>.*?</time>", b"", build_gpx()))

@@ -108,6 +108,11 @@ class EncryptedArchiveError(RideFileError):
     template = "This zip is password-protected. Zip the files again without a password."
 
 
+class ArchiveMethodError(RideFileError):
+    code = "unsupported_compression"
+    template = "This zip uses an unusual compression method. Zip the files again with Deflate."
+
+
 class ArchiveLimitError(RideFileError):
     code = "archive_too_large"
     template = "This zip is too large to import: it holds {}."

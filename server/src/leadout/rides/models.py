@@ -84,7 +84,10 @@ class Ride(UuidPrimaryKey, UserOwned, RecordingColumns, Base):
     zone_times_s: Mapped[list[int] | None] = mapped_column(ARRAY(Integer))
 
     recordings: Mapped[list["RideRecording"]] = relationship(
-        back_populates="ride", cascade="all, delete-orphan", passive_deletes=True
+        back_populates="ride",
+        order_by="RideRecording.source, RideRecording.external_id",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
     )
     personal_bests: Mapped[list["PersonalBest"]] = relationship(
         order_by="PersonalBest.duration_s", viewonly=True

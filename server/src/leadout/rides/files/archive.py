@@ -1,7 +1,6 @@
 """Walks the ride files in a zip, and in the zips inside it, without extracting to their paths."""
 
 import io
-import lzma
 import shutil
 import zlib
 from collections.abc import Iterator
@@ -10,10 +9,11 @@ from dataclasses import dataclass
 from pathlib import PurePosixPath
 from tempfile import TemporaryFile
 from typing import IO
-from zipfile import BadZipFile, ZipFile, ZipInfo
+from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 
 from leadout.rides.errors import (
     ArchiveLimitError,
+    ArchiveMethodError,
     CorruptedFileError,
     EmptyArchiveError,
     EncryptedArchiveError,
@@ -36,7 +36,7 @@ ZIP_SUFFIX = ".zip"
 RIDE_SUFFIXES = (".fit", ".tcx", ".gpx", ".fit.gz", ".tcx.gz", ".gpx.gz")
 MACOS_METADATA_PREFIX = "._"
 ENCRYPTED_FLAG = 0x1
-ZIP_ERRORS = (BadZipFile, EOFError, NotImplementedError, ValueError, lzma.LZMAError, zlib.error)
+ZIP_ERRORS = (BadZipFile, EOFError, NotImplementedError, ValueError, zlib.error)
 
 
 @dataclass(frozen=True)
@@ -95,14 +95,17 @@ def iterate_entries(file: IO[bytes]) -> Iterator[ArchiveEntry]:
 
 def read_only_entry(content: bytes) -> bytes:
     """Return the one ride file of a zip, which is how Garmin Connect exports an original."""
-    entries = iterate_entries(io.BytesIO(content))
-    entry = next(entries, None)
-    if entry is None:
-        raise EmptyArchiveError
-    entry_content = entry.read_content()
-    if next(entries, None) is not None:
-        raise MultipleFilesError
-    return entry_content
+    with _open_zip(io.BytesIO(content)) as archive:
+        members = _list_members(archive, ArchiveBudget())
+        if not members:
+            raise EmptyArchiveError
+        if len(members) > 1 or _is_nested_zip(members[0]):
+            raise MultipleFilesError
+        return ArchiveEntry(archive, members[0]).read_content()
+
+
+def _is_nested_zip(member: ZipInfo) -> bool:
+    return member.filename.lower().endswith(ZIP_SUFFIX)
 
 
 def _walk_zip(file: IO[bytes], budget: ArchiveBudget, depth: int) -> Iterator[ArchiveEntry]:
@@ -110,7 +113,7 @@ def _walk_zip(file: IO[bytes], budget: ArchiveBudget, depth: int) -> Iterator[Ar
         raise ArchiveLimitError(f"zips nested more than {MAX_ARCHIVE_DEPTH} deep")
     with _open_zip(file) as archive:
         for member in _list_members(archive, budget):
-            if not member.filename.lower().endswith(ZIP_SUFFIX):
+            if not _is_nested_zip(member):
                 yield ArchiveEntry(archive, member)
                 continue
             # Seeking backward in a compressed member decompresses it again from its start.
@@ -134,6 +137,9 @@ def _list_members(archive: ZipFile, budget: ArchiveBudget) -> list[ZipInfo]:
     ]
     if any(member.flag_bits & ENCRYPTED_FLAG for member in members):
         raise EncryptedArchiveError
+    # zipfile bounds the memory of decompression only for these methods.
+    if any(member.compress_type not in {ZIP_STORED, ZIP_DEFLATED} for member in members):
+        raise ArchiveMethodError
     budget.add_members(members)
     return members
 

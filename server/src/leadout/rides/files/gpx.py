@@ -49,11 +49,16 @@ def read_gpx(content: bytes) -> Activity:
     if np.isnan(points.timestamp_s).all() and len(read_gpx_points(content)):
         raise RouteFileError
     activity = build_activity(points)
+    track = ride_tracks[0]
+    # Some apps state the sport only in the name. A "club run" at a bike's speed is still a ride.
+    named_sport = None if track.sport else sports.find_other_sport_in_name(track.name or "")
+    if named_sport and not sports.has_cycling_data(activity):
+        raise NotCyclingError(named_sport)
     return replace(
         activity,
-        name=ride_tracks[0].name,
-        is_indoor=sports.is_indoor(ride_tracks[0].sport),
-        is_power_estimated=sports.is_e_bike(ride_tracks[0].sport),
+        name=track.name,
+        is_indoor=sports.is_indoor(track.sport),
+        is_power_estimated=sports.is_e_bike(track.sport),
     )
 
 

@@ -14,6 +14,9 @@ OTHER_SPORT_PATTERN = re.compile(
     r"|strength|weight|elliptical|mountaineer|motor|driving|horse|transition",
     re.IGNORECASE,
 )
+SPORT_IN_NAME_PATTERN = re.compile(
+    r"\b(run|running|walk|walking|hike|hiking|swim)\b", re.IGNORECASE
+)
 E_BIKE_PATTERN = re.compile(r"^e[-_ ]?(mountain)?[-_ ]?bik", re.IGNORECASE)
 INDOOR_PATTERN = re.compile(r"indoor|virtual|spin", re.IGNORECASE)
 # Older Strava exports write a number as the GPX track type.
@@ -28,6 +31,11 @@ def is_other_sport(label: str) -> bool:
 
 def is_cycling(label: str) -> bool:
     return bool(CYCLING_PATTERN.search(label)) and not is_other_sport(label)
+
+
+def find_other_sport_in_name(name: str) -> str | None:
+    match = SPORT_IN_NAME_PATTERN.search(name)
+    return match.group() if match else None
 
 
 def is_e_bike(*labels: str) -> bool:
