@@ -24,6 +24,7 @@ from tests.support.planner_states import (
 
 def miss_workouts(state, *offsets):
     """Return the state on the morning after the last of offsets, and its repair."""
+    state = set_status(state, list_workouts(state, MONDAY, offsets[-1]), WorkoutStatus.DONE)
     missed = [get_workout(state, offset) for offset in offsets]
     state = replace(
         set_status(state, missed, WorkoutStatus.MISSED), today=get_date(offsets[-1] + 1)

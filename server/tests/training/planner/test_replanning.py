@@ -16,6 +16,7 @@ from leadout.training.planner import (
     compute_plan_end,
     compute_planned_loads,
     replan,
+    validate_schedule,
 )
 from leadout.training.thresholds import TargetMode
 from tests.support.planner_states import (

@@ -9,11 +9,10 @@ from leadout.training.planner.ramp import limit_ramp
 from leadout.training.workouts import HARD_TYPES, build_workout
 
 MIN_BREAK_DAYS = 7
-AFFECTED_WEEK_COUNT = 6
 
 
-def resume_after_break(draft: Draft, return_date: date) -> None:
-    last_date = return_date + ONE_WEEK * AFFECTED_WEEK_COUNT
+def resume_after_break(draft: Draft, return_date: date, week_count: int) -> None:
+    last_date = return_date + ONE_WEEK * week_count
     _resume_levels(draft, return_date, last_date)
     limit_ramp(draft, return_date, last_date)
 

@@ -10,6 +10,8 @@ from leadout.training.planner.relocation import Importance, get_importance, relo
 from leadout.training.planner.state import PlannerState, ScheduledWorkout
 
 MAX_SAVED_COUNT = 2
+# A repair cannot know that the break is over, so it looks only a short way ahead.
+WEEKS_ADJUSTED_AFTER_BREAK = 2
 SAVE_REASONS = {
     Importance.TEST: "because the test sets your training zones",
     Importance.KEY: "to save your key session of the week",
@@ -35,7 +37,7 @@ def repair_week(state: PlannerState, missed_ids: Collection[UUID]) -> Candidate:
         else:
             draft.put(workout, LET_GO_REASON)
     if missed and _is_after_break(draft):
-        resume_after_break(draft, state.today)
+        resume_after_break(draft, state.today, WEEKS_ADJUSTED_AFTER_BREAK)
     return draft.to_candidate()
 
 

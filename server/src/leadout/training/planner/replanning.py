@@ -14,6 +14,7 @@ from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import WorkoutType
 from leadout.training.workouts.variants import prescribe_type
 
+WEEKS_ADJUSTED_AFTER_PERIOD = 6
 MODE_NAMES = {TargetMode.POWER: "power", TargetMode.HR: "heart rate", TargetMode.RPE: "feel"}
 
 
@@ -31,7 +32,7 @@ def replan(
     resolve_hard_days(previous, draft)
     for period in draft.state.calendar.unavailable_periods:
         if period not in state.calendar.unavailable_periods and period.day_count >= MIN_BREAK_DAYS:
-            resume_after_break(draft, period.end_date + ONE_DAY)
+            resume_after_break(draft, period.end_date + ONE_DAY, WEEKS_ADJUSTED_AFTER_PERIOD)
     return draft.to_candidate()
 
 

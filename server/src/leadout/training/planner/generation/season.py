@@ -17,7 +17,7 @@ from leadout.training.planner.dates import (
     list_dates,
     list_week_dates,
 )
-from leadout.training.planner.days import MIN_RIDE_S, find_upcoming_event
+from leadout.training.planner.days import MIN_RIDE_S, TAPER_DAYS, find_upcoming_event
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.events import Priority
 from leadout.training.planner.fitting import fit_to_day
@@ -81,8 +81,9 @@ class SeasonGenerator:
             event = draft.get_day(day).taper_event
             if event and event.date == day + ONE_DAY:
                 Taper(draft, event, self._untapered_rides).apply()
+                limit_ramp(draft, event.date - ONE_DAY * TAPER_DAYS, day)
         for plan in draft.state.calendar.plans:
-            if plan.start_date >= draft.today and plan.start_date + ONE_WEEK - ONE_DAY in dates:
+            if draft.today <= plan.start_date <= dates[-1]:
                 _limit_first_week(draft, plan)
         limit_ramp(draft, dates[0], dates[-1], self._checkpoint)
         if not week.is_recovery:
