@@ -17,7 +17,14 @@ const LAYERS = [
   'i18n',
 ];
 
-const TEXT_PROPS = ['.*[lL]abel', '.*[tT]itle', '.*[mM]essage', '.*[hH]int', 'placeholder'];
+const TEXT_PROPS = [
+  '.*[lL]abel',
+  '.*[tT]itle',
+  '.*[mM]essage',
+  'hint',
+  'accessibilityHint',
+  'placeholder',
+];
 const TEST_FILES = ['**/*.test.js', 'testing/**'];
 
 const ICON_INDEX_PATTERN = {

@@ -9,7 +9,7 @@ import {
 } from './e2e/environment.mjs';
 
 const PYTHON = 'poetry -C server run python';
-const VITE_OPTIONS = '--config dev/preview/vite.config.mjs --logLevel error';
+const VITE_OPTIONS = '--config dev/preview/vite.config.mjs';
 
 // Playwright starts these in order, each once the previous one answers.
 const SERVERS = [
@@ -23,7 +23,10 @@ const SERVERS = [
     url: `${API_URL}/health`,
   },
   {
-    command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+    command: [
+      `npx vite build ${VITE_OPTIONS} --logLevel error`,
+      `npx vite preview ${VITE_OPTIONS} --logLevel silent`,
+    ].join(' && '),
     url: PREVIEW_URL,
   },
 ];

@@ -2,6 +2,7 @@ import axios from 'axios';
 
 import { api, TAGS } from '../src/data/api';
 import { signIn } from '../src/data/auth';
+import { enqueueWrite } from '../src/data/outbox/commands';
 import { createStore } from '../src/data/store';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { createFakes } from './fakes';
@@ -47,6 +48,7 @@ export async function createDevApp(platformServices) {
     navigationRef,
     services,
     store,
+    enqueueWrite: write => store.dispatch(enqueueWrite(write)),
     flushState: () => store.dispatch((dispatch, getState, extra) => extra.flushState()),
     signIn: token => store.dispatch(signIn(token)),
     refetchQueries: () => store.dispatch(api.util.invalidateTags(TAGS)),

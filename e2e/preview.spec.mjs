@@ -1,12 +1,31 @@
 import { expect, test } from './fixtures.mjs';
+import { requestCode } from './onboardingSteps.mjs';
 
 test.use({ viewport: { width: 1280, height: 940 } });
 
-test('the dev controls switch the phone beside them offline', async ({ page, server }) => {
-  const rider = await server.createRider();
-  await page.goto(`/you#token=${rider.token}`);
+test('the dev controls show the sign-in code', async ({ page, server }) => {
+  const email = server.createEmail();
+  await page.goto('/');
+
+  await requestCode(page.frameLocator('iframe'), email);
+
+  await expect(
+    page.getByText(`${await server.waitForSignInCode(email)} for ${email}`),
+  ).toBeVisible();
+});
+
+test('the dev controls switch from one rider to another', async ({ page, server }) => {
+  await page.goto(`/you#token=${(await server.createRider()).token}`);
+
+  await page.getByRole('group', { name: 'New rider' }).getByRole('button').click();
+
+  await expect(page.frameLocator('iframe').getByText('First, who’s riding?')).toBeVisible();
+});
+
+test('the dev controls take the phone offline', async ({ page, server }) => {
+  await page.goto(`/you#token=${(await server.createRider()).token}`);
 
   await page.getByRole('button', { name: 'Offline' }).click();
-  await page.waitForTimeout(1000);
-  await expect(page.frameLocator('iframe').getByText(rider.email)).toBeVisible();
+
+  await expect(page.frameLocator('iframe').getByText('You’re offline')).toBeVisible();
 });

@@ -1,10 +1,13 @@
 import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
 
 export function App({ services, store }) {
   return (
     <AppProviders services={services} store={store}>
-      <RootNavigator />
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
     </AppProviders>
   );
 }

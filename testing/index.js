@@ -1,3 +1,4 @@
+export { advanceTime } from './advanceTime';
 export { buildRider } from './builders/account';
 export { renderApp, renderScreen } from './render';
 export { startStore } from './startStore';

@@ -1,12 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render, userEvent } from '@testing-library/react-native';
+import { render, userEvent } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
 
 import { AppProviders } from '../src/AppProviders';
 import { OverlayProvider } from '../src/components';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { usePaywallRedirect } from '../src/navigation/usePaywallRedirect';
+import { advanceTime } from './advanceTime';
 import { startStore } from './startStore';
 
 const Stack = createNativeStackNavigator();
@@ -54,7 +55,7 @@ function TestNavigator({ params, children }) {
 async function renderWithStore(createElement, options) {
   const context = await startStore(options);
   render(createElement(context));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime();
   return {
     ...context,
     user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }),

@@ -8,6 +8,7 @@ export function createFakePush() {
   return {
     register: async () => isPermitted,
     hasPermission: async () => isPermitted,
+    async openSettings() {},
     onMessage(listener) {
       messageListener = listener;
       return () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { buildErrorResponse, NO_RESPONSE, renderScreen } from '../../testing';
+import { advanceTime, buildErrorResponse, NO_RESPONSE, renderScreen } from '../../testing';
 import { api } from '../data/api';
 import { QueryContent } from './QueryContent';
 
@@ -25,10 +25,8 @@ function renderNote(result, options) {
 
 async function refetchNote(server, result) {
   server.setRoutes({ 'GET /note': result });
-  await act(async () => {
-    server.publishUpdate({ topics: ['plan'] });
-    await jest.advanceTimersByTimeAsync(100);
-  });
+  await act(async () => server.publishUpdate({ topics: ['plan'] }));
+  await advanceTime();
 }
 
 test('shows the skeleton until the first response', async () => {

@@ -87,5 +87,6 @@ export { Overline } from './text/Overline';
 export { Headline, RichText } from './text/RichText';
 export { Text } from './text/Text';
 
+export { ErrorBoundary } from './ErrorBoundary';
 export { OfflineBanner } from './OfflineBanner';
 export { QueryContent } from './QueryContent';

@@ -9,6 +9,7 @@ import {
   selectIsOnline,
   socketOpened,
 } from './connectivity';
+import { selectAreNoticesEnabled } from './preferences';
 import { selectIsSignedIn, selectToken, sessionEnded, sessionStarted } from './sessionState';
 
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -26,7 +27,7 @@ async function runSocket({ dispatch, getState, pause, extra: { config, network, 
       dispatch(socketOpened());
     }
     dispatch(api.util.invalidateTags(topics));
-    if (notice) {
+    if (notice && selectAreNoticesEnabled(getState())) {
       await push.deliver(notice);
     }
   };

@@ -13,11 +13,11 @@ export const persistedValuesSlice = createSlice({
     },
   },
   extraReducers: builder => builder.addCase(accountCleared, () => ({})),
-  selectors: { selectValue: (values, key) => values[key] },
+  selectors: { selectPersistedValue: (values, key) => values[key] },
 });
 
 export const { valueStored } = persistedValuesSlice.actions;
-const { selectValue } = persistedValuesSlice.selectors;
+export const { selectPersistedValue } = persistedValuesSlice.selectors;
 
 /**
  * Like useState, for a small JSON value that survives a restart and is cleared with the account.
@@ -25,7 +25,7 @@ const { selectValue } = persistedValuesSlice.selectors;
  */
 export function usePersistedState(key, defaultValue) {
   const dispatch = useDispatch();
-  const storedValue = useSelector(state => selectValue(state, key));
+  const storedValue = useSelector(state => selectPersistedValue(state, key));
   const setValue = useCallback(value => dispatch(valueStored({ key, value })), [dispatch, key]);
 
   return [storedValue ?? defaultValue, setValue];

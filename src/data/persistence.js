@@ -1,4 +1,4 @@
-import { orderBy } from 'lodash-es';
+import orderBy from 'lodash-es/orderBy';
 import { createMigrate, createTransform, persistReducer } from 'redux-persist';
 
 /** Increase it, and add the migration under the new number, when a persisted slice changes shape. */

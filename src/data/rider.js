@@ -2,7 +2,7 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 
 import { api } from './api';
-import { zUserResponse } from './generated/schemas';
+import { zItemListThresholdEntryResponse, zUserResponse } from './generated/schemas';
 import { accountCleared, tokenRenewed } from './sessionState';
 
 export const riderApi = api.injectEndpoints({
@@ -17,10 +17,23 @@ export const riderApi = api.injectEndpoints({
       responseSchema: zUserResponse,
       invalidatesTags: rider => (rider ? ['me', 'plan', 'rides', 'fitness'] : []),
     }),
+    deleteRider: build.mutation({
+      query: () => ({ method: 'DELETE', url: '/me' }),
+    }),
+    listThresholds: build.query({
+      query: () => ({ url: '/me/thresholds' }),
+      responseSchema: zItemListThresholdEntryResponse,
+      providesTags: ['me'],
+    }),
   }),
 });
 
-export const { useGetRiderQuery, useUpdateRiderMutation } = riderApi;
+export const {
+  useDeleteRiderMutation,
+  useGetRiderQuery,
+  useListThresholdsQuery,
+  useUpdateRiderMutation,
+} = riderApi;
 
 const { getRider, updateRider } = riderApi.endpoints;
 const initialState = { rider: null, tokenIssuedAt: null };

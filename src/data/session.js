@@ -11,6 +11,7 @@ const clearAccount = () => async (dispatch, getState, services) => {
   dispatch(api.util.resetApiState());
   await Promise.all([
     services.flushState(),
+    services.push.clear(),
     clearRiderStorage(services.storage),
     ...outboxItems.map(item => deletePayload(services, item)),
   ]);

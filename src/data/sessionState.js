@@ -6,18 +6,21 @@ export const accountCleared = createAction('accountCleared');
 // Never persisted: the keychain is the only durable copy of the token.
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { isRestored: false, token: null },
+  initialState: { isRestored: false, isAgeBlocked: false, token: null },
   reducers: {
-    sessionStarted: (state, { payload: token }) => ({ isRestored: true, token }),
-    sessionEnded: () => ({ isRestored: true, token: null }),
+    sessionStarted: (state, { payload: token }) => ({ ...state, isRestored: true, token }),
+    sessionEnded: state => ({ ...state, isRestored: true, token: null }),
+    ageBlockChanged: (state, { payload: isAgeBlocked }) => ({ ...state, isAgeBlocked }),
     tokenRenewed: (state, { payload: { token } }) => ({ ...state, token }),
   },
   selectors: {
+    selectIsAgeBlocked: session => session.isAgeBlocked,
     selectIsRestored: session => session.isRestored,
     selectIsSignedIn: session => session.token !== null,
     selectToken: session => session.token,
   },
 });
 
-export const { sessionEnded, sessionStarted, tokenRenewed } = sessionSlice.actions;
-export const { selectIsRestored, selectIsSignedIn, selectToken } = sessionSlice.selectors;
+export const { ageBlockChanged, sessionEnded, sessionStarted, tokenRenewed } = sessionSlice.actions;
+export const { selectIsAgeBlocked, selectIsRestored, selectIsSignedIn, selectToken } =
+  sessionSlice.selectors;

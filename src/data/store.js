@@ -12,10 +12,15 @@ import { persistCache, persistState } from './persistence';
 import { accountSlice } from './rider';
 import { restoreSession } from './session';
 import { sessionSlice } from './sessionState';
-import { timeZoneListener, tokenRenewalListener } from './sessionUpkeep';
+import {
+  crashReportUserListener,
+  timeZoneListener,
+  tokenRenewalListener,
+} from './sessionListeners';
 
 const SLICES = [accountSlice, connectivitySlice, outboxSlice, persistedValuesSlice, sessionSlice];
 const LISTENERS = [
+  crashReportUserListener,
   liveUpdatesListener,
   outboxDeliveryListener,
   reconnectListener,
@@ -47,6 +52,8 @@ export function createStore(services) {
       })
         .prepend(listeners.middleware)
         .concat(api.middleware),
+    // The default waits for an animation frame, and a backgrounded app receives none.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
 

@@ -1,24 +1,25 @@
 import { useSelector } from 'react-redux';
 
-import { usePersistedState } from './persistedState';
-import { useRider } from './rider';
-import { selectIsRestored, selectIsSignedIn } from './sessionState';
+import { selectOnboardingDraft } from './onboardingDraft';
+import { selectRider } from './rider';
+import { selectIsAgeBlocked, selectIsRestored, selectIsSignedIn } from './sessionState';
 
-export const ONBOARDING_DRAFT_KEY = 'onboarding.draft';
-
-/** @returns {'restoring' | 'signedOut' | 'onboarding' | 'onboarded'} */
-export function useSessionStage() {
-  const isRestored = useSelector(selectIsRestored);
-  const isSignedIn = useSelector(selectIsSignedIn);
-  const rider = useRider();
-  const [onboardingDraft] = usePersistedState(ONBOARDING_DRAFT_KEY);
-
-  if (!isRestored) {
+function selectSessionStage(state) {
+  if (!selectIsRestored(state)) {
     return 'restoring';
   }
-  if (!isSignedIn) {
-    return 'signedOut';
+  if (!selectIsSignedIn(state)) {
+    return selectIsAgeBlocked(state) ? 'ageBlocked' : 'signedOut';
   }
   // The draft outlives the saved profile, because the plan and Connections come after it.
-  return rider.isOnboarded && !onboardingDraft ? 'onboarded' : 'onboarding';
+  const draft = selectOnboardingDraft(state);
+  if (draft) {
+    return draft.isSubmitted ? 'connecting' : 'onboarding';
+  }
+  return selectRider(state).isOnboarded ? 'onboarded' : 'onboarding';
+}
+
+/** @returns {'restoring' | 'signedOut' | 'ageBlocked' | 'onboarding' | 'connecting' | 'onboarded'} */
+export function useSessionStage() {
+  return useSelector(selectSessionStage);
 }

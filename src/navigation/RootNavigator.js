@@ -1,28 +1,57 @@
 import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { OverlayProvider } from '../components';
+import { ErrorBoundary, OverlayProvider } from '../components';
 import { useSessionStage } from '../data/useSessionStage';
+import { AgeBlockScreen } from '../screens/AgeBlockScreen';
+import { CodeEntryScreen } from '../screens/CodeEntryScreen';
+import { OnboardingConnectionsScreen } from '../screens/OnboardingConnectionsScreen';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { SignInScreen } from '../screens/SignInScreen';
-import { useTheme } from '../theme';
+import { DarkScope, useTheme } from '../theme';
 import { screens } from './features';
-import { navigationRef } from './navigationRef';
+import { LINK_PREFIX, navigationRef } from './navigationRef';
 import { SessionLayout } from './SessionLayout';
 import { Tabs } from './Tabs';
 
 // A linked screen opens above the tabs, so that Back has a destination.
-const LINKING = { prefixes: ['leadout://'], config: { initialRouteName: 'Tabs' } };
+const LINKING = { prefixes: [LINK_PREFIX], config: { initialRouteName: 'Tabs' } };
 
 const useIsSignedOut = () => useSessionStage() === 'signedOut';
-const useIsOnboarded = () => useSessionStage() !== 'signedOut';
+const useIsAgeBlocked = () => useSessionStage() === 'ageBlocked';
+const useIsOnboarding = () => useSessionStage() === 'onboarding';
+const useIsConnecting = () => useSessionStage() === 'connecting';
+const useIsOnboarded = () => useSessionStage() === 'onboarded';
+
+function createDarkGroup(useIsActive, groupScreens) {
+  return {
+    if: useIsActive,
+    screenLayout: ({ children }) => <DarkScope>{children}</DarkScope>,
+    screens: groupScreens,
+  };
+}
 
 const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <OverlayProvider>{children}</OverlayProvider>,
   screenOptions: { headerShown: false, orientation: 'portrait' },
   groups: {
-    SignedOut: { if: useIsSignedOut, screens: { SignIn: SignInScreen } },
+    SignedOut: createDarkGroup(useIsSignedOut, {
+      SignIn: SignInScreen,
+      CodeEntry: CodeEntryScreen,
+    }),
+    AgeBlocked: createDarkGroup(useIsAgeBlocked, { AgeBlock: AgeBlockScreen }),
+    Onboarding: createDarkGroup(useIsOnboarding, {
+      OnboardingStep: {
+        screen: OnboardingScreen,
+        getId: ({ params }) => String(params?.stepIndex),
+      },
+    }),
+    Connecting: createDarkGroup(useIsConnecting, {
+      OnboardingConnections: OnboardingConnectionsScreen,
+    }),
     Main: {
       if: useIsOnboarded,
+      screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
       screens: {
         Tabs: { screen: Tabs, layout: ({ children }) => <SessionLayout>{children}</SessionLayout> },
         ...screens,

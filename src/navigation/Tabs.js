@@ -4,7 +4,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRound from 'lucide-react-native/icons/user-round';
 
-import { BottomTabBar } from '../components';
+import { BottomTabBar, ErrorBoundary } from '../components';
 import { i18n } from '../i18n';
 import { tabs } from './features';
 
@@ -12,6 +12,7 @@ const TAB_ICONS = { Plan: CalendarDays, Fitness: ChartLine, Coach: MessageCircle
 
 export const Tabs = createBottomTabNavigator({
   tabBar: props => <BottomTabBar {...props} />,
+  screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
   screenOptions: ({ route }) => ({
     headerShown: false,
     title: i18n.t(`app:tabs.${route.name}`),

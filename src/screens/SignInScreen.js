@@ -1,9 +1,95 @@
-import { Screen, Wordmark } from '../components';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import * as z from 'zod';
+
+import { ActionButton, FormTextField, Glow, Headline, Screen, Text, Wordmark } from '../components';
+import { useRequestCodeMutation } from '../data/auth';
+import { useRider } from '../data/rider';
+import { i18n } from '../i18n';
+import { useStyles } from '../theme';
+import { ExpiredSessionBanner } from './SignIn/ExpiredSessionBanner';
+import { ZoneIllustration } from './SignIn/ZoneIllustration';
+
+const MIN_DISPLAY_HEADLINE_WIDTH = 360;
+
+const SCHEMA = z.object({
+  email: z.string().trim().regex(z.regexes.unicodeEmail, i18n.t('account:signIn.invalidEmail')),
+});
 
 export function SignInScreen() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
+  const expiredRider = useRider();
+  const [requestCode, { isLoading }] = useRequestCodeMutation();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(SCHEMA),
+    values: { email: expiredRider?.email ?? '' },
+  });
+
+  const submitEmail = handleSubmit(async ({ email }) => {
+    const { error } = await requestCode(email);
+    // Past the limit on codes, the newest one still works.
+    if (error && error.code !== 'too_many_codes') {
+      setError('email', { message: error.message });
+    } else {
+      navigation.navigate('CodeEntry', { email, warning: error?.message });
+    }
+  });
+
   return (
-    <Screen>
+    <Screen
+      background={<Glow preset="signIn" />}
+      footer={
+        <View style={styles.form}>
+          <FormTextField
+            control={control}
+            name="email"
+            label={t('signIn.emailLabel')}
+            placeholder={t('signIn.emailPlaceholder')}
+            icon={Mail}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            enterKeyHint="send"
+            onSubmitEditing={submitEmail}
+          />
+          <ActionButton label={t('signIn.submit')} isLoading={isLoading} onPress={submitEmail} />
+          <Text variant="caption" tone="muted" align="center" style={styles.footnote}>
+            {t('signIn.footnote')}
+          </Text>
+        </View>
+      }
+      contentStyle={styles.content}
+    >
       <Wordmark />
+      <ZoneIllustration style={styles.illustration} />
+      <Headline variant={width < MIN_DISPLAY_HEADLINE_WIDTH ? 'title1' : 'display'}>
+        {t('signIn.title')}
+      </Headline>
+      {expiredRider ? (
+        <ExpiredSessionBanner email={expiredRider.email} />
+      ) : (
+        <Text tone="muted">{t('signIn.message')}</Text>
+      )}
     </Screen>
   );
 }
+
+const createStyles = ({ spacing }) => ({
+  content: { gap: spacing[12], paddingTop: spacing[16] },
+  illustration: {
+    flex: 1,
+    marginTop: -spacing[16],
+    marginBottom: spacing[24],
+    marginHorizontal: -spacing.screenInset,
+  },
+  form: { gap: spacing[12], paddingTop: spacing[4] },
+  footnote: { marginTop: spacing[4] },
+});

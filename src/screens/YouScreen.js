@@ -1,8 +1,23 @@
-import { Screen, TabHeader } from '../components';
-import { useRider } from '../data/rider';
+import { OfflineBanner, Screen } from '../components';
+import { AccountGroup } from './You/AccountGroup';
+import { AppearanceGroup } from './You/AppearanceGroup';
+import { OutboxBanner } from './You/OutboxBanner';
+import { PlanSettingsGroup } from './You/PlanSettingsGroup';
+import { RiderHeader } from './You/RiderHeader';
+import { TrainingGroup } from './You/TrainingGroup';
+import { ZonesCard } from './You/ZonesCard';
 
 export function YouScreen() {
-  const rider = useRider();
-
-  return <Screen header={<TabHeader title={rider.email} />} />;
+  return (
+    <Screen>
+      <RiderHeader />
+      <OfflineBanner />
+      <OutboxBanner />
+      <ZonesCard />
+      <TrainingGroup />
+      <PlanSettingsGroup />
+      <AppearanceGroup />
+      <AccountGroup />
+    </Screen>
+  );
 }

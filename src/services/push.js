@@ -4,7 +4,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { i18n } from '../i18n';
 
@@ -76,6 +76,8 @@ export const push = {
   register: () => notifee.requestPermission().then(isAuthorized),
 
   hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
+
+  openSettings: () => Linking.openSettings(),
 
   /** Sets the listener for foreground and pressed messages, and returns a function to remove it. */
   onMessage(listener) {

@@ -67,3 +67,12 @@ export function buildNewRider(overrides) {
 export function buildTokenResponse(accessToken) {
   return { accessToken, expiresAt: '2027-07-15T09:00:00Z' };
 }
+
+/** The argument of enqueueWrite for a ride. */
+export function buildRideWrite() {
+  return {
+    kind: 'ride',
+    title: 'Threshold 2 × 20',
+    request: { method: 'POST', url: '/rides', body: { durationS: 3600 } },
+  };
+}

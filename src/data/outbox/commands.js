@@ -15,7 +15,7 @@ import { deletePayload, writeBody } from './payloadStorage';
  * Queues a write, and resolves to its id once it is on disk.
  *
  * @param {object} write
- * @param {'ride' | 'import' | 'rating' | 'coachMessage' | 'deviceSend'} write.kind
+ * @param {string} write.kind ride, import, rating, completion, threshold, coachMessage or deviceSend.
  * @param {string} write.title Names the item in the list of unsent items.
  * @param {{ method: string, url: string, body?: object, file?: object }} write.request
  * @param {string[]} [write.invalidates] The cache tags to invalidate once it is sent.

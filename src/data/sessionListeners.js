@@ -3,7 +3,13 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { authApi } from './auth';
 import { appForegrounded, networkRestored, selectIsOnline } from './connectivity';
 import { riderApi, selectRider, selectTokenIssuedAt } from './rider';
-import { selectIsSignedIn, selectToken, sessionStarted, tokenRenewed } from './sessionState';
+import {
+  selectIsSignedIn,
+  selectToken,
+  sessionEnded,
+  sessionStarted,
+  tokenRenewed,
+} from './sessionState';
 
 const TOKEN_RENEWAL_AGE_MS = 24 * 60 * 60 * 1000;
 
@@ -37,5 +43,13 @@ export const timeZoneListener = {
     if (timeZone !== selectRider(getState()).timeZone) {
       dispatch(riderApi.endpoints.updateRider.initiate({ timeZone }, { track: false }));
     }
+  },
+};
+
+export const crashReportUserListener = {
+  matcher: isAnyOf(sessionStarted, sessionEnded),
+  async effect(action, { getState, extra: { crashReporter } }) {
+    const userId = selectIsSignedIn(getState()) ? selectRider(getState()).id : null;
+    await crashReporter.setUserId(userId);
   },
 };

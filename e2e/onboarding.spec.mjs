@@ -1,0 +1,66 @@
+import { addWeeks, subYears } from 'date-fns';
+
+import { expect, test } from './fixtures.mjs';
+import { chooseDate, pressContinue, signInWithCode } from './onboardingSteps.mjs';
+
+async function submitAge(page, years) {
+  await chooseDate(page, 'Birth date', subYears(new Date(), years));
+  await pressContinue(page);
+}
+
+test('a new rider signs in with an emailed code and gets a plan for their event', async ({
+  page,
+  app,
+  server,
+}) => {
+  const email = server.createEmail();
+  await app.open();
+
+  await signInWithCode({ page, server }, email);
+  await submitAge(page, 35);
+  await page.getByRole('textbox', { name: 'Weight' }).fill('72,5');
+  await page.getByRole('textbox', { name: 'FTP' }).fill('250');
+  await pressContinue(page);
+  await page.getByRole('heading', { name: 'When can you ride?' }).waitFor();
+  await pressContinue(page);
+  await page.getByRole('radio', { name: 'Train for an event' }).click();
+  await page.getByRole('textbox', { name: 'Event name' }).fill('Three Passes Fondo');
+  await chooseDate(page, 'Event date', addWeeks(new Date(), 16));
+  await pressContinue(page);
+  await page.getByRole('checkbox').click();
+  await page.getByRole('button', { name: 'Build my plan' }).click();
+  await page.getByRole('button', { name: 'Skip for now' }).click();
+
+  await expect(page.getByRole('tab', { name: 'You' })).toBeVisible();
+  const rider = await server.signIn(email);
+  expect(await rider.get('/me')).toMatchObject({ weightKg: 72.5, ftpW: 250, isOnboarded: true });
+  expect((await rider.get('/plans')).items).toMatchObject([
+    { goalEvent: { name: 'Three Passes Fondo' } },
+  ]);
+});
+
+test('acceptance check 1: a 17-year-old is blocked with an age message', async ({
+  page,
+  app,
+  server,
+}) => {
+  await app.open(await server.signIn());
+
+  await submitAge(page, 17);
+
+  await expect(page.getByRole('heading', { name: 'You must be 18 or older' })).toBeVisible();
+});
+
+test('onboarding resumes at its step, with its answers, after a restart', async ({
+  page,
+  app,
+  server,
+}) => {
+  await app.open(await server.signIn());
+  await submitAge(page, 35);
+  await page.getByRole('textbox', { name: 'FTP' }).fill('250');
+
+  await app.restart();
+
+  await expect(page.getByRole('textbox', { name: 'FTP' })).toHaveValue('250');
+});

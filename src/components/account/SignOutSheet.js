@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { ConfirmSheet, StatusBanner } from '..';
+import { signOut } from '../../data/auth';
+import { useOutboxItems } from '../../data/outbox';
+
+const RIDE_KINDS = ['ride', 'import'];
+
+export function SignOutSheet({ isOpen, onClose }) {
+  const { t } = useTranslation('account');
+  const dispatch = useDispatch();
+  const unsentItems = useOutboxItems();
+
+  const hasUnsentItems = unsentItems.length > 0;
+  const rideCount = unsentItems.filter(item => RIDE_KINDS.includes(item.kind)).length;
+  const warningTitle =
+    rideCount > 0
+      ? t('signOut.unsentRides', { count: rideCount })
+      : t('signOut.unsentItems', { count: unsentItems.length });
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      overline={t('you.account')}
+      title={t('signOut.title')}
+      message={t('signOut.message')}
+      confirmLabel={hasUnsentItems ? t('signOut.confirmAndDiscard') : t('signOut.confirm')}
+      isDestructive={hasUnsentItems}
+      onConfirm={() => dispatch(signOut())}
+    >
+      {hasUnsentItems && <StatusBanner title={warningTitle} message={t('signOut.unsentMessage')} />}
+    </ConfirmSheet>
+  );
+}

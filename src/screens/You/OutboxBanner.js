@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+
+import { StatusBanner } from '../../components';
+import { useOutboxItems } from '../../data/outbox';
+
+export function OutboxBanner() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const items = useOutboxItems();
+
+  const rejectedCount = items.filter(item => item.status === 'rejected').length;
+  const appearance =
+    rejectedCount > 0
+      ? { tone: 'error', title: t('outbox.rejectedCount', { count: rejectedCount }) }
+      : { icon: CloudUpload, title: t('outbox.queuedCount', { count: items.length }) };
+
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <StatusBanner
+      {...appearance}
+      actionLabel={t('outbox.view')}
+      onActionPress={() => navigation.navigate('Outbox')}
+    />
+  );
+}
