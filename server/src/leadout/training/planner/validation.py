@@ -13,6 +13,7 @@ from leadout.training.workouts import format_duration
 
 class Rule(StrEnum):
     AVAILABILITY = "availability"
+    BLOCKED_DAY = "blocked_day"
     SHARED_DAY = "shared_day"
     HARD_DAY_SPACING = "hard_day_spacing"
     HARD_DAY_COUNT = "hard_day_count"
@@ -70,7 +71,8 @@ def _check_availability(draft: Draft, workouts: list[ScheduledWorkout]) -> Itera
         total_s = draft.sum_active_duration(day.date)
         if total_s > day.available_s:
             message = f"This plans {format_duration(total_s)}, but {day.describe_availability()}."
-            yield Violation(Rule.AVAILABILITY, day.date, message, total_s - day.available_s)
+            rule = Rule.BLOCKED_DAY if day.events or day.period else Rule.AVAILABILITY
+            yield Violation(rule, day.date, message, total_s - day.available_s)
 
 
 def _check_shared_days(draft: Draft, workouts: list[ScheduledWorkout]) -> Iterator[Violation]:
