@@ -9,6 +9,7 @@ from pydantic import TypeAdapter
 from leadout.plans.inputs import Inputs, capture_inputs, replace_inputs
 from leadout.plans.models import PlanChange
 from leadout.training.planner import (
+    Calendar,
     Candidate,
     DiffItem,
     PlannerState,
@@ -124,6 +125,7 @@ def is_applicable(patch: Patch, state: PlannerState) -> bool:
     return (
         (before - after, after - before) == (patch.removed, patch.added)
         and not _has_orphaned_workout(result)
+        and _list_newly_blocked_dates(state, result) <= {found.date for found in patch.violations}
         and set(_list_violations(state, result)) <= set(patch.violations)
     )
 
@@ -132,6 +134,25 @@ def _list_violations(state: PlannerState, result: PlannerState) -> list[Violatio
     """Rule.HISTORY is left out, because undoing a repair returns a workout to a past day."""
     violations = validate_schedule(state, Candidate(result, reasons={}))
     return [violation for violation in violations if violation.rule is not Rule.HISTORY]
+
+
+def _list_newly_blocked_dates(state: PlannerState, result: PlannerState) -> set[date]:
+    """Return the dates on which result puts an event or an unavailable period over a workout.
+
+    The validator misses those on a rest day, where the workout exceeded availability already.
+    """
+
+    def is_blocked(calendar: Calendar, day: date) -> bool:
+        return bool(calendar.list_events(day) or calendar.find_unavailable_period(day))
+
+    dates = {workout.date for workout in result.workouts if workout.is_pending}
+    return {
+        day
+        for day in dates
+        if day >= state.today
+        and is_blocked(result.calendar, day)
+        and not is_blocked(state.calendar, day)
+    }
 
 
 def _has_orphaned_workout(state: PlannerState) -> bool:
