@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { createAppDriver } from './createAppDriver.mjs';
+import { createPlanDriver } from './createPlanDriver.mjs';
 import { createServerDriver } from './createServerDriver.mjs';
 
 export const test = baseTest.extend({
@@ -13,6 +14,8 @@ export const test = baseTest.extend({
     await use(createAppDriver(page));
     expect(uncaughtErrors).toEqual([]);
   },
+
+  plan: ({ page, server }, use) => use(createPlanDriver(page, server)),
 
   async server({ request }, use) {
     const server = createServerDriver(request);

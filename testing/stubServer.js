@@ -9,8 +9,13 @@ class ErrorResponse {
 /** A route's result that simulates an unreachable server. */
 export const NO_RESPONSE = Symbol('NO_RESPONSE');
 
-export function buildErrorResponse(status, code, message = `Request failed: ${code}.`) {
-  return new ErrorResponse(status, { code, message });
+export function buildErrorResponse(
+  status,
+  code,
+  message = `Request failed: ${code}.`,
+  details = {},
+) {
+  return new ErrorResponse(status, { code, message, ...details });
 }
 
 /**

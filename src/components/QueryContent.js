@@ -17,9 +17,15 @@ function selectVisibleData({ currentData, data, error }) {
 
 /**
  * Renders `children(data)` for the result of a query hook. Cached data takes precedence over the
- * offline, error and loading states.
+ * offline, error and loading states, which `renderPlaceholder` can wrap in a screen of their own.
  */
-export function QueryContent({ query, errorTitle, skeleton = <LoadingPlaceholder />, children }) {
+export function QueryContent({
+  query,
+  errorTitle,
+  skeleton = <LoadingPlaceholder />,
+  renderPlaceholder = placeholder => placeholder,
+  children,
+}) {
   const isOnline = useIsOnline();
 
   const data = selectVisibleData(query);
@@ -28,15 +34,15 @@ export function QueryContent({ query, errorTitle, skeleton = <LoadingPlaceholder
     return children(data);
   }
   if (isOnline && !query.error) {
-    return skeleton;
+    return renderPlaceholder(skeleton);
   }
-  return (
+  return renderPlaceholder(
     <ErrorPlaceholder
       title={errorTitle}
       message={query.error?.message}
       isOffline={!isOnline}
       isRetrying={query.isFetching}
       onRetry={() => query.refetch()}
-    />
+    />,
   );
 }

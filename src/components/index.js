@@ -46,6 +46,7 @@ export { StepProgress } from './indicators/StepProgress';
 
 export { Checkbox } from './inputs/Checkbox';
 export { Chip } from './inputs/Chip';
+export { ChipGroup } from './inputs/ChipGroup';
 export { ChoiceCards } from './inputs/ChoiceCards';
 export { DateField, TimeField } from './inputs/DateField';
 export { Field } from './inputs/Field';

@@ -18,6 +18,13 @@ export function DarkScope({ children }) {
   return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
 }
 
+/** Gives its descendants the opposite theme, for content on `foregroundDefault`. */
+export function InverseScope({ children }) {
+  const { isDark } = useTheme();
+
+  return <ThemeContext value={isDark ? lightTheme : darkTheme}>{children}</ThemeContext>;
+}
+
 export function useTheme() {
   return useContext(ThemeContext);
 }

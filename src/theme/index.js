@@ -1,4 +1,4 @@
 export { useReducedMotion } from 'react-native-reanimated';
 
-export { DarkScope, ThemeContext, ThemeProvider, useTheme } from './ThemeProvider';
+export { DarkScope, InverseScope, ThemeContext, ThemeProvider, useTheme } from './ThemeProvider';
 export { useStyles } from './useStyles';

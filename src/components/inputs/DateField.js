@@ -3,19 +3,22 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { formatDate, parseLocalDate, toIsoDate } from '../../format';
 import { useServices } from '../../ServicesContext';
 import { useStyles, useTheme } from '../../theme';
+import { IconButton } from '../buttons/IconButton';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import { Field, useInputBoxStyle } from './Field';
 
-function PickerField({ label, icon, text, placeholder, error, hint, style, pickerProps }) {
+function PickerField({ label, icon, text, placeholder, error, hint, style, onClear, pickerProps }) {
+  const { t } = useTranslation();
   const { DatePicker } = useServices();
   const { isDark } = useTheme();
   const styles = useStyles(createStyles);
@@ -30,21 +33,35 @@ function PickerField({ label, icon, text, placeholder, error, hint, style, picke
     }
     setIsOpen(!isOpen);
   };
+  const handleClear = () => {
+    setIsOpen(false);
+    onClear();
+  };
 
   return (
     <Field label={label} error={error} hint={hint} style={style}>
-      <Touchable
-        accessibilityLabel={`${label}, ${text || placeholder}`}
-        aria-expanded={isOpen}
-        onPress={handlePress}
-        style={boxStyle}
-      >
-        <Icon icon={icon} tone="muted" />
-        <Text variant="bodyLarge" tone={text ? 'default' : 'muted'} style={styles.text}>
-          {text || placeholder}
-        </Text>
-        <Icon icon={isOpen ? ChevronUp : ChevronDown} tone="muted" />
-      </Touchable>
+      <View style={styles.row}>
+        {' '}
+        <Touchable
+          accessibilityLabel={`${label}, ${text || placeholder}`}
+          aria-expanded={isOpen}
+          onPress={handlePress}
+          style={[boxStyle, styles.box]}
+        >
+          <Icon icon={icon} tone="muted" />
+          <Text variant="bodyLarge" tone={text ? 'default' : 'muted'} style={styles.text}>
+            {text || placeholder}
+          </Text>
+          <Icon icon={isOpen ? ChevronUp : ChevronDown} tone="muted" />
+        </Touchable>
+        {onClear && Boolean(text) && (
+          <IconButton
+            icon={X}
+            accessibilityLabel={t('dateField.clear', { label })}
+            onPress={handleClear}
+          />
+        )}
+      </View>
       {isOpen && (
         <DatePicker
           accessibilityLabel={label}
@@ -58,7 +75,15 @@ function PickerField({ label, icon, text, placeholder, error, hint, style, picke
 }
 
 /** Dates are 'yyyy-MM-dd'. Without `value`, the picker opens at `initialDate` or else today. */
-export function DateField({ value, onChange, minDate, maxDate, initialDate, ...fieldProps }) {
+export function DateField({
+  value,
+  onChange,
+  minDate,
+  maxDate,
+  initialDate,
+  isOptional,
+  ...fieldProps
+}) {
   const { t } = useTranslation();
   const { clock } = useServices();
 
@@ -66,7 +91,8 @@ export function DateField({ value, onChange, minDate, maxDate, initialDate, ...f
     <PickerField
       icon={CalendarDays}
       text={value && formatDate(value, 'full')}
-      placeholder={t('dateField.datePlaceholder')}
+      placeholder={t(isOptional ? 'dateField.optionalPlaceholder' : 'dateField.datePlaceholder')}
+      onClear={isOptional && (() => onChange(null))}
       pickerProps={{
         mode: 'date',
         value: parseLocalDate(value || initialDate || clock.now()),
@@ -80,7 +106,7 @@ export function DateField({ value, onChange, minDate, maxDate, initialDate, ...f
 }
 
 /** `value` is 'HH:mm'. Without it, the picker opens at `initialTime`. */
-export function TimeField({ value, onChange, initialTime = '09:00', ...fieldProps }) {
+export function TimeField({ value, onChange, initialTime = '09:00', isOptional, ...fieldProps }) {
   const { t } = useTranslation();
   const { clock } = useServices();
 
@@ -88,7 +114,8 @@ export function TimeField({ value, onChange, initialTime = '09:00', ...fieldProp
     <PickerField
       icon={Clock}
       text={value}
-      placeholder={t('dateField.timePlaceholder')}
+      placeholder={t(isOptional ? 'dateField.optionalPlaceholder' : 'dateField.timePlaceholder')}
+      onClear={isOptional && (() => onChange(null))}
       pickerProps={{
         mode: 'time',
         value: parse(value || initialTime, 'HH:mm', clock.now()),
@@ -100,5 +127,7 @@ export function TimeField({ value, onChange, initialTime = '09:00', ...fieldProp
 }
 
 const createStyles = ({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing[8] },
+  box: { flex: 1 },
   text: { flex: 1, paddingVertical: spacing[8] },
 });

@@ -1,3 +1,5 @@
+import { isEqual } from 'lodash-es';
+
 import {
   useProposePlanChangeMutation,
   useResolvePlanChangeMutation,
@@ -23,7 +25,7 @@ export function useProposal({ onApplied } = {}) {
 
   return {
     proposeEdit,
-    pendingEdit: request.isLoading ? request.originalArgs : null,
+    isProposing: edit => request.isLoading && isEqual(request.originalArgs, edit),
     error: request.error,
     clearError: request.reset,
     sheetProps: { change: request.data ?? null, onClose: handleClose },

@@ -1,0 +1,56 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Target from 'lucide-react-native/icons/target';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeroScreen, IconButton, Text, TintedCard } from '../../components';
+import { isPending } from '../../components/plan/workoutTraits';
+import { useToday } from '../../data/useToday';
+import { formatRelativeDate } from '../../format';
+import { ExerciseList } from './ExerciseList';
+import { WorkoutEditSheets } from './WorkoutEditSheets';
+import { WorkoutFooter } from './WorkoutFooter';
+import { WorkoutHero } from './WorkoutHero';
+import { WorkoutStatusBanner } from './WorkoutStatusBanner';
+import { WorkoutTargets } from './WorkoutTargets';
+
+export function WorkoutDetail({ workout }) {
+  const { t } = useTranslation('plan');
+  const today = useToday();
+  const [openSheet, setOpenSheet] = useState(null);
+
+  return (
+    <HeroScreen
+      title={formatRelativeDate(workout.date, today)}
+      actions={
+        isPending(workout) && (
+          <IconButton
+            icon={Ellipsis}
+            variant="translucent"
+            accessibilityLabel={t('edit.title')}
+            onPress={() => setOpenSheet('menu')}
+          />
+        )
+      }
+      hero={<WorkoutHero workout={workout} />}
+      footer={<WorkoutFooter workout={workout} today={today} />}
+    >
+      <WorkoutStatusBanner workout={workout} onMovePress={() => setOpenSheet('move')} />
+      {workout.type === 'strength' ? (
+        <ExerciseList exercises={workout.exercises} />
+      ) : (
+        <WorkoutTargets workout={workout} />
+      )}
+      <TintedCard icon={Target} overline={workout.isKey ? t('workout.key') : t('workout.purpose')}>
+        <Text>{workout.purpose}</Text>
+        <Text variant="caption" tone="muted">
+          {t('workout.expectedRpe', {
+            rpe: workout.expectedRpe,
+            level: t(`common:rpe.levels.${workout.expectedRpe}`),
+          })}
+        </Text>
+      </TintedCard>
+      <WorkoutEditSheets workout={workout} openSheet={openSheet} onOpenSheetChange={setOpenSheet} />
+    </HeroScreen>
+  );
+}
