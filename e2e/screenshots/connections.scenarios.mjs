@@ -40,3 +40,33 @@ test('connections', async ({ page, app, server, capture }) => {
   await expect(page.getByText('Disconnect Strava?')).toBeVisible();
   await capture('connections-disconnect');
 });
+
+test('send to device', async ({ page, app, plan, server, capture }) => {
+  const rider = await plan.createRider();
+  const [workout] = await plan.listWorkouts(rider, 0, 6);
+  const wahoo = createPlatformControls(server, rider, 'wahoo');
+  await app.open(rider, `/workouts/${workout.id}`);
+  await plan.pressButtons('Send to device');
+  await capture('send-unconnected');
+
+  await plan.pressButtons('Connect a device');
+  await connectPlatform(page, 'Wahoo');
+  await plan.pressButtons('Back', 'Send to device');
+  await expect(page.getByText('Wahoo is connected.')).toBeHidden();
+  await capture('send-sent');
+
+  await app.setOffline(true);
+  await plan.pressButtons('Send again');
+  await capture('send-queued');
+
+  await wahoo.runControl('fault', { fault: 'server_error' });
+  await app.setOffline(false);
+  await expect(page.getByText('Couldn’t send')).toBeVisible();
+  await capture('send-failed');
+  await wahoo.runControl('fault', { fault: null });
+
+  await wahoo.runControl('expiry');
+  await app.open(rider);
+  await expect(page.getByText('Connection expired')).toBeVisible();
+  await capture('plan-connection-expired');
+});
