@@ -1,4 +1,6 @@
-import { buildGpxFile, importFile } from '../rideFiles.mjs';
+import { existsSync } from 'node:fs';
+
+import { buildGpxFile, getRealRidePath, importFile } from '../rideFiles.mjs';
 import { expect, test } from './fixtures.mjs';
 
 const DAY_MS = 86_400_000;
@@ -92,6 +94,23 @@ test('ride with a workout', async ({ page, app, server, capture }) => {
   await page.getByRole('button', { name: workout.name }).click();
   await expect(page.getByText('Plan vs actual')).toBeVisible();
   await capture('ride-intervals', FULL_PAGE);
+});
+
+test('real rides', async ({ page, app, server, capture }) => {
+  const pathByName = {
+    'ride-outdoor': getRealRidePath('wahoo_elemnt_power_long_pauses.fit'),
+    'ride-heart-rate': getRealRidePath('coros_watch_hr_only_misaligned_fields.fit'),
+    'ride-unrated': getRealRidePath('edge200_no_sensors_smart_recording.fit'),
+  };
+  test.skip(!Object.values(pathByName).every(existsSync), 'The real ride files are absent.');
+  const rider = await server.createRider({ units: 'imperial' });
+
+  for (const [name, path] of Object.entries(pathByName)) {
+    const ride = await rider.upload('/rides/import', path);
+    await app.open(rider, `/rides/${ride.id}`);
+    await expect(page.getByText('Drag to explore')).toBeVisible();
+    await capture(name, FULL_PAGE);
+  }
 });
 
 test('ride list and imports', async ({ page, app, server, capture }) => {

@@ -89,6 +89,10 @@ def test_several_strong_rides_raise_one_prompt(rider):
     assert [prompt["suggestedFtpW"] for prompt in list_prompts(rider)] == [285]
 
 
+def test_implausible_power_does_not_prompt(rider):
+    assert post_effort(rider, 900)["ftpPrompt"] is None
+
+
 def test_old_ride_does_not_prompt(rider):
     assert post_effort(rider, 320, "2026-09-01")["ftpPrompt"] is None
 

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProgressBar, Text } from '..';
-import { formatNumber, joinDetails } from '../../format';
+import { formatNumber } from '../../format';
 import { useStyles } from '../../theme';
+import { joinUnbrokenDetails } from './rideText';
 
 /** A progress bar while the archive imports, then its counts or the reason that it failed. */
 export function ArchiveProgress({ archive }) {
@@ -17,7 +18,7 @@ export function ArchiveProgress({ archive }) {
         total: formatNumber(fileCount),
       })
     : t('archive.opening');
-  const countsText = joinDetails(
+  const countsText = joinUnbrokenDetails(
     Object.entries(outcomeCounts).map(
       ([outcome, count]) =>
         count > 0 && t(`archive.counts.${outcome}`, { count, number: formatNumber(count) }),

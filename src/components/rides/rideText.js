@@ -1,7 +1,14 @@
-import { formatDate, formatDuration, formatQuantity, parseLocalDate } from '../../format';
+import {
+  formatDate,
+  formatDuration,
+  formatQuantity,
+  joinDetails,
+  parseLocalDate,
+} from '../../format';
 import { i18n } from '../../i18n';
 
 const PLATFORM_SOURCES = ['garmin', 'strava', 'wahoo'];
+const NO_BREAK_SPACE = '\u00a0';
 const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 const DAY_PERIODS = [
   { key: 'night', endHour: 5 },
@@ -37,6 +44,11 @@ export function listRideBasics({ durationS, distanceM, isIndoor }, units) {
     distanceM && formatQuantity('distance', distanceM, units),
     isIndoor && i18n.t('rides:indoor'),
   ];
+}
+
+/** Like joinDetails, but a line can wrap only between two parts. */
+export function joinUnbrokenDetails(parts) {
+  return joinDetails(parts.map(part => part && part.replaceAll(' ', NO_BREAK_SPACE)));
 }
 
 /** Returns the credit that the ride's platform requires, or null for the rider's own upload. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ActionButton, Chip, ConfirmSheet, Text } from '../../components';
 import { ArchiveProgress } from '../../components/rides/ArchiveProgress';
@@ -40,7 +40,12 @@ export function ArchiveHeader({ archive, outcome, onFilter }) {
         />
       )}
       {outcomes.length > 1 && (
-        <View style={styles.filters}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.filterBar}
+          contentContainerStyle={styles.filters}
+        >
           {[null, ...outcomes].map(option => (
             <Chip
               key={option ?? 'all'}
@@ -49,7 +54,7 @@ export function ArchiveHeader({ archive, outcome, onFilter }) {
               onPress={() => onFilter(option)}
             />
           ))}
-        </View>
+        </ScrollView>
       )}
       <ConfirmSheet
         isDestructive
@@ -68,5 +73,6 @@ export function ArchiveHeader({ archive, outcome, onFilter }) {
 
 const createStyles = ({ spacing }) => ({
   container: { gap: spacing[10], paddingBottom: spacing[8] },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
+  filterBar: { marginHorizontal: -spacing.screenInset },
+  filters: { gap: spacing[8], paddingHorizontal: spacing.screenInset },
 });

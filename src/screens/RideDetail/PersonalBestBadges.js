@@ -8,6 +8,7 @@ import { Badge } from '../../components';
 import { formatDuration, formatNumber } from '../../format';
 import { useServices } from '../../ServicesContext';
 import { useStyles } from '../../theme';
+import { FTP_TEST_DURATION_S } from './effortLayout';
 
 export function PersonalBestBadges({ ride, isNewRide }) {
   const { t } = useTranslation('rides');
@@ -15,6 +16,10 @@ export function PersonalBestBadges({ ride, isNewRide }) {
   const styles = useStyles(createStyles);
 
   const hasBests = ride.personalBests.length > 0;
+  // The FTP prompt already announces the 20-minute best.
+  const bests = ride.personalBests.filter(
+    best => !ride.ftpPrompt || best.durationS !== FTP_TEST_DURATION_S,
+  );
 
   useEffect(() => {
     if (isNewRide && hasBests) {
@@ -22,14 +27,14 @@ export function PersonalBestBadges({ ride, isNewRide }) {
     }
   }, [haptics, hasBests, isNewRide]);
 
-  if (!hasBests && !ride.isPowerExcluded) {
+  if (bests.length === 0 && !ride.isPowerExcluded) {
     return null;
   }
 
   return (
     <View style={styles.badges}>
       {ride.isPowerExcluded && <Badge tone="muted" icon={ZapOff} label={t('bests.excluded')} />}
-      {ride.personalBests.map(({ durationS, watts }) => (
+      {bests.map(({ durationS, watts }) => (
         <Badge
           key={durationS}
           tone="warning"

@@ -2,9 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StatusLabel, Text } from '../../components';
-import { formatAttribution, getRideTitle, listRideBasics } from '../../components/rides/rideText';
+import {
+  formatAttribution,
+  getRideTitle,
+  joinUnbrokenDetails,
+  listRideBasics,
+} from '../../components/rides/rideText';
 import { useRider } from '../../data/rider';
-import { formatQuantity, joinDetails } from '../../format';
+import { formatQuantity } from '../../format';
 import { useStyles } from '../../theme';
 import { formatChannelValue } from './statValues';
 
@@ -15,7 +20,7 @@ export function RideHeading({ ride }) {
 
   const { elevationGainM, avgHr, avgTemperatureC } = ride;
   const attribution = formatAttribution(ride);
-  const details = joinDetails([
+  const details = joinUnbrokenDetails([
     ...listRideBasics(ride, units),
     elevationGainM &&
       t('detail.climbed', { height: formatQuantity('elevation', elevationGainM, units) }),

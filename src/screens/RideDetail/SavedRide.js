@@ -22,7 +22,7 @@ export function SavedRide({ rideId, outboxId, sentRide }) {
   const { t } = useTranslation('rides');
   const today = useToday();
   const rideQuery = useRideQuery(rideId, sentRide);
-  const analysisQuery = useGetRideAnalysisQuery(rideId);
+  const analysisQuery = useGetRideAnalysisQuery(rideId, { skip: !rideId });
 
   const ride = rideQuery.data;
   const analysis = analysisQuery.data;

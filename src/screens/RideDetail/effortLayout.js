@@ -12,7 +12,7 @@ const MAX_MINUTE_AXIS_S = 3 * secondsInHour;
 // A later tick would run into the label of the ride's end.
 const LAST_TICK_FRACTION = 0.8;
 const MAX_TICK_COUNT = 5;
-const THRESHOLD_LABEL_FRACTION = 0.3;
+const THRESHOLD_LABEL_FRACTION = 0.18;
 
 /** Returns the effort to bracket: the one behind the FTP prompt, else the longest new best. */
 export function selectMarkedEffort({ ftpPrompt, personalBests }, bestEfforts) {

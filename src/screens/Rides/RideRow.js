@@ -28,6 +28,6 @@ export const RideRow = memo(function RideRow({ ride, previousDate }) {
 });
 
 const createStyles = ({ spacing }) => ({
-  month: { marginBottom: spacing[10] },
+  month: { marginTop: spacing[4], marginBottom: spacing[10] },
   laterMonth: { marginTop: spacing[16] },
 });

@@ -19,6 +19,8 @@ RECENT_PERIOD = timedelta(days=42)
 TEST_DURATION_S = 1200
 FTP_PERCENT_OF_TEST_POWER = 95
 MIN_PERCENT_OF_CURRENT_FTP = 103
+# Outside this range the meter is faulty, and the profile would refuse the suggested FTP.
+PLAUSIBLE_TEST_POWER_W = (60, 600)
 
 
 @dataclass(frozen=True)
@@ -34,7 +36,7 @@ def find_ftp_prompt(context: Context, user: User) -> FtpPrompt | None:
     test_power = Ride.power_curve[CURVE_DURATIONS_S.index(TEST_DURATION_S) + 1]
     best = context.session.execute(
         select(Ride.id, Ride.ftp_w, Ride.is_ftp_prompt_dismissed, test_power.label("watts"))
-        .where(_is_recent_ride(context, user), test_power.is_not(None))
+        .where(_is_recent_ride(context, user), test_power.between(*PLAUSIBLE_TEST_POWER_W))
         .order_by(test_power.desc(), Ride.start_at)
         .limit(1)
     ).first()
