@@ -11,7 +11,8 @@ from leadout.core.context import Context
 from leadout.notifications.updates import publish_update
 from leadout.rides.daily_fitness import recompute_fitness
 from leadout.rides.models import Ride, RideRecording
-from leadout.rides.scoring import refresh_ride
+from leadout.rides.samples import load_streams
+from leadout.rides.scoring import apply_thresholds
 
 SEED_FIELDS = {"sign_up_date", "recent_weekly_hours", "preferred_target_mode"}
 RESCORE_BATCH_SIZE = 100
@@ -42,7 +43,7 @@ def _score_earlier_rides(context: Context, user: User, kinds: list[ThresholdKind
         for ride in batch:
             for kind in kinds:
                 setattr(ride, kind, getattr(user, kind))
-            refresh_ride(ride)
+            apply_thresholds(ride, load_streams(ride))
             ride_dates.append(ride.date)
         context.session.flush()
     return ride_dates

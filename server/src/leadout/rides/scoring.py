@@ -21,9 +21,20 @@ def refresh_ride(ride: Ride) -> None:
     streams = load_streams(ride)
     for name, value in asdict(compute_sensor_metrics(streams)).items():
         setattr(ride, name, value)
+    is_power_trusted = not ride.is_power_estimated and not ride.is_power_excluded
+    ride.power_curve = compute_power_curve(streams) if is_power_trusted else []
+    apply_thresholds(ride, streams)
+
+
+def apply_thresholds(ride: Ride, streams: RideStreams) -> None:
+    """Recompute the columns that depend on the ride's FTP, threshold HR or weight."""
     _set_score(ride)
     _set_zone_times(ride, streams)
-    _set_power_curves(ride, streams)
+    ride.fatigued_power_curve = (
+        compute_fatigued_power_curve(streams, ride.weight_kg)
+        if ride.power_curve and ride.weight_kg
+        else []
+    )
 
 
 def _copy_best_recording(ride: Ride) -> None:
@@ -50,13 +61,3 @@ def _set_zone_times(ride: Ride, streams: RideStreams) -> None:
     channel = select_scored_channel(streams, ride.thresholds)
     ride.zone_mode = channel.mode if channel else None
     ride.zone_times_s = compute_zone_times(channel) if channel else None
-
-
-def _set_power_curves(ride: Ride, streams: RideStreams) -> None:
-    is_power_trusted = not ride.is_power_estimated and not ride.is_power_excluded
-    ride.power_curve = compute_power_curve(streams) if is_power_trusted else []
-    ride.fatigued_power_curve = (
-        compute_fatigued_power_curve(streams, ride.weight_kg)
-        if is_power_trusted and ride.weight_kg
-        else []
-    )
