@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { shiftDate } from '../format';
 import {
   useGetCalendarQuery,
+  useGetEventQuery,
   useGetPlanOverviewQuery,
   useGetWorkoutQuery,
   useListPlansQuery,
@@ -76,6 +77,15 @@ export function useWorkout(workoutId) {
   const query = useGetWorkoutQuery(workoutId, { skip: !workoutId || Boolean(cachedWorkout) });
 
   return cachedWorkout ? toCachedResult(cachedWorkout) : query;
+}
+
+/** Returns a query result for any event. Only one outside the cached calendar is requested. */
+export function useEvent(eventId) {
+  const cachedEvents = useCachedCalendar().days.flatMap(day => day.events);
+  const cachedEvent = find(cachedEvents, { id: eventId });
+  const query = useGetEventQuery(eventId, { skip: !eventId || Boolean(cachedEvent) });
+
+  return cachedEvent ? toCachedResult(cachedEvent) : query;
 }
 
 /** Returns the ids of the events that an active plan builds to. */

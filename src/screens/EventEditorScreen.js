@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent, Screen, StackHeader } from '../components';
-import { useGetEventQuery } from '../data/plan';
+import { useEvent } from '../data/planCalendar';
 import { EventForm } from './EventEditor/EventForm';
 import { createNewEventValues, toEventValues } from './EventEditor/eventValues';
 
@@ -10,7 +10,7 @@ import { createNewEventValues, toEventValues } from './EventEditor/eventValues';
 export function EventEditorScreen() {
   const { t } = useTranslation('plan');
   const { eventId, ...presets } = useRoute().params ?? {};
-  const query = useGetEventQuery(eventId, { skip: !eventId });
+  const query = useEvent(eventId);
 
   if (!eventId) {
     return <EventForm initialValues={createNewEventValues(presets)} />;

@@ -1,15 +1,13 @@
 import { addDays, addWeeks } from 'date-fns';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as z from 'zod';
 
-import { Chip, Field, FormDateField, FormField, FormTextField } from '..';
+import { ChipGroup, FormDateField, FormField, FormTextField } from '..';
 import { zDiscipline, zEventRequest } from '../../data/generated/schemas';
 import { useToday } from '../../data/useToday';
 import { parseLocalDate, toIsoDate } from '../../format';
 import { i18n } from '../../i18n';
-import { useStyles } from '../../theme';
 
 const TYPICAL_PLAN_WEEKS = 12;
 const MAX_PLAN_WEEKS = 52;
@@ -29,21 +27,19 @@ export function toGoalEventRequest(event) {
 
 export function DisciplineField({ value, onChange }) {
   const { t } = useTranslation('plan');
-  const styles = useStyles(createStyles);
+
+  const options = zDiscipline.options.map(discipline => ({
+    value: discipline,
+    label: t(`disciplines.${discipline}`),
+  }));
 
   return (
-    <Field label={t('goalEvent.discipline')}>
-      <View style={styles.chips}>
-        {zDiscipline.options.map(discipline => (
-          <Chip
-            key={discipline}
-            label={t(`disciplines.${discipline}`)}
-            isSelected={discipline === value}
-            onPress={() => onChange(discipline)}
-          />
-        ))}
-      </View>
-    </Field>
+    <ChipGroup
+      label={t('goalEvent.discipline')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
 
@@ -74,7 +70,3 @@ export function GoalEventFields({ control }) {
     </>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
-});

@@ -15,7 +15,7 @@ export function WeekHeader({ monday, onChange }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const titleVariant = useIsNarrowScreen() ? 'title2' : 'title1';
+  const titleVariant = useIsNarrowScreen() ? 'buttonLabel' : 'numericMedium';
 
   return (
     <View style={styles.row}>
@@ -29,6 +29,7 @@ export function WeekHeader({ monday, onChange }) {
       <Text
         role="heading"
         variant={titleVariant}
+        weight="extraBold"
         numberOfLines={1}
         adjustsFontSizeToFit
         style={styles.title}

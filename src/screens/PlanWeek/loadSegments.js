@@ -1,4 +1,4 @@
-import { clamp, sum } from 'lodash-es';
+import { clamp, round, sum } from 'lodash-es';
 
 /** Returns one `{load, progress}` for each session of `week`. The actual Load fills them in order. */
 export function computeLoadSegments(week) {
@@ -15,6 +15,6 @@ export function computeLoadSegments(week) {
     .filter(load => load > 0)
     .map((load, index, segmentLoads) => ({
       load,
-      progress: clamp((week.actualLoad - sum(segmentLoads.slice(0, index))) / load, 0, 1),
+      progress: round(clamp((week.actualLoad - sum(segmentLoads.slice(0, index))) / load, 0, 1), 1),
     }));
 }

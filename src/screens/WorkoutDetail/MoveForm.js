@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Badge, ListGroup, ListRow } from '../../components';
+import { WorkoutThumbnail } from '../../components/plan/calendar/WorkoutThumbnail';
 import { useCachedCalendar } from '../../data/planCalendar';
 import { planEdits } from '../../data/planEdits';
 import { useToday } from '../../data/useToday';
@@ -18,27 +19,30 @@ function DayOption({ day, workout, today, proposal }) {
 
   const edit = planEdits.moveWorkout(workout.id, day.date);
   const availableS = day.availableMinutes * secondsInMinute;
+  const otherWorkouts = day.workouts.filter(other => other.status !== 'skipped');
   const commitments = joinDetails([
     day.unavailableReason && t(`period.reasons.${day.unavailableReason}`),
     ...day.events.map(event => event.name),
-    ...day.workouts.map(other => other.status !== 'skipped' && other.name),
+    ...otherWorkouts.map(other => other.name),
   ]);
   const availability =
     availableS > 0
       ? t('edit.move.available', { duration: formatDuration(availableS) })
       : t('day.rest');
   const hasRoom = !commitments && availableS >= workout.durationS;
+  const [otherWorkout] = otherWorkouts;
+  const preview = otherWorkout ? (
+    <WorkoutThumbnail type={otherWorkout.type} steps={otherWorkout.steps} />
+  ) : (
+    hasRoom && <Badge tone="success" label={t('edit.move.fits')} />
+  );
 
   return (
     <ListRow
       title={formatRelativeDate(day.date, today)}
       subtitle={commitments || availability}
       trailing={
-        proposal.isProposing(edit) ? (
-          <ActivityIndicator color={colors.brandForeground} />
-        ) : (
-          hasRoom && <Badge tone="success" label={t('edit.move.fits')} />
-        )
+        proposal.isProposing(edit) ? <ActivityIndicator color={colors.brandForeground} /> : preview
       }
       onPress={() => proposal.proposeEdit(edit)}
     />

@@ -2,8 +2,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { HeroScreen, IconButton, Text, TintedCard } from '../../components';
+import { SendToDeviceButton } from '../../components/connections/SendToDeviceButton';
 import { isPending } from '../../components/plan/workoutTraits';
 import { useToday } from '../../data/useToday';
 import { formatRelativeDate } from '../../format';
@@ -14,10 +16,16 @@ import { WorkoutHero } from './WorkoutHero';
 import { WorkoutStatusBanner } from './WorkoutStatusBanner';
 import { WorkoutTargets } from './WorkoutTargets';
 
+// In a narrower window the footer's buttons would stack and cover the targets.
+const MIN_TWO_BUTTON_WIDTH = 388;
+
 export function WorkoutDetail({ workout }) {
   const { t } = useTranslation('plan');
   const today = useToday();
   const [openSheet, setOpenSheet] = useState(null);
+  const { fontScale, width } = useWindowDimensions();
+
+  const fitsTwoButtons = width / fontScale >= MIN_TWO_BUTTON_WIDTH;
 
   return (
     <HeroScreen
@@ -33,7 +41,7 @@ export function WorkoutDetail({ workout }) {
         )
       }
       hero={<WorkoutHero workout={workout} />}
-      footer={<WorkoutFooter workout={workout} today={today} />}
+      footer={<WorkoutFooter workout={workout} today={today} hasSendButton={fitsTwoButtons} />}
     >
       <WorkoutStatusBanner workout={workout} onMovePress={() => setOpenSheet('move')} />
       {workout.type === 'strength' ? (
@@ -50,6 +58,7 @@ export function WorkoutDetail({ workout }) {
           })}
         </Text>
       </TintedCard>
+      {!fitsTwoButtons && !workout.rideId && <SendToDeviceButton workout={workout} />}
       <WorkoutEditSheets workout={workout} openSheet={openSheet} onOpenSheetChange={setOpenSheet} />
     </HeroScreen>
   );

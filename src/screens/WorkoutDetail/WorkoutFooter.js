@@ -34,7 +34,7 @@ function CompletionButton({ workout }) {
   );
 }
 
-export function WorkoutFooter({ workout, today }) {
+export function WorkoutFooter({ workout, today, hasSendButton }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
 
@@ -51,7 +51,7 @@ export function WorkoutFooter({ workout, today }) {
   }
   return (
     <ButtonRow>
-      {!isStrength && <SendToDeviceButton workout={workout} />}
+      {hasSendButton && !isStrength && <SendToDeviceButton workout={workout} />}
       {isStrength && workout.date <= today && <CompletionButton workout={workout} />}
       {workout.status !== 'done' && (
         <ActionButton

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Headline, IntervalChart, StatRow, useIsNarrowScreen } from '../../components';
+import { formatWorkoutName } from '../../components/plan/formatWorkoutName';
 import { buildWorkoutStats } from '../../components/plan/workoutStats';
 import { formatNumber } from '../../format';
-
-const NARROW_CHART_HEIGHT = 72;
 
 function RideSummary({ workout }) {
   const { t } = useTranslation('plan');
@@ -22,11 +21,7 @@ function RideSummary({ workout }) {
 
   return (
     <>
-      <IntervalChart
-        steps={workout.steps}
-        threshold={threshold}
-        height={isNarrow ? NARROW_CHART_HEIGHT : undefined}
-      />
+      <IntervalChart steps={workout.steps} threshold={threshold} />
       <StatRow stats={[...buildWorkoutStats(workout), powerStat]} />
     </>
   );
@@ -49,7 +44,7 @@ export function WorkoutHero({ workout }) {
 
   return (
     <>
-      <Headline>{workout.name}</Headline>
+      <Headline>{formatWorkoutName(workout)}</Headline>
       <Summary workout={workout} />
     </>
   );

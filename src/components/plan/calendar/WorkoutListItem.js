@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusLabel } from '../..';
 import { formatNearbyDate } from '../../../format';
 import { formatTimeAndLoad } from '../formatTimeAndLoad';
+import { formatWorkoutName } from '../formatWorkoutName';
 import { WorkoutStatusLabel } from '../WorkoutStatusLabel';
 import { isPending } from '../workoutTraits';
 import { CalendarCard } from './CalendarCard';
@@ -15,7 +16,7 @@ function WorkoutCard({ workout, isMuted, ...cardProps }) {
 
   return (
     <CalendarCard
-      title={workout.name}
+      title={formatWorkoutName(workout)}
       trailing={<WorkoutThumbnail type={workout.type} steps={workout.steps} isMuted={isMuted} />}
       isMuted={isMuted}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}

@@ -13,6 +13,7 @@ import { useToday } from '../../../data/useToday';
 import { formatNearbyDate, formatRelativeDate } from '../../../format';
 import { useStyles } from '../../../theme';
 import { formatTimeAndLoad } from '../formatTimeAndLoad';
+import { formatWorkoutName } from '../formatWorkoutName';
 
 const CHART_HEIGHT = 36;
 
@@ -55,7 +56,7 @@ function WorkoutVersion({ workout, scale, isReplaced }) {
             tone={isReplaced ? 'muted' : 'default'}
             style={isReplaced && styles.replacedName}
           >
-            {workout.name}
+            {formatWorkoutName(workout)}
           </Text>
           <Text variant="caption" tone="muted">
             {formatTimeAndLoad(workout)}

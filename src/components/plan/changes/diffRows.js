@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'lodash-es';
+import { sortBy } from 'lodash-es';
 
 const KINDS_BY_ACTION = { add: 'added', remove: 'removed', move: 'moved', skip: 'skipped' };
 
@@ -28,7 +28,7 @@ function buildRow(item, displacedItem) {
     movedFrom: isMove ? item.before.date : null,
     before: isMove ? (displacedItem?.before ?? null) : item.before,
     after: item.action === 'skip' ? null : item.after,
-    reason: uniq([item.reason, displacedItem?.reason].filter(Boolean)).join(' '),
+    reason: item.reason,
   };
 }
 

@@ -18,7 +18,7 @@ test('a move shares a row with the removal on its target date', () => {
       kind: 'moved',
       before: { name: 'Recovery' },
       after: { name: 'VO2 Max 5 × 4' },
-      reason: 'Saves your key session of the week. Makes room.',
+      reason: 'Saves your key session of the week.',
     },
   ]);
 });

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, IntervalChart, Text, useIsNarrowScreen } from '../../../components';
+import { formatWorkoutName } from '../../../components/plan/formatWorkoutName';
 import {
   buildLoadStat,
   buildTimeStat,
@@ -41,7 +42,7 @@ export function TodayWorkout({ workout, ride }) {
       overline={joinDetails([t('common:date.today'), category])}
       dotColor={getWorkoutColor(workout, theme)}
       status={<WorkoutStatusLabel workout={workout} />}
-      title={workout.name}
+      title={formatWorkoutName(workout)}
       stats={
         ride
           ? [buildTimeStat(ride.durationS), buildLoadStat(ride.load)]
