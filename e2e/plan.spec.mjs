@@ -15,7 +15,7 @@ test('a free rider with three one-hour days sees only 14 days of workouts', asyn
   await app.open(await server.createRider({ availability }));
   const workoutCards = page
     .getByRole('button', { name: /· Load \d+/ })
-    .filter({ hasNotText: 'Next week' });
+    .filter({ hasNotText: /Next week|Up next/ });
 
   await plan.pressButtons('Create plan');
   await page.getByRole('radio', { name: /General fitness/ }).click();
@@ -186,4 +186,25 @@ test('a workout that was never opened shows after an offline restart', async ({
   await plan.pressButtons(/^Up next/i);
 
   await expect(page.getByText(workout.purpose)).toBeVisible();
+});
+
+test('pressing the Plan tab returns from a week to today', async ({ page, app, plan }) => {
+  await app.open(await plan.createRider(), '/plan');
+  await plan.pressButtons(/^Next week/);
+  await expect(plan.getButton('Previous week')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Plan', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: '16 weeks to go' })).toBeVisible();
+});
+
+test('a new date for the target event moves the countdown', async ({ page, app, plan }) => {
+  await app.open(await plan.createRider());
+
+  await plan.pressButtons(/Three Passes Fondo/);
+  await plan.pickDate('Date', 69);
+  await plan.pressButtons('Review changes');
+  await plan.applyProposal();
+
+  await expect(page.getByRole('heading', { name: '10 weeks to go' })).toBeVisible();
 });

@@ -177,3 +177,15 @@ test('events and settings', async ({ app, plan, capture }) => {
   await plan.pressButtons('Change a single day');
   await capture('availability-override');
 });
+
+test('a year-long Premium plan', async ({ app, plan, capture }) => {
+  const rider = await plan.createRider({ tier: 'premium', goalDay: 362, ftpW: null });
+  await plan.setDay(1);
+  await app.open(rider);
+  await expect(plan.getButton('Start')).toBeVisible();
+  await capture('plan-year');
+
+  await plan.pressButtons(/Three Passes Fondo/, 'Remove target event');
+  await expect(plan.getButton(/^Apply/)).toBeVisible();
+  await capture('event-removal-premium');
+});

@@ -31,9 +31,9 @@ export function PlanChangeDiff({ diff, isInline }) {
       {diff.conflicts.length > 0 && (
         <StatusBanner title={t('diff.conflictTitle')} message={diff.conflicts.join('\n')} />
       )}
-      {rows.length === 0 && diff.laterWeeks.length === 0 && (
+      {rows.length === 0 && (
         <Section style={sectionStyle}>
-          <Text>{t('diff.empty')}</Text>
+          <Text>{t(diff.laterWeeks.length > 0 ? 'diff.onlyLaterWeeks' : 'diff.empty')}</Text>
         </Section>
       )}
       {rows.slice(0, visibleRowCount).map(row => (

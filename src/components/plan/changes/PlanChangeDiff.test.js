@@ -22,8 +22,8 @@ test('summarises a hidden week by its totals', async () => {
 
   await renderDiff({ laterWeeks: [{ startDate: '2027-05-03', ...totals }] });
 
-  expect(screen.getByText('Workouts 5 → 4')).toBeOnTheScreen();
-  expect(screen.getByText('Load 400 → 310')).toBeOnTheScreen();
+  expect(screen.getByText('5 → 4')).toBeOnTheScreen();
+  expect(screen.getByText('400 → 310')).toBeOnTheScreen();
 });
 
 test('names the rules that the change overrides', async () => {
