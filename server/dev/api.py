@@ -8,6 +8,7 @@ from dev import routes
 from dev.platforms import routes as platform_routes
 from dev.services import create_dev_services
 from dev.settings import API_PORT, HOST
+from dev.stores import routes as store_routes
 from leadout.core.logs import configure_logging
 from leadout.main import create_app
 
@@ -17,8 +18,8 @@ def create_dev_app() -> FastAPI:
     # Accepts addresses in the reserved .test domain.
     email_validator.TEST_ENVIRONMENT = True
     app = create_app(create_dev_services())
-    app.include_router(routes.router, include_in_schema=False)
-    app.include_router(platform_routes.router, include_in_schema=False)
+    for module in (routes, platform_routes, store_routes):
+        app.include_router(module.router, include_in_schema=False)
     return app
 
 

@@ -6,6 +6,7 @@ from pydantic import SecretStr
 from sqlalchemy import make_url
 
 from dev.platforms.settings import build_platform_settings
+from dev.stores.settings import build_store_settings
 from leadout.settings import RateLimitSettings, Settings, SmtpSettings
 
 HOST = "127.0.0.1"
@@ -33,6 +34,7 @@ def create_dev_settings(database_url: str = DATABASE_URL) -> Settings:
             host=HOST, port=SMTP_PORT, security="none", sender="Leadout <hello@leadout.example>"
         ),
         platforms=build_platform_settings(PLATFORMS_URL),
+        stores=build_store_settings(f"{STAND_IN_URL}/stores"),
         rate_limits=RateLimitSettings(
             sign_in_requests_per_address_per_hour=1_000_000,
             requests_per_rider_per_minute=1_000_000,

@@ -9,6 +9,7 @@ from dev.mailbox import Mailbox
 from dev.platforms.app import create_platforms_app, create_stand_ins, create_webhook_sender
 from dev.services import create_dev_services
 from dev.settings import HOST, PLATFORMS_URL, SMTP_PORT, STAND_IN_PORT
+from dev.stores.app import create_stores_app
 
 
 def main() -> None:
@@ -17,6 +18,7 @@ def main() -> None:
     platforms = create_stand_ins(PLATFORMS_URL, services.clock, send_webhook)
     app = FastAPI(openapi_url=None)
     app.mount("/platforms", create_platforms_app(platforms))
+    app.mount("/stores", create_stores_app(services))
     app.mount("/language-model", create_language_model_app())
 
     smtp_server = Controller(Mailbox(services), hostname=HOST, port=SMTP_PORT, server_hostname=HOST)

@@ -483,6 +483,43 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "subscriptions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", name="store", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "active",
+                "cancelled",
+                "grace",
+                "on_hold",
+                "expired",
+                "refunded",
+                name="subscriptionstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "purchase_id", name=op.f("pk_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_check_at"), "subscriptions", ["next_check_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "threshold_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -1111,6 +1148,9 @@ def downgrade() -> None:
     op.drop_table("unavailable_periods")
     op.drop_index(op.f("ix_threshold_entries_user_id"), table_name="threshold_entries")
     op.drop_table("threshold_entries")
+    op.drop_index(op.f("ix_subscriptions_user_id"), table_name="subscriptions")
+    op.drop_index(op.f("ix_subscriptions_next_check_at"), table_name="subscriptions")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_ride_archives_user_id_created_at"), table_name="ride_archives")
     op.drop_index(op.f("ix_ride_archives_status_updated_at"), table_name="ride_archives")
     op.drop_table("ride_archives")

@@ -1,0 +1,67 @@
+"""Asks the stores about a purchase: when a rider presents it, on a notification, and regularly."""
+
+from leadout.accounts.models import User
+from leadout.billing.app_store import AppStoreClient
+from leadout.billing.google_play import GooglePlayClient
+from leadout.billing.models import Store
+from leadout.billing.schemas import PlayNotification, PurchaseRequest
+from leadout.billing.store_client import InvalidPurchaseError, StoreClient, StoreUnavailableError
+from leadout.billing.subscriptions import expire_subscription, record_status
+from leadout.core.context import Context, open_context
+from leadout.core.rate_limits import enforce_rate_limit
+from leadout.core.services import Services
+
+MAX_VERIFICATIONS_PER_HOUR = 30
+GOOGLE_PLAY_WEBHOOK_PATH = "/webhooks/google-play"
+
+
+def verify_purchase(context: Context, user: User, purchase: PurchaseRequest) -> None:
+    enforce_rate_limit(context, f"purchase:{user.id}", MAX_VERIFICATIONS_PER_HOUR, window_s=3600)
+    client = _create_client(context.services, purchase.store)
+    status = client.fetch_status(client.get_purchase_id(purchase.purchase_token))
+    record_status(context, status, claimant=user)
+
+
+def receive_app_store_notification(services: Services, signed_payload: str) -> None:
+    if purchase_id := _create_app_store_client(services).read_notification(signed_payload):
+        refresh_subscription(services, Store.APP_STORE, purchase_id)
+
+
+def receive_play_notification(
+    services: Services, push_token: str, notification: PlayNotification
+) -> None:
+    audience = services.settings.public_url + GOOGLE_PLAY_WEBHOOK_PATH
+    _create_google_play_client(services).verify_push_token(push_token, audience)
+    if event := notification.subscription_notification or notification.voided_purchase_notification:
+        refresh_subscription(services, Store.GOOGLE_PLAY, event.purchase_token)
+
+
+def refresh_subscription(services: Services, store: Store, purchase_id: str) -> None:
+    try:
+        status = _create_client(services, store).fetch_status(purchase_id)
+    except InvalidPurchaseError:
+        with open_context(services) as context:
+            expire_subscription(context, store, purchase_id)
+    else:
+        with open_context(services) as context:
+            record_status(context, status)
+
+
+def _create_client(services: Services, store: Store) -> StoreClient:
+    if store is Store.APP_STORE:
+        return _create_app_store_client(services)
+    return _create_google_play_client(services)
+
+
+def _create_app_store_client(services: Services) -> AppStoreClient:
+    stores = services.settings.stores
+    if stores.app_store is None:
+        raise StoreUnavailableError
+    return AppStoreClient(stores, stores.app_store, services.clock.now())
+
+
+def _create_google_play_client(services: Services) -> GooglePlayClient:
+    stores = services.settings.stores
+    if stores.google_play is None:
+        raise StoreUnavailableError
+    return GooglePlayClient(stores, stores.google_play, services.clock.now())
