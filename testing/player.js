@@ -1,15 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createPlayerFakes } from '../dev/fakes/player';
 import { PlayerScreen } from '../src/screens/PlayerScreen';
+import { advanceTime } from './advanceTime';
 import { buildPlayerStep, buildPlayerWorkout } from './builders/player';
 import { renderScreen } from './render';
-import { advanceSeconds } from './rideSession';
 
 const TRAINER = 'KICKR CORE 5D21';
 const WATCH = 'Forerunner 965';
 
-export const waitSeconds = durationS => act(() => advanceSeconds(durationS));
+export const waitSeconds = durationS => advanceTime(durationS * 1000);
 
 export async function renderWithButtons(element, options) {
   const view = await renderScreen(element, options);
