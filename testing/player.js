@@ -33,7 +33,7 @@ export async function startRide({
   const player = await renderWithButtons(<PlayerScreen />, {
     params: { workoutId: workout.id },
     routes: {
-      'GET /calendar': { weeks: [], days: [], workouts: [workout] },
+      [`GET /workouts/${workout.id}`]: workout,
       'POST /rides': { id: 'ride-1' },
       [`PUT /workouts/${workout.id}/completion`]: workout,
     },

@@ -1,10 +1,9 @@
 import { find } from 'lodash-es';
 
-import { i18n } from '../i18n';
 import { api } from './api';
 import { zItemListWorkoutContentResponse } from './generated/schemas';
 import { usePersistedState } from './persistedState';
-import { useGetCalendarQuery } from './plan';
+import { useWorkout } from './planCalendar';
 
 const DEFAULT_SETTINGS = {
   pairedSensors: [],
@@ -25,17 +24,12 @@ export const { useListThresholdTestsQuery } = api.injectEndpoints({
 
 /** Returns a query result whose `data` is the planned workout or the threshold test to play. */
 export function usePlayableWorkout({ workoutId, testKind }) {
-  const calendarQuery = useGetCalendarQuery(undefined, { skip: !workoutId });
+  const workoutQuery = useWorkout(workoutId);
   const testsQuery = useListThresholdTestsQuery(undefined, { skip: Boolean(workoutId) });
 
-  const query = workoutId ? calendarQuery : testsQuery;
-  const workout = workoutId
-    ? find(query.data?.workouts, { id: workoutId })
-    : find(query.data?.items, { testKind });
-  const isMissing = query.isSuccess && !query.isFetching && !workout;
-  const error = isMissing ? { message: i18n.t('player:setup.missingWorkout') } : query.error;
+  const test = find(testsQuery.data?.items, { testKind });
 
-  return { ...query, data: workout, currentData: workout, error };
+  return workoutId ? workoutQuery : { ...testsQuery, data: test, currentData: test };
 }
 
 export function usePlayerSettings() {
