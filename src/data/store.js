@@ -9,6 +9,7 @@ import { outboxDeliveryListener } from './outbox/delivery';
 import { outboxSlice } from './outbox/outboxState';
 import { persistedValuesSlice } from './persistedState';
 import { persistCache, persistState } from './persistence';
+import { purchaseRecoveryListener, purchaseUpdated } from './purchases';
 import { accountSlice } from './rider';
 import { restoreSession } from './session';
 import { sessionSlice } from './sessionState';
@@ -23,6 +24,7 @@ const LISTENERS = [
   crashReportUserListener,
   liveUpdatesListener,
   outboxDeliveryListener,
+  purchaseRecoveryListener,
   reconnectListener,
   timeZoneListener,
   tokenRenewalListener,
@@ -58,6 +60,7 @@ export function createStore(services) {
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
 
   services.network.onStatusChange(isOnline => store.dispatch(reportNetworkStatus(isOnline)));
+  services.billing.onPurchaseUpdate(() => store.dispatch(purchaseUpdated()));
   AppState.addEventListener('change', appState => {
     if (appState === 'active') {
       store.dispatch(appForegrounded());

@@ -8,6 +8,7 @@ import coach from './en/coach.json';
 import common from './en/common.json';
 import connections from './en/connections.json';
 import fitness from './en/fitness.json';
+import legal from './en/legal.json';
 import plan from './en/plan.json';
 import planChanges from './en/planChanges.json';
 import player from './en/player.json';
@@ -24,6 +25,7 @@ i18n.use(initReactI18next).init({
       common,
       connections,
       fitness,
+      legal,
       plan,
       planChanges,
       player,

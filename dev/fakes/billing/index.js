@@ -1,3 +1,5 @@
-export function createBillingFakes() {
-  return {};
+import { createFakeBilling } from './billing';
+
+export function createBillingFakes(dependencies) {
+  return { billing: createFakeBilling(dependencies) };
 }

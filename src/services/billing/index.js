@@ -1,1 +1,3 @@
-export const billingServices = {};
+import { createBilling } from './billing';
+
+export const billingServices = { billing: createBilling() };

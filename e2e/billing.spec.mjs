@@ -1,0 +1,83 @@
+import { createBillingDriver } from './createBillingDriver.mjs';
+import { expect, test } from './fixtures.mjs';
+
+for (const store of ['app_store', 'google_play']) {
+  test(`a purchase from ${store} grants Premium until it is refunded`, async ({
+    page,
+    app,
+    server,
+  }) => {
+    const billing = createBillingDriver(page, app);
+    const rider = await server.createRider();
+    await app.open(rider, '/subscription');
+
+    await billing.subscribeToPremium({ store });
+    expect(await rider.get('/entitlement')).toMatchObject({
+      tier: 'premium',
+      subscription: { store, state: 'active' },
+    });
+
+    await billing.changePurchaseState('refunded');
+    await expect(page.getByText('Premium was refunded')).toBeVisible();
+    expect(await rider.get('/me')).toMatchObject({ tier: 'free' });
+  });
+}
+
+test('a purchase returns the rider to the screen that was limited', async ({
+  page,
+  app,
+  server,
+}) => {
+  const billing = createBillingDriver(page, app);
+  const rider = await server.createRider();
+  await rider.post('/plans', {});
+  await app.open(rider, '/plan');
+  const premiumButton = page.getByRole('button', { name: /Premium/ });
+
+  await premiumButton.click();
+  await billing.startPurchase();
+  await expect(billing.welcomeHeading).toBeVisible();
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(page).toHaveURL(/\/plan$/);
+  await expect(premiumButton).toBeHidden();
+});
+
+test('a purchase survives an outage and a restart', async ({ page, app, server }) => {
+  const rider = await server.createRider();
+  await app.open(rider, '/premium');
+  await page.route('**/api/purchases', route => route.abort());
+  await createBillingDriver(page, app).startPurchase();
+  await expect(page.getByText('Your purchase is safe')).toBeVisible();
+
+  await page.goto('about:blank');
+  await page.unroute('**/api/purchases');
+  await app.open(rider, '/subscription');
+
+  await expect(page.getByText('Renews on')).toBeVisible();
+});
+
+test('a pending purchase grants Premium once the store approves it', async ({
+  page,
+  app,
+  server,
+}) => {
+  const billing = createBillingDriver(page, app);
+  await app.open(await server.createRider(), '/premium');
+  await billing.startPurchase({ outcome: 'pend' });
+  await expect(page.getByText('Waiting for your payment')).toBeVisible();
+
+  await billing.changePurchaseState('active');
+
+  await expect(billing.welcomeHeading).toBeVisible();
+});
+
+test('another account on the phone cannot restore the purchase', async ({ page, app, server }) => {
+  await app.open(await server.createRider(), '/subscription');
+  await createBillingDriver(page, app).subscribeToPremium();
+
+  await app.open(await server.createRider(), '/premium');
+  await page.getByRole('button', { name: 'Restore purchase' }).click();
+
+  await expect(page.getByText('belongs to another Leadout account')).toBeVisible();
+});

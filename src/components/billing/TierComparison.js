@@ -1,0 +1,143 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Dot, Icon, QueryContent, Skeleton, SkeletonGroup, Text } from '..';
+import { useGetTiersQuery } from '../../data/billing';
+import { useStyles, useTheme } from '../../theme';
+import { buildComparisonRows } from './comparisonRows';
+
+const FREE_COLUMN_WIDTH = 80;
+const PREMIUM_COLUMN_WIDTH = 96;
+const ROW_HEIGHT = 36;
+const SKELETON_HEIGHT = 9 * ROW_HEIGHT;
+
+function Cell({ value, isPremium }) {
+  const styles = useStyles(createStyles);
+
+  const tone = isPremium ? 'default' : 'muted';
+
+  return (
+    <View style={isPremium ? styles.premiumCell : styles.freeCell}>
+      {typeof value === 'string' ? (
+        <Text variant="caption" tone={tone} weight={isPremium ? 'bold' : 'medium'} align="center">
+          {value}
+        </Text>
+      ) : (
+        <Icon icon={value ? Check : Minus} tone={tone} size={value ? 18 : 14} strokeWidth={2.5} />
+      )}
+    </View>
+  );
+}
+
+function ComparisonRow({ row, isHighlighted, hasDivider }) {
+  const { t } = useTranslation('billing');
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+
+  const label = t(`comparison.rows.${row.key}`);
+
+  function describeCell(value) {
+    if (typeof value === 'string') {
+      return value;
+    }
+    return value ? t('comparison.included') : t('comparison.notIncluded');
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityLabel={t('comparison.rowSummary', {
+        label,
+        free: describeCell(row.free),
+        premium: describeCell(row.premium),
+      })}
+      style={[styles.row, hasDivider && styles.divider]}
+    >
+      <View style={styles.labelCell}>
+        {isHighlighted && <Dot color={colors.brandForeground} size={6} />}
+        <Text
+          variant="caption"
+          weight="semiBold"
+          tone={isHighlighted ? 'brand' : 'default'}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+      <Cell value={row.free} />
+      <Cell value={row.premium} isPremium />
+    </View>
+  );
+}
+
+export function TierComparison({ highlightedRowKey }) {
+  const { t } = useTranslation('billing');
+  const styles = useStyles(createStyles);
+  const query = useGetTiersQuery();
+
+  return (
+    <QueryContent
+      query={query}
+      errorTitle={t('comparison.loadError')}
+      skeleton={
+        <SkeletonGroup>
+          <Skeleton height={SKELETON_HEIGHT} />
+        </SkeletonGroup>
+      }
+    >
+      {tiers => (
+        <View style={styles.table}>
+          <View style={styles.premiumColumn} />
+          <View aria-hidden style={styles.header}>
+            <Text variant="overline" tone="muted" align="center" style={styles.freeCell}>
+              {t('tiers.free')}
+            </Text>
+            <Text variant="overline" tone="brand" align="center" style={styles.premiumCell}>
+              {t('tiers.premium')}
+            </Text>
+          </View>
+          {buildComparisonRows(tiers).map((row, index) => (
+            <ComparisonRow
+              key={row.key}
+              row={row}
+              isHighlighted={row.key === highlightedRowKey}
+              hasDivider={index > 0}
+            />
+          ))}
+        </View>
+      )}
+    </QueryContent>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) => ({
+  table: { paddingBottom: spacing[4] },
+  premiumColumn: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: PREMIUM_COLUMN_WIDTH,
+    borderRadius: radii.card,
+    backgroundColor: colors.brandBackground,
+  },
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    paddingTop: spacing[10],
+    paddingBottom: spacing[8],
+  },
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing[4],
+  },
+  divider: { borderTopWidth: 1, borderTopColor: colors.borderDefault },
+  labelCell: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing[6] },
+  label: { flexShrink: 1 },
+  freeCell: { width: FREE_COLUMN_WIDTH, alignItems: 'center' },
+  premiumCell: { width: PREMIUM_COLUMN_WIDTH, alignItems: 'center' },
+});
