@@ -5,7 +5,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { EmptyPlaceholder, IconButton, QueryContent, Screen, StackHeader } from '../components';
+import {
+  EmptyPlaceholder,
+  IconButton,
+  OfflineBanner,
+  QueryContent,
+  Screen,
+  StackHeader,
+} from '../components';
 import { PagedList } from '../components/rides/PagedList';
 import { dropLaterRidePages, listPageItems, useListRidesInfiniteQuery } from '../data/rides';
 import { AddRideSheet } from './Rides/AddRideSheet';
@@ -44,7 +51,9 @@ export function RidesScreen() {
         renderItem={({ item, index }) => (
           <RideRow ride={item} previousDate={rides[index - 1]?.date} />
         )}
-        ListHeaderComponent={ImportStatus}
+        ListHeaderComponent={
+          <ImportStatus banner={<OfflineBanner message={t('list.offlineMessage')} />} />
+        }
         ListEmptyComponent={
           <QueryContent query={ridesQuery} errorTitle={t('list.errorTitle')}>
             {() => (

@@ -1,1 +1,5 @@
-export const fitnessNavigation = {};
+import { FitnessScreen } from '../../screens/FitnessScreen';
+
+export const fitnessNavigation = {
+  tabs: { Fitness: { screen: FitnessScreen, linking: 'fitness' } },
+};

@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OfflineBanner } from '../../components';
 import { useOutboxItems } from '../../data/outbox';
 import { useListRideArchivesQuery } from '../../data/rideArchives';
 import { useStyles } from '../../theme';
@@ -11,15 +9,14 @@ import { UnsentRideCard } from './UnsentRideCard';
 const RIDE_KINDS = ['import', 'ride'];
 
 /** Everything that is on its way into the ride list, or was refused. */
-export function ImportStatus() {
-  const { t } = useTranslation('rides');
+export function ImportStatus({ banner }) {
   const styles = useStyles(createStyles);
   const outboxItems = useOutboxItems();
   const { data: archives } = useListRideArchivesQuery();
 
   return (
     <View style={styles.container}>
-      <OfflineBanner message={t('list.offlineMessage')} />
+      {banner}
       {outboxItems
         .filter(item => RIDE_KINDS.includes(item.kind))
         .map(item => (

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components';
+import { useFilePicker, useToast } from '../../components';
 import { useOutbox } from '../../data/outbox';
 import { RIDE_CHANGE_TAGS } from '../../data/rides';
 import { useServices } from '../../ServicesContext';
@@ -18,23 +17,10 @@ const UPLOAD_TYPES = {
 export function useFileImport() {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
-  const { crashReporter, files } = useServices();
+  const { files } = useServices();
   const { enqueueWrite, waitForAttempt } = useOutbox();
   const showToast = useToast();
-  const [isPicking, setIsPicking] = useState(false);
-
-  async function pickFile() {
-    setIsPicking(true);
-    try {
-      return await files.pickFile();
-    } catch (error) {
-      crashReporter.recordError(error);
-      showToast({ tone: 'error', message: t('upload.unreadable') });
-      return null;
-    } finally {
-      setIsPicking(false);
-    }
-  }
+  const { pickFile, isPicking } = useFilePicker();
 
   async function importFile() {
     const file = await pickFile();

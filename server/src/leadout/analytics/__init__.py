@@ -1,0 +1,1 @@
+"""Trends, power analytics and route strategy."""
