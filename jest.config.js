@@ -21,7 +21,7 @@ module.exports = {
   // Selects the non-native implementation of worklets.
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  fakeTimers: { enableGlobally: true },
+  fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask'] },
   setupFilesAfterEnv: ['<rootDir>/testing/resetTimers.js'],
   testTimeout: 60_000,
   moduleNameMapper: {
