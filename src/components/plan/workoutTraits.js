@@ -14,6 +14,10 @@ export function isPending(workout) {
   return PENDING_STATUSES.includes(workout.status);
 }
 
+export function hasHarderType(workout, otherWorkout) {
+  return ZONE_INDEXES_BY_TYPE[workout.type] > ZONE_INDEXES_BY_TYPE[otherWorkout.type];
+}
+
 export function getWorkoutColor(workout, theme) {
   return theme.zoneColors[ZONE_INDEXES_BY_TYPE[workout.type]];
 }

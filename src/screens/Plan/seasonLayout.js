@@ -7,7 +7,7 @@ const MAX_BAR_GAP = 3;
 const MAX_GAP_SHARE = 0.22;
 const MIN_BAR_HEIGHT = 4;
 const LABEL_GAP = 8;
-// SVG text cannot be measured before it is drawn. This is the mean advance of the label font.
+// SVG text cannot be measured before it is drawn, so a label's width is estimated.
 const LABEL_CHARACTER_WIDTH = 6.2;
 
 /** Returns the weeks of the overview's plan, up to the goal event while that is still ahead. */

@@ -1,12 +1,15 @@
 import { sortBy } from 'lodash-es';
 
+import { hasHarderType } from '../workoutTraits';
+
 const KINDS_BY_ACTION = { add: 'added', remove: 'removed', move: 'moved', skip: 'skipped' };
 
 function classifyModification({ before, after }) {
   if (after.type === before.type && after.durationS !== before.durationS) {
     return after.durationS < before.durationS ? 'shortened' : 'lengthened';
   }
-  return after.plannedLoad < before.plannedLoad ? 'eased' : 'changed';
+  const isEasier = after.plannedLoad < before.plannedLoad && !hasHarderType(after, before);
+  return isEasier ? 'eased' : 'changed';
 }
 
 function isDisplacedBy(item, move) {

@@ -42,6 +42,7 @@ test.each([
   [{ durationS: 5400, plannedLoad: 100 }, 'lengthened'],
   [{ type: 'endurance', plannedLoad: 50 }, 'eased'],
   [{ type: 'threshold', plannedLoad: 90 }, 'changed'],
+  [{ type: 'anaerobic', plannedLoad: 70 }, 'changed'],
 ])('a modification to %j is classified as %s', (changes, expectedKind) => {
   const before = buildWorkoutSummary();
 
