@@ -6,7 +6,7 @@ import { Icon, Text } from '../..';
 import { formatNumber, formatSigned } from '../../../format';
 import { useStyles } from '../../../theme';
 
-function ValueChange({ label, before, after, tone }) {
+export function ValueChange({ label, before, after, tone }) {
   const { t } = useTranslation('planChanges');
   const styles = useStyles(createStyles);
 
