@@ -6,6 +6,7 @@ import { useGetRideAnalysisQuery, useRideQuery } from '../../data/rides';
 import { useToday } from '../../data/useToday';
 import { AnalysisPlaceholder } from './AnalysisPlaceholder';
 import { ChannelCharts } from './ChannelCharts';
+import { CoachReviewCard } from './CoachReviewCard';
 import { EffortChart } from './EffortChart';
 import { FtpPromptCard } from './FtpPromptCard';
 import { LoadSummary } from './LoadSummary';
@@ -51,6 +52,7 @@ export function SavedRide({ rideId, outboxId, sentRide }) {
             {ride.ftpPrompt && <FtpPromptCard ride={ride} />}
             <PersonalBestBadges ride={ride} isNewRide={Boolean(outboxId)} />
             <RideRating ride={ride} outboxId={outboxId} />
+            <CoachReviewCard rideId={ride.id} />
             {ride.workoutId && <WorkoutComparison ride={ride} analysis={analysis} />}
             {analysis?.zoneMode && <TimeInZone analysis={analysis} />}
             {analysis?.channelCharts.length > 0 && <ChannelCharts analysis={analysis} />}

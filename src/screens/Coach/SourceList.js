@@ -1,0 +1,56 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, Overline, Text, Touchable, useToast } from '../../components';
+import { useServices } from '../../ServicesContext';
+import { useStyles } from '../../theme';
+
+function Source({ title, url }) {
+  const { t } = useTranslation('coach');
+  const { links } = useServices();
+  const showToast = useToast();
+  const styles = useStyles(createStyles);
+
+  const openSource = () =>
+    links.openUrl(url).catch(() => showToast({ tone: 'error', message: t('message.linkError') }));
+
+  const Container = url ? Touchable : View;
+  const linkProps = url && { role: 'link', onPress: openSource };
+
+  return (
+    <Container style={styles.source} {...linkProps}>
+      <Text variant="caption" tone="muted" style={styles.title}>
+        {title}
+      </Text>
+      {url && <Icon icon={ArrowUpRight} size={16} tone="brand" />}
+    </Container>
+  );
+}
+
+export function SourceList({ sources }) {
+  const { t } = useTranslation('coach');
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.list}>
+      <Overline icon={BookOpen}>{t('message.sources', { count: sources.length })}</Overline>
+      {sources.map(source => (
+        <Source key={source.title} {...source} />
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, sizes, spacing }) => ({
+  list: { paddingLeft: spacing[12], borderLeftWidth: 2, borderLeftColor: colors.borderDefault },
+  source: {
+    minHeight: sizes.minTouchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[8],
+    paddingVertical: spacing[4],
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,50 @@
+import { PagedList } from '../../components/rides/PagedList';
+import { listPageItems } from '../../data/rides';
+import { useStyles } from '../../theme';
+import { MessageRow } from './MessageRow';
+import { ThreadFooter } from './ThreadFooter';
+import { buildThreadRows } from './threadRows';
+import { UnsentMessage } from './UnsentMessage';
+import { Welcome } from './Welcome';
+
+const RENDERED_VIEWPORT_COUNT = 7;
+
+function renderRow({ item: { unsentItem, message, hasTimestamp } }) {
+  return unsentItem ? (
+    <UnsentMessage item={unsentItem} />
+  ) : (
+    <MessageRow message={message} hasTimestamp={hasTimestamp} />
+  );
+}
+
+export function Thread({ query, unsentItems, listRef, onSend }) {
+  const styles = useStyles(createStyles);
+
+  const messages = listPageItems(query.data);
+  const rows = buildThreadRows(messages, unsentItems);
+
+  if (rows.length === 0) {
+    return <Welcome onSend={onSend} />;
+  }
+  return (
+    <PagedList
+      inverted
+      ref={listRef}
+      query={query}
+      data={rows}
+      renderItem={renderRow}
+      onRefresh={null}
+      windowSize={RENDERED_VIEWPORT_COUNT}
+      contentContainerStyle={styles.content}
+      // An inverted list draws its header at the bottom.
+      ListHeaderComponent={
+        <ThreadFooter newestMessage={messages[0]} unsentItems={unsentItems} onSend={onSend} />
+      }
+    />
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  // In an inverted list, flex-end aligns a short thread to the top.
+  content: { justifyContent: 'flex-end', gap: spacing[16] },
+});

@@ -1,0 +1,86 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { Glow, QueryContent, Screen } from '../components';
+import {
+  useGetCoachStatusQuery,
+  useListMessagesInfiniteQuery,
+  useMarkThreadReadMutation,
+} from '../data/coach';
+import { sendMessage } from '../data/coachOutbox';
+import { useServices } from '../ServicesContext';
+import { useStyles } from '../theme';
+import { CoachHeader } from './Coach/CoachHeader';
+import { Composer } from './Coach/Composer';
+import { QuotaCounter } from './Coach/QuotaCounter';
+import { Thread } from './Coach/Thread';
+import { ThreadSkeleton } from './Coach/ThreadSkeleton';
+import { useUnsentMessages } from './Coach/useUnsentMessages';
+
+export function CoachScreen() {
+  const { t } = useTranslation('coach');
+  const dispatch = useDispatch();
+  const { haptics } = useServices();
+  const styles = useStyles(createStyles);
+  const isFocused = useIsFocused();
+  const listRef = useRef(null);
+  const messagesQuery = useListMessagesInfiniteQuery();
+  const { data: status } = useGetCoachStatusQuery();
+  const [markThreadRead] = useMarkThreadReadMutation();
+  const unsentItems = useUnsentMessages();
+
+  const unreadCount = status?.unreadCount ?? 0;
+  const quota = status?.quota;
+
+  useEffect(() => {
+    if (isFocused && unreadCount > 0) {
+      markThreadRead();
+    }
+  }, [isFocused, markThreadRead, unreadCount]);
+
+  const handleSend = text => {
+    haptics.trigger('selection');
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    dispatch(sendMessage(text));
+  };
+
+  const thread = (
+    <Thread query={messagesQuery} unsentItems={unsentItems} listRef={listRef} onSend={handleSend} />
+  );
+  const renderPlaceholder = placeholder =>
+    unsentItems.length > 0 ? (
+      thread
+    ) : (
+      <ScrollView contentContainerStyle={styles.placeholder}>{placeholder}</ScrollView>
+    );
+
+  return (
+    <Screen
+      isScrollable={false}
+      background={<Glow preset="coach" />}
+      header={<CoachHeader />}
+      footer={
+        <>
+          {quota?.weeklyCount > 0 && <QuotaCounter quota={quota} />}
+          <Composer onSend={handleSend} />
+        </>
+      }
+    >
+      <QueryContent
+        query={messagesQuery}
+        errorTitle={t('thread.errorTitle')}
+        skeleton={<ThreadSkeleton />}
+        renderPlaceholder={renderPlaceholder}
+      >
+        {() => thread}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  placeholder: { flexGrow: 1, paddingBottom: spacing[16] },
+});
