@@ -47,6 +47,17 @@ def test_an_interrupted_backfill_reports_its_progress(rider, strava, connect):
     assert get_connection(rider, strava)["importProgress"] == {"doneCount": 2, "totalCount": 5}
 
 
+def test_rides_that_arrive_minutes_apart_share_one_progress(rider, garmin, connect, advance_time):
+    garmin.add_ride(hours_ago=26)
+    connect(garmin)
+
+    garmin.fail_once(Fault.RATE_LIMIT, "GET", "/activityFile")
+    garmin.add_ride()
+    advance_time(minutes=2)
+
+    assert get_connection(rider, garmin)["importProgress"] == {"doneCount": 1, "totalCount": 2}
+
+
 def test_garmin_connects_without_access_to_history(rider, garmin, connect):
     connect(garmin, permissions=["ACTIVITY_EXPORT", "WORKOUT_IMPORT"])
 

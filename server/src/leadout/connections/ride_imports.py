@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import asdict
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -13,6 +14,9 @@ from leadout.connections.scheduling import compute_retry_at
 from leadout.connections.schemas import ImportProgress
 from leadout.core.context import Context
 from leadout.notifications.updates import publish_update
+
+# Garmin's backfill arrives as many webhooks, which the rider sees as one import.
+BATCH_ARRIVAL_WINDOW = timedelta(minutes=10)
 
 
 def request_imports(
@@ -86,7 +90,7 @@ def get_import_progress(context: Context, connection: Connection) -> ImportProgr
         return None
     total_count, pending_count = context.session.execute(
         select(func.count(), func.count(RideImport.due_at)).where(
-            is_own, RideImport.created_at >= oldest_created_at
+            is_own, RideImport.created_at >= oldest_created_at - BATCH_ARRIVAL_WINDOW
         )
     ).one()
     return ImportProgress(done_count=total_count - pending_count, total_count=total_count)
