@@ -10,6 +10,7 @@ import { ActionButton, ButtonRow, IconTile, Overline, StatusBanner, Text, Tinted
 import { useStyles } from '../../theme';
 import { PlanChangeDiff } from '../plan/changes/PlanChangeDiff';
 import { isStaleError, usePlanChangeDecision } from '../plan/changes/usePlanChangeDecision';
+import { ActionEffects } from './ActionEffects';
 import { ActionOutcome } from './ActionOutcome';
 
 const ICONS_BY_KIND = {
@@ -21,7 +22,7 @@ const ICONS_BY_KIND = {
 };
 
 /** A Coach proposal to accept or decline, which collapses to its outcome once it is resolved. */
-export function ActionCard({ change: sourceChange }) {
+export function ActionCard({ change: sourceChange, formEffect }) {
   const { t } = useTranslation('coach');
   const styles = useStyles(createStyles);
   const { change, resolveChange, pendingAction, error } = usePlanChangeDecision(sourceChange);
@@ -54,7 +55,11 @@ export function ActionCard({ change: sourceChange }) {
         </View>
         <IconTile icon={ICONS_BY_KIND[change.kind] ?? CalendarClock} style={styles.icon} />
       </View>
-      <PlanChangeDiff key={change.id} diff={change.diff} isInline />
+      <PlanChangeDiff key={change.id} diff={{ ...change.diff, raceDay: null }} isInline />
+      <ActionEffects
+        formEffect={change.id === sourceChange.id ? formEffect : null}
+        raceDay={change.diff.raceDay}
+      />
       {errorBanner}
       <ButtonRow style={styles.actions}>
         <ActionButton

@@ -10,11 +10,15 @@ import { ActionCard } from '../../components/coach/ActionCard';
 import { CoachText } from '../../components/coach/CoachText';
 import { useStyles } from '../../theme';
 import { CoachLabel } from './CoachLabel';
+import { RecapMessage } from './RecapMessage';
 import { SourceList } from './SourceList';
 
 function MessageBody({ message }) {
   const { t } = useTranslation('coach');
 
+  if (message.kind === 'recap') {
+    return <RecapMessage message={message} />;
+  }
   if (message.kind === 'referral') {
     return (
       <TintedCard tone="error" icon={HeartPulse} overline={t('message.referral')}>

@@ -1,1 +1,3 @@
-export const coachServices = {};
+import { speechRecognition } from './speechRecognition';
+
+export const coachServices = { speechRecognition };
