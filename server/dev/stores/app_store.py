@@ -32,6 +32,7 @@ class AppStoreStandIn:
         self.ledger = ledger
         self.stores = ledger.services.settings.stores.model_copy()
         self.certificates = create_certificate_chain()
+        self.production_error_status: int | None = None
         self.router = APIRouter(prefix="/app-store/{environment}")
         self.router.get("/inApps/v1/subscriptions/{purchase_id}")(self.get_statuses)
 
@@ -41,6 +42,8 @@ class AppStoreStandIn:
         key = jwt.Key.load(derive_ec_key("api").public_key(), "ES256")
         options = {"verify_exp": False, "verify_iat": False, "require": ["iss", "exp", "bid"]}
         jwt.decode(token, key, ["ES256"], audience="appstoreconnect-v1", options=options)
+        if environment == "Production" and self.production_error_status:
+            raise HTTPException(self.production_error_status)
         purchase = self.ledger.get_purchase(purchase_id)
         if purchase.environment != environment:
             raise HTTPException(404)
@@ -82,4 +85,5 @@ class AppStoreStandIn:
     def _sign_payload(self, payload: dict[str, Any]) -> str:
         chain = [b64encode(item.public_bytes(Encoding.DER)).decode() for item in self.certificates]
         key = jwt.Key.load(derive_ec_key("leaf"), "ES256")
-        return jwt.encode(payload, key, "ES256", headers={"x5c": chain})
+        signed_ms = convert_to_milliseconds(self.ledger.services.clock.now())
+        return jwt.encode(payload | {"signedDate": signed_ms}, key, "ES256", headers={"x5c": chain})

@@ -4,7 +4,7 @@ import pytest
 from fastapi import FastAPI
 
 from dev.platforms.server import serve_in_thread
-from dev.stores.app import create_stand_in, create_stores_app
+from dev.stores.app import create_stand_in
 from dev.stores.ledger import PurchaseOrder
 from dev.stores.settings import build_store_settings
 from leadout.billing.models import Store, SubscriptionState
@@ -41,10 +41,15 @@ class StoreDriver:
 @pytest.fixture
 def create_driver(services, client):
     app = FastAPI(openapi_url=None)
+
+    def create_driver(name):
+        driver = StoreDriver(services, client, name)
+        app.include_router(driver.stand_in.router)
+        return driver
+
     with serve_in_thread(app) as url:
         services.settings.stores = build_store_settings(url)
-        app.mount("", create_stores_app(services))
-        yield lambda name: StoreDriver(services, client, name)
+        yield create_driver
 
 
 @pytest.fixture(params=list(Store))

@@ -30,3 +30,27 @@ def test_sandbox_needs_its_setting(app_store, rider, settings, accepts_sandbox, 
 
 def test_unsigned_notification_is_refused(app_store, client):
     assert client.post("/webhooks/app-store", json={"signedPayload": "e30.e30."}).status_code == 422
+
+
+def test_app_review_can_purchase_before_the_first_release(app_store, rider, settings):
+    settings.stores.app_store.accepts_sandbox = True
+    app_store.stand_in.production_error_status = 401
+    purchase = app_store.create_purchase(rider, environment="Sandbox")
+
+    assert app_store.present_purchase(rider, purchase).json()["tier"] == "premium"
+
+
+def test_production_outage_does_not_end_a_subscription(app_store, rider, settings):
+    settings.stores.app_store.accepts_sandbox = True
+    purchase = app_store.subscribe_rider(rider)
+    app_store.stand_in.production_error_status = 500
+
+    assert app_store.send_notification(purchase).status_code == 503
+    assert rider.get("/me").json()["tier"] == "premium"
+
+
+def test_transaction_signed_after_its_certificate_expired_is_refused(app_store, rider, clock):
+    purchase = app_store.create_purchase(rider)
+    clock.advance_time(days=100 * 365)
+
+    assert app_store.send_notification(purchase).status_code == 422

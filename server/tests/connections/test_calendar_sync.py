@@ -80,6 +80,15 @@ def test_the_free_window_moves_with_the_date(rider, device, connect, advance_tim
     assert device.list_calendar()[-1].date > LAST_FREE_DATE
 
 
+def test_an_upgrade_sends_the_later_workouts_at_once(rider, garmin, connect, change_tier, run_jobs):
+    connect(garmin)
+
+    change_tier(rider, "premium")
+    run_jobs()
+
+    assert garmin.list_calendar()[-1].date > LAST_FREE_DATE
+
+
 def test_a_downgrade_removes_the_later_workouts(rider, garmin, connect, change_tier, advance_time):
     change_tier(rider, "premium")
     connect(garmin)

@@ -4,6 +4,7 @@ Signed data from the app or a notification only names a subscription. Its status
 from the API, so a replayed or reordered message cannot restore a refunded purchase.
 """
 
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Any
@@ -13,7 +14,12 @@ import jwt
 
 from leadout.billing.app_store_signatures import ALGORITHM, decode_signed_data
 from leadout.billing.models import Store, SubscriptionState
-from leadout.billing.store_client import InvalidPurchaseError, StoreStatus, send_store_request
+from leadout.billing.store_client import (
+    InvalidPurchaseError,
+    StoreStatus,
+    StoreUnavailableError,
+    send_store_request,
+)
 from leadout.settings.stores import AppStoreSettings, StoreSettings
 
 API_TOKEN_LIFETIME = timedelta(minutes=5)
@@ -62,17 +68,22 @@ class AppStoreClient:
         )
 
     def _fetch_last_transaction(self, purchase_id: str) -> dict[str, Any]:
-        try:
-            response = self._request_statuses(self.settings.api_url, purchase_id)
-        except InvalidPurchaseError:
-            if not self.settings.accepts_sandbox:
-                raise
-            response = self._request_statuses(self.settings.sandbox_api_url, purchase_id)
-        for group in response.json()["data"]:
+        for group in self._fetch_statuses(purchase_id).json()["data"]:
             for item in group["lastTransactions"]:
                 if item["originalTransactionId"] == purchase_id:
                     return dict(item)
         raise InvalidPurchaseError
+
+    def _fetch_statuses(self, purchase_id: str) -> httpx.Response:
+        try:
+            return self._request_statuses(self.settings.api_url, purchase_id)
+        except (InvalidPurchaseError, StoreUnavailableError):
+            # Production answers 401 until the app's first release, which App Review precedes.
+            # Its error is kept, so that an outage does not read as an unknown purchase.
+            if self.settings.accepts_sandbox:
+                with suppress(InvalidPurchaseError):
+                    return self._request_statuses(self.settings.sandbox_api_url, purchase_id)
+            raise
 
     def _request_statuses(self, api_url: str, purchase_id: str) -> httpx.Response:
         claims = {
@@ -102,4 +113,4 @@ class AppStoreClient:
         return transaction
 
     def _decode_payload(self, signed_data: str) -> dict[str, Any]:
-        return decode_signed_data(signed_data, self.settings.root_certificates, self.now)
+        return decode_signed_data(signed_data, self.settings.root_certificates)

@@ -1,7 +1,7 @@
 """Verifies the App Store's signed data: an ES256 JWS whose x5c chain ends at a pinned root."""
 
 from base64 import b64decode
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any
 
 import jwt
@@ -20,16 +20,21 @@ VERIFICATION_ERRORS = (
     x509.ExtensionNotFound,
     InvalidSignature,
     KeyError,
+    OSError,
+    OverflowError,
     TypeError,
     ValueError,
 )
 
 
-def decode_signed_data(signed_data: str, root_certificates: str, now: datetime) -> dict[str, Any]:
+def decode_signed_data(signed_data: str, root_certificates: str) -> dict[str, Any]:
+    """Verify the chain as of signedDate, because a transaction can outlive its certificate."""
     try:
+        signed_ms = jwt.decode(signed_data, options={"verify_signature": False})["signedDate"]
+        signed_at = datetime.fromtimestamp(signed_ms / 1000, UTC)
         chain = jwt.get_unverified_header(signed_data)["x5c"]
         leaf, intermediate, _ = (x509.load_der_x509_certificate(b64decode(der)) for der in chain)
-        _verify_chain(leaf, intermediate, root_certificates, now)
+        _verify_chain(leaf, intermediate, root_certificates, signed_at)
         pem = leaf.public_key().public_bytes(Encoding.PEM, PublicFormat.SubjectPublicKeyInfo)
         return jwt.decode(signed_data, jwt.Key.load(pem, ALGORITHM), algorithms=[ALGORITHM])
     except VERIFICATION_ERRORS as error:
@@ -37,7 +42,10 @@ def decode_signed_data(signed_data: str, root_certificates: str, now: datetime) 
 
 
 def _verify_chain(
-    leaf: x509.Certificate, intermediate: x509.Certificate, root_certificates: str, now: datetime
+    leaf: x509.Certificate,
+    intermediate: x509.Certificate,
+    root_certificates: str,
+    signed_at: datetime,
 ) -> None:
     roots = x509.load_pem_x509_certificates(root_certificates.encode())
     root = {certificate.subject: certificate for certificate in roots}[intermediate.issuer]
@@ -48,5 +56,5 @@ def _verify_chain(
     if not intermediate.extensions.get_extension_for_class(x509.BasicConstraints).value.ca:
         raise ValueError("the intermediate certificate is not a certificate authority")
     for certificate in (leaf, intermediate, root):
-        if not certificate.not_valid_before_utc <= now <= certificate.not_valid_after_utc:
-            raise ValueError(f"the certificate {certificate.subject} is not valid at {now}")
+        if not certificate.not_valid_before_utc <= signed_at <= certificate.not_valid_after_utc:
+            raise ValueError(f"the certificate {certificate.subject} is not valid at {signed_at}")

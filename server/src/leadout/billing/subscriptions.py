@@ -15,6 +15,7 @@ from leadout.core.errors import ConflictError
 from leadout.core.queries import acquire_advisory_lock
 from leadout.notifications.updates import publish_update
 
+DEVICE_SYNC_JOB_NAME = "billing.sync_visible_workouts"
 ENTITLED_STATES = {SubscriptionState.ACTIVE, SubscriptionState.CANCELLED, SubscriptionState.GRACE}
 ENDED_STATES = {SubscriptionState.EXPIRED, SubscriptionState.REFUNDED}
 MIN_CHECK_INTERVAL = timedelta(minutes=5)
@@ -37,10 +38,13 @@ def describe_entitlement(context: Context, user: User) -> EntitlementResponse:
 
 def record_status(context: Context, status: StoreStatus, claimant: User | None = None) -> None:
     """Store status for its owner. claimant is the rider who presented the purchase, if any."""
+    # A request already holds its rider's lock, so riders are always locked before the purchase.
+    buyer = _lock_buyer(context, status)
+    _lock_stored_owner(context, status)
     acquire_advisory_lock(context, f"purchase:{status.purchase_id}")
     stored = context.session.get(Subscription, (status.store, status.purchase_id))
-    previous_owner = lock_user(context, stored.user_id) if stored else None
-    owner = _lock_buyer(context, status) or previous_owner or claimant
+    previous_owner = _lock_stored_owner(context, status)
+    owner = buyer or previous_owner or claimant
     if claimant is not None and owner is not claimant:
         raise ConflictError(
             "purchase_in_use",
@@ -89,11 +93,14 @@ def claim_due_subscriptions(context: Context, batch_size: int) -> list[Subscript
 
 
 def set_premium_until(context: Context, user: User, premium_until: datetime | None) -> None:
-    previous_tier = user.get_tier(context.now)
-    user.premium_until = premium_until
     publish_update(context, user.id, "me", "billing")
-    if user.get_tier(context.now) is not previous_tier:
-        publish_update(context, user.id, "plan", "rides", "fitness", "coach")
+    # A comparison of tiers would miss an expiry, which takes effect before the store reports it.
+    if premium_until == user.premium_until:
+        return
+    user.premium_until = premium_until
+    publish_update(context, user.id, "plan", "rides", "fitness", "coach")
+    if user.has_device_connection:
+        context.enqueue_job(DEVICE_SYNC_JOB_NAME, user.id)
 
 
 def _update_tier(context: Context, user: User) -> None:
@@ -110,6 +117,13 @@ def _lock_buyer(context: Context, status: StoreStatus) -> User | None:
         return lock_user(context, UUID(status.account_id or ""))
     except ValueError:
         return None
+
+
+def _lock_stored_owner(context: Context, status: StoreStatus) -> User | None:
+    user_id = context.session.scalar(
+        select(Subscription.user_id).filter_by(store=status.store, purchase_id=status.purchase_id)
+    )
+    return lock_user(context, user_id) if user_id else None
 
 
 def _schedule_check(status: StoreStatus) -> datetime | None:
