@@ -12,7 +12,7 @@ const REASONS = [
   'analytics_locked',
 ];
 const TITLES_BY_OUTCOME = {
-  cancel: 'Cancelled',
+  cancel: 'Purchase cancelled',
   fail: 'That didn’t go through',
   pend: 'Waiting for your payment',
 };

@@ -17,7 +17,7 @@ function renderPaywall({ routes, ...options } = {}) {
 const getButton = name => screen.getByRole('button', { name });
 
 test.each([
-  ['message_limit', /Keep talking to your Coach/],
+  ['message_limit', /Out of messages this week/],
   ['route_strategy_locked', /Know how to pace/],
   ['unknown_code', /See every week/],
 ])('leads with the limit %s', async (reason, expectedTitle) => {

@@ -98,7 +98,7 @@ export function TierComparison({ highlightedRowKey }) {
               {t('tiers.premium')}
             </Text>
           </View>
-          {buildComparisonRows(tiers).map((row, index) => (
+          {buildComparisonRows(tiers, highlightedRowKey).map((row, index) => (
             <ComparisonRow
               key={row.key}
               row={row}

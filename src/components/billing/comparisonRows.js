@@ -1,4 +1,5 @@
 import { daysInWeek, secondsInMinute } from 'date-fns/constants';
+import sortBy from 'lodash-es/sortBy';
 
 import { i18n } from '../../i18n';
 
@@ -27,8 +28,9 @@ function describeTier(limits, isPremium) {
 }
 
 /** Returns `{ key, free, premium }` rows. A cell is text, or whether the tier has the feature. */
-export function buildComparisonRows(tiers) {
+export function buildComparisonRows(tiers, firstRowKey) {
   const free = describeTier(tiers.free, false);
   const premium = describeTier(tiers.premium, true);
-  return Object.keys(free).map(key => ({ key, free: free[key], premium: premium[key] }));
+  const keys = sortBy(Object.keys(free), key => key !== firstRowKey);
+  return keys.map(key => ({ key, free: free[key], premium: premium[key] }));
 }
