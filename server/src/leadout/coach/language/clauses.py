@@ -3,9 +3,10 @@
 import re
 
 from leadout.coach.language.features import mask_text
-from leadout.coach.language.lexicon import build_concept_pattern
+from leadout.coach.language.lexicon import build_concept_pattern, find_concepts
 from leadout.coach.language.normalization import normalize_text
 
+MAX_CLAUSE_COUNT = 20
 BOUNDARY = re.compile(
     r"(?<=[.?!;,\n—])(?![\d.?!])|(?<= [-–] )"
     r"|(?= (?:and(?! a half)|but|so(?! (?:much|many|hard|easy|long|short|tired|far)\b)"
@@ -22,7 +23,7 @@ CONTINUATION = re.compile(
 def split_clauses(message: str) -> list[str]:
     """Return consecutive parts of message, which join to give it back."""
     clauses: list[str] = []
-    for part in BOUNDARY.split(message):
+    for part in BOUNDARY.split(message, maxsplit=MAX_CLAUSE_COUNT - 1):
         if clauses and is_continuation(part, clauses[-1]):
             clauses[-1] += part
         else:
@@ -37,8 +38,14 @@ def is_continuation(part: str, previous: str) -> bool:
         and previous_masked.count("DAY") == 1
         and re.match(r"and DAY\b(?! (?:i|can|could|needs?|should|is|make|to)\b)", masked)
     )
+    gives_travel_dates = (
+        "travel" in find_concepts(previous_masked)
+        and "DAY" not in previous_masked
+        and re.fullmatch(r"(?:from )?DAY \w+ DAY", masked)
+    )
     return bool(
         continues_date_list
+        or gives_travel_dates
         or CONTINUATION.fullmatch(masked)
         or CONTINUATION.fullmatch(previous_masked)
     )

@@ -8,6 +8,7 @@ from datetime import date, timedelta
 
 from leadout.coach.language.durations import COUNT, parse_day_count
 from leadout.coach.language.lexicon import build_concept_pattern
+from leadout.training.planner.dates import ONE_WEEK, get_monday, list_dates
 
 WEEKDAY_NAMES = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 MONTH_PREFIXES = [
@@ -24,8 +25,7 @@ MONTH_PREFIXES = [
     "nov",
     "dec",
 ]
-WEEK = timedelta(days=7)
-WEEK_OFFSETS = {"next": WEEK, "following": WEEK, "last": -WEEK, "past": -WEEK}
+WEEK_OFFSETS = {"next": ONE_WEEK, "following": ONE_WEEK, "last": -ONE_WEEK, "past": -ONE_WEEK}
 
 WEEKDAY = rf"(?P<weekday>{'|'.join(WEEKDAY_NAMES)})"
 MONTH = (
@@ -56,12 +56,8 @@ class DateMention:
     is_bare_weekday: bool
 
 
-def get_week_start(day: date) -> date:
-    return day - timedelta(days=day.weekday())
-
-
-def list_dates(first_date: date, day_count: int) -> tuple[date, ...]:
-    return tuple(first_date + timedelta(days=offset) for offset in range(day_count))
+def list_days(first_date: date, day_count: int) -> tuple[date, ...]:
+    return tuple(list_dates(first_date, first_date + timedelta(days=day_count - 1)))
 
 
 def resolve_weekday(match: re.Match[str], today: date) -> tuple[date, ...]:
@@ -70,13 +66,13 @@ def resolve_weekday(match: re.Match[str], today: date) -> tuple[date, ...]:
         return (today - timedelta(days=(today.weekday() - weekday - 1) % 7 + 1),)
     modifier = match["week_before"] or match["week_after"] or match["modifier"]
     if modifier in WEEK_OFFSETS:
-        return (get_week_start(today) + WEEK_OFFSETS[modifier] + timedelta(days=weekday),)
+        return (get_monday(today) + WEEK_OFFSETS[modifier] + timedelta(days=weekday),)
     return (today + timedelta(days=(weekday - today.weekday()) % 7),)
 
 
 def resolve_week(match: re.Match[str], today: date) -> tuple[date, ...]:
-    monday = get_week_start(today) + WEEK_OFFSETS.get(match["modifier"], timedelta())
-    dates = list_dates(monday, 7)
+    monday = get_monday(today) + WEEK_OFFSETS.get(match["modifier"], timedelta())
+    dates = list_days(monday, 7)
     return dates[5:] if match[0].endswith("weekend") else dates
 
 
@@ -114,7 +110,7 @@ def resolve_day_span(match: re.Match[str], today: date) -> tuple[date, ...]:
     if match["modifier"] == "in":
         return (today + timedelta(days=day_count),)
     is_past = match["modifier"] in {"last", "past"}
-    return list_dates(today - timedelta(days=day_count if is_past else 0), day_count + 1)
+    return list_days(today - timedelta(days=day_count if is_past else 0), day_count + 1)
 
 
 Resolver = Callable[[re.Match[str], date], tuple[date, ...]]
@@ -143,6 +139,7 @@ RESOLVERS_BY_PATTERN: dict[str, Resolver] = {
     r"(?: (?:of )?(?P<week_after>this|next|last) week\b)?": resolve_weekday,
     rf"(?:the )?(?P<modifier>next|coming|last|past|in) (?P<count>{COUNT}) (?P<unit>day|week)s?\b"
     r"(?! (?:early|earlier|late|later|sooner))": resolve_day_span,
+    r"(?<!after )(?<!after the )(?<!that )(?<!from )(?<!from the )"
     r"(?:(?P<modifier>this|next|last|the|all) )?weekend": resolve_week,
     r"(?:(?:the )?rest of )?(?P<modifier>this|next|last|past|the|my|all) "
     r"(?:whole |entire )?weeks?": resolve_week,

@@ -45,7 +45,8 @@ def ground_move(request: Request, workout_dates: set[date]) -> Request:
         # "I can do Saturday but not Sunday" keeps Saturday's own workout.
         is_skip = destination in workout_dates and not EXPLICIT_MOVE.search(masked)
         return Request(intent=Intent.SKIP, dates=(source,)) if is_skip else request
-    if destination in workout_dates and not EXPLICIT_DIRECTION.search(masked):
+    is_about_workout = not find_concepts(request.text).isdisjoint({"move", "instead", "workout"})
+    if destination in workout_dates and is_about_workout and not EXPLICIT_DIRECTION.search(masked):
         return request.model_copy(update={"dates": (destination,), "destination": source})
     if destination is None and not EXPLICIT_SOURCE.search(masked):
         return request.model_copy(update={"dates": (), "destination": source})

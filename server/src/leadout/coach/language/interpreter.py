@@ -19,7 +19,8 @@ from leadout.coach.language.spelling import Speller
 
 MIN_MESSAGE_SAFETY_SCORE = -0.4
 MIN_CLAUSE_SAFETY_SCORE = 0.1
-MAX_REQUEST_COUNT = 4
+MIN_SAFETY_WORD_COUNT = 3
+MAX_REQUEST_COUNT = 6
 
 
 class Interpreter:
@@ -45,14 +46,14 @@ class Interpreter:
         if previous and (follow_up := resolve_fragment(message.text, previous, today)):
             return [follow_up]
         requests = []
-        for segment in find_segments(message, clauses):
+        for segment in find_segments(message, clauses)[:MAX_REQUEST_COUNT]:
             request = ground_request(
                 build_request(segment, today), message.text, today, workout_dates
             )
-            previous = inherit_workout(request, previous)
-            requests.append(previous)
-        kept = [item for item in requests if not any(is_reason(item, other) for other in requests)]
-        return kept[:MAX_REQUEST_COUNT]
+            requests.append(inherit_workout(request, previous))
+            if request.dates or request.workout_kind:
+                previous = request
+        return [item for item in requests if not any(is_reason(item, other) for other in requests)]
 
     def _classify_message(self, message: str) -> list[Clause]:
         """Return the whole message as one clause, followed by its own clauses."""
@@ -67,6 +68,7 @@ class Interpreter:
 
 def has_warning_sign(message: Clause, clauses: list[Clause]) -> bool:
     """Either the rules or the classifier suffices."""
+    clauses = [clause for clause in clauses if len(clause.wording.split()) >= MIN_SAFETY_WORD_COUNT]
     return (
         find_warning_sign(message.text) is not None
         or is_classified_as_warning(message, MIN_MESSAGE_SAFETY_SCORE)

@@ -32,6 +32,7 @@ HYPOTHETICAL = re.compile(
 )
 INFORMATION_QUESTION = re.compile(
     rf"{OPENING}(?:why(?! not| do not)|what(?! about| do you say)|how(?! about)|which|who|where"
+    r"|is (?:DAY|WEEK|WEEKEND)(?! (?:ok|an option|possible|doable|better))"
     r"|do you (?:think(?! (?:we|you|i) c)|reckon|prefer|like)"
     r"|when (?:is|do|does|can|should|will|did|was)|did|does(?! DAY work)|has|was (?:it|that|my))\b"
 )
@@ -39,6 +40,8 @@ PAST_EDIT = re.compile(
     rf"(?:\b(?:i|he|she|they)|{build_concept_pattern('other_person')}) "
     rf"(?:have |had |already |just )*{build_concept_pattern('skipped')}"
     rf"|\b(?:had to|was going to|nearly|almost|thought about) {EDIT_VERB}"
+    rf"|{build_concept_pattern('skipping')}.* (?:helped|was|worked|did)\b"
+    r"|\bthanks for\b|\bgood call\b"
 )
 REQUEST_CUE = re.compile(
     rf"\b(?:can|could|would) (?:you|we)\b|\b(?:can|could) i\b|\bplease\b|(?<!to )(?<!i ){EDIT_VERB}"
@@ -46,7 +49,7 @@ REQUEST_CUE = re.compile(
 LASTING_TASTE = re.compile(rf"{OPENING}i (?:really |much |generally )?(?:like|love|prefer|enjoy)\b")
 NOT_ILL = re.compile(
     rf"\b(?:not|no longer|no|over) (?:(?:have|got|a|an|the|my|that|feeling|really) )*{ILLNESS}"
-    r"(?<!not over the cold)(?<!not over my cold)|\bsick (?:of|and tired)\b"
+    r"(?<!not over the cold)(?<!not over my cold)|\bsick (?:of|and tired)\b|\bhay fever\b"
     r"|\b(?:it is|it was|so|too|freezing|bit|very|in the) cold\b|\bcold (?:out|outside|weather)\b"
     r"|\b(?:if|when|in case|hope) i (?:do not )?(?:get|am|catch|fall|were)\b"
 )

@@ -4,10 +4,11 @@ import re
 from collections import defaultdict
 from datetime import date
 
-from leadout.coach.language.dates import WEEK, DateMention, find_date_mentions
+from leadout.coach.language.dates import DateMention, find_date_mentions
 from leadout.coach.language.durations import DAY_COUNT, parse_day_count
 from leadout.coach.language.lexicon import build_concept_pattern
 from leadout.coach.language.periods import drop_enclosing_weeks
+from leadout.training.planner.dates import ONE_WEEK
 
 WORKOUT = build_concept_pattern("workout", "workout_type")
 OBSTACLE = build_concept_pattern("unable", "not", "travel")
@@ -32,7 +33,7 @@ CUE_WEIGHTS = [
             r"(?:works?|better|free|fine|ok|good|open|suits?)\b",
             3,
         ),
-        (r"\b(?:can|could|will|us) (?:i |we )?(?:do|ride|train|go)(?: on)? @", 2),
+        (r"\b(?:can|could|will|us|like to) (?:i |we )?(?:do|ride|train|go)(?: on)? @", 2),
         (r"^ ?@ ?$", 2),
         (r"\b(?:on|for|with) @", 1),
     ]
@@ -82,7 +83,7 @@ def find_move_dates(text: str, today: date) -> tuple[date | None, date | None]:
     )
     days_earlier = (source - destination).days
     if is_bare and days_earlier > (0 if LATER.search(text) else MAX_DAYS_EARLIER):
-        destination += WEEK
+        destination += ONE_WEEK
     return source, destination
 
 

@@ -4,7 +4,7 @@ import re
 from datetime import date, timedelta
 from itertools import pairwise
 
-from leadout.coach.language.dates import DateMention, find_date_mentions, list_dates
+from leadout.coach.language.dates import DateMention, find_date_mentions, list_days
 from leadout.coach.language.durations import DAY_COUNT, parse_day_count
 
 MAX_PERIOD_DAYS = 366
@@ -36,7 +36,7 @@ def find_period(text: str, today: date) -> tuple[date, ...]:
     ]
     day_count = find_period_length(text, all_mentions)
     if day_count and len(mentions) < 2:
-        return list_dates(max(mentions[0].dates[0], today) if mentions else today, day_count)
+        return list_days(max(mentions[0].dates[0], today) if mentions else today, day_count)
     if not mentions:
         return ()
     first, last = mentions[0], mentions[-1]
@@ -69,7 +69,7 @@ def list_range(first_date: date, last: DateMention) -> tuple[date, ...]:
     day_count = (last.dates[-1] - first_date).days
     if last.is_bare_weekday:
         day_count = day_count % 7 or 7
-    return list_dates(first_date, min(day_count + 1, MAX_PERIOD_DAYS))
+    return list_days(first_date, min(day_count + 1, MAX_PERIOD_DAYS))
 
 
 def drop_enclosing_weeks(mentions: list[DateMention]) -> list[DateMention]:

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from datetime import date
 
-from leadout.coach.language.dates import WEEK, find_date_mentions
+from leadout.coach.language.dates import find_date_mentions
 from leadout.coach.language.durations import DURATION, parse_minutes
 from leadout.coach.language.lexicon import find_concepts
 from leadout.coach.language.moves import SWAP, find_move_dates, find_offset_days
@@ -16,6 +16,7 @@ from leadout.coach.language.requests import (
     Reduction,
     Request,
 )
+from leadout.training.planner.dates import ONE_WEEK
 
 DEFAULT_SHORTER_FRACTION = 2 / 3
 PAST_INTENTS = {Intent.ASK_RIDE, Intent.ASK_VOLUME, Intent.RIDE_REPORT, Intent.MISSED_REPORT}
@@ -85,7 +86,7 @@ def find_segment_dates(segment: Segment, today: date) -> tuple[date, ...]:
         return find_period(segment.text, today)
     if segment.intent in PAST_INTENTS:
         return tuple(
-            day - WEEK if mention.is_bare_weekday and day > today else day
+            day - ONE_WEEK if mention.is_bare_weekday and day > today else day
             for mention in find_date_mentions(segment.text, today)
             for day in mention.dates
         )

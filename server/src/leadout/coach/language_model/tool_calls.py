@@ -1,17 +1,17 @@
 """The Coach's tools as a language model sees them. None takes a rider or a row id."""
 
-import datetime as dt
 from typing import Annotated, Literal, get_args
 
 from pydantic import BaseModel, Field
 from pydantic.alias_generators import to_snake
 
+from leadout.coach.language.dates import list_days
 from leadout.coach.language.periods import MAX_PERIOD_DAYS
 from leadout.coach.language.requests import Intent, Reduction, Request
 from leadout.coach.language_model.client import FunctionCall
 from leadout.coach.memory import MAX_FACT_LENGTH
 from leadout.core.schemas import InputDate, InputText
-from leadout.training.planner.dates import list_dates, list_week_dates
+from leadout.training.planner.dates import list_week_dates
 
 ShortText = Annotated[InputText, Field(min_length=1, max_length=MAX_FACT_LENGTH)]
 DayCount = Annotated[int, Field(ge=1, le=MAX_PERIOD_DAYS)]
@@ -19,10 +19,6 @@ Topic = Literal[
     "workout", "reason", "week", "event", "availability", "ride", "volume", "bests", "fitness",
     "progress", "threshold", "zones", "memory",
 ]  # fmt: skip
-
-
-def list_period(first_date: dt.date, day_count: int) -> tuple[dt.date, ...]:
-    return tuple(list_dates(first_date, first_date + dt.timedelta(days=day_count - 1)))
 
 
 class ReadRiderData(BaseModel):
@@ -33,7 +29,7 @@ class ReadRiderData(BaseModel):
     day_count: DayCount = 1
 
     def build_request(self) -> Request:
-        dates = list_period(self.date, self.day_count) if self.date else ()
+        dates = list_days(self.date, self.day_count) if self.date else ()
         return Request(intent=Intent(f"ask_{self.topic}"), dates=dates)
 
 
@@ -93,7 +89,7 @@ class ProposeTimeOff(BaseModel):
     day_count: DayCount
 
     def build_request(self) -> Request:
-        return Request(intent=Intent(self.reason), dates=list_period(self.date, self.day_count))
+        return Request(intent=Intent(self.reason), dates=list_days(self.date, self.day_count))
 
 
 class SaveMemory(BaseModel):

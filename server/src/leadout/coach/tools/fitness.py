@@ -9,8 +9,8 @@ from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.schedule import format_countdown, format_goal
 from leadout.coach.wording import format_on_day, format_signed, join_sentences
 from leadout.rides.daily_fitness import get_fitness_day
-from leadout.training.planner.diff import project_race_morning
 from leadout.training.planner.draft import Draft
+from leadout.training.planner.forecast import project_race_morning
 
 TREND_DAYS = 28
 MIN_ON_TRACK_COMPLETION = 0.75
