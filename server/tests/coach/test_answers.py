@@ -4,7 +4,15 @@ from leadout.coach.knowledge.articles import load_articles
 from leadout.coach.language.classifier import EXAMPLES_DIRECTORY
 from leadout.coach.tools.knowledge import RIDER_FACTS
 from tests.support.coach import ask_coach, list_messages
-from tests.support.plans import THURSDAY, get_workout_on, list_items, read_json
+from tests.support.plans import (
+    SUNDAY,
+    THURSDAY,
+    apply_change,
+    get_workout_on,
+    list_items,
+    propose_event,
+    read_json,
+)
 from tests.support.rides import post_ride
 
 
@@ -43,6 +51,21 @@ def test_ride_answer_quotes_the_rides_numbers(rider):
     post_ride(rider, power=250)
 
     assert "1 h, Load 100" in ask_coach(rider, "How was my last ride?")["text"]
+
+
+def test_question_about_a_month_totals_its_rides(rider):
+    post_ride(rider, "2027-03-10T06:00Z", power=250)
+    post_ride(rider, "2027-03-12T06:00Z", power=250)
+
+    assert "2 rides: 2 h and Load 200" in ask_coach(rider, "How far did I ride last month?")["text"]
+
+
+def test_advice_about_a_club_ride_offers_to_ease_the_workout_before_it(rider):
+    apply_change(rider, propose_event(rider, SUNDAY, name="Club ride", kind="club", priority="C"))
+
+    reply = ask_coach(rider, "Sunday’s club ride is the hilly loop now. Should I change anything?")
+
+    assert "Make Saturday easier" in reply["options"]
 
 
 def test_answer_uses_imperial_units(create_rider):

@@ -99,7 +99,7 @@ def compute_excess_share(ride: Ride, workout: Workout) -> float:
 def describe_easy_ride(ride: Ride, workout: Workout) -> str:
     share = f"{compute_easy_share(ride) or 0:.0%}"
     if compute_excess_share(ride, workout) < MAX_EXCESS_SHARE:
-        return f"Well controlled, with {share} of the ride in zones 1 and 2."
+        return f"Well controlled: {share} of the ride in zones 1 and 2, in line with the plan."
     return (
         f"Only {share} of this easy ride was in zones 1 and 2. Hold back next time, and save it "
         "for the hard days."

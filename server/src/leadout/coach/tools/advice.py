@@ -23,7 +23,7 @@ def weigh_change(rider: RiderData, request: Request) -> Reply:
     dates = request.dates if names_workout else list_week_dates(rider.today)
     workouts = rider.find_workouts(dates, request.workout_kind)
     if not workouts:
-        return describe_day_without_workout(rider, request)
+        return weigh_event(rider, request) or describe_day_without_workout(rider, request)
     workout = next((item for item in workouts if item.is_key), workouts[0])
     form = rider.project_day(workout.date).form
     verdict = "so go easier if your legs agree" if form < TIRED_FORM else "fresh enough to ride it"
@@ -34,6 +34,23 @@ def weigh_change(rider: RiderData, request: Request) -> Reply:
         describe_injury_caution(rider),
     )
     return Reply(text, options=list_edit_options(rider, workout))
+
+
+def weigh_event(rider: RiderData, request: Request) -> Reply | None:
+    """Advise on the workout before the club ride or event on the request's day."""
+    day = request.dates[0] if request.dates else rider.today
+    events = rider.state.calendar.list_events(day)
+    earlier = [item for item in rider.upcoming_workouts if item.is_ride and item.date < day]
+    if not events or not earlier or day > rider.last_visible_date:
+        return None
+    workout = earlier[-1]
+    form, rested_form = (rider.project_day(day, removed).form for removed in ([], [workout]))
+    return Reply(
+        f"As planned, you’d start {events[0].name} with Form at {format_signed(form)}. If you "
+        f"expect a hard day, ease {format_workout_name(workout, rider.today)}. Without it "
+        f"altogether, you’d start at {format_signed(rested_form)}.",
+        options=list_edit_options(rider, workout),
+    )
 
 
 def format_importance(rider: RiderData, workout: ScheduledWorkout) -> str:

@@ -27,6 +27,8 @@ from leadout.training.workouts import format_duration
 
 
 def describe_ride(rider: RiderData, request: Request) -> Reply:
+    if not {"week", "month", "year"}.isdisjoint(request.text.split()) and len(request.dates) != 1:
+        return describe_volume(rider, request)
     rides = [ride for ride in rider.rides if not request.dates or ride.date in request.dates]
     if not rides:
         return Reply(
