@@ -66,6 +66,12 @@ def test_next_call_has_the_rest_of_the_month(premium_rider, call):
     assert start_call(premium_rider)["remainingS"] == 350
 
 
+def test_status_names_the_last_ended_call(premium_rider, call):
+    end_call(premium_rider, call)
+
+    assert get_status(premium_rider)["voice"]["lastCallId"] == call["id"]
+
+
 def test_ending_twice_charges_once(premium_rider, call):
     first = end_call(premium_rider, call, 100)
 

@@ -76,6 +76,7 @@ class VoiceAllowance(ApiModel):
     remaining_s: int
     resets_at: dt.datetime
     open_call_id: UUID | None = Field(description="A dropped call that starting again resumes.")
+    last_call_id: UUID | None = Field(description="The newest call, if it has ended.")
 
 
 class CoachStatus(ApiModel):

@@ -48,6 +48,7 @@ def get_voice_allowance(context: Context, user: User) -> VoiceAllowance:
         remaining_s=max(monthly_s - (used_s or 0), 0),
         resets_at=resets_at,
         open_call_id=latest.id if latest and latest.ended_at is None else None,
+        last_call_id=latest.id if latest and latest.ended_at else None,
     )
 
 
