@@ -11,7 +11,7 @@ const clearAccount = () => async (dispatch, getState, services) => {
   dispatch(api.util.resetApiState());
   await Promise.all([
     services.flushState(),
-    services.push.clear(),
+    services.push.clear().catch(services.crashReporter.recordError),
     clearRiderStorage(services.storage),
     ...outboxItems.map(item => deletePayload(services, item)),
   ]);

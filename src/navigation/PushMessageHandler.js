@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components';
 import { useServices } from '../ServicesContext';
-import { canInterruptRider, LINK_PREFIX, navigationRef } from './navigationRef';
+import {
+  canInterruptRider,
+  getVisibleTabName,
+  LINK_PREFIX,
+  useIsNavigationReady,
+} from './navigationRef';
 
 const MAX_TOAST_LENGTH = 110;
 
@@ -15,13 +20,14 @@ export function PushMessageHandler() {
   const { push } = useServices();
   const linkTo = useLinkTo();
   const showToast = useToast();
+  const isNavigationReady = useIsNavigationReady();
 
   const handleMessage = useEffectEvent(({ title, body, link, isPressed }) => {
     const path = link.slice(LINK_PREFIX.length);
     // The path of a tab is its name in lower case.
-    const isTabVisible = path === navigationRef.getCurrentRoute()?.name.toLowerCase();
+    const isTabVisible = path === getVisibleTabName()?.toLowerCase();
     const openLink = () => linkTo(`/${path}`);
-    if (!canInterruptRider() || isTabVisible) {
+    if (!canInterruptRider() || (isTabVisible && !isPressed)) {
       return;
     }
     if (isPressed) {
@@ -39,7 +45,11 @@ export function PushMessageHandler() {
     });
   });
 
-  useEffect(() => push.onMessage(message => handleMessage(message)), [push]);
+  // Subscribing delivers the notification that launched the app, which needs the navigator.
+  useEffect(
+    () => (isNavigationReady ? push.onMessage(message => handleMessage(message)) : undefined),
+    [isNavigationReady, push],
+  );
 
   return null;
 }

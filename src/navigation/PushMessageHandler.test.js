@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createFakePush } from '../../dev/fakes/push';
 import { renderApp } from '../../testing';
 
 const NOTICE = { title: 'New FTP', body: 'Your zones changed.', link: 'leadout://zones' };
@@ -30,4 +31,22 @@ test('shows no notice to a rider who turned notices off', async () => {
   await publishNotice({ persistedValues: { 'notices.isEnabled': false } });
 
   expect(screen.queryByText(/Your zones changed/)).not.toBeOnTheScreen();
+});
+
+test('shows no notice about the tab on screen', async () => {
+  const { services } = await renderApp();
+
+  await act(async () => services.push.emitMessage({ ...NOTICE, link: 'leadout://plan' }));
+
+  expect(screen.queryByText(/Your zones changed/)).not.toBeOnTheScreen();
+});
+
+test('opens the screen of the notification that launched the app', async () => {
+  const onMessage = listener => void listener({ ...NOTICE, isPressed: true });
+
+  const { getCurrentRoute } = await renderApp({
+    services: { push: { ...createFakePush(), onMessage } },
+  });
+
+  expect(getCurrentRoute().name).toBe('Zones');
 });
