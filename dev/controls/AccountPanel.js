@@ -1,16 +1,17 @@
 import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import { useDevApp } from './DevAppContext';
 import { ControlButton, ControlRow, ControlValue, Panel } from './parts';
 
-const POLL_INTERVAL_MS = 1500;
+const RETRY_INTERVAL_MS = 1500;
 const TIER_LABELS = { free: 'Free', premium: 'Premium' };
 
-/** Returns the response of a dev route. It retries until the API, which starts last, answers. */
-function useDevResource(url, { isPolled = false } = {}) {
+/** Returns the response of a dev route. It retries until the route answers. */
+function useDevResource(url) {
   const { devServer } = useDevApp();
   const [data, setData] = useState(null);
-  const shouldFetch = isPolled || data === null;
+  const shouldFetch = data === null;
 
   useEffect(() => {
     if (!shouldFetch) {
@@ -21,7 +22,7 @@ function useDevResource(url, { isPolled = false } = {}) {
         response => setData(response.data),
         () => setData(null),
       );
-    const interval = setInterval(fetchData, POLL_INTERVAL_MS);
+    const interval = setInterval(fetchData, RETRY_INTERVAL_MS);
     fetchData();
     return () => clearInterval(interval);
   }, [devServer, shouldFetch, url]);
@@ -53,12 +54,26 @@ function DemoRiderRows() {
   ));
 }
 
+function selectCodeRequestId(state) {
+  return Object.values(state.api.mutations).findLast(
+    ({ endpointName, status }) => endpointName === 'requestCode' && status !== 'pending',
+  )?.requestId;
+}
+
+function LatestMail() {
+  const mail = useDevResource('/dev/mail');
+
+  return mail && `${mail.code} for ${mail.to}`;
+}
+
 function SignInCodeRow() {
-  const mail = useDevResource('/dev/mail', { isPolled: true });
+  const requestId = useSelector(selectCodeRequestId);
 
   return (
-    <ControlRow label="Latest code">
-      <ControlValue>{mail ? `${mail.code} for ${mail.to}` : 'No email yet'}</ControlValue>
+    <ControlRow label="Sign-in code">
+      <ControlValue>
+        {requestId ? <LatestMail key={requestId} /> : 'Enter any email in the app'}
+      </ControlValue>
     </ControlRow>
   );
 }

@@ -132,3 +132,19 @@ test('outbox', async ({ page, app, server, capture }) => {
   await pressButton(page, 'Sign out');
   await capture('you-sign-out');
 });
+
+test('notice and crash', async ({ app, server, capture }) => {
+  await app.open(await server.createRider(), '/you');
+  await app.control(({ push }) =>
+    push.emitMessage({
+      title: 'Your Coach',
+      body: 'That was your best 20 minutes yet: 272 W.',
+      link: 'leadout://coach',
+    }),
+  );
+  await capture('notice');
+  await app.restart();
+  // The screen throws without its parameters.
+  await app.navigate('WorkoutDetail');
+  await capture('crash');
+});

@@ -7,10 +7,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../components';
 import { ConnectionsBadge } from '../../components/connections/ConnectionsBadge';
+import { useListThresholdTestsQuery } from '../../data/player';
+import { formatDuration } from '../../format';
 
 export function TrainingGroup() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
+  const { data: tests } = useListThresholdTestsQuery();
+
+  const heartRateTest = tests?.items.find(test => test.testKind === 'threshold_hr');
 
   return (
     <ListGroup title={t('you.training')}>
@@ -22,6 +27,7 @@ export function TrainingGroup() {
       <ListRow
         icon={HeartPulse}
         title={t('you.heartRateTest')}
+        value={heartRateTest && formatDuration(heartRateTest.durationS)}
         onPress={() => navigation.navigate('Player', { testKind: 'threshold_hr' })}
       />
       <ListRow
