@@ -1,5 +1,8 @@
 """API entry point: `uvicorn --factory leadout.main:create_production_app`."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 import anyio
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -8,9 +11,16 @@ from fastapi.middleware.gzip import GZipMiddleware
 from leadout.core.discovery import import_modules
 from leadout.core.logs import configure_logging
 from leadout.core.services import Services, create_services
+from leadout.rides.files.decoder_pool import run_decoder_pool
 from leadout.routes.http.error_handlers import add_error_handlers
 from leadout.routes.http.middleware import BodyLimitErrorMiddleware, RequestLogMiddleware
 from leadout.settings import Settings
+
+
+@asynccontextmanager
+async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+    with run_decoder_pool():
+        yield
 
 
 def create_app(services: Services) -> FastAPI:
@@ -21,6 +31,7 @@ def create_app(services: Services) -> FastAPI:
         # The interactive pages load their scripts from a third party.
         docs_url=None,
         redoc_url=None,
+        lifespan=run_lifespan,
     )
     app.state.services = services
     app.state.transaction_semaphore = anyio.Semaphore(services.settings.database_pool_size)

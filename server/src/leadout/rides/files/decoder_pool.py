@@ -3,7 +3,9 @@
 import multiprocessing
 import os
 import signal
+from collections.abc import Iterator
 from concurrent.futures import BrokenExecutor, ProcessPoolExecutor
+from contextlib import contextmanager
 from functools import cache
 from threading import Thread
 
@@ -12,6 +14,18 @@ from leadout.rides.activity import Activity
 from leadout.rides.files.reader import read_activity
 
 DECODER_PROCESS_COUNT = 2
+
+
+@contextmanager
+def run_decoder_pool() -> Iterator[None]:
+    """Start the processes now, so that the first upload does not wait for their imports."""
+    for _ in range(DECODER_PROCESS_COUNT):
+        _get_pool().submit(os.getpid)
+    try:
+        yield
+    finally:
+        _get_pool().shutdown(cancel_futures=True)
+        _get_pool.cache_clear()
 
 
 def read_activity_in_pool(content: bytes) -> Activity:
@@ -30,7 +44,7 @@ def _get_pool() -> ProcessPoolExecutor:
 
 
 def _bind_to_parent() -> None:
-    """Make the child exit with its parent, which skips the pool's shutdown on a signal."""
+    """Leave Ctrl-C to the parent, and exit if the parent is killed before the pool's shutdown."""
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     Thread(target=_exit_after_parent, daemon=True).start()
 
