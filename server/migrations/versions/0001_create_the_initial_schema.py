@@ -78,6 +78,7 @@ def upgrade() -> None:
         ),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("sign_up_date", sa.Date(), nullable=False),
+        sa.Column("seed_fitness", sa.Double(), nullable=False),
         sa.Column("disclaimer_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("weight_kg", sa.Double(), nullable=True),
         sa.Column("ftp_w", sa.Double(), nullable=True),
@@ -776,6 +777,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("zone_times_s", sa.ARRAY(sa.Integer()), nullable=True),
+        sa.Column("needs_rescoring", sa.Boolean(), nullable=False),
         sa.Column(
             "source",
             sa.Enum(
@@ -806,6 +808,13 @@ def upgrade() -> None:
             ["workout_id"], ["workouts.id"], name=op.f("fk_rides_workout_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_rides")),
+    )
+    op.create_index(
+        op.f("ix_rides_user_id"),
+        "rides",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("needs_rescoring"),
     )
     op.create_index(op.f("ix_rides_user_id_date"), "rides", ["user_id", "date"], unique=False)
     op.create_index(
@@ -1122,6 +1131,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rides_workout_id"), table_name="rides")
     op.drop_index(op.f("ix_rides_user_id_start_at"), table_name="rides")
     op.drop_index(op.f("ix_rides_user_id_date"), table_name="rides")
+    op.drop_index(
+        op.f("ix_rides_user_id"), table_name="rides", postgresql_where=sa.text("needs_rescoring")
+    )
     op.drop_table("rides")
     op.drop_index(op.f("ix_workouts_user_id_date"), table_name="workouts")
     op.drop_index(op.f("ix_workouts_plan_id"), table_name="workouts")

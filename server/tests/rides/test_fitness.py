@@ -104,3 +104,19 @@ def test_seed_gives_way_when_earlier_rides_give_a_higher_fitness(create_rider):
     post_rides(rider, days_ago=range(1, 8))
 
     assert get_history(rider)[-1]["fitness"] == approx(14.99, abs=0.01)
+
+
+@pytest.mark.parametrize("change", [{"recentWeeklyHours": 14}, {"preferredTargetMode": "rpe"}])
+def test_profile_change_after_the_sign_up_date_leaves_fitness_unchanged(rider, clock, change):
+    clock.advance_time(days=1)
+    expected_history = get_history(rider)
+
+    rider.put("/me", json=change).raise_for_status()
+
+    assert get_history(rider) == expected_history
+
+
+def test_weekly_hours_corrected_on_the_sign_up_date_change_the_seed(rider):
+    rider.put("/me", json={"recentWeeklyHours": 14})
+
+    assert get_history(rider)[-1]["fitness"] == 100

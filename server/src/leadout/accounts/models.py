@@ -48,6 +48,8 @@ class User(UuidPrimaryKey, Base):
     time_zone: Mapped[str] = mapped_column(default="UTC")
     # The local date on which onboarding was completed.
     sign_up_date: Mapped[date]
+    # The Fitness that the rider's weekly hours and target mode implied on sign_up_date.
+    seed_fitness: Mapped[float] = mapped_column(default=0)
     disclaimer_at: Mapped[datetime | None]
 
     # The current values. ThresholdEntry holds their history.

@@ -24,7 +24,7 @@ from leadout.training.ride_charts import (
     compute_bucket_means,
     compute_bucket_peaks,
 )
-from leadout.training.ride_metrics import ScoredChannel, select_scored_channel
+from leadout.training.ride_metrics import ScoredChannel, compute_zone_times, select_scored_channel
 from leadout.training.ride_streams import RideStreams, Series
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts.steps import Step
@@ -42,8 +42,8 @@ def analyze_ride(ride: Ride, planned_steps: Sequence[Step]) -> RideAnalysis:
         effort_chart=_select_effort_chart(ride, streams, channel),
         channel_charts=_list_channel_charts(streams),
         best_efforts=_list_best_efforts(ride, streams),
-        zone_mode=ride.zone_mode,
-        zone_times_s=ride.zone_times_s or [],
+        zone_mode=channel.mode if channel else None,
+        zone_times_s=compute_zone_times(channel) if channel else [],
         intervals=compare_intervals(channel, planned_steps) if channel else [],
     )
 

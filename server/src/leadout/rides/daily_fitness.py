@@ -8,7 +8,7 @@ from sqlalchemy import delete, func, insert, select
 from leadout.accounts.models import User
 from leadout.core.context import Context
 from leadout.rides.models import DailyFitness, Ride
-from leadout.training.fitness import FitnessDay, estimate_fitness
+from leadout.training.fitness import FitnessDay
 from leadout.training.fitness_history import (
     BEFORE_FIRST_RIDE,
     SEED_LOOKBACK,
@@ -68,7 +68,7 @@ def recompute_fitness(context: Context, user: User, start_date: date) -> None:
 
 
 def _find_seed(context: Context, user: User) -> Seed | None:
-    seed = Seed(user.sign_up_date, estimate_fitness(user.recent_weekly_hours, user.target_mode))
+    seed = Seed(user.sign_up_date, user.seed_fitness)
     # A ride that is still unscored says nothing about Fitness, so it does not cover its week.
     ride_dates = context.session.scalars(
         select(Ride.date).where(

@@ -11,6 +11,7 @@ from sqlalchemy import (
     Integer,
     PrimaryKeyConstraint,
     UniqueConstraint,
+    text,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -45,7 +46,11 @@ class RecordingColumns:
 
 class Ride(UuidPrimaryKey, UserOwned, RecordingColumns, Base):
     __tablename__ = "rides"
-    __table_args__ = (Index(None, "user_id", "date"), Index(None, "user_id", "start_at"))
+    __table_args__ = (
+        Index(None, "user_id", "date"),
+        Index(None, "user_id", "start_at"),
+        Index(None, "user_id", postgresql_where=text("needs_rescoring")),
+    )
 
     # The rider's zone at import, so that the local date and time never change.
     time_zone: Mapped[str]
@@ -82,6 +87,8 @@ class Ride(UuidPrimaryKey, UserOwned, RecordingColumns, Base):
     load_source: Mapped[TargetMode]
     zone_mode: Mapped[TargetMode | None]
     zone_times_s: Mapped[list[int] | None] = mapped_column(ARRAY(Integer))
+    # The zones and fatigued_power_curve predate the thresholds, until rides.rescoring runs.
+    needs_rescoring: Mapped[bool] = mapped_column(default=False)
 
     recordings: Mapped[list["RideRecording"]] = relationship(
         back_populates="ride",

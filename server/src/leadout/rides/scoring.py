@@ -28,13 +28,25 @@ def refresh_ride(ride: Ride) -> None:
 
 def apply_thresholds(ride: Ride, streams: RideStreams) -> None:
     """Recompute the columns that depend on the ride's FTP, threshold HR or weight."""
-    _set_score(ride)
+    score_ride(ride)
     _set_zone_times(ride, streams)
     ride.fatigued_power_curve = (
         compute_fatigued_power_curve(streams, ride.weight_kg)
         if ride.power_curve and ride.weight_kg
         else []
     )
+    ride.needs_rescoring = False
+
+
+def score_ride(ride: Ride) -> None:
+    score = compute_ride_score(
+        ride.duration_s,
+        ride.thresholds,
+        weighted_power=ride.weighted_power,
+        avg_hr=ride.avg_hr,
+        rpe=ride.rpe,
+    )
+    ride.load, ride.load_source, ride.intensity = score.load, score.load_source, score.intensity
 
 
 def _copy_best_recording(ride: Ride) -> None:
@@ -44,17 +56,6 @@ def _copy_best_recording(ride: Ride) -> None:
     ride.date = ride.local_start_at.date()
     names = [ride.custom_name, *(recording.name for recording in recordings)]
     ride.name = next(filter(None, names), None)
-
-
-def _set_score(ride: Ride) -> None:
-    score = compute_ride_score(
-        ride.duration_s,
-        ride.thresholds,
-        weighted_power=ride.weighted_power,
-        avg_hr=ride.avg_hr,
-        rpe=ride.rpe,
-    )
-    ride.load, ride.load_source, ride.intensity = score.load, score.load_source, score.intensity
 
 
 def _set_zone_times(ride: Ride, streams: RideStreams) -> None:

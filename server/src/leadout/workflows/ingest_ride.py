@@ -14,16 +14,9 @@ from leadout.workflows.remove_rides import delete_rides
 
 
 def ingest_ride(
-    context: Context,
-    user: User,
-    recording_input: RecordingInput,
-    *,
-    is_history: bool = False,
-    workout_id: UUID | None = None,
+    context: Context, user: User, recording_input: RecordingInput, workout_id: UUID | None = None
 ) -> Ride:
-    """workout_id names the workout that the player ran. History gets no Coach review."""
-    if is_history:
-        return ingest_history(context, user, [recording_input])[0]
+    """workout_id names the workout that the player ran."""
     stored = store_ride(context, user, recording_input)
     recompute_history(context, user, stored.first_changed_date)
     adapt_to_ride(context, user, stored.ride, workout_id)
@@ -35,6 +28,7 @@ def ingest_ride(
 def ingest_history(
     context: Context, user: User, recording_inputs: list[RecordingInput]
 ) -> list[Ride]:
+    """Store earlier rides, which get no Coach review."""
     stored_rides = [store_ride(context, user, recording) for recording in recording_inputs]
     return apply_history(context, user, stored_rides)
 
