@@ -4,6 +4,8 @@ import { findBestLanguageTag } from 'react-native-localize';
 import { PERMISSIONS, requestMultiple, RESULTS } from 'react-native-permissions';
 import { VoiceErrorCode, VoiceEvent, VoiceKit, VoiceMode } from 'react-native-voicekit';
 
+// On iOS, cancelled speech and cancelled recognition both release the audio session late.
+const START_DELAY_MS = 300;
 const SILENCE_TIMEOUT_MS = 1500;
 const DEFAULT_LOCALE = 'en-US';
 const LOCALES = [DEFAULT_LOCALE, 'en-AU', 'en-CA', 'en-GB', 'en-IE', 'en-IN', 'en-NZ', 'en-ZA'];
@@ -42,16 +44,20 @@ async function recognizeUtterance(onPartialText) {
       text || isSilenceError(error) ? finishUtterance() : failUtterance(error),
   });
 
-  listeners.forEach(([event, listener]) => VoiceKit.addListener(event, listener));
+  const startTimer = setTimeout(() => {
+    const locale = findBestLanguageTag(LOCALES)?.languageTag ?? DEFAULT_LOCALE;
+    listeners.forEach(([event, listener]) => VoiceKit.addListener(event, listener));
+    VoiceKit.startListening({ locale, mode: VoiceMode.Continuous }).catch(failUtterance);
+  }, START_DELAY_MS);
+
   try {
     await new Promise((resolve, reject) => {
       finishUtterance = resolve;
       failUtterance = reject;
-      const locale = findBestLanguageTag(LOCALES)?.languageTag ?? DEFAULT_LOCALE;
-      VoiceKit.startListening({ locale, mode: VoiceMode.Continuous }).catch(reject);
     });
     return text;
   } finally {
+    clearTimeout(startTimer);
     finishAfterPause.cancel();
     listeners.forEach(([event, listener]) => VoiceKit.removeListener(event, listener));
     await VoiceKit.stopListening();

@@ -1,0 +1,177 @@
+import {
+  createCoachDriver,
+  postMessage,
+  spendMessageQuota,
+  spendVoiceTime,
+} from './createCoachDriver.mjs';
+import { expect, test as baseTest } from './fixtures.mjs';
+
+const HOUR_S = 3600;
+const THURSDAY_AVAILABILITY = [0, 60, 0, 60, 0, 90, 0].map((maxMinutes, weekday) => ({
+  weekday,
+  maxMinutes,
+}));
+
+const test = baseTest.extend({
+  coach: ({ page, app, server }, use) => use(createCoachDriver({ page, app, server })),
+});
+
+async function getNewestMessage(rider) {
+  return (await rider.get('/coach/messages')).items[0];
+}
+
+test('the sixth free message opens the Paywall and is not sent', async ({ app, server, coach }) => {
+  const rider = await server.createRider();
+  await spendMessageQuota(rider);
+  const thread = await rider.get('/coach/messages');
+  await app.open(rider, '/coach');
+
+  await coach.sendMessage('What should I eat on a long ride?');
+
+  await expect(coach.getButton('Start Premium')).toBeVisible();
+  await coach.getButton('Close').click();
+  await expect(coach.composer).toHaveValue('What should I eat on a long ride?');
+  expect(await rider.get('/coach/messages')).toEqual(thread);
+});
+
+test('an emergency is answered with the quota spent', async ({ page, app, server, coach }) => {
+  const rider = await server.createRider();
+  await spendMessageQuota(rider);
+  await app.open(rider, '/coach');
+
+  await coach.sendMessage('I got chest pain on the climb today');
+
+  await expect(page.getByText(/see a doctor or call emergency services/)).toBeVisible();
+});
+
+test('declining to skip Thursday leaves the workout unchanged', async ({ page, app, coach }) => {
+  const rider = await coach.createRiderWithPlan({ availability: THURSDAY_AVAILABILITY });
+  const workouts = await rider.get('/workouts');
+  await app.open(rider, '/coach');
+  await coach.sendMessage('Skip Thursday');
+
+  await coach.getButton('Decline').click();
+
+  await expect(page.getByText('Declined')).toBeVisible();
+  expect((await getNewestMessage(rider)).proposedChange).toMatchObject({
+    kind: 'skip',
+    state: 'declined',
+  });
+  expect(await rider.get('/workouts')).toEqual(workouts);
+});
+
+test('an accepted skip changes the plan until it is undone', async ({ page, app, coach }) => {
+  const rider = await coach.createRiderWithPlan({ availability: THURSDAY_AVAILABILITY });
+  const { reply } = await postMessage(rider, 'Skip Thursday');
+  const workoutUrl = `/workouts/${reply.proposedChange.diff.items[0].before.id}`;
+  await app.open(rider, '/coach');
+
+  await coach.getButton('Accept').click();
+  await expect(page.getByText('Applied')).toBeVisible();
+  expect((await rider.get(workoutUrl)).status).toBe('skipped');
+
+  await coach.getButton('Undo').click();
+  await expect(page.getByText('Undone')).toBeVisible();
+  expect((await rider.get(workoutUrl)).status).toBe('planned');
+});
+
+test('a message written offline survives a restart and is sent once', async ({
+  page,
+  app,
+  server,
+  coach,
+}) => {
+  const rider = await server.createRider();
+  await app.open(rider, '/coach');
+  await expect(coach.composer).toBeVisible();
+  await app.setOffline(true);
+  await coach.sendMessage('How fresh am I?');
+  await expect(page.getByText('Waiting to send')).toBeVisible();
+
+  await app.restart();
+  await page.getByRole('tab', { name: 'Coach' }).click();
+  await app.setOffline(false);
+
+  await expect(page.getByText('4 of 5 messages left this week')).toBeVisible();
+  expect((await rider.get('/coach/messages')).items).toHaveLength(2);
+});
+
+test('a note saved in the chat can be deleted in Memory', async ({ page, app, server, coach }) => {
+  const rider = await server.createRider();
+  await app.open(rider, '/coach');
+  await coach.sendMessage('My left knee aches on long climbs');
+
+  await coach.getButton('Injury saved to Memory').click();
+  await coach.getButton(/^Delete “/).click();
+  await coach.getButton('Delete').click();
+
+  await expect(page.getByText('Nothing to remember yet.')).toBeVisible();
+  expect((await rider.get('/memory')).items).toEqual([]);
+});
+
+test('a live message marks the Coach tab until it is opened', async ({ page, app, server }) => {
+  const rider = await server.createRider({ tier: 'premium' });
+  await rider.post('/voice/start');
+  await app.open(rider, '/you');
+
+  // The job closes the abandoned call and posts its recap.
+  await server.setClockOffset(HOUR_S);
+  await server.runJobs();
+  await page.getByRole('tab', { name: /^Coach.+/ }).click();
+
+  await expect(page.getByText('Call recap')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Coach', exact: true })).toBeVisible();
+});
+
+test('a change proposed in a call is confirmed in its recap', async ({ page, coach }) => {
+  const rider = await coach.createRiderWithPlan({
+    tier: 'premium',
+    availability: THURSDAY_AVAILABILITY,
+  });
+  await coach.startCall(rider);
+  await coach.sayText('Skip Thursday');
+  await expect(page.getByText('You’ll confirm this after the call')).toBeVisible();
+
+  await coach.getButton('End call').click();
+  await coach.getButton('Accept').click();
+
+  await expect(coach.getButton('Undo')).toBeVisible();
+  const { items: workouts } = await rider.get('/workouts');
+  expect(workouts.filter(workout => workout.status === 'skipped')).toHaveLength(1);
+});
+
+test('a dropped call resumes with its used seconds', async ({ page, app, server, coach }) => {
+  await coach.startCall(await server.createRider({ tier: 'premium' }));
+  await expect(page.getByRole('timer')).toContainText(/9:5[0-7]/);
+
+  await app.setOffline(true);
+  await expect(page.getByText('The call dropped.')).toBeVisible();
+  await app.setOffline(false);
+  await coach.getButton('Resume call').click();
+
+  await expect(page.getByText('Welcome back. Where were we?')).toBeVisible();
+  expect(await page.getByRole('timer').innerText()).not.toMatch(/^(10:00|9:59)/);
+});
+
+test('a call ends at 0:00', async ({ page, server, coach }) => {
+  const rider = await server.createRider({ tier: 'premium' });
+  await spendVoiceTime(rider, 597);
+
+  await coach.startCall(rider);
+
+  await expect(page.getByText(/That’s our time for/)).toBeVisible();
+});
+
+test('a call is refused after 600 s until the next month', async ({ page, app, server, coach }) => {
+  const rider = await server.createRider({ tier: 'premium' });
+  await spendVoiceTime(rider);
+  await app.open(rider, '/voice-call');
+
+  await expect(page.getByText('You’ve used this month’s call.')).toBeVisible();
+  await expect(rider.post('/voice/start')).rejects.toThrow('voice_used');
+
+  const { voice } = await rider.get('/coach/status');
+  await server.setClockOffset(Math.ceil((Date.parse(voice.resetsAt) - Date.now()) / 1000));
+  await coach.startCall(await server.signIn(rider.email));
+  await expect(page.getByText('Call with your Coach')).toBeVisible();
+});
