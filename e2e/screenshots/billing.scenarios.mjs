@@ -3,7 +3,6 @@ import { expect, test } from './fixtures.mjs';
 
 const REASONS = [
   'plan_limit',
-  'adjustments_locked',
   'message_limit',
   'history_locked',
   'voice_locked',

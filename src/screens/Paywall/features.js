@@ -1,12 +1,10 @@
 import times from 'lodash-es/times';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Zap from 'lucide-react-native/icons/zap';
 
 const SEASON = [0.84, 0.55, 0.88, 0.9, 0.93, 0.64, 1, 0.98, 0.7, 0.33];
 const TWO_SEASONS = [0.6, 0.72, 0.84, 0.56, 0.28, 0.66, 0.76, 0.5, 0.9, 1, 0.68, 0.33];
-const EASED_WEEK = [0.62, 1, 0.24, 0.5, 0.3, 0.72, 0.52];
 const CONVERSATION = [0.3, 0.52, 0.36, 0.6, 0.42, 0.7, 0.5, 0.8, 0.56, 0.9, 0.62, 1, 0.66];
 const INTERVALS = [0.3, 0.4, 0.5, 0.94, 0.96, 0.34, 1, 0.96, 0.34, 0.92, 0.88, 0.44, 0.32];
 const WAVEFORM = [
@@ -24,7 +22,6 @@ const POWER_CURVE = times(16, index => 0.3 + 0.7 / (1 + index * 0.45));
 const FEATURES = {
   workout_locked: { rowKey: 'workouts', chart: { heights: SEASON, freeCount: 2, icon: Flag } },
   plan_limit: { rowKey: 'plans', chart: { heights: TWO_SEASONS, freeCount: 5, icon: Flag } },
-  adjustments_locked: { rowKey: 'repairs', chart: { heights: EASED_WEEK, icon: Sparkles } },
   message_limit: {
     rowKey: 'messages',
     chart: { heights: CONVERSATION, freeCount: 5, icon: MessageCircle },

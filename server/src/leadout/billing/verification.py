@@ -1,13 +1,18 @@
 """Asks the stores about a purchase: when a rider presents it, on a notification, and regularly."""
 
-from leadout.accounts.models import User
+from leadout.accounts.tokens import authenticate_token
 from leadout.billing.app_store import AppStoreClient
 from leadout.billing.google_play import GooglePlayClient
 from leadout.billing.models import Store
 from leadout.billing.schemas import PlayNotification, PurchaseRequest
-from leadout.billing.store_client import InvalidPurchaseError, StoreClient, StoreUnavailableError
+from leadout.billing.store_client import (
+    InvalidPurchaseError,
+    StoreClient,
+    StoreStatus,
+    StoreUnavailableError,
+)
 from leadout.billing.subscriptions import expire_subscription, record_status
-from leadout.core.context import Context, open_context
+from leadout.core.context import open_context
 from leadout.core.rate_limits import enforce_rate_limit
 from leadout.core.services import Services
 
@@ -15,11 +20,16 @@ MAX_VERIFICATIONS_PER_HOUR = 30
 GOOGLE_PLAY_WEBHOOK_PATH = "/webhooks/google-play"
 
 
-def verify_purchase(context: Context, user: User, purchase: PurchaseRequest) -> None:
-    enforce_rate_limit(context, f"purchase:{user.id}", MAX_VERIFICATIONS_PER_HOUR, window_s=3600)
-    client = _create_client(context.services, purchase.store)
-    status = client.fetch_status(client.get_purchase_id(purchase.purchase_token))
-    record_status(context, status, claimant=user)
+def fetch_purchase_status(
+    services: Services, access_token: str, purchase: PurchaseRequest
+) -> StoreStatus:
+    with open_context(services) as context:
+        user = authenticate_token(context, access_token, should_lock=False)
+        enforce_rate_limit(
+            context, f"purchase:{user.id}", MAX_VERIFICATIONS_PER_HOUR, window_s=3600
+        )
+    client = _create_client(services, purchase.store)
+    return client.fetch_status(client.get_purchase_id(purchase.purchase_token))
 
 
 def receive_app_store_notification(services: Services, signed_payload: str) -> None:

@@ -1,3 +1,7 @@
+from typing import Annotated
+
+from fastapi import Depends
+
 from leadout.billing import verification
 from leadout.billing.limits import LIMITS_BY_TIER
 from leadout.billing.schemas import (
@@ -7,7 +11,8 @@ from leadout.billing.schemas import (
     PurchaseRequest,
     TiersResponse,
 )
-from leadout.billing.subscriptions import describe_entitlement
+from leadout.billing.store_client import StoreStatus
+from leadout.billing.subscriptions import describe_entitlement, record_status
 from leadout.routes.http import AppServices, CurrentUser, RequestContext, create_router
 from leadout.routes.http.authentication import BearerToken
 
@@ -24,12 +29,21 @@ def get_entitlement(context: RequestContext, user: CurrentUser) -> EntitlementRe
     return describe_entitlement(context, user)
 
 
+def fetch_purchase_status(
+    services: AppServices, token: BearerToken, body: PurchaseRequest
+) -> StoreStatus:
+    return verification.fetch_purchase_status(services, token, body)
+
+
+# status precedes context, so that a slow store holds neither a connection nor the rider's lock.
 @router.post("/purchases")
 def verify_purchase(
-    context: RequestContext, user: CurrentUser, body: PurchaseRequest
+    status: Annotated[StoreStatus, Depends(fetch_purchase_status)],
+    context: RequestContext,
+    user: CurrentUser,
 ) -> EntitlementResponse:
     """Verify a new or restored purchase with its store, and bind it to the rider."""
-    verification.verify_purchase(context, user, body)
+    record_status(context, status, claimant=user)
     return describe_entitlement(context, user)
 
 
