@@ -25,7 +25,7 @@ CHUNK_BYTES = 4 * MEGABYTE
 MAX_CONCURRENT_IMPORT_COUNT = 3
 MAX_LISTED_ARCHIVE_COUNT = 20
 FILE_PAGE_SIZE = 50
-STALL_TIMEOUT = timedelta(minutes=10)
+STALL_TIMEOUT = timedelta(minutes=3)
 
 
 def create_archive(context: Context, user: User, name: str | None, file: IO[bytes]) -> RideArchive:

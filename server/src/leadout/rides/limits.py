@@ -28,3 +28,5 @@ MAX_ARCHIVE_BYTES = 4 * GIGABYTE
 MAX_ARCHIVE_CONTENT_BYTES = 30 * GIGABYTE
 MAX_ARCHIVE_FILE_COUNT = 200_000
 MAX_ARCHIVE_DEPTH = 3
+# TCX, the most repetitive format, compresses about 20 to 1, and a zip bomb about 1,000 to 1.
+MAX_COMPRESSION_RATIO = 100

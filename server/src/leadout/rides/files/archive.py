@@ -27,6 +27,7 @@ from leadout.rides.limits import (
     MAX_ARCHIVE_CONTENT_BYTES,
     MAX_ARCHIVE_DEPTH,
     MAX_ARCHIVE_FILE_COUNT,
+    MAX_COMPRESSION_RATIO,
     MAX_FILE_BYTES,
     MAX_FILE_MB,
 )
@@ -60,7 +61,8 @@ class ArchiveEntry:
 class ArchiveBudget:
     """Counts members across nested zips. zipfile never reads past a member's declared size."""
 
-    def __init__(self) -> None:
+    def __init__(self, file: IO[bytes]) -> None:
+        self._archive_bytes = file.seek(0, io.SEEK_END)
         self._file_count = 0
         self._content_bytes = 0
 
@@ -71,6 +73,8 @@ class ArchiveBudget:
             raise ArchiveLimitError(f"more than {MAX_ARCHIVE_FILE_COUNT:,} files")
         if self._content_bytes > MAX_ARCHIVE_CONTENT_BYTES:
             raise ArchiveLimitError(f"more than {MAX_ARCHIVE_CONTENT_BYTES // GIGABYTE} GB")
+        if self._content_bytes > max(self._archive_bytes * MAX_COMPRESSION_RATIO, MAX_FILE_BYTES):
+            raise ArchiveLimitError(f"more than {MAX_COMPRESSION_RATIO} times its own size")
         if any(member.file_size > MAX_ARCHIVE_BYTES for member in members):
             raise ArchiveLimitError(f"a file of more than {MAX_ARCHIVE_BYTES // GIGABYTE} GB")
 
@@ -84,19 +88,20 @@ def check_archive(file: IO[bytes]) -> None:
     if not is_zip(file.read(len(ZIP_SIGNATURES[0]))):
         raise UnsupportedFileError("zip")
     with _open_zip(file) as archive:
-        if not _list_members(archive, ArchiveBudget()):
+        if not _list_members(archive, ArchiveBudget(file)):
             raise EmptyArchiveError
 
 
 def iterate_entries(file: IO[bytes]) -> Iterator[ArchiveEntry]:
     """Yield every ride file, in the same order on every call."""
-    return _walk_zip(file, ArchiveBudget(), depth=1)
+    return _walk_zip(file, ArchiveBudget(file), depth=1)
 
 
 def read_only_entry(content: bytes) -> bytes:
     """Return the one ride file of a zip, which is how Garmin Connect exports an original."""
-    with _open_zip(io.BytesIO(content)) as archive:
-        members = _list_members(archive, ArchiveBudget())
+    file = io.BytesIO(content)
+    with _open_zip(file) as archive:
+        members = _list_members(archive, ArchiveBudget(file))
         if not members:
             raise EmptyArchiveError
         if len(members) > 1 or _is_nested_zip(members[0]):
