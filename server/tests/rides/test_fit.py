@@ -127,6 +127,11 @@ def test_one_flipped_bit_is_detected():
         read_activity(bytes(content))
 
 
+def test_header_of_an_unknown_size_is_refused():
+    with pytest.raises(errors.RideFileError):
+        read_activity(bytes([30]) + build_fit()[1:])
+
+
 @pytest.mark.parametrize("sport", ["running", "swimming", "motorcycling", "rowing"])
 def test_other_sport_is_refused_by_name(sport):
     with pytest.raises(errors.NotCyclingError, match=sport):
