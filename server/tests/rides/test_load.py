@@ -80,3 +80,13 @@ def test_first_threshold_hr_adds_earlier_rides_to_fitness(create_rider):
     rider.put("/me", json={"thrHr": 160})
 
     assert rider.get("/fitness").json()["history"][-1]["fitness"] == approx(1.99, abs=0.01)
+
+
+def test_heart_rate_scores_a_ride_whose_power_meter_stopped_early(rider):
+    ride = post_ride(rider, power=[400] * 120, heart_rate=144)
+
+    assert (ride["load"], ride["loadSource"]) == (81, "hr")
+
+
+def test_power_sampled_every_ten_seconds_scores_the_ride(rider):
+    assert post_ride(rider, power=[250, *[None] * 9] * 360, heart_rate=144)["load"] == 100

@@ -16,6 +16,8 @@ VARIANTS = {
     "byte-order mark": lambda content: codecs.BOM_UTF8 + content,
     "leading whitespace": lambda content: b"  \r\n" + content,
     "byte-order mark and whitespace": lambda content: codecs.BOM_UTF8 + b"   " + content,
+    "trailing NULs": lambda content: content + bytes(512),
+    "undeclared prefix": lambda content: re.sub(rb"(power|Watts)>", rb"px:\1>", content),
     "UTF-16": lambda content: content.decode().replace("UTF-8", "UTF-16").encode("utf-16"),
     "no namespace": lambda content: re.sub(rb' xmlns="[^"]*"', b"", content),
     "times without a zone": lambda content: content.replace(b"+00:00", b""),
@@ -47,6 +49,45 @@ def test_truncated_file_gives_its_complete_points(content):
 def test_broken_markup_inside_the_file_is_refused(content):
     with pytest.raises(errors.CorruptedFileError):
         read_activity(content.replace(b"08:00:30", b"<<"))
+
+
+@both_formats
+def test_unescaped_ampersand_is_refused_with_its_line(content):
+    with pytest.raises(errors.MalformedXmlError, match="line 34"):
+        read_activity(content.replace(b"08:00:30", b"Coffee & cake"))
+
+
+def test_web_page_is_not_a_ride_file():
+    with pytest.raises(errors.UnsupportedFileError):
+        read_activity(b"<!DOCTYPE html><html><body>Sign in</body></html>")
+
+
+@both_formats
+@pytest.mark.parametrize("stale_time", [b"1970-01-01T00:00:00", b"2027-04-03T17:00:00"])
+def test_point_from_before_the_clock_was_set_is_ignored(content, stale_time):
+    assert read_activity(content.replace(b"2027-04-11T08:00:01", stale_time)).start_at == START_AT
+
+
+def test_ride_continues_after_a_pause_of_days():
+    content = build_tcx(build_tcx_activity([*range(60), *range(300_000, 300_060)]))
+
+    assert summarize_file(content).duration_s == 120
+
+
+def test_bad_gps_fix_adds_no_distance():
+    content = build_gpx(range(101)).replace(b'"47.005000" lon="8.0"', b'"47.005000" lon="9.0"')
+
+    assert summarize_file(content).distance_m == approx(1112, abs=25)
+
+
+def test_distance_through_a_tunnel_is_kept():
+    content = re.sub(rb'lat="47.00[1-8]\d+"', b'lat="47.001000"', build_gpx(range(101)))
+
+    assert summarize_file(content).distance_m == approx(1112, abs=1)
+
+
+def test_altimeter_dropout_adds_no_climbing():
+    assert summarize_file(build_gpx().replace(b"400.5", b"0", 3)).elevation_gain_m is None
 
 
 @both_formats

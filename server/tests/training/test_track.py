@@ -18,6 +18,10 @@ def test_odometer_that_restarts_at_a_lap_is_summed():
     assert compute_total_distance(np.array([0, 500, 1000, 0, 400.0])) == 1400
 
 
+def test_odometer_jitter_adds_no_distance():
+    assert compute_total_distance(np.array([0, 500, 450, 600, 550, 1000.0])) == 1000
+
+
 def test_altimeter_noise_is_not_climbing():
     assert compute_elevation_gain(np.array([100, 102.0] * 50)) == 0
 

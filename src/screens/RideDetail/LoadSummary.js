@@ -6,11 +6,11 @@ import { formatNumber } from '../../format';
 import { useStyles } from '../../theme';
 import { listLoadStats } from './statValues';
 
-function selectExplanationKey({ needsRating, loadSource, isPowerEstimated, avgPower, avgHr }) {
+function selectExplanationKey({ needsRating, loadSource, isPowerEstimated, weightedPower, avgHr }) {
   if (!needsRating) {
     return loadSource === 'power' && isPowerEstimated ? 'estimatedPower' : loadSource;
   }
-  if (avgPower !== null) {
+  if (weightedPower !== null) {
     return 'needsFtp';
   }
   return avgHr === null ? 'needsRating' : 'needsThresholdHr';

@@ -53,7 +53,7 @@ def _select_effort_chart(
 ) -> EffortChart | None:
     if channel is not None:
         return _build_effort_chart(channel.mode, channel.values, channel.threshold)
-    if ride.avg_power is not None:
+    if ride.weighted_power is not None:
         return _build_effort_chart(TargetMode.POWER, streams.power_w, threshold=None)
     if ride.avg_hr is not None:
         return _build_effort_chart(TargetMode.HR, streams.heart_rate, threshold=None)

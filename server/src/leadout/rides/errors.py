@@ -55,6 +55,10 @@ class CorruptedFileError(RideFileError):
     template = "This file is corrupted. Export it again from your device or platform."
 
 
+class MalformedXmlError(CorruptedFileError):
+    template = "This file is corrupted at line {}. Export it again from your device or platform."
+
+
 class FileTooLargeError(RideFileError):
     code = "too_large"
     template = "This file is too large. The limit is {} MB, uncompressed."

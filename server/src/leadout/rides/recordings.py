@@ -17,6 +17,7 @@ from leadout.rides.models import RecordingSamples, Ride, RideRecording, RideSour
 from leadout.rides.samples import compress_streams
 from leadout.rides.scoring import refresh_ride
 from leadout.rides.summary import ActivitySummary, summarize_activity
+from leadout.training.ride_metrics import has_power_coverage
 
 DUPLICATE_WINDOW = timedelta(minutes=2)
 
@@ -125,7 +126,7 @@ def _fill_recording(recording: RideRecording, activity: Activity, summary: Activ
     recording.duration_s = summary.duration_s
     recording.distance_m = summary.distance_m
     recording.elevation_gain_m = summary.elevation_gain_m
-    recording.has_power = not np.isnan(summary.streams.power_w).all()
+    recording.has_power = has_power_coverage(summary.streams)
     recording.has_heart_rate = not np.isnan(summary.streams.heart_rate).all()
     recording.samples = RecordingSamples(
         user_id=recording.user_id, compressed_streams=compress_streams(summary.streams)

@@ -13,6 +13,7 @@ from leadout.training.load import (
 )
 from leadout.training.power_curve import JOULES_PER_KILOJOULE
 from leadout.training.ride_streams import (
+    MAX_HOLD_S,
     RideStreams,
     Series,
     compute_maximum,
@@ -21,6 +22,9 @@ from leadout.training.ride_streams import (
 )
 from leadout.training.thresholds import TargetMode, Thresholds
 from leadout.training.zones import compute_zone_ranges
+
+# Power from less of a ride than this, as when a battery dies early, says little about the rest.
+MIN_POWER_COVERAGE = 0.15
 
 
 @dataclass(frozen=True)
@@ -53,15 +57,21 @@ class ScoredChannel:
     threshold: float
 
 
+def has_power_coverage(streams: RideStreams) -> bool:
+    """Return whether enough of the ride has power to score it. A short dropout is covered."""
+    sampled_indexes = np.flatnonzero(~np.isnan(streams.power_w))
+    gaps_s = np.diff(sampled_indexes, append=len(streams.power_w))
+    return bool(np.minimum(gaps_s, MAX_HOLD_S).sum() > MIN_POWER_COVERAGE * len(streams.power_w))
+
+
 def compute_sensor_metrics(streams: RideStreams) -> SensorMetrics:
     """Average power includes coasting and average cadence excludes it, as on head units."""
     power_w = drop_missing(streams.power_w)
-    has_power = len(power_w) > 0
     return SensorMetrics(
         avg_power=compute_mean(power_w),
         max_power=compute_maximum(power_w),
-        weighted_power=compute_weighted_power(power_w) if has_power else None,
-        work_kj=float(power_w.sum()) / JOULES_PER_KILOJOULE if has_power else None,
+        weighted_power=compute_weighted_power(power_w) if has_power_coverage(streams) else None,
+        work_kj=float(power_w.sum()) / JOULES_PER_KILOJOULE if len(power_w) else None,
         avg_hr=compute_mean(streams.heart_rate),
         max_hr=compute_maximum(streams.heart_rate),
         avg_cadence=compute_mean(streams.cadence[streams.cadence > 0]),
@@ -91,7 +101,7 @@ def compute_ride_score(
 
 def select_scored_channel(streams: RideStreams, thresholds: Thresholds) -> ScoredChannel | None:
     """Return power or else heart rate, whichever was recorded and has a threshold."""
-    if thresholds.ftp_w is not None and not np.isnan(streams.power_w).all():
+    if thresholds.ftp_w is not None and has_power_coverage(streams):
         return ScoredChannel(TargetMode.POWER, streams.power_w, thresholds.ftp_w)
     if thresholds.thr_hr is not None and not np.isnan(streams.heart_rate).all():
         return ScoredChannel(TargetMode.HR, streams.heart_rate, thresholds.thr_hr)

@@ -25,10 +25,18 @@ def compute_track_distances(latitude_deg: Series, longitude_deg: Series) -> Seri
     return distances_m
 
 
+def remove_jumps(values: Series, max_steps: Series | float) -> Series:
+    """Return values, which hold no NaN, with each step above max_steps replaced by 0."""
+    steps = np.diff(values)
+    return np.cumsum(np.concatenate((values[:1], np.where(np.abs(steps) > max_steps, 0, steps))))
+
+
 def compute_total_distance(distance_m: Series) -> float | None:
     """Return the metres covered by an odometer series, which may restart at each lap."""
-    steps_m = np.diff(drop_missing(distance_m))
-    return float(steps_m[steps_m > 0].sum()) or None
+    readings_m = drop_missing(distance_m)
+    # A smaller decrease is jitter, which the following steps make up for.
+    is_restart = readings_m[1:] < readings_m[:-1] / 2
+    return float(np.diff(readings_m)[~is_restart].sum()) or None
 
 
 def compute_elevation_gain(altitude_m: Series) -> float | None:

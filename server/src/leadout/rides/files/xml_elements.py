@@ -9,7 +9,7 @@ from typing import Literal, cast
 
 from lxml import etree
 
-from leadout.rides.errors import CorruptedFileError, RideTooLongError, XmlEntityError
+from leadout.rides.errors import MalformedXmlError, RideTooLongError, XmlEntityError
 from leadout.rides.limits import MAX_XML_TAG_COUNT
 
 Element = etree._Element
@@ -17,36 +17,36 @@ Element = etree._Element
 CHUNK_BYTES = 64 * 1024
 
 
-def read_root_name(content: bytes) -> str | None:
-    """Return the root element's local name, or None if content is not XML."""
-    parser = _create_parser("start")
-    with suppress(etree.XMLSyntaxError):
-        parser.feed(_strip_preamble(content[:CHUNK_BYTES]))
-    root = next(_read_elements(parser), None)
-    if root is None:
-        return None
-    if root.getroottree().docinfo.internalDTD is not None:
-        raise XmlEntityError
-    return get_local_name(root)
+def read_root_name(content: bytes) -> str:
+    """Return the root element's local name, or "" if content is not XML."""
+    return get_local_name(_read_root(content))
 
 
 def iterate_elements(content: bytes, *local_names: str) -> Iterator[Element]:
     """Yield each complete element with one of local_names, in any namespace, then free it.
 
-    The parser is never closed, so a truncated file yields the elements before the cut.
+    A truncated file yields the elements before the cut.
     """
+    root = _read_root(content)
+    if root is not None and root.getroottree().docinfo.internalDTD is not None:
+        raise XmlEntityError
     if content.count(b"<") > MAX_XML_TAG_COUNT:
         raise RideTooLongError
-    content = _strip_preamble(content)
+    content = _strip_padding(content)
     parser = _create_parser("end", [f"{{*}}{name}" for name in local_names])
-    for offset in range(0, len(content), CHUNK_BYTES):
-        try:
+    try:
+        for offset in range(0, len(content), CHUNK_BYTES):
             parser.feed(content[offset : offset + CHUNK_BYTES])
-        except etree.XMLSyntaxError as error:
-            raise CorruptedFileError from error
-        for element in _read_elements(parser):
-            yield element
-            element.clear()
+            for element in _read_elements(parser):
+                yield element
+                element.clear()
+        # Only closing reports an unescaped "&", which would otherwise pass for a truncation.
+        if content.endswith(f"{get_local_name(root)}>".encode()):
+            parser.close()
+    except etree.XMLSyntaxError as error:
+        # A namespace prefix that is not declared, as several apps write it, is not fatal.
+        if fatal_errors := parser.feed_error_log.filter_from_fatals():
+            raise MalformedXmlError(fatal_errors[0].line) from error
 
 
 def get_local_name(element: Element | None) -> str:
@@ -94,6 +94,13 @@ def _read_elements(parser: etree.XMLPullParser) -> Iterator[Element]:
     return (cast(Element, element) for _, element in parser.read_events())
 
 
-def _strip_preamble(content: bytes) -> bytes:
-    """Strava's exports put spaces before the XML declaration, which XML forbids."""
-    return content.lstrip().removeprefix(codecs.BOM_UTF8).lstrip()
+def _read_root(content: bytes) -> Element | None:
+    parser = _create_parser("start")
+    with suppress(etree.XMLSyntaxError):
+        parser.feed(_strip_padding(content[:CHUNK_BYTES]))
+    return next(_read_elements(parser), None)
+
+
+def _strip_padding(content: bytes) -> bytes:
+    """XML forbids the spaces that start Strava's exports, and the NULs that end a device's file."""
+    return content.lstrip().removeprefix(codecs.BOM_UTF8).rstrip(b"\x00").strip()
