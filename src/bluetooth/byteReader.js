@@ -25,13 +25,20 @@ export function createByteReader(bytes) {
   };
 }
 
+/** Returns the decoded packet, or null if it is malformed. */
+export function decodeOrNull(decodePacket, bytes) {
+  try {
+    return decodePacket(bytes);
+  } catch (error) {
+    if (error instanceof MalformedPacketError) return null;
+    throw error;
+  }
+}
+
 /** Returns a packet listener that decodes for `onValue` and drops malformed packets. */
 export function createPacketListener(decodePacket, onValue) {
   return bytes => {
-    try {
-      onValue(decodePacket(bytes));
-    } catch (error) {
-      if (!(error instanceof MalformedPacketError)) throw error;
-    }
+    const value = decodeOrNull(decodePacket, bytes);
+    if (value) onValue(value);
   };
 }

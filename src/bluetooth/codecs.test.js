@@ -27,7 +27,9 @@ describeDecoder(decodeHeartRateMeasurement, {
     ['an 8-bit rate', '06 90', { heartRate: 144 }],
     ['a rate without contact detection', '00 90', { heartRate: 144 }],
     ['a 16-bit rate before energy and RR intervals', '1F 9600 F401 9001 A001', { heartRate: 150 }],
+    ['both bytes of a 16-bit rate', '01 2C01', { heartRate: 300 }],
     ['no rate without skin contact', '04 00', {}],
+    ['no rate from a strap that repeats its last one off the skin', '04 90', {}],
   ],
   malformedHex: '01 96',
 });
@@ -104,6 +106,21 @@ describeDecoder(decodeMachineStatus, {
     ['lost control', 'FF', { type: 'controlLost' }],
   ],
   malformedHex: '08 FA',
+});
+
+// The decoders skip the fields that the player does not use, so length is what verifies their widths.
+test.each([
+  ['speed', decodeIndoorBikeData, '0000 C409'],
+  ['distance', decodeIndoorBikeData, '1100 701101'],
+  ['energy', decodeIndoorBikeData, '0101 F401 2003 0D'],
+  ['metabolic equivalent and times', decodeIndoorBikeData, '011C 5F 100E 5802'],
+  ['wheel data', decodeSpeedCadenceMeasurement, '01 70110100 0010'],
+  ['balance and torque', decodeCyclingPowerMeasurement, '0500 FA00 68 4001'],
+])('skips exactly the bytes of %s', (_, decodePacket, hex) => {
+  const bytes = parseHex(hex);
+
+  expect(() => decodePacket(bytes)).not.toThrow();
+  expect(() => decodePacket(bytes.slice(0, -1))).toThrow(MalformedPacketError);
 });
 
 test('encodes a target power', () => {

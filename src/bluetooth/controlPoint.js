@@ -9,7 +9,7 @@ export const OPCODES = {
   response: 0x80,
 };
 
-export const RESULTS = { success: 1, unsupported: 2, invalidParameter: 3, notPermitted: 5 };
+export const RESULTS = { success: 1, notPermitted: 5 };
 
 const ROLLING_RESISTANCE_TEN_THOUSANDTHS = 40;
 const WIND_RESISTANCE_HUNDREDTHS_KG_PER_M = 51;

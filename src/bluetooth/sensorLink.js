@@ -1,4 +1,4 @@
-import { decodeMachineFeature, decodeSupportedPowerRange } from './machineCapabilities';
+import { readErgCapabilities } from './machineCapabilities';
 import { getSensorKind } from './sensorKinds';
 import { monitorReadings } from './sensorReadings';
 import { EASY_POWER_W, TrainerControl } from './trainerControl';
@@ -6,19 +6,6 @@ import { CHARACTERISTICS } from './uuids';
 
 const RECONNECT_DELAY_MS = 2000;
 const BATTERY_POLL_INTERVAL_MS = 5 * 60 * 1000;
-const DEFAULT_POWER_RANGE = { minW: 0, maxW: 2000, incrementW: 1 };
-
-/** Returns what TrainerControl needs, or null unless the device advertises target power. */
-async function readErgCapabilities(connection) {
-  const { machineFeature, controlPoint, supportedPowerRange } = CHARACTERISTICS;
-  if (![machineFeature, controlPoint].every(connection.hasCharacteristic)) return null;
-  const feature = decodeMachineFeature(await connection.read(machineFeature));
-  if (!feature.supportsTargetPower) return null;
-  const powerRange = connection.hasCharacteristic(supportedPowerRange)
-    ? decodeSupportedPowerRange(await connection.read(supportedPowerRange))
-    : DEFAULT_POWER_RANGE;
-  return { powerRange, supportsSimulation: feature.supportsSimulation };
-}
 
 /** Connects to one paired sensor, and reconnects until it is closed. */
 export class SensorLink {
@@ -54,7 +41,11 @@ export class SensorLink {
     try {
       const connection = await bluetooth.connect(sensor.id);
       const capabilities = await readErgCapabilities(connection);
-      if (this.#isClosed) return;
+      if (this.#isClosed) {
+        // close() cannot cancel a request that is still queued.
+        await bluetooth.disconnect(sensor.id);
+        return;
+      }
       this.#startMonitoring(connection, capabilities);
       await connection.disconnected;
       this.#stopMonitoring();

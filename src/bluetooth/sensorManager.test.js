@@ -1,3 +1,4 @@
+import { createPlayerFakes } from '../../dev/fakes/player';
 import { advanceSeconds, connectSensors, parseHex } from '../../testing/rideSession';
 import { CHARACTERISTICS } from './uuids';
 
@@ -53,6 +54,33 @@ test('does not reconnect a forgotten sensor', async () => {
   await advanceSeconds(30);
 
   expect(bluetooth.isConnected('watch')).toBe(false);
+});
+
+test('releases a sensor that connects after it was forgotten', async () => {
+  const fakes = createPlayerFakes();
+  const { connect } = fakes.bluetooth;
+  fakes.bluetooth.connect = deviceId =>
+    new Promise(resolve => setTimeout(() => resolve(connect(deviceId)), 1000));
+  const { bluetooth, sensors } = await connectSensors(['watch'], fakes);
+
+  sensors.setPairedSensors([]);
+  await advanceSeconds(2);
+
+  expect(bluetooth.isConnected('watch')).toBe(false);
+});
+
+test('ignores the 0 W that a trainer sends on a second characteristic', async () => {
+  const { cyclingPowerMeasurement, indoorBikeData } = CHARACTERISTICS;
+  const fakes = createPlayerFakes();
+  fakes.bluetooth.peripherals.trainer.values[cyclingPowerMeasurement] = [];
+  const { bluetooth, sensors } = await connectSensors(['trainer'], fakes);
+  const powers = [];
+  sensors.subscribeToReadings(({ value }) => powers.push(value));
+
+  bluetooth.sendPacket('trainer', indoorBikeData, parseHex('4100 C800'));
+  bluetooth.sendPacket('trainer', cyclingPowerMeasurement, parseHex('0000 0000'));
+
+  expect(powers).toEqual([200]);
 });
 
 test('drops a malformed packet', async () => {

@@ -20,13 +20,22 @@ const PLAUSIBLE_RANGES = {
   cadence: { min: 0, max: 220 },
 };
 
+function isPlausible(metric, value) {
+  const { min, max } = PLAUSIBLE_RANGES[metric];
+  return value >= min && value <= max;
+}
+
 /** Calls `onReading(metric, value)` for each plausible value that the connection sends. */
 export function monitorReadings({ connection, clock, onReading }) {
-  function emitPlausibleValues(values) {
-    for (const [metric, value] of Object.entries(values)) {
-      const { min, max } = PLAUSIBLE_RANGES[metric];
-      if (value >= min && value <= max) onReading(metric, Math.max(value, 0));
-    }
+  // A trainer can send a metric on several characteristics, and one of them may be a constant 0.
+  // The first to send a positive value is the only source from then on.
+  const sourceUuids = {};
+
+  function emitReading(uuid, metric, value) {
+    if (!isPlausible(metric, value)) return;
+    if (value > 0) sourceUuids[metric] ??= uuid;
+    const sourceUuid = sourceUuids[metric] ?? uuid;
+    if (uuid === sourceUuid) onReading(metric, Math.max(value, 0));
   }
 
   for (const [uuid, decodePacket] of Object.entries(DECODERS)) {
@@ -34,7 +43,7 @@ export function monitorReadings({ connection, clock, onReading }) {
     const computeCadence = createCadenceCalculator();
     const listener = createPacketListener(decodePacket, ({ crank, ...values }) => {
       if (crank) values.cadence = computeCadence(crank, clock.getTimeMs());
-      emitPlausibleValues(values);
+      for (const [metric, value] of Object.entries(values)) emitReading(uuid, metric, value);
     });
     connection.monitor(uuid, listener);
   }

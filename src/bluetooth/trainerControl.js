@@ -53,7 +53,7 @@ export class TrainerControl {
     }
   }
 
-  /** Holds `watts`, or with null leaves the effort to the rider's gears. */
+  /** Holds `watts`, or with null leaves the effort to the rider's gears. Call it every second. */
   setTargetPower(watts) {
     this.#requestedW = watts === null ? null : this.#fitToRange(watts);
     if (this.#retryTimer === null) this.#startSync();
@@ -73,6 +73,7 @@ export class TrainerControl {
     return clamp(minW + Math.round((watts - minW) / stepW) * stepW, minW, maxW);
   }
 
+  /** The next setTargetPower acquires control again, which limits the rate of contention. */
   #handleStatus({ type }) {
     if (!CONTROL_ENDING_EVENTS.includes(type)) return;
     this.#hasControl = false;
@@ -91,15 +92,18 @@ export class TrainerControl {
       while (this.#appliedW !== this.#requestedW) {
         if (!this.#hasControl) await this.#acquireControl();
         const watts = this.#requestedW;
-        await (watts === null ? this.#clearTarget() : this.#sendCommand(encodeTargetPower(watts)));
+        // Set before the command, so that a loss of control while it is pending is not overwritten.
         this.#appliedW = watts;
+        await (watts === null ? this.#clearTarget() : this.#sendCommand(encodeTargetPower(watts)));
+        if (!this.#hasControl) break;
       }
       this.#failureCount = 0;
     } catch {
       // A refusal, a timeout and a failed write have the same remedy: acquire control again.
       this.#scheduleRetry();
     }
-    this.#onFaultChange(this.#failureCount >= FAULT_FAILURE_COUNT);
+    // A command can time out after the next connection has replaced this one.
+    if (!this.#isClosed) this.#onFaultChange(this.#failureCount >= FAULT_FAILURE_COUNT);
   }
 
   #scheduleRetry() {

@@ -133,3 +133,58 @@ test('eases the trainer before disconnecting', async () => {
   expect(trainer.targetPowerW).toBe(50);
   expect(bluetooth.isConnected('trainer')).toBe(false);
 });
+
+test('acquires control again after losing it while a target was pending', async () => {
+  const { bluetooth, executeCommand, setTarget, trainer } = await connectTrainer();
+  await setTarget(200);
+  executeCommand.mockImplementationOnce(() => {
+    trainer.resetState();
+    bluetooth.sendPacket('trainer', CHARACTERISTICS.machineStatus, parseHex('FF'));
+    return parseHex('80 05 01');
+  });
+  await setTarget(250);
+
+  await setTarget(250);
+
+  expect(trainer.targetPowerW).toBe(250);
+});
+
+test('acquires control again after a target is not permitted', async () => {
+  const { executeCommand, listCommands, setTarget } = await connectTrainer();
+  await setTarget(200);
+  executeCommand.mockClear().mockReturnValueOnce(parseHex('80 05 05'));
+
+  await setTarget(250);
+  await advanceSeconds(2);
+
+  expect(listCommands()).toEqual(['05fa00', '00', '07', '05fa00']);
+});
+
+test('ignores a timeout of the previous connection', async () => {
+  const { bluetooth, executeCommand, getConnection, setTarget } = await connectTrainer();
+  executeCommand.mockReturnValueOnce(null).mockReturnValueOnce(null);
+  await setTarget(250);
+  await advanceSeconds(5);
+
+  await bluetooth.disconnect('trainer');
+  await advanceSeconds(5);
+
+  expect(getConnection()).toMatchObject({ status: 'connected', hasErgFault: false });
+});
+
+test.each([
+  ['all zeros', '0000 0000 0000'],
+  ['truncated', '1900 D007'],
+])('controls a trainer whose power range is %s', async (_, supportedPowerRange) => {
+  const { setTarget, trainer } = await connectTrainer({ supportedPowerRange });
+
+  await setTarget(250);
+
+  expect(trainer.targetPowerW).toBe(250);
+});
+
+test('connects without ERG to a trainer whose features are truncated', async () => {
+  const { getConnection } = await connectTrainer({ machineFeature: '02440000' });
+
+  expect(getConnection()).toMatchObject({ status: 'connected', supportsErg: false });
+});
