@@ -1,4 +1,4 @@
-import { once } from 'lodash-es';
+import { noop, once } from 'lodash-es';
 import { AppState, Linking, Platform } from 'react-native';
 import { BleManager, ScanMode, State } from 'react-native-ble-plx';
 
@@ -10,6 +10,10 @@ const AVAILABILITY_BY_STATE = {
   [State.Unauthorized]: 'denied',
   [State.Unsupported]: 'unsupported',
 };
+
+const ANDROID_CONNECT_TIMEOUT_MS = 6000;
+
+let lastAndroidAttempt = Promise.resolve();
 
 // Creating the manager shows the iOS permission prompt, so it waits until the player opens.
 const getManager = once(() => new BleManager());
@@ -75,9 +79,21 @@ function startScan({ serviceUuids, onDevice, onError }) {
   };
 }
 
-async function connect(deviceId) {
+function connectToDevice(deviceId) {
   // Without a timeout, iOS keeps the request pending until the sensor is in range.
-  const device = await getManager().connectToDevice(deviceId, {});
+  if (Platform.OS === 'ios') return getManager().connectToDevice(deviceId, {});
+
+  // On Android the library runs one attempt at a time, and an absent sensor blocks the others for
+  // about 30 s. Its timeout includes that wait, so the attempts are queued here.
+  const attempt = lastAndroidAttempt.then(() =>
+    getManager().connectToDevice(deviceId, { timeout: ANDROID_CONNECT_TIMEOUT_MS }),
+  );
+  lastAndroidAttempt = attempt.catch(noop);
+  return attempt;
+}
+
+async function connect(deviceId) {
+  const device = await connectToDevice(deviceId);
   const disconnected = new Promise(resolve => {
     const subscription = device.onDisconnected(() => {
       subscription.remove();

@@ -1,5 +1,5 @@
 // Runs the JavaScript of react-native-ble-plx on a stand-in for its native module.
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { checkMultiple } from 'react-native-permissions';
 
 import { CHARACTERISTICS, SERVICES } from '../../bluetooth/uuids';
@@ -17,7 +17,12 @@ const nativeModule = {
   removeListeners: jest.fn(),
   createClient: jest.fn(),
   state: async () => 'PoweredOff',
-  connectToDevice: async () => DEVICE,
+  isDeviceConnected: async () => false,
+  connectToDevice: (deviceId, { timeout = 30_000 }) =>
+    new Promise((resolve, reject) => {
+      if (deviceId === DEVICE.id) resolve(DEVICE);
+      else setTimeout(() => reject(new Error('Connection timed out')), timeout);
+    }),
   discoverAllServicesAndCharacteristicsForDevice: async () => DEVICE,
   servicesForDevice: async () => [{ id: 1, uuid: SERVICES.fitnessMachine }],
   characteristicsForService: async () => [{ id: 2, uuid: controlPoint }],
@@ -28,6 +33,10 @@ NativeModules.BlePlx = nativeModule;
 
 // Not an import: the library reads NativeModules as it loads.
 const { bluetooth } = require('./bluetooth');
+
+afterEach(() => {
+  Platform.OS = 'ios';
+});
 
 test.each([
   ['granted', 'off'],
@@ -71,4 +80,20 @@ test('reports a disconnection', async () => {
   DeviceEventEmitter.emit('DisconnectionEvent', [null, DEVICE]);
 
   await expect(disconnected).resolves.toBeUndefined();
+});
+
+test.each([
+  ['android', 6000],
+  ['ios', 0],
+])('on %s an absent sensor delays the next connection by %i ms', async (os, expectedDelayMs) => {
+  Platform.OS = os;
+  const startMs = Date.now();
+  const attempts = Promise.allSettled([
+    bluetooth.connect('absent-device'),
+    bluetooth.connect(DEVICE.id).then(() => Date.now() - startMs),
+  ]);
+
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect((await attempts)[1].value).toBe(expectedDelayMs);
 });

@@ -1,5 +1,6 @@
 import { noop, once, remove } from 'lodash-es';
 import { Platform } from 'react-native';
+import { getLocales } from 'react-native-localize';
 import Tts from 'react-native-tts';
 
 // iOS refuses a listener for tts-error, which it never sends.
@@ -21,11 +22,19 @@ const subscribeToEndEvents = once(() => {
   }
 });
 
+// The default voice follows the phone's language, and would mispronounce English text.
+const selectEnglishVoice = once(async () => {
+  if (getLocales()[0].languageCode === 'en') return;
+  // Without an installed English voice, the default one is better than silence.
+  await Tts.setDefaultLanguage('en-US').catch(noop);
+});
+
 export const speech = {
   /** Queues `text` and ducks other audio. Resolves when it has ended or was stopped. */
   async speak(text) {
     subscribeToEndEvents();
     await Tts.getInitStatus();
+    await selectEnglishVoice();
     // On iOS this sets the audio session's category, which speech recognition changes.
     await Tts.setDucking(true);
     const id = await Tts.speak(text);

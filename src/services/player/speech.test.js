@@ -1,12 +1,19 @@
 // Runs the JavaScript of react-native-tts on a stand-in for its native module.
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
+jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageCode: 'de' }] }));
+
 const UTTERANCE_ID = 7;
+
+let voiceLanguage = 'de-DE';
 
 NativeModules.TextToSpeech = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
   setDucking: jest.fn(),
+  setDefaultLanguage: async language => {
+    voiceLanguage = language;
+  },
   speak: async () => UTTERANCE_ID,
   stop: async () => true,
 };
@@ -25,6 +32,12 @@ test('ducks other audio', async () => {
   await startSpeaking();
 
   expect(NativeModules.TextToSpeech.setDucking).toHaveBeenCalledWith(true);
+});
+
+test('uses an English voice on a phone that is set to another language', async () => {
+  await startSpeaking();
+
+  expect(voiceLanguage).toBe('en-US');
 });
 
 test.each([
