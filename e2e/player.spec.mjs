@@ -102,3 +102,21 @@ test('a ramp test sets the FTP of a rider who had none', async ({ player }) => {
 
   await expect.poll(() => rider.get('/me')).toMatchObject({ ftpW: 240 });
 });
+
+test('a threshold heart rate result survives a kill and raises a lower maximum', async ({
+  page,
+  app,
+  player,
+}) => {
+  const rider = await player.openTest('threshold_hr', { thrHr: 150, maxHr: 165 });
+  await player.overrideRider({ heartRate: 171 });
+  await player.startRide();
+  await player.fastForward(2800);
+  await player.saveRide();
+  await expect(page.getByText('Test complete')).toBeVisible();
+
+  await app.restart();
+  await player.pressButton('Use 171 bpm');
+
+  await expect.poll(() => rider.get('/me')).toMatchObject({ thrHr: 171, maxHr: 171 });
+});

@@ -69,6 +69,20 @@ test('player in heart rate mode', async ({ player, capture }) => {
   await capture('player-heart-rate-paused');
 });
 
+test('player in RPE mode with ERG', async ({ app, player, capture }) => {
+  await rideIntervals(player, { preferredTargetMode: 'rpe' });
+  await capture('player-rpe-erg', WITH_LANDSCAPE);
+  await player.overrideRider({ cadence: 30 });
+  await player.fastForward(10);
+  await capture('player-erg-eased');
+  await player.setDeviceMode('trainer', 'dropped');
+  await player.fastForward(10);
+  await capture('player-trainer-dropped');
+  await app.setOffline(true);
+  await player.saveRide();
+  await capture('player-saved-offline');
+});
+
 test('player strength session', async ({ player, capture }) => {
   await player.openWorkout({
     profile: { strengthEnabled: true },
@@ -80,7 +94,7 @@ test('player strength session', async ({ player, capture }) => {
   await capture('player-strength', WITH_LANDSCAPE);
 });
 
-test('player ramp test', async ({ player, capture }) => {
+test('player ramp test', async ({ app, player, capture }) => {
   await player.openTest('ramp');
   await player.startRide();
   await player.skipSteps(1);
@@ -88,6 +102,8 @@ test('player ramp test', async ({ player, capture }) => {
   await capture('player-ramp');
   await player.saveRide();
   await capture('player-ramp-result');
+  await app.restart();
+  await capture('player-pending-result');
 });
 
 test('player threshold heart rate test', async ({ player, capture }) => {

@@ -37,3 +37,8 @@ export function usePlayerSettings() {
 
   return [settings, changes => setSettings({ ...settings, ...changes })];
 }
+
+/** The `{testKind, result, peakHeartRate}` that the rider has yet to accept or decline, or null. */
+export function usePendingTestResult() {
+  return usePersistedState('player.pendingTestResult', null);
+}

@@ -6,7 +6,7 @@ import { useServices } from '../ServicesContext';
 import { useOutbox } from './outbox';
 import { RIDER_KEY_PREFIX } from './riderStorage';
 
-export const RECORDING_KEY_PREFIX = `${RIDER_KEY_PREFIX}recordings/`;
+const RECORDING_KEY_PREFIX = `${RIDER_KEY_PREFIX}recordings/`;
 
 export function useRecordingStorage() {
   const { storage } = useServices();

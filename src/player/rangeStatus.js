@@ -1,6 +1,4 @@
-import { createDebouncedValue } from './debouncedValue';
-
-const STATUS_HOLD_MS = 2000;
+const EXCURSION_GRACE_MS = 2000;
 
 function compareWithRange(value, { low, high }) {
   if (value < low) return 'low';
@@ -9,18 +7,17 @@ function compareWithRange(value, { low, high }) {
 
 /**
  * Returns a function that rates one metric as 'low', 'inRange' or 'high', or null without a value
- * or a range. A value at the edge of its range would flicker, so changes are debounced.
+ * or a range. A value at the edge of its range would flicker, so leaving it is debounced.
  */
 export function createRangeTracker() {
-  let debounceStatus = null;
+  let status = null;
+  let excursionStartMs = null;
 
   return function getRangeStatus(value, range, nowMs) {
-    if (value === null || range === null) {
-      debounceStatus = null;
-      return null;
-    }
-    const status = compareWithRange(value, range);
-    debounceStatus ??= createDebouncedValue(status, STATUS_HOLD_MS);
-    return debounceStatus(status, nowMs);
+    const current = value === null || range === null ? null : compareWithRange(value, range);
+    const isExcursion = status === 'inRange' && (current === 'low' || current === 'high');
+    excursionStartMs = isExcursion ? (excursionStartMs ?? nowMs) : null;
+    if (!isExcursion || nowMs - excursionStartMs >= EXCURSION_GRACE_MS) status = current;
+    return status;
   };
 }

@@ -16,10 +16,18 @@ test.each([
   expect(listStatuses([value])).toEqual([expected]);
 });
 
-test('changes status after two stable seconds', () => {
+test('leaves the range after two seconds outside it', () => {
   expect(listStatuses([90, 78, 78, 78])).toEqual(['inRange', 'inRange', 'inRange', 'low']);
 });
 
 test('ignores brief excursions from the range', () => {
   expect(listStatuses([90, 84, 90, 84, 84, 90])).toEqual(Array(6).fill('inRange'));
+});
+
+test('returns to the range at once', () => {
+  expect(listStatuses([78, 90])).toEqual(['low', 'inRange']);
+});
+
+test('never rates a value above the range as low', () => {
+  expect(listStatuses([78, 110])).toEqual(['low', 'high']);
 });

@@ -9,7 +9,7 @@ import { listCues } from './cues';
 import { createLiveMetricsReader } from './liveMetrics';
 import { METRICS, SensorSelection } from './sensorSelection';
 import { computeTargets } from './targets';
-import { createExhaustionDetector, extendRamp, isRampStep } from './thresholdTests';
+import { canRampEnd, createExhaustionDetector, extendRamp, isRampStep } from './thresholdTests';
 import { WorkoutClock } from './workoutClock';
 
 export const INTENSITY_RANGE_PCT = { min: 60, max: 120 };
@@ -123,6 +123,7 @@ export class RideSession {
 
   #updateProgress(changes) {
     this.recording.progress = { ...this.recording.progress, ...changes };
+    this.#autosave.flush();
     this.#refresh();
   }
 
@@ -145,12 +146,19 @@ export class RideSession {
     }
   }
 
-  /** Values change once a second, so that they can be read. A heart rate loss does not wait. */
+  /** Values change once a second, so that they can be read. A change of source does not wait. */
   #isRefreshDue(nowMs) {
+    const { heartRateLoss, measuredMetrics } = this.store.getState();
     return (
       !inRange(nowMs - this.#refreshedAtMs, SAMPLE_INTERVAL_MS) ||
-      !isEqual(this.#selection.getHeartRateLoss(nowMs), this.store.getState().heartRateLoss)
+      !isEqual(this.#selection.getHeartRateLoss(nowMs), heartRateLoss) ||
+      !isEqual(this.#listMeasuredMetrics(), measuredMetrics)
     );
+  }
+
+  #listMeasuredMetrics() {
+    const isUnavailable = selectIsUnavailable(this.#sensors.store.getState());
+    return isUnavailable ? [] : this.#selection.listMeasuredMetrics();
   }
 
   /** Appends a sample for each second that has elapsed, and returns their count. */
@@ -170,7 +178,10 @@ export class RideSession {
   #superviseRamp() {
     const { workout, stepIndex, riddenS, power, targets } = this.store.getState();
     if (!isRampStep(workout, stepIndex)) return;
-    if (this.#detectExhaustion(power.value, targets.ergPowerW, riddenS * SAMPLE_INTERVAL_MS)) {
+    const isExhausted =
+      canRampEnd(workout, stepIndex) &&
+      this.#detectExhaustion(power.value, targets.ergPowerW, riddenS * SAMPLE_INTERVAL_MS);
+    if (isExhausted) {
       this.skipStep();
     } else if (power.value !== null && !isRampStep(workout, stepIndex + 1)) {
       this.recording.workout = extendRamp(workout);
@@ -196,12 +207,11 @@ export class RideSession {
     const { intensityPct } = this.recording.progress;
     const [step, nextStep = null] = workout.steps.slice(position.stepIndex);
     const targets = computeTargets(workout, step, intensityPct);
-    const sensorState = this.#sensors.store.getState();
+    const hasErgTrainer = selectHasErgTrainer(this.#sensors.store.getState());
     const isRunning = this.#status === 'running';
     const liveMetrics = this.#readLiveMetrics(isRunning ? targets : null, nowMs);
     const isCollapsed = this.#detectCollapse(liveMetrics.cadence.value, nowMs);
-    const isErgActive =
-      this.#isErgEnabled && targets.ergPowerW !== null && selectHasErgTrainer(sensorState);
+    const isErgActive = this.#isErgEnabled && targets.ergPowerW !== null && hasErgTrainer;
     return {
       ...position,
       ...liveMetrics,
@@ -212,9 +222,7 @@ export class RideSession {
       targets,
       nextStep,
       nextTargets: nextStep && computeTargets(workout, nextStep, intensityPct),
-      measuredMetrics: selectIsUnavailable(sensorState)
-        ? []
-        : this.#selection.listMeasuredMetrics(),
+      measuredMetrics: this.#listMeasuredMetrics(),
       valuesBySensor: this.#selection.getValuesBySensor(nowMs),
       heartRateLoss: this.#selection.getHeartRateLoss(nowMs),
       isErgEased: isRunning && isErgActive && isCollapsed,

@@ -93,8 +93,18 @@ describe('ERG', () => {
     expect(trainer.targetPowerW).toBe(50);
   });
 
-  test('sets no target in heart rate mode', async () => {
-    const { trainer } = await startSession({ steps: [buildPlayerStep({ targetKind: 'hr' })] });
+  test.each(['hr', 'rpe'])('holds the power target in %s mode', async targetKind => {
+    const { trainer } = await startSession({ steps: [buildPlayerStep({ targetKind })] });
+
+    await advanceSeconds(5);
+
+    expect(trainer.targetPowerW).toBe(200);
+  });
+
+  test('sets no target for a rider without an FTP', async () => {
+    const step = buildPlayerStep({ targetKind: 'hr' });
+    step.targets.power = null;
+    const { trainer } = await startSession({ steps: [step] });
 
     await advanceSeconds(5);
 
@@ -116,6 +126,38 @@ describe('ERG', () => {
 
     expect(trainer.targetPowerW).toBe(expectedW);
   });
+});
+
+test('shows a sensor’s first value without waiting for the next second', async () => {
+  const { getState } = await startSession({ rider: { power: 210 } });
+
+  await advanceSeconds(0.5);
+
+  expect(getState().power.value).toBe(210);
+});
+
+test('stores a step that is skipped during a pause', async () => {
+  const { recordingStorage, session } = await startSession({ steps: TWO_STEPS });
+  await advanceSeconds(10);
+  session.pause();
+  await advanceSeconds(1);
+
+  session.skipStep();
+  await advanceSeconds(0);
+
+  expect(await recordingStorage.listRecordings()).toMatchObject([{ progress: { skippedS: 50 } }]);
+});
+
+test('closing repeats a save that failed', async () => {
+  const { recordingStorage, session, storage } = await startSession();
+  const setItem = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  await advanceSeconds(10);
+  setItem.mockRestore();
+
+  await session.close();
+
+  const [recording] = await recordingStorage.listRecordings();
+  expect(recording.samples).toHaveLength(10);
 });
 
 test('previews the next step and counts down to it', async () => {

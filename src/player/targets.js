@@ -41,6 +41,6 @@ export function computeTargets(workout, step, intensityPct) {
     heartRate: step.targets.hr && scaleRange(step.targets.hr, heartRateFactor),
     cadence: step.cadenceLow && { low: step.cadenceLow, high: step.cadenceHigh },
     rpe: step.targets.rpe,
-    ergPowerW: metric === 'power' ? getMidpoint(power) : null,
+    ergPowerW: power ? getMidpoint(power) : null,
   };
 }

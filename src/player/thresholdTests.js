@@ -12,8 +12,20 @@ const EXHAUSTION_HOLD_MS = 10000;
 const HR_AVERAGING_DURATION_S = 20 * 60;
 const MIN_HR_COVERAGE = 0.75;
 
+/** The profile field that each test sets, and the metric that it measures. */
+export const THRESHOLDS_BY_TEST_KIND = {
+  ramp: { field: 'ftpW', metric: 'power' },
+  threshold_hr: { field: 'thrHr', metric: 'heartRate' },
+};
+
 export const isRampStep = (workout, stepIndex) =>
   workout.testKind === 'ramp' && workout.steps[stepIndex]?.role === 'work';
+
+/** Returns whether enough of the ramp precedes `stepIndex` for a stop to count as exhaustion. */
+export function canRampEnd({ steps }, stepIndex) {
+  const completedSteps = steps.slice(0, stepIndex).filter(step => step.role === 'work');
+  return sumBy(completedSteps, 'durationS') >= MIN_RAMP_DURATION_S;
+}
 
 /** Returns `workout` with one more ramp step. A ramp that ends before the rider does caps FTP. */
 export function extendRamp(workout) {

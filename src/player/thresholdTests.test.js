@@ -43,11 +43,17 @@ describe('ramp test', () => {
   test('moves to the cool-down when the rider cannot hold the target', async () => {
     const { getState } = await rideSegments(buildRampTest(), [
       WARMUP,
-      { durationS: 100 },
+      { durationS: 190 },
       { durationS: 15, power: 60 },
     ]);
 
     expect(getState().step.role).toBe('cooldown');
+  });
+
+  test('continues after a stop in the first three minutes', async () => {
+    const { getState } = await rideSegments(buildRampTest(), [WARMUP, { durationS: 20, power: 0 }]);
+
+    expect(getState().step.role).toBe('work');
   });
 
   test('keeps rising for a rider who completes the last planned step', async () => {

@@ -1,12 +1,9 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import { renderScreen } from '../../testing';
 import { buildPlayerStep, buildPlayerWorkout, buildRampTest } from '../../testing/builders/player';
-import { renderWithButtons, startRide, waitSeconds } from '../../testing/player';
+import { startRide, waitSeconds } from '../../testing/player';
 import { navigationRef } from '../navigation/navigationRef';
 import { darkColors } from '../theme/colors';
-import { RecoveryPrompt } from './Player/RecoveryPrompt';
-import { PlayerScreen } from './PlayerScreen';
 
 const getLiveMetric = metric => within(screen.getByTestId(`live-${metric}`));
 
@@ -81,6 +78,14 @@ test('offers no ERG switch without a controllable trainer', async () => {
   await startRide({ sensorNames: ['Assioma 41877'] });
 
   expect(screen.queryByRole('switch', { name: 'ERG' })).toBeNull();
+});
+
+test('the intensity buttons change the ERG target in RPE mode', async () => {
+  const { bluetooth, pressButton } = await startRide({ step: { targetKind: 'rpe' } });
+
+  await pressButton('Raise intensity');
+
+  expect(bluetooth.peripherals.trainer.targetPowerW).toBe(204);
 });
 
 test('turning ERG off releases the trainer', async () => {
@@ -191,38 +196,5 @@ describe('ending', () => {
     await pressButton('Save ride');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'TestResult', params: { result: 225 } });
-  });
-});
-
-describe('after the app is killed', () => {
-  async function restartMidRide() {
-    const { storage } = await startRide();
-    await waitSeconds(40);
-    screen.unmount();
-    const prompt = await renderWithButtons(<RecoveryPrompt />, {
-      services: { storage },
-      routes: { 'POST /rides': { id: 'ride-1' } },
-    });
-    await screen.findByText('Unfinished ride');
-    return prompt;
-  }
-
-  test('the ride can be saved', async () => {
-    const { pressButton, server } = await restartMidRide();
-
-    await pressButton('Save ride');
-
-    expect(server.getRequests('POST /rides')).toMatchObject([{ body: { durationS: 40 } }]);
-  });
-
-  test('the ride can be resumed where it stopped', async () => {
-    const { getCurrentRoute, pressButton, storage } = await restartMidRide();
-    await pressButton('Resume ride');
-    const { params } = getCurrentRoute();
-    screen.unmount();
-
-    await renderScreen(<PlayerScreen />, { params, services: { storage }, isOnline: false });
-
-    expect(await screen.findByText('0:40 ridden')).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  ActionButton,
   Card,
   EmptyPlaceholder,
   Glow,
@@ -13,77 +12,45 @@ import {
   Screen,
   StatRow,
   Text,
-  useToast,
 } from '../components';
-import { useOutbox } from '../data/outbox';
 import { useRider } from '../data/rider';
 import { formatNumber, formatSigned } from '../format';
+import { THRESHOLDS_BY_TEST_KIND } from '../player/thresholdTests';
 import { DarkScope, useStyles } from '../theme';
-
-const THRESHOLDS = {
-  ramp: { field: 'ftpW', metric: 'power' },
-  threshold_hr: { field: 'thrHr', metric: 'heartRate' },
-};
+import { TestResultActions } from './TestResult/TestResultActions';
 
 export function TestResultScreen() {
   const navigation = useNavigation();
-  const { outboxId, testKind, result } = useRoute().params;
+  const { outboxId, ...testResult } = useRoute().params;
 
   const openRide = () => navigation.replace('RideDetail', { outboxId });
 
   return (
     <DarkScope>
-      {result === null ? (
-        <MissingResult testKind={testKind} onDone={openRide} />
+      {testResult.result === null ? (
+        <MissingResult testKind={testResult.testKind} onDone={openRide} />
       ) : (
-        <ResultConfirmation testKind={testKind} result={result} onDone={openRide} />
+        <ResultConfirmation testResult={testResult} onDone={openRide} />
       )}
     </DarkScope>
   );
 }
 
-function ResultConfirmation({ testKind, result, onDone }) {
+function ResultConfirmation({ testResult, onDone }) {
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
   const rider = useRider();
-  const { enqueueWrite } = useOutbox();
-  const showToast = useToast();
 
-  const { field, metric } = THRESHOLDS[testKind];
+  const { testKind, result } = testResult;
+  const { field, metric } = THRESHOLDS_BY_TEST_KIND[testKind];
   const currentValue = rider[field];
   const unit = t(`metrics.${metric}.unit`);
-  const formatValue = value => t(`metrics.${metric}.value`, { value });
-
-  const acceptResult = () =>
-    enqueueWrite({
-      kind: 'threshold',
-      title: t(`tests.${testKind}.outboxTitle`, { value: result }),
-      request: { method: 'PUT', url: '/me', body: { [field]: result } },
-      invalidates: ['me', 'plan', 'rides', 'fitness'],
-    }).then(onDone, () => showToast({ tone: 'error', message: t('end.saveFailedMessage') }));
 
   return (
     <Screen
       background={<Glow preset="paywall" />}
       contentStyle={styles.content}
-      footer={
-        <>
-          <ActionButton
-            label={t('tests.accept', { value: formatValue(result) })}
-            onPress={acceptResult}
-          />
-          <ActionButton
-            label={
-              currentValue
-                ? t('tests.keep', { value: formatValue(currentValue) })
-                : t('tests.decline')
-            }
-            variant="text"
-            size="medium"
-            onPress={onDone}
-          />
-        </>
-      }
+      footer={<TestResultActions {...testResult} onDone={onDone} />}
     >
       <View style={styles.heading}>
         <Overline>{t('tests.complete')}</Overline>

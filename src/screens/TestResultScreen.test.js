@@ -4,7 +4,7 @@ import { buildRider, renderScreen } from '../../testing';
 import { TestResultScreen } from './TestResultScreen';
 
 function renderResult(params) {
-  const rider = buildRider({ ftpW: 250, thrHr: null });
+  const rider = buildRider({ ftpW: 250, thrHr: null, maxHr: 170 });
   return renderScreen(<TestResultScreen />, {
     rider,
     params: { outboxId: 'item-1', ...params },
@@ -21,6 +21,20 @@ test.each([
   await user.press(screen.getByRole('button', { name }));
 
   await waitFor(() => expect(server.getRequests('PUT /me')).toMatchObject([{ body }]));
+});
+
+test('accepting a threshold above the maximum heart rate raises the maximum', async () => {
+  const { server, user } = await renderResult({
+    testKind: 'threshold_hr',
+    result: 174,
+    peakHeartRate: 186,
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Use 174 bpm' }));
+
+  await waitFor(() =>
+    expect(server.getRequests('PUT /me')).toMatchObject([{ body: { thrHr: 174, maxHr: 186 } }]),
+  );
 });
 
 test('declining a result opens the ride and keeps the threshold', async () => {

@@ -7,18 +7,19 @@ import { useRecordingStorage, useStoredRecordings } from '../../data/recordings'
 import { formatDate, formatTimer } from '../../format';
 import { canResume } from '../../player/recording';
 import { useServices } from '../../ServicesContext';
+import { PendingResultSheet } from '../TestResult/PendingResultSheet';
 import { DiscardSheet } from './DiscardSheet';
 import { useSaveRecording } from './useSaveRecording';
 
 const CHART_HEIGHT = 72;
 
-/** Offers to resume or save a ride that was interrupted, typically by the app being killed. */
+/** Offers what a killed app left unfinished: a ride to resume or save, and then a test result. */
 export function RecoveryPrompt() {
   // While the player covers the tabs, its own ride is among the stored recordings.
-  return useIsFocused() ? <FirstInterruptedRide /> : null;
+  return useIsFocused() ? <FirstUnfinishedItem /> : null;
 }
 
-function FirstInterruptedRide() {
+function FirstUnfinishedItem() {
   const {
     recordings: [recording],
     reloadRecordings,
@@ -26,7 +27,9 @@ function FirstInterruptedRide() {
 
   return recording ? (
     <RecoverySheet key={recording.id} recording={recording} onResolved={reloadRecordings} />
-  ) : null;
+  ) : (
+    <PendingResultSheet />
+  );
 }
 
 function RecoverySheet({ recording, onResolved }) {
@@ -77,7 +80,6 @@ function RecoverySheet({ recording, onResolved }) {
             <ActionButton
               label={t('end.discard')}
               variant="textMuted"
-              size="medium"
               onPress={() => setOpenSheet('discard')}
             />
           </>

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { formatDuration, joinDetails } from '../../format';
 import { isStrengthSession } from '../../player/recording';
+import { THRESHOLDS_BY_TEST_KIND } from '../../player/thresholdTests';
 import { useServices } from '../../ServicesContext';
 import { useStyles } from '../../theme';
 import { MuteButton } from './MuteButton';
@@ -23,12 +24,11 @@ import { SensorPairing } from './sensors/SensorPairing';
 import { useObservedState } from './useObservedState';
 
 const CHART_HEIGHT = 72;
-const METRICS_BY_TEST_KIND = { ramp: 'power', threshold_hr: 'heartRate' };
 
 function getStartLabelKey(workout, measuredMetrics) {
   if (isStrengthSession(workout)) return 'setup.startStrength';
   if (workout.testKind) {
-    const canMeasure = measuredMetrics.includes(METRICS_BY_TEST_KIND[workout.testKind]);
+    const canMeasure = measuredMetrics.includes(THRESHOLDS_BY_TEST_KIND[workout.testKind].metric);
     return canMeasure ? 'setup.startTest' : 'setup.startUnmeasuredTest';
   }
   return measuredMetrics.length > 0 ? 'setup.startRide' : 'setup.startTimerOnly';

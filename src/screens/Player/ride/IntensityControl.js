@@ -10,8 +10,9 @@ import { useObservedState } from '../useObservedState';
 
 const STEP_PCT = 2;
 
-// A test has a fixed protocol, and a rider who goes by feel needs no control to change the effort.
-const selectIsAdjustable = state => !state.workout.testKind && state.targets.metric !== 'rpe';
+// A test has a fixed protocol, and an effort by feel has only its ERG target to scale.
+const selectIsAdjustable = ({ workout, targets }) =>
+  !workout.testKind && (targets.metric !== 'rpe' || targets.ergPowerW !== null);
 
 /** Puts buttons that lower and raise every target on either side of `children`. */
 export function IntensityControl({ session, children }) {

@@ -70,12 +70,7 @@ function SensorsButton({ sensors, onPress }) {
       style={[styles.pill, styles.shrinkable]}
     >
       <Icon icon={Bluetooth} size={18} tone={connections.length > 0 ? pairedTone : 'muted'} />
-      <RideText
-        variant="headline"
-        weight="bold"
-
-        style={styles.shrinkable}
-      >
+      <RideText variant="headline" weight="bold" style={styles.shrinkable}>
         {isCompact && connected.length > 1 ? connected.length : summary}
       </RideText>
     </Touchable>

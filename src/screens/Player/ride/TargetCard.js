@@ -39,7 +39,7 @@ function StepTargets({ session, cue, hasDetails }) {
 
   const { metric } = targets;
   const isByFeel = metric === 'rpe';
-  const qualifier = isByFeel ? t(`common:rpe.levels.${getMidpoint(targets.rpe)}`) : intensityText;
+  const effortText = isByFeel && t(`common:rpe.levels.${getMidpoint(targets.rpe)}`);
   const details = METRICS.filter(other => other !== metric && targets[other]).map(other =>
     formatTarget(other, targets[other]),
   );
@@ -47,8 +47,8 @@ function StepTargets({ session, cue, hasDetails }) {
   return (
     <>
       <IntensityControl session={session}>
-        <RideText variant="headline" tone="muted" align="center">
-          {joinDetails([t(`metrics.${metric}.target`), qualifier])}
+        <RideText variant="headline" tone="muted" align="center" numberOfLines={2}>
+          {joinDetails([t(`metrics.${metric}.target`), intensityText ?? effortText])}
         </RideText>
       </IntensityControl>
       <FittedNumber
