@@ -12,7 +12,9 @@ from leadout.training.ride_streams import Series
 from leadout.training.workouts.steps import NATURAL_RPM, Step
 
 # The fraction of FTP that a rider holds for each duration, in seconds, when going all out.
-MAXIMAL_EFFORTS = {8: 3.5, 60: 1.8, 180: 1.32, 300: 1.21, 720: 1.08, 1200: 1.03}
+SHORT_EFFORTS = {8: 3.9, 15: 3.3, 30: 2.6, 60: 1.98, 120: 1.55}
+LONG_EFFORTS = {180: 1.4, 300: 1.25, 420: 1.18, 720: 1.11, 1200: 1.05}
+LATE_EFFORT_START_S = 8000
 HR_TIME_CONSTANT_S = 40
 
 
@@ -38,7 +40,7 @@ class RideSimulator:
         effort = intensity + 4.5 * gradient + 0.07 * self._generate_noise(duration_s, period_s=12)
         effort = np.where(gradient < -0.035, 0, effort.clip(0, 1.02))
         if has_attack:
-            self._add_maximal_effort(effort)
+            self._add_attacks(effort)
         speed_mps = (8.4 + 3 * (effort - intensity) - 75 * gradient).clip(3, 16)
         climb_m = gradient * speed_mps
         season = -np.cos(2 * np.pi * (start_at.timetuple().tm_yday - 20) / 365)
@@ -49,13 +51,20 @@ class RideSimulator:
             temperature_c=np.full(duration_s, round(13 + 10 * season)),
         )
 
-    def _add_maximal_effort(self, effort: Series) -> None:
-        duration_s = int(self.generator.choice(list(MAXIMAL_EFFORTS)))
-        start_s = int(self.generator.uniform(0.15, 0.95) * (len(effort) - duration_s))
-        freshness = self.generator.uniform(0.93, 1) - 0.1 * start_s / len(effort)
-        effort[start_s - 240 : start_s + duration_s + 360] = 0.5
-        effort[start_s : start_s + duration_s] = MAXIMAL_EFFORTS[duration_s] * freshness
+    def _add_attacks(self, effort: Series) -> None:
+        self._add_maximal_effort(effort, LONG_EFFORTS, start_s=900, freshness=1)
+        self._add_maximal_effort(effort, SHORT_EFFORTS, start_s=3000, freshness=1)
+        if len(effort) > LATE_EFFORT_START_S + max(LONG_EFFORTS):
+            self._add_maximal_effort(effort, LONG_EFFORTS, LATE_EFFORT_START_S, freshness=0.89)
         effort *= 1 + 0.03 * self._generate_noise(len(effort), period_s=4)
+
+    def _add_maximal_effort(
+        self, effort: Series, choices: dict[int, float], start_s: int, freshness: float
+    ) -> None:
+        duration_s = int(self.generator.choice(list(choices)))
+        mean_effort = choices[duration_s] * freshness * self.generator.uniform(0.92, 1)
+        effort[start_s - 240 : start_s + duration_s + 360] = 0.5
+        effort[start_s : start_s + duration_s] = mean_effort * np.linspace(1.04, 0.96, duration_s)
 
     def _record_effort(self, start_at: datetime, effort: Series, cadence: Series) -> Activity:
         """effort is power as a fraction of FTP."""

@@ -1,14 +1,17 @@
 from datetime import date, timedelta
 
 from dev.demo.riders import FREE_RIDER, PREMIUM_RIDER
+from dev.demo.route import build_route_gpx
 from dev.demo.timeline import RiderTimeline, WeeklyRide
 from dev.tiers import set_tier
 from leadout.accounts.models import Tier
 from leadout.accounts.users import find_user_by_email
+from leadout.analytics.route_file import read_route
+from leadout.analytics.route_storage import store_route
 from leadout.core.context import open_context
 from leadout.core.services import Services
 from leadout.plans.decisions import accept_plan_change
-from leadout.plans.events import propose_new_event
+from leadout.plans.events import find_target_event, propose_new_event
 from leadout.plans.lifecycle import create_plan
 from leadout.plans.queries import list_workouts_between
 from leadout.plans.schemas.events import EventRequest
@@ -107,6 +110,8 @@ def create_event_plan(timeline: RiderTimeline, start_monday: date, event_date: d
         set_tier(context, user, Tier.PREMIUM)
         create_plan(context, user, PlanRequest(goal_event=goal_event))
         accept_plan_change(context, user, propose_new_event(context, user, club_event))
+        route = read_route(build_route_gpx())
+        store_route(context, find_target_event(context, user), "three-passes.gpx", route)
 
 
 def build_availability(weekday_minutes: list[int]) -> list[dict[str, int]]:

@@ -604,6 +604,24 @@ def upgrade() -> None:
         op.f("ix_voice_calls_user_id_month"), "voice_calls", ["user_id", "month"], unique=False
     )
     op.create_table(
+        "event_routes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("distance_m", sa.Double(), nullable=False),
+        sa.Column("elevation_gain_m", sa.Double(), nullable=True),
+        sa.Column("compressed_altitudes", sa.LargeBinary(), nullable=False),
+        sa.Column("waypoints", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_event_routes_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_routes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_event_routes")),
+    )
+    op.create_index(op.f("ix_event_routes_user_id"), "event_routes", ["user_id"], unique=False)
+    op.create_table(
         "plans",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1150,6 +1168,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_plans_user_id_status"), table_name="plans")
     op.drop_index(op.f("ix_plans_goal_event_id"), table_name="plans")
     op.drop_table("plans")
+    op.drop_index(op.f("ix_event_routes_user_id"), table_name="event_routes")
+    op.drop_table("event_routes")
     op.drop_index(op.f("ix_voice_calls_user_id_month"), table_name="voice_calls")
     op.drop_index(
         op.f("ix_voice_calls_user_id"),

@@ -2,7 +2,7 @@ from datetime import date
 from itertools import zip_longest
 
 from leadout.accounts.models import User
-from leadout.analytics.schemas import WeeklyTotals
+from leadout.analytics.schemas.trends import WeeklyTotals
 from leadout.core.context import Context
 from leadout.rides.models import Ride
 from leadout.rides.queries import list_rides_between

@@ -3,17 +3,20 @@
 import multiprocessing
 import os
 import signal
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from concurrent.futures import BrokenExecutor, ProcessPoolExecutor
 from contextlib import contextmanager
 from functools import cache
 from threading import Thread
+from typing import TypeVar
 
 from leadout.core.errors import UnavailableError
 from leadout.rides.activity import Activity
 from leadout.rides.files.reader import read_activity
 
 DECODER_PROCESS_COUNT = 2
+
+ResultT = TypeVar("ResultT")
 
 
 @contextmanager
@@ -29,8 +32,12 @@ def run_decoder_pool() -> Iterator[None]:
 
 
 def read_activity_in_pool(content: bytes) -> Activity:
+    return decode_in_pool(read_activity, content)
+
+
+def decode_in_pool(decode: Callable[[bytes], ResultT], content: bytes) -> ResultT:
     try:
-        return _get_pool().submit(read_activity, content).result()
+        return _get_pool().submit(decode, content).result()
     except BrokenExecutor as error:
         _get_pool.cache_clear()
         raise UnavailableError("unavailable", "The import was interrupted. Try again.") from error

@@ -1,0 +1,1 @@
+"""Models of a rider, derived from their best efforts."""
