@@ -97,10 +97,7 @@ def test_club_ride_counts_in_planned_load():
 def test_shorter_override_changes_one_workout_and_says_why():
     (item,) = compute_diff(STATE, edit_calendar(STATE, overrides={get_date(1): 45}))
 
-    assert item.reason == (
-        "Shortens Sweet Spot 3 × 12 from 1 h 15 to 45 min "
-        "because you have 45 min to train on Tuesday 2 March."
-    )
+    assert item.reason == "You have 45 min to train that day."
 
 
 def test_key_workout_moves_when_its_day_is_lost():

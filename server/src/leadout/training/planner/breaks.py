@@ -28,5 +28,5 @@ def _resume_levels(draft: Draft, return_date: date, last_date: date) -> None:
             level = min(level, max_levels[workout.type])
             resumed = replace(workout.prescription, level=level)
             if build_workout(resumed) != workout.content:
-                draft.prescribe(workout, resumed, f"to pick up at level {level} after the break")
+                draft.prescribe(workout, resumed, f"Picks up at level {level} after your break.")
         max_levels[workout.type] = max(max_levels[workout.type], level + 1)

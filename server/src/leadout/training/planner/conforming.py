@@ -7,9 +7,10 @@ from leadout.training.planner.calendar import UnavailableReason
 from leadout.training.planner.dates import ONE_DAY, list_week_dates
 from leadout.training.planner.days import MIN_RIDE_S, Day
 from leadout.training.planner.draft import Draft
+from leadout.training.planner.events import Event
 from leadout.training.planner.fitting import fit_to_limits
 from leadout.training.planner.generation.strength import is_race_week
-from leadout.training.planner.relocation import relocate_workout
+from leadout.training.planner.relocation import SPACING_REASON, relocate_workout
 from leadout.training.planner.state import ScheduledWorkout
 from leadout.training.planner.validation import Rule, validate_schedule
 from leadout.training.workouts import WorkoutType
@@ -21,9 +22,11 @@ def assign_plans(draft: Draft) -> None:
     for workout in draft.list_upcoming():
         plan_id = draft.get_day(workout.date).plan_id
         if plan_id is None:
-            draft.remove(workout, "because no plan covers that day any more")
+            draft.remove(workout, "No plan covers that day any more.")
         elif plan_id != workout.plan_id:
-            draft.put(replace(workout, plan_id=plan_id, is_pinned=False), "in your new plan")
+            draft.put(
+                replace(workout, plan_id=plan_id, is_pinned=False), "Carries over to your new plan."
+            )
 
 
 def conform_schedule(previous: Draft, draft: Draft) -> None:
@@ -38,25 +41,23 @@ def conform_schedule(previous: Draft, draft: Draft) -> None:
             and is_race_week(draft, workout.date)
             and not is_race_week(previous, workout.date)
         ):
-            draft.remove(workout, "to keep your legs fresh in race week")
+            draft.remove(workout, "Keeps your legs fresh in race week.")
 
 
 def resolve_hard_days(previous: Draft, draft: Draft) -> None:
     """Turn hard workouts into endurance rides until draft adds no hard-day violation."""
-    limit = draft.rider.max_hard_days
     for violation in validate_schedule(previous.state, draft.to_candidate()):
         if violation.rule is Rule.HARD_DAY_SPACING:
             dates = [violation.date, violation.date + ONE_DAY]
-            while all(draft.is_hard_day(day) for day in dates):
-                if not _ease_least_important(draft, dates, "to avoid two hard days in a row"):
-                    break
+            event = _find_hard_event(draft, dates)
+            reason = f"Avoids a hard day next to {event.name}." if event else SPACING_REASON
+            _limit_hard_days(draft, dates, 1, reason)
         elif violation.rule is Rule.HARD_DAY_COUNT:
-            dates = list_week_dates(violation.date)
-            while draft.count_hard_days(violation.date) > limit:
-                if not _ease_least_important(
-                    draft, dates, f"to keep the week to {limit} hard days"
-                ):
-                    break
+            dates, max_count = list_week_dates(violation.date), draft.rider.max_hard_days
+            event = _find_hard_event(draft, dates)
+            detail = f", counting {event.name}" if event else ""
+            reason = f"Keeps the week to {max_count} hard days{detail}."
+            _limit_hard_days(draft, dates, max_count, reason)
 
 
 def _is_tighter(old: Day, new: Day) -> bool:
@@ -67,8 +68,8 @@ def _is_tighter(old: Day, new: Day) -> bool:
 
 
 def _conform_day(draft: Draft, day: Day) -> None:
-    lack_of_time = f"because {day.describe_availability()}"
-    reason = day.easy.cause if day.easy and day.allows_ride else lack_of_time
+    lack_of_time = day.explain_availability()
+    reason = day.easy.reason if day.easy and day.allows_ride else lack_of_time
     used_s = sum(workout.duration_s for workout in draft.list_active(day.date) if workout.is_done)
     for workout in sorted(
         draft.list_upcoming([day.date]), key=lambda workout: -workout.planned_load
@@ -89,18 +90,18 @@ def _save_key_workout(draft: Draft, day: Day, workout: ScheduledWorkout, reason:
     is_lost_weekly = day.usual_s < MIN_RIDE_S or any(event.repeats_weekly for event in day.events)
     if not workout.is_key or day.has_hard_event or is_unwell or is_lost_weekly:
         return False
-    return relocate_workout(draft, workout, list_week_dates(day.date), reason) is not None
+    return relocate_workout(draft, workout, reason) is not None
 
 
-def _ease_least_important(draft: Draft, dates: list[date], reason: str) -> bool:
-    """Return whether dates had a hard workout left to ease."""
+def _find_hard_event(draft: Draft, dates: list[date]) -> Event | None:
+    events = (event for day in dates for event in draft.get_day(day).events)
+    return next((event for event in events if event.is_hard), None)
+
+
+def _limit_hard_days(draft: Draft, dates: list[date], max_count: int, reason: str) -> None:
+    """Ease the least important hard workouts, latest first, until dates has max_count hard days."""
     workouts = [workout for workout in draft.list_upcoming(reversed(dates)) if workout.is_hard]
-    if not workouts:
-        return False
-    events = [event for day in dates for event in draft.get_day(day).events if event.is_hard]
-    workout = min(workouts, key=lambda workout: (workout.is_pinned, workout.is_key))
-    endurance = prescribe_type(WorkoutType.ENDURANCE, workout.duration_s)
-    draft.prescribe(
-        workout, endurance, f"{reason}, counting {events[0].name}" if events else reason
-    )
-    return True
+    for workout in sorted(workouts, key=lambda workout: (workout.is_pinned, workout.is_key)):
+        if sum(draft.is_hard_day(day) for day in dates) > max_count:
+            endurance = prescribe_type(WorkoutType.ENDURANCE, workout.duration_s)
+            draft.prescribe(workout, endurance, reason)

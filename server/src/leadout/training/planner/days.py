@@ -7,7 +7,6 @@ from uuid import UUID
 
 from leadout.training.load import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
 from leadout.training.planner.calendar import Calendar, UnavailablePeriod, UnavailableReason
-from leadout.training.planner.dates import format_date
 from leadout.training.planner.events import Event, Priority
 from leadout.training.planner.state import Rider
 from leadout.training.thresholds import TargetMode
@@ -33,10 +32,10 @@ MAX_TYPICAL_RIDE_S = 7200
 
 @dataclass(frozen=True)
 class EasyDay:
-    """A day without hard work. share scales the rider's typical ride; cause ends a sentence."""
+    """A day without hard work. share scales the rider's typical ride."""
 
     share: float
-    cause: str
+    reason: str
     event: Event | None = None
 
 
@@ -74,15 +73,19 @@ class Day:
     def get_event_load(self, mode: TargetMode) -> float:
         return sum(event.get_load(mode) for event in self.events)
 
-    def describe_availability(self) -> str:
-        """Return the clause that explains available_s to the rider."""
-        when = format_date(self.date)
+    def describe_availability(self, when: str) -> str:
+        """Return the clause that explains available_s. when names the date, as in "on Friday"."""
         if self.period:
-            return f"you are {self.period.reason} on {when}"
+            return f"you are {self.period.reason} {when}"
         if self.events:
-            return f"you have {self.events[0].name} on {when}"
+            return f"you have {self.events[0].name} {when}"
         time = format_duration(self.available_s) if self.available_s else "no time"
-        return f"you have {time} to train on {when}"
+        return f"you have {time} to train {when}"
+
+    def explain_availability(self) -> str:
+        """Return the reason of a change that available_s calls for."""
+        clause = self.describe_availability("that day")
+        return f"{clause[0].upper()}{clause[1:]}."
 
 
 def resolve_day(rider: Rider, calendar: Calendar, day: date) -> Day:
@@ -129,9 +132,9 @@ def _list_event_easy_days(rider: Rider, calendar: Calendar, day: date) -> Iterat
         if abs(days_after) > TRANSITION_DAYS:
             continue
         if 0 < -days_after <= _count_easy_days_before(rider, event):
-            yield EasyDay(EASY_DAY_SHARE, f"so that you are fresh for {event.name}", event)
+            yield EasyDay(EASY_DAY_SHARE, f"Keeps you fresh for {event.name}.", event)
         elif 0 < days_after <= _count_easy_days_after(event):
-            yield EasyDay(EASY_DAY_SHARE, f"so that you recover from {event.name}", event)
+            yield EasyDay(EASY_DAY_SHARE, f"Lets you recover from {event.name}.", event)
 
 
 def _count_easy_days_before(rider: Rider, event: Event) -> int:
@@ -160,7 +163,7 @@ def _list_return_days(calendar: Calendar, day: date) -> Iterator[EasyDay]:
                 FIRST_RETURN_SHARE + (LAST_RETURN_SHARE - FIRST_RETURN_SHARE) * index / day_count
             )
             days_off = "1 day" if period.day_count == 1 else f"{period.day_count} days"
-            yield EasyDay(share, f"for a gradual return after {days_off} off")
+            yield EasyDay(share, f"Eases you back in after {days_off} off.")
 
 
 def _compute_easy_limit(rider: Rider, available_s: int, share: float) -> int:

@@ -4,14 +4,12 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from leadout.training.fitness import FitnessDay
-from leadout.training.planner.dates import format_date
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.events import Event, Priority
 from leadout.training.planner.forecast import project_race_morning
 from leadout.training.planner.state import PlannerState, ScheduledWorkout, WorkoutStatus
-from leadout.training.workouts import format_duration
 
-DEFAULT_REASON = "to fit your plan"
+DEFAULT_REASON = "Keeps your plan in balance."
 
 
 class DiffAction(StrEnum):
@@ -52,13 +50,9 @@ def compute_diff(state: PlannerState, candidate: Candidate) -> list[DiffItem]:
         reason = candidate.reasons.get(workout.id)
         if before == after and not (reason and workout.status == WorkoutStatus.MISSED):
             continue
-        if before and after:
-            action, summary = _describe_change(before, after)
-        elif after:
-            action, summary = DiffAction.ADD, f"Adds {_describe_workout(workout)}"
-        else:
-            action, summary = DiffAction.REMOVE, f"Drops {_describe_workout(workout)}"
-        items.append(DiffItem(action, before, after, f"{summary} {reason or DEFAULT_REASON}."))
+        items.append(
+            DiffItem(_classify_change(before, after), before, after, reason or DEFAULT_REASON)
+        )
     return items
 
 
@@ -81,27 +75,11 @@ def compute_race_day_effect(state: PlannerState, candidate: Candidate) -> RaceDa
     )
 
 
-def _describe_workout(workout: ScheduledWorkout) -> str:
-    load = f", Load {workout.planned_load:.0f}" if workout.is_ride else ""
-    return f"{workout.name} ({format_duration(workout.duration_s)}{load})"
-
-
-def _describe_change(before: ScheduledWorkout, after: ScheduledWorkout) -> tuple[DiffAction, str]:
+def _classify_change(before: ScheduledWorkout | None, after: ScheduledWorkout | None) -> DiffAction:
+    if before is None:
+        return DiffAction.ADD
+    if after is None:
+        return DiffAction.REMOVE
     if not after.is_pending:
-        return DiffAction.SKIP, f"Skips {_describe_workout(before)}"
-    if before.date != after.date:
-        return DiffAction.MOVE, f"Moves {_describe_workout(after)} to {format_date(after.date)}"
-    return DiffAction.MODIFY, _describe_modification(before, after)
-
-
-def _describe_modification(before: ScheduledWorkout, after: ScheduledWorkout) -> str:
-    if before.prescription == after.prescription:
-        if before.planned_load == after.planned_load:
-            return f"Keeps {_describe_workout(after)}"
-        return f"Changes the Load from {before.planned_load:.0f} to {after.planned_load:.0f}"
-    is_same_structure = before.prescription.structure_key == after.prescription.structure_key
-    if is_same_structure and before.duration_s != after.duration_s:
-        verb = "Shortens" if after.duration_s < before.duration_s else "Lengthens"
-        durations = f"{format_duration(before.duration_s)} to {format_duration(after.duration_s)}"
-        return f"{verb} {before.name} from {durations}"
-    return f"Replaces {before.name} with {_describe_workout(after)}"
+        return DiffAction.SKIP
+    return DiffAction.MODIFY if before.date == after.date else DiffAction.MOVE

@@ -15,11 +15,7 @@ from leadout.training.workouts import Prescription, build_workout
 
 @dataclass(frozen=True)
 class Candidate:
-    """A proposed state.
-
-    reasons maps a workout id to the clause that ends its sentence in the diff, such as "because
-    you are ill".
-    """
+    """A proposed state. reasons maps a workout id to one short sentence on why it changes."""
 
     state: PlannerState
     reasons: Mapping[UUID, str]

@@ -33,10 +33,7 @@ def auto_ease_week(state: PlannerState) -> Candidate:
     planned_load = sum(_score_planned_day(draft, day, rides) for day in due_dates)
     actual_load = sum(ride.load for ride in rides)
     if round(actual_load / planned_load, 3) >= AUTO_EASE_LOAD_RATIO:
-        reason = (
-            f"because your Load this week is {actual_load:.0f}, "
-            f"{actual_load / planned_load - 1:.0%} over the planned {planned_load:.0f}"
-        )
+        reason = f"Your Load this week is {actual_load / planned_load - 1:.0%} over plan."
         for workout in draft.list_upcoming_rides(list_week_dates(monday)):
             if eased := ease_prescription(workout.prescription, state.rider.target_mode):
                 draft.pin(workout, eased, reason)
@@ -53,7 +50,7 @@ def lighten_week(state: PlannerState, week_date: date) -> Candidate:
             else None
         )
         lighter = scale_prescription(eased or workout.prescription, LIGHTER_WEEK_DURATION_SHARE)
-        draft.pin(workout, lighter, "to give you the lighter week that you asked for")
+        draft.pin(workout, lighter, "You asked for a lighter week.")
     return draft.to_candidate()
 
 

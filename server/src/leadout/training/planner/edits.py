@@ -22,8 +22,6 @@ from leadout.training.workouts.variants import (
     resize_prescription,
 )
 
-REASON = "as you asked"
-
 
 class PlanningError(Exception):
     """A request that cannot be carried out. message is for the rider."""
@@ -46,7 +44,7 @@ def move_workout(state: PlannerState, workout_id: UUID, target_date: date) -> Ca
         raise PlanningError("same_date", f"{workout.name} is already on that day.")
     if state.calendar.find_plan(target_date) is None:
         raise PlanningError("date_outside_plan", "Choose a day within your plan.")
-    draft.move(replace(workout, is_pinned=True), target_date, REASON)
+    draft.move(replace(workout, is_pinned=True), target_date, "You asked for this day.")
     return draft.to_candidate()
 
 
@@ -57,9 +55,9 @@ def shorten_workout(state: PlannerState, workout_id: UUID, duration_s: int) -> C
         shortest, current = format_duration(MIN_DURATION_S), format_duration(workout.duration_s)
         raise PlanningError("invalid_duration", f"Choose at least {shortest} and under {current}.")
     duration_s -= duration_s % SECONDS_PER_MINUTE
-    return _replace_prescription(
-        state, workout, resize_prescription(workout.prescription, duration_s)
-    )
+    shorter = resize_prescription(workout.prescription, duration_s)
+    reason = f"Fits the {format_duration(duration_s)} that you have."
+    return _replace_prescription(state, workout, shorter, reason)
 
 
 def ease_workout(state: PlannerState, workout_id: UUID) -> Candidate:
@@ -69,20 +67,20 @@ def ease_workout(state: PlannerState, workout_id: UUID) -> Candidate:
         raise PlanningError(
             "already_easiest", f"{workout.name} has no easier version. Shorten or skip it instead."
         )
-    return _replace_prescription(state, workout, eased)
+    return _replace_prescription(state, workout, eased, "You asked for an easier workout.")
 
 
 def swap_workout(state: PlannerState, workout_id: UUID, prescription: Prescription) -> Candidate:
     if prescription not in list_alternatives(state, workout_id):
         raise PlanningError("invalid_alternative", "Choose one of the workouts offered.")
-    return _replace_prescription(state, _get_workout(state, workout_id), prescription)
+    workout = _get_workout(state, workout_id)
+    return _replace_prescription(state, workout, prescription, "You chose this workout instead.")
 
 
 def skip_workout(state: PlannerState, workout_id: UUID) -> Candidate:
     draft = Draft(state)
-    draft.put(
-        replace(_get_upcoming_workout(state, workout_id), status=WorkoutStatus.SKIPPED), REASON
-    )
+    workout = _get_upcoming_workout(state, workout_id)
+    draft.put(replace(workout, status=WorkoutStatus.SKIPPED), "You asked to skip this workout.")
     return draft.to_candidate()
 
 
@@ -119,8 +117,8 @@ def _get_upcoming_workout(state: PlannerState, workout_id: UUID) -> ScheduledWor
 
 
 def _replace_prescription(
-    state: PlannerState, workout: ScheduledWorkout, prescription: Prescription
+    state: PlannerState, workout: ScheduledWorkout, prescription: Prescription, reason: str
 ) -> Candidate:
     draft = Draft(state)
-    draft.pin(workout, prescription, REASON)
+    draft.pin(workout, prescription, reason)
     return draft.to_candidate()

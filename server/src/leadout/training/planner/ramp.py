@@ -13,7 +13,7 @@ from leadout.training.workouts.variants import DURATION_STEP_S, resize_prescript
 # The product's limit is 6. The margin absorbs the rounding of displayed values.
 MAX_WEEKLY_RISE = 5.8
 MIN_RIDE_BESIDE_CLUB_RIDE_S = 1800
-REASON = "so that your Fitness rises by at most 6 a week"
+REASON = "Keeps your Fitness from rising more than 6 a week."
 
 
 def limit_ramp(draft: Draft, first: date, last: date, start: FitnessDay | None = None) -> None:

@@ -45,7 +45,7 @@ def _find_dates_to_rebuild(previous: Draft, draft: Draft) -> dict[date, str]:
             if old.plan_id != new.plan_id or _get_taper_date(old) != _get_taper_date(new):
                 reasons[new.date] = _explain_week(week)
             elif new.available_s > old.available_s and not old.period:
-                reasons[new.date] = f"because {new.describe_availability()}"
+                reasons[new.date] = new.explain_availability()
         week_reasons = [
             _explain_week(week) if week != old_outlines.get(monday) else None,
             _explain_preferences(previous, draft),
@@ -66,42 +66,42 @@ def _get_signature(day: Day) -> tuple[object, ...]:
 
 def _explain_week(week: WeekOutline) -> str:
     if week.is_recovery or week.phase is Phase.TRANSITION:
-        return f"for recovery in week {week.index + 1}"
-    return f"for week {week.index + 1}, in your {week.phase} phase"
+        return f"Week {week.index + 1} is for recovery."
+    return f"Week {week.index + 1} is in your {week.phase} phase."
 
 
 def _explain_day(day: Day) -> str | None:
     if not day.allows_ride:
-        return f"because {day.describe_availability()}"
+        return day.explain_availability()
     if day.taper_event:
-        return f"to taper for {day.taper_event.name}"
-    return day.easy.cause if day.easy else None
+        return f"Tapers you for {day.taper_event.name}."
+    return day.easy.reason if day.easy else None
 
 
 def _explain_preferences(previous: Draft, draft: Draft) -> str | None:
     if draft.rider.max_hard_days != previous.rider.max_hard_days:
-        return f"because you chose {draft.rider.max_hard_days} hard days a week"
+        return f"You chose {draft.rider.max_hard_days} hard days a week."
     if draft.rider.includes_strength != previous.rider.includes_strength:
         setting = "on" if draft.rider.includes_strength else "off"
-        return f"because you turned strength sessions {setting}"
+        return f"You turned strength sessions {setting}."
     return None
 
 
 def _explain_new_layout(old: Day, new: Day) -> str | None:
     """Return why a change to one day calls for a new layout of its week, if it does."""
     if new.usual_s > old.usual_s or new.usual_s < MIN_RIDE_S <= old.usual_s:
-        return f"to fit your new availability on {new.date:%A}s"
+        return f"Rebalances the week for your new time on {new.date:%A}s."
     old_load, new_load = (day.get_event_load(TargetMode.POWER) for day in (old, new))
     if new_load > old_load and (series := [event for event in new.events if event.repeats_weekly]):
-        return f"to balance the week around {series[0].name}"
+        return f"Balances the week around {series[0].name}."
     if not new.period and (new_load < old_load or (old.has_hard_event and not new.has_hard_event)):
         change = "has changed" if new.events else "is no longer on that week's calendar"
-        return f"because {old.events[0].name} {change}"
+        return f"{old.events[0].name} {change}."
     ended_easy = old.easy if new.allows_hard_ride else None
     if ended_easy and ended_easy.event:
-        return f"because that week no longer needs easy days for {ended_easy.event.name}"
+        return f"You no longer need easy days for {ended_easy.event.name}."
     if ended_easy or (old.period and not new.period):
-        return "because you can train again that week"
+        return "You can train again that week."
     return None
 
 

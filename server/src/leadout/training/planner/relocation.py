@@ -4,9 +4,16 @@ from dataclasses import dataclass
 from datetime import date
 from enum import IntEnum
 
-from leadout.training.planner.dates import ONE_DAY, list_week_dates
+from leadout.training.planner.dates import (
+    ONE_DAY,
+    ONE_WEEK,
+    get_monday,
+    list_dates,
+    list_week_dates,
+)
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.generation.layout import MIN_LONG_RIDE_S
+from leadout.training.planner.outline import list_recovery_mondays
 from leadout.training.planner.state import ScheduledWorkout
 from leadout.training.workouts import WorkoutType, get_min_duration
 from leadout.training.workouts.variants import prescribe_type, resize_prescription
@@ -14,6 +21,7 @@ from leadout.training.workouts.variants import prescribe_type, resize_prescripti
 # A workout is still worth riding at this share of its duration.
 MIN_KEPT_SHARE = 0.5
 AMPLE_HARD_WORKOUT_S = 2400
+SPACING_REASON = "Avoids two hard days in a row."
 
 
 class Importance(IntEnum):
@@ -46,22 +54,56 @@ def get_importance(workout: ScheduledWorkout) -> Importance:
 
 
 def relocate_workout(
-    draft: Draft, workout: ScheduledWorkout, dates: list[date], reason: str
+    draft: Draft, workout: ScheduledWorkout, reason: str
 ) -> ScheduledWorkout | None:
-    """Move workout to the one of dates that costs the least training, if any can take it."""
+    """Move workout to the day of its week that costs the least training, if any can take it."""
+    dates = _list_open_dates(draft, workout, list_week_dates(workout.date))
     options = [option for day in dates if (option := _plan_relocation(draft, workout, day))]
-    if not options:
-        return None
-    best = min(options, key=lambda option: _rank_relocation(workout, option))
-    for other in best.dropped:
-        draft.remove(other, f"to make room for {workout.name}")
-    for other in best.eased:
+    best = min(options, key=lambda option: _rank_relocation(workout, option), default=None)
+    return _apply_relocation(draft, workout, best, reason) if best else None
+
+
+def substitute_workout(
+    draft: Draft, workout: ScheduledWorkout, reason: str
+) -> ScheduledWorkout | None:
+    """Put workout in place of a ride up to 7 days after its original date, if one may give way.
+
+    It is no longer than the ride that it replaces, so no week gains a ride or a minute.
+    """
+    last_date = (workout.moved_from or workout.date) + ONE_WEEK
+    dates = _list_open_dates(draft, workout, list_dates(draft.today, last_date))
+    rides = [
+        ride for ride in draft.list_upcoming_rides(dates) if _may_replace(draft, workout, ride)
+    ]
+    for ride in sorted(
+        rides,
+        key=lambda ride: (ride.is_key, ride.is_hard, abs(ride.duration_s - workout.duration_s)),
+    ):
+        option = Relocation(ride.date, min(workout.duration_s, ride.duration_s), [ride], [])
+        if _is_legal(draft, workout, option):
+            return _apply_relocation(draft, workout, option, reason)
+    return None
+
+
+def _list_open_dates(draft: Draft, workout: ScheduledWorkout, dates: list[date]) -> list[date]:
+    days = (draft.get_day(day) for day in dates if day >= draft.today and day != workout.date)
+    return [
+        day.date
+        for day in days
+        if day.plan_id and day.allows_hard_ride and not draft.is_settled(day.date)
+    ]
+
+
+def _apply_relocation(
+    draft: Draft, workout: ScheduledWorkout, option: Relocation, reason: str
+) -> ScheduledWorkout:
+    for other in option.dropped:
+        draft.remove(other, f"Makes room for {workout.name}.")
+    for other in option.eased:
         endurance = prescribe_type(WorkoutType.ENDURANCE, other.duration_s)
-        draft.prescribe(other, endurance, "to avoid two hard days in a row")
-    moved = draft.move(workout, best.date, reason)
-    return draft.prescribe(
-        moved, resize_prescription(workout.prescription, best.duration_s), reason
-    )
+        draft.prescribe(other, endurance, SPACING_REASON)
+    resized = resize_prescription(workout.prescription, option.duration_s)
+    return draft.prescribe(draft.move(workout, option.date, reason), resized, reason)
 
 
 def _rank_relocation(workout: ScheduledWorkout, option: Relocation) -> tuple[int, int, date]:
@@ -73,24 +115,25 @@ def _rank_relocation(workout: ScheduledWorkout, option: Relocation) -> tuple[int
 
 
 def _plan_relocation(draft: Draft, workout: ScheduledWorkout, day: date) -> Relocation | None:
-    limits = draft.get_day(day)
-    is_open = day >= draft.today and limits.plan_id and limits.allows_hard_ride
-    if not is_open or day == workout.date or draft.is_settled(day):
-        return None
-    duration_s = min(workout.duration_s, limits.available_s)
-    if duration_s < _compute_min_duration(workout):
-        return None
+    available_s = draft.get_day(day).available_s
+    duration_s = min(workout.duration_s, available_s)
     dropped = [
         other
         for other in draft.list_upcoming([day])
-        if other.is_ride or other.duration_s + duration_s > limits.available_s
+        if other.is_ride or other.duration_s + duration_s > available_s
     ]
     adjacent = draft.list_upcoming([day - ONE_DAY, day + ONE_DAY]) if workout.is_hard else []
     eased = [other for other in adjacent if other.is_hard and other.id != workout.id]
     if not all(_may_displace(workout, other) for other in [*dropped, *eased]):
         return None
     option = Relocation(day, duration_s, dropped, eased)
-    return option if not workout.is_hard or _keeps_hard_day_rules(draft, workout, option) else None
+    return option if _is_legal(draft, workout, option) else None
+
+
+def _is_legal(draft: Draft, workout: ScheduledWorkout, option: Relocation) -> bool:
+    if option.duration_s < _compute_min_duration(workout):
+        return False
+    return not workout.is_hard or _keeps_hard_day_rules(draft, workout, option)
 
 
 def _compute_min_duration(workout: ScheduledWorkout) -> float:
@@ -106,8 +149,23 @@ def _may_displace(workout: ScheduledWorkout, other: ScheduledWorkout) -> bool:
     if other.is_pinned or (other_importance is Importance.LONG and importance < Importance.KEY):
         return False
     if importance == other_importance and not workout.is_hard:
-        return other.planned_load < workout.planned_load
+        return other.is_ride and other.planned_load < workout.planned_load
     return other_importance < importance
+
+
+def _may_replace(draft: Draft, workout: ScheduledWorkout, other: ScheduledWorkout) -> bool:
+    """Hard work spares the long ride, and only a test adds a hard day to a week meant for rest."""
+    if not workout.is_hard:
+        return (
+            other.type is workout.type and workout.duration_s >= other.duration_s * MIN_KEPT_SHARE
+        )
+    if other.is_hard:
+        return get_importance(other) <= get_importance(workout)
+    is_recovery_week = get_monday(other.date) in list_recovery_mondays(
+        draft.rider, draft.state.calendar
+    )
+    is_resting = is_recovery_week or draft.get_day(other.date).taper_event is not None
+    return get_importance(other) is not Importance.LONG and (workout.is_test or not is_resting)
 
 
 def _keeps_hard_day_rules(draft: Draft, workout: ScheduledWorkout, option: Relocation) -> bool:

@@ -1,25 +1,31 @@
-"""Repairs a week after missed workouts: saves what matters most, and never adds Load."""
+"""Repairs a week after missed workouts: saves what matters most, and never adds time."""
 
 from collections.abc import Collection
 from uuid import UUID
 
 from leadout.training.planner.breaks import MIN_BREAK_DAYS, resume_after_break
-from leadout.training.planner.dates import ONE_DAY, ONE_WEEK, list_dates, list_week_dates
+from leadout.training.planner.dates import ONE_DAY, list_dates
 from leadout.training.planner.draft import Candidate, Draft
-from leadout.training.planner.relocation import Importance, get_importance, relocate_workout
+from leadout.training.planner.relocation import (
+    Importance,
+    get_importance,
+    relocate_workout,
+    substitute_workout,
+)
 from leadout.training.planner.state import PlannerState, ScheduledWorkout
 
 MAX_SAVED_COUNT = 2
 # A repair cannot know that the break is over, so it looks only a short way ahead.
 WEEKS_ADJUSTED_AFTER_BREAK = 2
 SAVE_REASONS = {
-    Importance.TEST: "because the test sets your training zones",
-    Importance.KEY: "to save your key session of the week",
-    Importance.HARD: "to keep this week's hard work",
-    Importance.LONG: "to save your long ride",
-    Importance.ENDURANCE: "because that day has room for it",
+    Importance.TEST: "Saves the test that sets your training zones.",
+    Importance.KEY: "Saves your key session of the week.",
+    Importance.HARD: "Keeps this step of your progression.",
+    Importance.LONG: "Saves your long ride.",
+    Importance.ENDURANCE: "Keeps this ride without adding hours to your plan.",
+    Importance.FILLER: "Keeps this spin without adding hours to your plan.",
 }
-LET_GO_REASON = "because catching up would cost more in fatigue than it gains"
+SKIP_REASON = "Catching up would cost more in fatigue than it gains."
 
 
 def repair_week(state: PlannerState, missed_ids: Collection[UUID]) -> Candidate:
@@ -28,40 +34,34 @@ def repair_week(state: PlannerState, missed_ids: Collection[UUID]) -> Candidate:
     if draft.get_day(state.today).period:
         return draft.to_candidate()
     missed = [workout for workout in state.workouts if workout.id in missed_ids and workout.is_ride]
+    missed.sort(key=lambda workout: (get_importance(workout), workout.date), reverse=True)
     saved_count = 0
-    for workout in sorted(
-        missed, key=lambda workout: (get_importance(workout), workout.date), reverse=True
-    ):
-        if _is_worth_saving(draft, workout, saved_count) and _save_workout(draft, workout):
+    for workout in missed:
+        reason = SAVE_REASONS[get_importance(workout)]
+        if moved := _save_workout(draft, workout, saved_count, reason):
+            draft.pin(moved, moved.prescription, reason)
             saved_count += 1
         else:
-            draft.put(workout, LET_GO_REASON)
+            draft.put(workout, SKIP_REASON)
     if missed and _is_after_break(draft):
         resume_after_break(draft, state.today, WEEKS_ADJUSTED_AFTER_BREAK)
     return draft.to_candidate()
 
 
-def _is_worth_saving(draft: Draft, workout: ScheduledWorkout, saved_count: int) -> bool:
+def _save_workout(
+    draft: Draft, workout: ScheduledWorkout, saved_count: int, reason: str
+) -> ScheduledWorkout | None:
+    """Only the first workout that a repair saves may be an easy ride, or leave its week."""
     importance = get_importance(workout)
-    if draft.get_day(draft.today).taper_event:
-        return importance >= Importance.KEY
-    if importance is Importance.ENDURANCE:
-        return saved_count == 0
-    return importance > Importance.ENDURANCE and saved_count < MAX_SAVED_COUNT
-
-
-def _save_workout(draft: Draft, workout: ScheduledWorkout) -> bool:
-    """Only a test crosses into the next week, which has its own key session."""
-    dates = (
-        list_dates(workout.date, workout.date + ONE_WEEK)
-        if workout.is_test and not workout.moved_from
-        else list_week_dates(workout.date)
-    )
-    reason = SAVE_REASONS[get_importance(workout)]
-    moved = relocate_workout(draft, workout, dates, reason)
-    if moved:
-        draft.pin(moved, moved.prescription, reason)
-    return moved is not None
+    if draft.get_day(draft.today).taper_event and importance < Importance.KEY:
+        return None
+    if saved_count == 0:
+        return relocate_workout(draft, workout, reason) or substitute_workout(
+            draft, workout, reason
+        )
+    if saved_count < MAX_SAVED_COUNT and importance >= Importance.LONG:
+        return relocate_workout(draft, workout, reason)
+    return None
 
 
 def _is_after_break(draft: Draft) -> bool:

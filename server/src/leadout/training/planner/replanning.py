@@ -38,7 +38,7 @@ def replan(
 
 def _rescore_workouts(previous: Draft, draft: Draft) -> None:
     if draft.rider.target_mode != previous.rider.target_mode:
-        reason = f"because you now train by {MODE_NAMES[draft.rider.target_mode]}"
+        reason = f"Load is now scored by {MODE_NAMES[draft.rider.target_mode]}."
         for workout in draft.list_upcoming_rides():
             draft.prescribe(workout, workout.prescription, reason)
 
@@ -52,6 +52,6 @@ def _update_tests(previous: Draft, draft: Draft) -> None:
         if has_first_threshold and plan and workout.date < plan.start_date + 2 * ONE_WEEK:
             level = draft.rider.get_level(WorkoutType.SWEETSPOT)
             sweet_spot = prescribe_type(WorkoutType.SWEETSPOT, workout.duration_s, level)
-            draft.prescribe(workout, sweet_spot, "because your threshold is now known")
+            draft.prescribe(workout, sweet_spot, "Your threshold is known, so no test is needed.")
         elif test and test != select_test(previous.rider, workout.duration_s):
-            draft.prescribe(workout, test, "to test the threshold that you now train by")
+            draft.prescribe(workout, test, "Tests the threshold that you now train by.")

@@ -70,7 +70,8 @@ def _check_availability(draft: Draft, workouts: list[ScheduledWorkout]) -> Itera
         day = draft.get_day(workout_date)
         total_s = draft.sum_active_duration(day.date)
         if total_s > day.available_s:
-            message = f"This plans {format_duration(total_s)}, but {day.describe_availability()}."
+            availability = day.describe_availability(f"on {format_date(day.date)}")
+            message = f"This plans {format_duration(total_s)}, but {availability}."
             rule = Rule.BLOCKED_DAY if day.events or day.period else Rule.AVAILABILITY
             yield Violation(rule, day.date, message, total_s - day.available_s)
 
