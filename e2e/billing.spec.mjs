@@ -1,7 +1,10 @@
 import { createBillingDriver } from './createBillingDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
-for (const store of ['app_store', 'google_play']) {
+// Google Play reports a refunded subscription as expired.
+const REFUND_TITLES = { app_store: 'Premium was refunded', google_play: 'Premium has ended' };
+
+for (const [store, refundTitle] of Object.entries(REFUND_TITLES)) {
   test(`a purchase from ${store} grants Premium until it is refunded`, async ({
     page,
     app,
@@ -18,7 +21,7 @@ for (const store of ['app_store', 'google_play']) {
     });
 
     await billing.changePurchaseState('refunded');
-    await expect(page.getByText('Premium was refunded')).toBeVisible();
+    await expect(page.getByText(refundTitle)).toBeVisible();
     expect(await rider.get('/me')).toMatchObject({ tier: 'free' });
   });
 }
@@ -80,4 +83,17 @@ test('another account on the phone cannot restore the purchase', async ({ page, 
   await page.getByRole('button', { name: 'Restore purchase' }).click();
 
   await expect(page.getByText('belongs to another Leadout account')).toBeVisible();
+});
+
+test('the dev controls put a subscription into its grace period', async ({ page, server }) => {
+  await page.setViewportSize({ width: 1280, height: 940 });
+  await page.goto(`/subscription#token=${(await server.createRider()).token}`);
+  const phone = page.frameLocator('iframe');
+  for (const name of ['See Premium', 'Start Premium', 'Continue']) {
+    await phone.getByRole('button', { name }).click();
+  }
+
+  await page.getByRole('button', { name: 'Grace' }).click();
+
+  await expect(phone.getByText('Check your payment method')).toBeVisible();
 });

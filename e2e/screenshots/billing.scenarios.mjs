@@ -1,3 +1,5 @@
+import { addWeeks, formatISO } from 'date-fns';
+
 import { createBillingDriver } from '../createBillingDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
@@ -24,8 +26,14 @@ const TITLES_BY_STATE = {
 };
 
 test('paywall reasons', async ({ page, app, server, capture }) => {
-  await app.open(await server.createRider(), '/premium');
+  const rider = await server.createRider();
+  const date = formatISO(addWeeks(Date.now(), 10), { representation: 'date' });
+  await rider.post('/plans', {
+    goalEvent: { name: 'Three Passes', date, priority: 'A', kind: 'event' },
+  });
+  await app.open(rider, '/premium');
   await expect(page.getByText('€9.99')).toBeVisible();
+  await expect(page.getByText('Premium: every week to')).toBeVisible();
   await capture('paywall');
 
   for (const reason of REASONS) {

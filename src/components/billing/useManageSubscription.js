@@ -10,12 +10,10 @@ export function useManageSubscription() {
   const showToast = useToast();
 
   return store =>
-    billing
-      .manageSubscription(store)
-      .catch(() =>
-        showToast({
-          tone: 'error',
-          message: t('errors.manage_failed', { store: t(`stores.${store}`) }),
-        }),
-      );
+    billing.manageSubscription(store).catch(() =>
+      showToast({
+        tone: 'error',
+        message: t('errors.manage_failed', { store: t(`stores.${store}`) }),
+      }),
+    );
 }

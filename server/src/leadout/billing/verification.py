@@ -24,7 +24,7 @@ def fetch_purchase_status(
     services: Services, access_token: str, purchase: PurchaseRequest
 ) -> StoreStatus:
     with open_context(services) as context:
-        user = authenticate_token(context, access_token, should_lock=False)
+        user = authenticate_token(context, access_token)
         enforce_rate_limit(
             context, f"purchase:{user.id}", MAX_VERIFICATIONS_PER_HOUR, window_s=3600
         )
