@@ -55,9 +55,19 @@ export function persistCache(services, apiReducer) {
   return persistReducer(config, apiReducer);
 }
 
-export function persistState(services, rootReducer) {
+/** `onWrite` receives the promise of each write, because redux-persist's flush never rejects. */
+export function persistState(services, rootReducer, onWrite) {
   const config = {
     ...createBaseConfig(services),
+    storage: {
+      getItem: key => services.storage.getItem(key),
+      removeItem: key => services.storage.removeItem(key),
+      setItem(key, value) {
+        const write = services.storage.setItem(key, value);
+        onWrite(write);
+        return write;
+      },
+    },
     key: 'state',
     version: STATE_VERSION,
     migrate: createMigrate(STATE_MIGRATIONS),

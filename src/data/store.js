@@ -35,7 +35,15 @@ const LISTENERS = [
  * Thunks and listeners receive `services`, plus `flushState`, as their extra argument.
  */
 export function createStore(services) {
-  const extra = { ...services, flushState: () => persistor.flush() };
+  let lastStateWrite;
+
+  /** Resolves once the state is on disk, and rejects if it could not be written. */
+  async function flushState() {
+    await persistor.flush();
+    await lastStateWrite;
+  }
+
+  const extra = { ...services, flushState };
   const listeners = createListenerMiddleware({
     extra,
     onError: error => services.crashReporter.recordError(error),
@@ -44,7 +52,7 @@ export function createStore(services) {
 
   const rootReducer = combineSlices(...SLICES, { api: persistCache(services, api.reducer) });
   const store = configureStore({
-    reducer: persistState(services, rootReducer),
+    reducer: persistState(services, rootReducer, write => (lastStateWrite = write)),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },

@@ -12,7 +12,8 @@ import {
 import { deletePayload, writeBody } from './payloadStorage';
 
 /**
- * Queues a write, and resolves to its id once it is on disk.
+ * Queues a write, and resolves to its id once it is on disk. If it cannot be stored, it rejects
+ * and queues nothing.
  *
  * @param {object} write
  * @param {string} write.kind ride, import, rating, completion, threshold, coachMessage or deviceSend.
@@ -33,7 +34,12 @@ export const enqueueWrite =
     if (isNew()) {
       dispatch(itemEnqueued({ ...fields, id, request, invalidates, createdAt: clock.now() }));
     }
-    await flushState();
+    try {
+      await flushState();
+    } catch (error) {
+      dispatch(itemDiscarded(id));
+      throw error;
+    }
     return id;
   };
 

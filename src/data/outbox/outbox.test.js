@@ -189,6 +189,17 @@ describe('storage', () => {
     expect(JSON.stringify(store.getState())).not.toContain('large-payload');
   });
 
+  test('refuses an item that cannot be stored', async () => {
+    const { enqueueFile, services, store } = await startOutbox({ isOnline: false });
+    services.storage.setItem = () => Promise.reject(new Error('Disk full.'));
+    // redux-persist logs a failed write.
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+    await expect(enqueueFile()).rejects.toThrow('Disk full.');
+
+    expect(selectOutboxItems(store.getState())).toEqual([]);
+  });
+
   test('deletes an uploaded file', async () => {
     const { enqueueFile, services } = await startOutbox();
 
