@@ -1,6 +1,6 @@
 import { tierLimitReached } from '../data/httpClient';
 import { useActionListener } from '../data/useActionListener';
-import { navigationRef } from './navigationRef';
+import { canInterruptRider, navigationRef } from './navigationRef';
 
 // Premium has this limit too, so there is nothing to offer.
 const VOICE_USED_CODE = 'voice_used';
@@ -8,8 +8,8 @@ const VOICE_USED_CODE = 'voice_used';
 /** Opens the Paywall for each 402 response that Premium would prevent. */
 export function usePaywallRedirect() {
   useActionListener(tierLimitReached, reason => {
-    // The outbox can receive a 402 at any time, and the Paywall must not cover a workout.
-    if (reason !== VOICE_USED_CODE && navigationRef.getCurrentRoute().name !== 'Player') {
+    // The outbox can receive a 402 at any time.
+    if (reason !== VOICE_USED_CODE && canInterruptRider()) {
       navigationRef.navigate('Paywall', { reason });
     }
   });

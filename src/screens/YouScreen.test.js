@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildRider, NO_RESPONSE, renderScreen } from '../../testing';
 import { buildNewRider, buildRideWrite } from '../../testing/builders/account';
+import { startRide, waitSeconds } from '../../testing/player';
 import { enqueueWrite } from '../data/outbox/commands';
 import { useSessionStage } from '../data/useSessionStage';
 import { YouScreen } from './YouScreen';
@@ -82,6 +83,17 @@ test('passes the export to the save dialog', async () => {
 test('warns of an unsent ride before signing out', async () => {
   const { pressControl, store } = await renderYou({ isOnline: false });
   await act(() => store.dispatch(enqueueWrite(buildRideWrite())));
+
+  await pressControl('button', 'Sign out');
+
+  expect(await screen.findByText('1 ride hasn’t been sent')).toBeOnTheScreen();
+});
+
+test('warns of an unfinished recording before signing out', async () => {
+  const { storage } = await startRide();
+  await waitSeconds(40);
+  screen.unmount();
+  const { pressControl } = await renderYou({ services: { storage } });
 
   await pressControl('button', 'Sign out');
 

@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { ConfirmSheet, StatusBanner } from '..';
 import { signOut } from '../../data/auth';
 import { useOutboxItems } from '../../data/outbox';
+import { useStoredRecordings } from '../../data/recordings';
 
 const RIDE_KINDS = ['ride', 'import'];
 
@@ -11,9 +13,17 @@ export function SignOutSheet({ isOpen, onClose }) {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
   const unsentItems = useOutboxItems();
+  const { recordings, reloadRecordings } = useStoredRecordings();
 
-  const hasUnsentItems = unsentItems.length > 0;
-  const rideCount = unsentItems.filter(item => RIDE_KINDS.includes(item.kind)).length;
+  useEffect(() => {
+    if (isOpen) {
+      reloadRecordings();
+    }
+  }, [isOpen, reloadRecordings]);
+
+  const hasUnsentItems = unsentItems.length + recordings.length > 0;
+  const rideCount =
+    recordings.length + unsentItems.filter(item => RIDE_KINDS.includes(item.kind)).length;
   const warningTitle =
     rideCount > 0
       ? t('signOut.unsentRides', { count: rideCount })

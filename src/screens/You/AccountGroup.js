@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Gem from 'lucide-react-native/icons/gem';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -51,6 +52,11 @@ export function AccountGroup() {
           title={t('outbox.title')}
           value={t('outbox.itemCount', { count: unsentItems.length })}
           onPress={() => navigation.navigate('Outbox')}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          title={t('legal:privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
         />
         <ExportRow />
         <ListRow
