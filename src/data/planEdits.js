@@ -17,6 +17,7 @@ export const planEdits = {
 
   saveEvent: (id, event) => createSaveEdit('/events', id, event),
   removeEvent: id => ({ method: 'DELETE', url: `/events/${id}` }),
+  adoptRouteDuration: id => ({ method: 'POST', url: `/events/${id}/route/proposals` }),
 
   savePeriod: (id, period) => createSaveEdit('/unavailable-periods', id, period),
   removePeriod: id => ({ method: 'DELETE', url: `/unavailable-periods/${id}` }),

@@ -14,6 +14,9 @@ import {
 } from '../components';
 import { api } from '../data/api';
 import { useGetFitnessQuery } from '../data/fitness';
+import { useRider } from '../data/rider';
+import { LockedAnalytics } from './Fitness/analytics/LockedAnalytics';
+import { PremiumAnalytics } from './Fitness/analytics/PremiumAnalytics';
 import { BestsSection } from './Fitness/BestsSection';
 import { FitnessGuideSheet } from './Fitness/FitnessGuideSheet';
 import { FitnessOverview } from './Fitness/FitnessOverview';
@@ -23,6 +26,7 @@ import { WeeklyTrends } from './Fitness/trends/WeeklyTrends';
 export function FitnessScreen() {
   const { t } = useTranslation('fitness');
   const dispatch = useDispatch();
+  const { tier } = useRider();
   const query = useGetFitnessQuery();
   const [isGuideOpen, setIsGuideOpen] = useState(false);
 
@@ -53,8 +57,9 @@ export function FitnessScreen() {
           <>
             <FitnessOverview fitness={fitness} />
             <RecentRides />
-            <BestsSection />
+            {tier === 'premium' ? <PremiumAnalytics /> : <BestsSection title={t('bests.title')} />}
             <WeeklyTrends />
+            {tier === 'free' && <LockedAnalytics />}
           </>
         )}
       </QueryContent>

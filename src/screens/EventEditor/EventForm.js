@@ -19,9 +19,11 @@ import { useProposal } from '../../components/plan/changes/useProposal';
 import { useTargetEventIds } from '../../data/planCalendar';
 import { planEdits } from '../../data/planEdits';
 import { useToday } from '../../data/useToday';
+import { useRouteUpload } from '../RouteStrategy/useRouteUpload';
 import { EventEditorHeader } from './EventEditorHeader';
 import { EventFields } from './EventFields';
 import { createEventSchema, toEventRequest } from './eventValues';
+import { RouteField } from './RouteField';
 
 /** `event` is absent for a new event. Nothing is saved until the rider applies the proposal. */
 export function EventForm({ event, initialValues }) {
@@ -30,9 +32,11 @@ export function EventForm({ event, initialValues }) {
   const today = useToday();
   const isTarget = useTargetEventIds().includes(event?.id);
   const scrollRef = useRef(null);
-  const [isApplied, setIsApplied] = useState(false);
-  const proposal = useProposal({ onApplied: () => setIsApplied(true) });
-  const { control, handleSubmit, formState } = useForm({
+  const { uploadRoute, isUploading } = useRouteUpload();
+  const [routeFile, setRouteFile] = useState(null);
+  const [outcome, setOutcome] = useState(null);
+  const proposal = useProposal({ onApplied: handleApplied });
+  const { control, getValues, handleSubmit, formState } = useForm({
     values: initialValues,
     resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(createEventSchema({ today, isSaved: Boolean(event) })),
@@ -40,16 +44,27 @@ export function EventForm({ event, initialValues }) {
 
   // DiscardChangesGuard must first render as not dirty.
   useEffect(() => {
-    if (isApplied) {
+    if (outcome?.hasRoute) {
+      navigation.replace('RouteStrategy', { eventId: outcome.eventId });
+    } else if (outcome) {
       navigation.goBack();
     }
-  }, [isApplied, navigation]);
+  }, [outcome, navigation]);
 
   const removal = event && planEdits.removeEvent(event.id);
 
   const proposeEvent = values =>
     proposal.proposeEdit(planEdits.saveEvent(event?.id, toEventRequest(values)));
   const revealErrors = () => scrollRef.current.scrollTo({ y: 0 });
+
+  // A new event exists only once its proposal is applied, so its route is uploaded then.
+  async function handleApplied({ eventId }) {
+    const hasRoute = routeFile !== null && getValues('kind') !== 'club';
+    if (hasRoute) {
+      await uploadRoute(eventId, routeFile);
+    }
+    setOutcome({ eventId, hasRoute });
+  }
 
   return (
     <Screen
@@ -60,7 +75,7 @@ export function EventForm({ event, initialValues }) {
           {proposal.error && <StatusBanner tone="error" title={proposal.error.message} />}
           <ActionButton
             label={t('planChanges:actions.review')}
-            isLoading={formState.isSubmitting}
+            isLoading={formState.isSubmitting || isUploading}
             isDisabled={Boolean(event) && !formState.isDirty}
             onPress={() => handleSubmit(proposeEvent, revealErrors)()}
           />
@@ -78,6 +93,7 @@ export function EventForm({ event, initialValues }) {
         </ListGroup>
       )}
       <EventFields control={control} />
+      {!event && <RouteField control={control} file={routeFile} onChange={setRouteFile} />}
       {removal && (
         <ActionButton
           variant="destructive"
@@ -88,7 +104,7 @@ export function EventForm({ event, initialValues }) {
         />
       )}
       <PlanChangeSheet {...proposal.sheetProps} />
-      <DiscardChangesGuard isDirty={formState.isDirty && !isApplied} />
+      <DiscardChangesGuard isDirty={formState.isDirty && !outcome} />
     </Screen>
   );
 }

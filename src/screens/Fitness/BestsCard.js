@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, GradientFill, Icon, Text, Touchable, useIsNarrowScreen } from '../../components';
+import { EmptyCard } from '../../components/fitness/EmptyCard';
 import { useToday } from '../../data/useToday';
 import {
   countDaysBetween,
@@ -13,7 +14,6 @@ import {
   formatSpokenDuration,
 } from '../../format';
 import { useStyles, useTheme } from '../../theme';
-import { EmptyCard } from './EmptyCard';
 
 const MAX_BAR_HEIGHT = 128;
 const NEW_BEST_DAYS = 14;

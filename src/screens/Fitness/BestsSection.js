@@ -1,17 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
+import { SectionContent } from '../../components/fitness/SectionContent';
 import { useListPersonalBestsQuery } from '../../data/fitness';
 import { BestsCard } from './BestsCard';
 import { FitnessSection } from './FitnessSection';
-import { SectionContent } from './SectionContent';
 
-export function BestsSection() {
-  const { t } = useTranslation('fitness');
+export function BestsSection({ children, ...headerProps }) {
   const query = useListPersonalBestsQuery();
 
   return (
-    <FitnessSection title={t('bests.title')}>
+    <FitnessSection {...headerProps}>
       <SectionContent query={query}>{({ items }) => <BestsCard bests={items} />}</SectionContent>
+      {children}
     </FitnessSection>
   );
 }

@@ -1,18 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconTile, Text } from '../../components';
+import { Icon, IconTile, Text, Touchable } from '../../components';
 import { formatNumber, formatSigned } from '../../format';
 import { useStyles } from '../../theme';
 import { getFormBand } from './formBands';
 
-function Reading({ icon, tone, caption, title }) {
+function Reading({ icon, tone, caption, title, ...pressProps }) {
   const styles = useStyles(createStyles);
 
+  const Container = pressProps.onPress ? Touchable : View;
+
   return (
-    <View accessible style={styles.row}>
+    <Container accessible style={styles.row} {...pressProps}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.labels}>
         <Text variant="caption" tone="muted">
@@ -20,16 +24,20 @@ function Reading({ icon, tone, caption, title }) {
         </Text>
         <Text variant="headline">{title}</Text>
       </View>
-    </View>
+      {pressProps.onPress && <Icon icon={ChevronRight} size={18} tone="muted" />}
+    </Container>
   );
 }
 
 export function GoalReading({ day }) {
   const { t } = useTranslation('fitness');
+  const navigation = useNavigation();
 
   return (
     <Reading
       icon={Flag}
+      accessibilityHint={t('goal.route')}
+      onPress={() => navigation.navigate('RouteStrategy', { eventId: day.event.id })}
       caption={t('goal.caption')}
       title={t('goal.values', { fitness: formatNumber(day.fitness), form: formatSigned(day.form) })}
     />
@@ -51,7 +59,13 @@ export function FormReading({ form }) {
   );
 }
 
-const createStyles = ({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing[12] },
+const createStyles = ({ sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.minTouchTarget,
+    marginVertical: -spacing[2],
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[12],
+  },
   labels: { flex: 1 },
 });

@@ -5,14 +5,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components';
+import { EmptyCard } from '../../components/fitness/EmptyCard';
+import { SectionContent } from '../../components/fitness/SectionContent';
 import { RideListItem } from '../../components/rides/RideListItem';
 import { listPageItems, useListRidesInfiniteQuery } from '../../data/rides';
 import { AddRideSheet } from '../Rides/AddRideSheet';
 import { ImportStatus } from '../Rides/ImportStatus';
 import { useFileImport } from '../Rides/useFileImport';
-import { EmptyCard } from './EmptyCard';
 import { FitnessSection } from './FitnessSection';
-import { SectionContent } from './SectionContent';
 
 const RIDE_COUNT = 3;
 

@@ -5,6 +5,7 @@ import { formatRideStart } from '../../components/rides/rideText';
 import { useGetRideAnalysisQuery, useRideQuery } from '../../data/rides';
 import { useToday } from '../../data/useToday';
 import { AnalysisPlaceholder } from './AnalysisPlaceholder';
+import { BreakthroughCard } from './BreakthroughCard';
 import { ChannelCharts } from './ChannelCharts';
 import { CoachReviewCard } from './CoachReviewCard';
 import { EffortChart } from './EffortChart';
@@ -18,6 +19,7 @@ import { RideSources } from './RideSources';
 import { RideStats } from './RideStats';
 import { TimeInZone } from './TimeInZone';
 import { WorkoutComparison } from './WorkoutComparison';
+import { WPrimeBalance } from './WPrimeBalance';
 
 export function SavedRide({ rideId, outboxId, sentRide }) {
   const { t } = useTranslation('rides');
@@ -50,12 +52,14 @@ export function SavedRide({ rideId, outboxId, sentRide }) {
             {analysis?.effortChart && <EffortChart ride={ride} analysis={analysis} />}
             <LoadSummary ride={ride} />
             {ride.ftpPrompt && <FtpPromptCard ride={ride} />}
+            <BreakthroughCard ride={ride} />
             <PersonalBestBadges ride={ride} isNewRide={Boolean(outboxId)} />
             <RideRating ride={ride} outboxId={outboxId} />
             <CoachReviewCard rideId={ride.id} />
             {ride.workoutId && <WorkoutComparison ride={ride} analysis={analysis} />}
             {analysis?.zoneMode && <TimeInZone analysis={analysis} />}
             {analysis?.channelCharts.length > 0 && <ChannelCharts analysis={analysis} />}
+            {ride.avgPower > 0 && <WPrimeBalance ride={ride} />}
             <RideStats ride={ride} bestEfforts={analysis?.bestEfforts ?? []} />
             <RideSources ride={ride} />
           </>

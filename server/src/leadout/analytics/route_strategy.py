@@ -32,6 +32,8 @@ from leadout.training.zones import get_zone_index
 CHART_BUCKET_COUNT = 120
 MAX_SUMMIT_OFFSET_M = 400
 PLAN_DURATION_STEP_S = 300
+# A smaller difference is within the model's error, and would barely change the plan.
+MIN_DURATION_CHANGE_S = 600
 
 
 def build_strategy(context: Context, user: User, event: Event, route: EventRoute) -> RouteStrategy:
@@ -124,8 +126,7 @@ def _compute_load(user: User, rider: PacedRider, event: Event, pacing: Pacing) -
 
 
 def _suggest_duration(event: Event, estimated_s: int) -> int | None:
-    """Return None within one step of the event's duration, so that small drifts ask nothing."""
     duration_s = min(max(estimated_s, MIN_EVENT_DURATION_S), MAX_EVENT_DURATION_S)
-    if abs(duration_s - convert_event(event).expected_duration_s) <= PLAN_DURATION_STEP_S:
+    if abs(duration_s - convert_event(event).expected_duration_s) < MIN_DURATION_CHANGE_S:
         return None
     return round(duration_s / PLAN_DURATION_STEP_S) * PLAN_DURATION_STEP_S

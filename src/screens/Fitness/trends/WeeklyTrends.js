@@ -1,21 +1,19 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Card, SegmentedControl, Stat, TimeInZoneBar } from '../../../components';
+import { SegmentedControl, TimeInZoneBar } from '../../../components';
+import { EmptyCard } from '../../../components/fitness/EmptyCard';
+import { SectionContent } from '../../../components/fitness/SectionContent';
 import { useListWeeklyTotalsQuery } from '../../../data/fitness';
 import { formatDate, joinDetails } from '../../../format';
-import { useStyles } from '../../../theme';
-import { EmptyCard } from '../EmptyCard';
+import { ChartCard } from '../ChartCard';
 import { FitnessSection } from '../FitnessSection';
-import { SectionContent } from '../SectionContent';
 import { TrendChart } from './TrendChart';
 import { computeWeeklyAverage, computeWeekTotal, TREND_METRICS } from './trendMetrics';
 
 function TrendCard({ weeks, metric }) {
   const { t } = useTranslation('fitness');
-  const styles = useStyles(createStyles);
   const [selectedIndex, setSelectedIndex] = useState(weeks.length - 1);
 
   const { formatValue } = TREND_METRICS[metric];
@@ -30,18 +28,10 @@ function TrendCard({ weeks, metric }) {
   ]);
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.stats}>
-        <Stat label={weekLabel} value={formatValue(total)} style={styles.total} />
-        {average !== null && (
-          <Stat
-            label={t('trends.average')}
-            value={formatValue(average)}
-            tone="muted"
-            style={styles.average}
-          />
-        )}
-      </View>
+    <ChartCard
+      selection={{ label: weekLabel, value: formatValue(total) }}
+      comparison={average !== null && { label: t('trends.average'), value: formatValue(average) }}
+    >
       <TrendChart
         weeks={weeks}
         metric={metric}
@@ -50,7 +40,7 @@ function TrendCard({ weeks, metric }) {
         onSelect={setSelectedIndex}
       />
       {metric === 'zones' && total > 0 && <TimeInZoneBar secondsByZone={week.zoneTimesS} />}
-    </Card>
+    </ChartCard>
   );
 }
 
@@ -90,10 +80,3 @@ export function WeeklyTrends() {
     </FitnessSection>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  card: { gap: spacing[14] },
-  stats: { flexDirection: 'row', gap: spacing[8] },
-  total: { flex: 1 },
-  average: { alignItems: 'flex-end' },
-});

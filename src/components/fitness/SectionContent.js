@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Skeleton, SkeletonGroup, StatusBanner } from '../../components';
+import { Skeleton, SkeletonGroup, StatusBanner } from '..';
 import { useTheme } from '../../theme';
 
 const SKELETON_HEIGHT = 160;

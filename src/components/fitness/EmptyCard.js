@@ -2,7 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, IconTile, Text } from '../../components';
+import { Card, IconTile, Text } from '..';
 import { useStyles } from '../../theme';
 
 /** Stands in for a section without data. `message` says which ride would supply it. */
