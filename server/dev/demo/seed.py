@@ -1,5 +1,6 @@
 from datetime import date, timedelta
 
+from dev.demo.conversations import FREE_CONVERSATION, PREMIUM_CONVERSATION, seed_conversation
 from dev.demo.riders import FREE_RIDER, PREMIUM_RIDER
 from dev.demo.route import build_route_gpx
 from dev.demo.timeline import RiderTimeline, WeeklyRide
@@ -61,6 +62,7 @@ def seed_free_rider(services: Services, today: date) -> None:
         past_workouts = list_workouts_between(context, user, plan_start, today - timedelta(days=1))
         missed_date = max(workout.date for workout in past_workouts if workout.is_key)
     timeline.follow_plan(missed_date)
+    seed_conversation(timeline, FREE_CONVERSATION, services.clock.now())
 
 
 def seed_premium_rider(services: Services, today: date) -> None:
@@ -86,6 +88,7 @@ def seed_premium_rider(services: Services, today: date) -> None:
     timeline.ride_without_plan(plan_start, PREMIUM_WEEKLY_RIDES)
     create_event_plan(timeline, plan_start, event_date=monday + timedelta(weeks=9, days=5))
     timeline.follow_plan(today, CLUB_RIDE)
+    seed_conversation(timeline, PREMIUM_CONVERSATION, services.clock.now())
 
 
 def create_event_plan(timeline: RiderTimeline, start_monday: date, event_date: date) -> None:
