@@ -7,6 +7,7 @@ import {
 import { expect, test as baseTest } from './fixtures.mjs';
 
 const HOUR_S = 3600;
+const EXCHANGES_PER_PAGE = 15;
 const THURSDAY_AVAILABILITY = [0, 60, 0, 60, 0, 90, 0].map((maxMinutes, weekday) => ({
   weekday,
   maxMinutes,
@@ -94,6 +95,22 @@ test('a message written offline survives a restart and is sent once', async ({
 
   await expect(page.getByText('4 of 5 messages left this week')).toBeVisible();
   expect((await rider.get('/coach/messages')).items).toHaveLength(2);
+});
+
+test('scrolling up loads the earlier messages', async ({ page, app, server }) => {
+  const rider = await server.createRider({ tier: 'premium' });
+  await postMessage(rider, 'What is a taper?');
+  for (let count = 0; count < EXCHANGES_PER_PAGE; count += 1) {
+    await postMessage(rider, 'How fresh am I?');
+  }
+  await app.open(rider, '/coach');
+
+  await page.getByText('How fresh am I?').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -1000);
+    expect(await page.getByText('What is a taper?').count()).toBe(1);
+  }).toPass();
 });
 
 test('a note saved in the chat can be deleted in Memory', async ({ page, app, server, coach }) => {

@@ -21,6 +21,9 @@ const test = baseTest.extend({
   coach: ({ page, app, server }, use) => use(createCoachDriver({ page, app, server })),
 });
 
+const scrollToCenter = locator =>
+  locator.evaluate(element => element.scrollIntoView({ block: 'center' }));
+
 test('coach chat', async ({ page, app, coach, capture }) => {
   await app.open(await coach.createRiderWithPlan({}, EVENT_PLAN), '/coach');
   await expect(page.getByText('Try asking')).toBeVisible();
@@ -74,12 +77,33 @@ test('coach loading, error and consent', async ({ page, app, server, coach, capt
   await capture('coach-error');
 
   await page.unroute('**/api/coach/messages');
-  await postMessage(rider, 'What can you do?');
+  await postMessage(rider, 'How fresh am I?');
   await expect(coach.getButton('Allow')).toBeVisible();
   await capture('coach-consent');
 
   await coach.getButton('Memory').click();
   await capture('memory-empty');
+});
+
+test('coach recap in the thread', async ({ page, app, coach, capture }) => {
+  const rider = await coach.createRiderWithPlan({ tier: 'premium' }, EVENT_PLAN);
+  const { id } = await rider.post('/voice/start');
+  await rider.post('/voice/turns', { id, text: 'Make next week lighter' });
+  await rider.post('/voice/end', { id, secondsUsed: 240 });
+  await app.open(rider, '/coach');
+  await expect(page.getByText('Call recap')).toBeVisible();
+  await capture('coach-recap');
+});
+
+test('coach features locked', async ({ page, app, server, capture }) => {
+  const rider = await server.getDemoRider('free');
+  const { items: rides } = await rider.get('/rides');
+  await app.open(rider, `/rides/${rides[0].id}`);
+  await scrollToCenter(page.getByText('Coach review'));
+  await capture('coach-review-locked');
+
+  await app.navigate('VoiceCall');
+  await capture('voice-locked');
 });
 
 test('coach demo rider', async ({ page, app, server, coach, capture }) => {
@@ -93,9 +117,7 @@ test('coach demo rider', async ({ page, app, server, coach, capture }) => {
 
   const { items: rides } = await rider.get('/rides');
   await app.navigate('RideDetail', { rideId: rides[0].id });
-  await page
-    .getByText('Coach review')
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(page.getByText('Coach review'));
   await capture('coach-review');
 });
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { Glow, QueryContent, Screen } from '../components';
@@ -26,7 +26,6 @@ export function CoachScreen() {
   const { haptics } = useServices();
   const styles = useStyles(createStyles);
   const isFocused = useIsFocused();
-  const listRef = useRef(null);
   const messagesQuery = useListMessagesInfiniteQuery();
   const { data: status } = useGetCoachStatusQuery();
   const [markThreadRead] = useMarkThreadReadMutation();
@@ -43,13 +42,11 @@ export function CoachScreen() {
 
   const handleSend = text => {
     haptics.trigger('selection');
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    Keyboard.dismiss();
     dispatch(sendMessage(text));
   };
 
-  const thread = (
-    <Thread query={messagesQuery} unsentItems={unsentItems} listRef={listRef} onSend={handleSend} />
-  );
+  const thread = <Thread query={messagesQuery} unsentItems={unsentItems} onSend={handleSend} />;
   const renderPlaceholder = placeholder =>
     unsentItems.length > 0 ? (
       thread

@@ -142,6 +142,18 @@ describe('time', () => {
     expect(server.getRequests('POST /voice/end')).toMatchObject([{ body: { secondsUsed: 600 } }]);
   });
 
+  test('shows the used month, and no Paywall, when the server refuses the call', async () => {
+    const { user, server } = await renderCall();
+    server.setRoutes({
+      'POST /voice/start': buildErrorResponse(402, 'voice_used'),
+      'GET /coach/status': buildCoachStatus({ voice: { remainingS: 0 } }),
+    });
+
+    await pressControl(user, 'Start call');
+
+    expect(await screen.findByText('You’ve used this month’s call.')).toBeVisible();
+  });
+
   test('offers no call once the month is used', async () => {
     await renderCall({ voice: { remainingS: 0 } });
 
@@ -195,7 +207,7 @@ describe('failures', () => {
 
     await pressControl(user, 'Start call');
 
-    expect(screen.getByText('Microphone isn’t allowed')).toBeOnTheScreen();
+    expect(screen.getByText('Microphone is off')).toBeOnTheScreen();
     expect(server.getRequests('POST /voice/start')).toEqual([]);
   });
 

@@ -8,8 +8,8 @@ import { View } from 'react-native';
 
 import { ActionButton, ButtonRow, IconTile, Overline, StatusBanner, Text, TintedCard } from '..';
 import { useStyles } from '../../theme';
-import { PlanChangeDiff } from '../plan/changes/PlanChangeDiff';
 import { isStaleError, usePlanChangeDecision } from '../plan/changes/usePlanChangeDecision';
+import { ActionDiff } from './ActionDiff';
 import { ActionEffects } from './ActionEffects';
 import { ActionOutcome } from './ActionOutcome';
 
@@ -55,7 +55,7 @@ export function ActionCard({ change: sourceChange, formEffect }) {
         </View>
         <IconTile icon={ICONS_BY_KIND[change.kind] ?? CalendarClock} style={styles.icon} />
       </View>
-      <PlanChangeDiff key={change.id} diff={{ ...change.diff, raceDay: null }} isInline />
+      <ActionDiff key={change.id} diff={change.diff} />
       <ActionEffects
         formEffect={change.id === sourceChange.id ? formEffect : null}
         raceDay={change.diff.raceDay}
@@ -74,9 +74,9 @@ export function ActionCard({ change: sourceChange, formEffect }) {
 }
 
 const createStyles = ({ colors, spacing }) => ({
-  card: { gap: spacing[8] },
+  card: { gap: spacing[10] },
   header: { flexDirection: 'row', gap: spacing[12] },
   labels: { flex: 1, gap: spacing[2] },
   icon: { backgroundColor: colors.backgroundTranslucent },
-  actions: { marginTop: spacing[4] },
+  actions: { marginTop: spacing[2] },
 });

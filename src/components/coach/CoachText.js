@@ -2,22 +2,24 @@ import { View } from 'react-native';
 
 import { Text } from '..';
 import { useStyles } from '../../theme';
+import { preventUnitBreaks } from './preventUnitBreaks';
 
 const BULLET_PREFIX = '• ';
 
 // RichText is unsuitable: a reply can quote the rider, whose text must not be read as markup.
 function Paragraph({ text, emphasis, ...textProps }) {
   const index = emphasis ? text.indexOf(emphasis) : -1;
+  const displayText = preventUnitBreaks(text);
 
   return (
     <Text selectable {...textProps}>
       {index === -1 ? (
-        text
+        displayText
       ) : (
         <>
-          {text.slice(0, index)}
-          <Text weight="bold">{emphasis}</Text>
-          {text.slice(index + emphasis.length)}
+          {displayText.slice(0, index)}
+          <Text weight="bold">{preventUnitBreaks(emphasis)}</Text>
+          {displayText.slice(index + emphasis.length)}
         </>
       )}
     </Text>

@@ -43,14 +43,21 @@ export function SourceList({ sources }) {
   );
 }
 
-const createStyles = ({ colors, sizes, spacing }) => ({
-  list: { paddingLeft: spacing[12], borderLeftWidth: 2, borderLeftColor: colors.borderDefault },
+const createStyles = ({ sizes, spacing }) => ({
+  // The negative margin offsets the links' touch height.
+  list: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing[12],
+    marginVertical: -spacing[8],
+  },
   source: {
+    maxWidth: '100%',
     minHeight: sizes.minTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing[8],
-    paddingVertical: spacing[4],
+    gap: spacing[4],
   },
   title: { flexShrink: 1 },
 });

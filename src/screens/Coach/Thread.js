@@ -1,3 +1,5 @@
+import { noop } from 'lodash-es';
+
 import { PagedList } from '../../components/rides/PagedList';
 import { listPageItems } from '../../data/rides';
 import { useStyles } from '../../theme';
@@ -5,6 +7,7 @@ import { MessageRow } from './MessageRow';
 import { ThreadFooter } from './ThreadFooter';
 import { buildThreadRows } from './threadRows';
 import { UnsentMessage } from './UnsentMessage';
+import { useScrollToNewestRow } from './useScrollToNewestRow';
 import { Welcome } from './Welcome';
 
 const RENDERED_VIEWPORT_COUNT = 7;
@@ -17,11 +20,12 @@ function renderRow({ item: { unsentItem, message, hasTimestamp } }) {
   );
 }
 
-export function Thread({ query, unsentItems, listRef, onSend }) {
+export function Thread({ query, unsentItems, onSend }) {
   const styles = useStyles(createStyles);
 
   const messages = listPageItems(query.data);
   const rows = buildThreadRows(messages, unsentItems);
+  const listRef = useScrollToNewestRow(rows[0]?.id);
 
   if (rows.length === 0) {
     return <Welcome onSend={onSend} />;
@@ -34,6 +38,7 @@ export function Thread({ query, unsentItems, listRef, onSend }) {
       data={rows}
       renderItem={renderRow}
       onRefresh={null}
+      onScrollToIndexFailed={noop}
       windowSize={RENDERED_VIEWPORT_COUNT}
       contentContainerStyle={styles.content}
       // An inverted list draws its header at the bottom.

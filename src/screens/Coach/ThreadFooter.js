@@ -85,11 +85,10 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderRadius: radii.hero,
     backgroundColor: colors.backgroundBase,
   },
-  idle: { gap: spacing[16] },
+  idle: { gap: spacing[16], paddingBottom: spacing[8] },
   suggestions: { flexGrow: 0, marginHorizontal: -spacing.screenInset },
   suggestionsContent: {
     gap: spacing[8],
     paddingHorizontal: spacing.screenInset,
-    paddingBottom: spacing[4],
   },
 });

@@ -2,7 +2,17 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Dot, Glow, IconTile, ListGroup, ListRow, Screen, Text, Touchable } from '../../components';
+import {
+  Dot,
+  Glow,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Screen,
+  Text,
+  Touchable,
+  useIsNarrowScreen,
+} from '../../components';
 import { useServices } from '../../ServicesContext';
 import { useStyles, useTheme } from '../../theme';
 import { CallControls } from './CallControls';
@@ -37,9 +47,10 @@ function CallHeader({ activity }) {
 
 function PendingChanges({ changes }) {
   const { t } = useTranslation('coach');
+  const styles = useStyles(createStyles);
 
   return (
-    <ListGroup>
+    <ListGroup style={styles.pendingChanges}>
       <ListRow
         leading={<IconTile icon={CalendarClock} />}
         title={changes.at(-1).title}
@@ -53,6 +64,7 @@ export function ActiveCall({ session, state, voice }) {
   const { t } = useTranslation('coach');
   const { speech } = useServices();
   const styles = useStyles(createStyles);
+  const isNarrowScreen = useIsNarrowScreen();
 
   const activity = state.phase === 'active' ? state.activity : 'ending';
   const pendingChanges = state.proposedChanges.filter(change => change.state === 'proposed');
@@ -65,7 +77,7 @@ export function ActiveCall({ session, state, voice }) {
       footer={<CallControls session={session} state={state} />}
       contentStyle={styles.content}
     >
-      <View>
+      <View style={!isNarrowScreen && styles.spacedDial}>
         <CallDial
           remainingS={state.remainingS ?? voice.remainingS}
           voice={voice}
@@ -79,8 +91,9 @@ export function ActiveCall({ session, state, voice }) {
           </Touchable>
         )}
       </View>
-      <Captions riderText={state.riderText} coachText={state.coachText} />
-      {pendingChanges.length > 0 && <PendingChanges changes={pendingChanges} />}
+      <Captions riderText={state.riderText} coachText={state.coachText}>
+        {pendingChanges.length > 0 && <PendingChanges changes={pendingChanges} />}
+      </Captions>
     </Screen>
   );
 }
@@ -88,7 +101,9 @@ export function ActiveCall({ session, state, voice }) {
 const createStyles = ({ spacing }) => ({
   header: { alignItems: 'center', gap: spacing[2], paddingTop: spacing[4] },
   activity: { flexDirection: 'row', alignItems: 'center', gap: spacing[6] },
-  content: { gap: spacing[12], paddingBottom: spacing[8] },
+  content: { gap: spacing[12], paddingBottom: spacing[12] },
+  spacedDial: { marginTop: spacing[20] },
+  pendingChanges: { marginTop: 'auto' },
   interrupt: { position: 'absolute', inset: 0, alignItems: 'center' },
   interruptLabel: { position: 'absolute', top: '67%' },
 });

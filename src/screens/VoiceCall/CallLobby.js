@@ -125,7 +125,7 @@ export function CallLobby({ session, state, voice }) {
         <Headline align="center" style={styles.title}>
           {t(`call.states.${lobbyState}.title`)}
         </Headline>
-        <RichText tone="muted" align="center">
+        <RichText tone="muted" align="center" style={styles.message}>
           {t(`call.states.${lobbyState}.message`, {
             duration: formatSpokenDuration(voice.monthlyS),
             date: formatDate(voice.resetsAt, 'dayMonth'),
@@ -140,4 +140,5 @@ const createStyles = ({ spacing }) => ({
   dimmedGlow: { opacity: 0.45 },
   content: { flexGrow: 0.8, alignItems: 'center', justifyContent: 'center', gap: spacing[8] },
   title: { maxWidth: 260 },
+  message: { maxWidth: 320, paddingHorizontal: spacing[12] },
 });

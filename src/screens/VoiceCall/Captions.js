@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Text, useIsNarrowScreen } from '../../components';
+import { preventUnitBreaks } from '../../components/coach/preventUnitBreaks';
 import { useStyles } from '../../theme';
 
 const MAX_LARGE_CAPTION_LENGTH = 100;
 
-export function Captions({ riderText, coachText }) {
+/** `children` scroll with the captions, which take precedence on a small phone. */
+export function Captions({ riderText, coachText, children }) {
   const { t } = useTranslation('coach');
   const styles = useStyles(createStyles);
   const isNarrowScreen = useIsNarrowScreen();
@@ -22,13 +24,14 @@ export function Captions({ riderText, coachText }) {
         </Text>
       )}
       <Text variant={isLarge ? 'title2' : 'bodyLarge'} weight="semiBold" align="center">
-        {coachText}
+        {preventUnitBreaks(coachText)}
       </Text>
+      {children}
     </ScrollView>
   );
 }
 
 const createStyles = ({ spacing }) => ({
   captions: { flex: 1 },
-  content: { gap: spacing[8] },
+  content: { flexGrow: 1, gap: spacing[8] },
 });

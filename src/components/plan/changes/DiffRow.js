@@ -71,14 +71,30 @@ function WorkoutVersion({ workout, scale, isReplaced }) {
   );
 }
 
+/** The workout of `row` before and after the change, side by side. */
+export function WorkoutVersions({ row }) {
+  const styles = useStyles(createStyles);
+
+  const profiles = [row.before?.profile, row.after?.profile].filter(steps => steps?.length > 0);
+  const scale = profiles.length > 0 ? computeSharedScale(...profiles) : null;
+
+  return (
+    <View style={styles.versions}>
+      <WorkoutVersion workout={row.before} scale={scale} isReplaced />
+      <View style={scale && styles.arrowBesideCharts}>
+        <Icon icon={ArrowRight} size={16} tone="muted" />
+      </View>
+      <WorkoutVersion workout={row.after} scale={scale} />
+    </View>
+  );
+}
+
 /** `row` comes from buildDiffRows. */
 export function DiffRow({ row }) {
   const { t } = useTranslation('planChanges');
   const today = useToday();
   const styles = useStyles(createStyles);
 
-  const profiles = [row.before?.profile, row.after?.profile].filter(steps => steps?.length > 0);
-  const scale = profiles.length > 0 ? computeSharedScale(...profiles) : null;
   const day = row.movedFrom && formatNearbyDate(row.movedFrom, row.date);
 
   return (
@@ -89,13 +105,7 @@ export function DiffRow({ row }) {
         </Text>
         <Badge label={t(`diff.kinds.${row.kind}`, { day })} {...BADGES_BY_KIND[row.kind]} />
       </View>
-      <View style={styles.versions}>
-        <WorkoutVersion workout={row.before} scale={scale} isReplaced />
-        <View style={scale && styles.arrowBesideCharts}>
-          <Icon icon={ArrowRight} size={16} tone="muted" />
-        </View>
-        <WorkoutVersion workout={row.after} scale={scale} />
-      </View>
+      <WorkoutVersions row={row} />
       <Divider />
       <Text>{row.reason}</Text>
     </View>
