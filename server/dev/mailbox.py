@@ -32,4 +32,5 @@ class Mailbox:
         mail = ReceivedMail(to=envelope.rcpt_tos[0], code=re.findall(r"\d{6}", body)[0])
         for recipient in (mail.to, ANY_RECIPIENT):
             self.redis.set(self.key_prefix + recipient, mail.model_dump_json(), ex=RETENTION_S)
+        print(f"Sign-in code for {mail.to}: {mail.code}", flush=True)
         return "250 OK"
