@@ -22,6 +22,11 @@ from tests.support.rides import list_rides, post_ride
 
 ALLOWED = (200, None)
 GOAL_DAY_INDEX = 55
+ROUTE_GPX = """<gpx xmlns="http://www.topografix.com/GPX/1/1"><trk><trkseg>
+<trkpt lat="46.00" lon="8"><ele>500</ele></trkpt>
+<trkpt lat="46.02" lon="8"><ele>600</ele></trkpt>
+<trkpt lat="46.04" lon="8"><ele>550</ele></trkpt>
+</trkseg></trk></gpx>"""
 
 
 def parametrize_by_tier(name, *, free, premium):
@@ -102,6 +107,27 @@ def test_ride_review_needs_premium(rider, expected_result):
 @parametrize_by_tier("expected_result", free=(402, "voice_locked"), premium=ALLOWED)
 def test_voice_call_needs_premium(rider, expected_result):
     assert read_error(rider.post("/voice/start")) == expected_result
+
+
+@parametrize_by_tier("expected_result", free=(402, "route_strategy_locked"), premium=ALLOWED)
+def test_route_strategy_needs_premium(rider, expected_result):
+    event_id = create_plan(rider, GOAL_DAY_INDEX)["goalEventId"]
+
+    response = rider.put(f"/events/{event_id}/route", files={"file": ("route.gpx", ROUTE_GPX)})
+
+    assert read_error(response) == expected_result
+
+
+@parametrize_by_tier("expected_result", free=(402, "analytics_locked"), premium=ALLOWED)
+def test_durability_profile_and_breakthroughs_need_premium(rider, expected_result):
+    assert read_error(rider.get("/analytics")) == expected_result
+
+
+@parametrize_by_tier("expected_result", free=(402, "analytics_locked"), premium=ALLOWED)
+def test_w_prime_analysis_needs_premium(rider, expected_result):
+    ride = post_ride(rider, power=200)
+
+    assert read_error(rider.get(f"/rides/{ride['id']}/analytics")) == expected_result
 
 
 def test_free_keeps_rides_beyond_its_history(rider):

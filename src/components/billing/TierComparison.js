@@ -3,9 +3,9 @@ import Minus from 'lucide-react-native/icons/minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Dot, Icon, QueryContent, Skeleton, SkeletonGroup, Text } from '..';
+import { Icon, QueryContent, Skeleton, SkeletonGroup, Text } from '..';
 import { useGetTiersQuery } from '../../data/billing';
-import { useStyles, useTheme } from '../../theme';
+import { useStyles } from '../../theme';
 import { buildComparisonRows } from './comparisonRows';
 
 const FREE_COLUMN_WIDTH = 80;
@@ -33,7 +33,6 @@ function Cell({ value, isPremium }) {
 
 function ComparisonRow({ row, isHighlighted, hasDivider }) {
   const { t } = useTranslation('billing');
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
 
   const label = t(`comparison.rows.${row.key}`);
@@ -55,17 +54,14 @@ function ComparisonRow({ row, isHighlighted, hasDivider }) {
       })}
       style={[styles.row, hasDivider && styles.divider]}
     >
-      <View style={styles.labelCell}>
-        {isHighlighted && <Dot color={colors.brandForeground} size={6} />}
-        <Text
-          variant="caption"
-          weight="semiBold"
-          tone={isHighlighted ? 'brand' : 'default'}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      </View>
+      <Text
+        variant="caption"
+        weight="semiBold"
+        tone={isHighlighted ? 'brand' : 'default'}
+        style={styles.label}
+      >
+        {label}
+      </Text>
       <Cell value={row.free} />
       <Cell value={row.premium} isPremium />
     </View>
@@ -136,8 +132,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     paddingVertical: spacing[4],
   },
   divider: { borderTopWidth: 1, borderTopColor: colors.borderDefault },
-  labelCell: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing[6] },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
   freeCell: { width: FREE_COLUMN_WIDTH, alignItems: 'center' },
   premiumCell: { width: PREMIUM_COLUMN_WIDTH, alignItems: 'center' },
 });
