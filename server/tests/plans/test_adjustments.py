@@ -7,6 +7,7 @@ from tests.support.plans import (
     THURSDAY,
     TUESDAY,
     WEDNESDAY,
+    apply_change,
     create_plan,
     format_day,
     get_overview,
@@ -129,3 +130,14 @@ def test_race_week_is_cut_once(rider, clock):
     clock.advance_time(days=1)
 
     assert list_workouts(rider, THURSDAY, SATURDAY) == workouts
+
+
+def test_repair_proposed_on_the_day_of_the_race_week_cut_applies(rider, clock):
+    create_plan(rider, goal_day_index=WEDNESDAY + 7)
+    clock.advance_time(days=1)
+    upload_power(rider, format_day(MONDAY), EXHAUSTING_POWER_W)
+    clock.advance_time(days=1)
+
+    [repair] = list_changes(rider, "repair", state="proposed")
+
+    assert apply_change(rider, repair)["state"] == "applied"

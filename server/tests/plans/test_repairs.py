@@ -60,6 +60,28 @@ def test_applying_the_repair_moves_the_missed_workout(rider, miss_tuesday):
     assert reload_workout(rider, workout)["date"] > workout["date"]
 
 
+def test_applying_the_repair_moves_a_missed_sunday_into_the_next_week(rider, clock):
+    clock.advance_time(days=SUNDAY)
+    create_plan(rider)
+    workout = get_workout_on(rider, SUNDAY)
+    clock.advance_time(days=1)
+
+    apply_change(rider, get_overview(rider)["pendingChange"])
+
+    assert reload_workout(rider, workout)["date"] > workout["date"]
+
+
+def test_travelling_west_restores_a_workout_whose_day_is_not_over(rider, clock):
+    create_plan(rider)
+    clock.advance_time(days=1, hours=16)
+    get_overview(rider)
+
+    rider.put("/me", json={"timeZone": "America/Los_Angeles"})
+
+    assert get_overview(rider)["pendingChange"] is None
+    assert get_workout_on(rider, TUESDAY)["status"] == "planned"
+
+
 def test_declined_repair_is_not_proposed_again(rider, miss_tuesday, clock):
     miss_tuesday(rider)
     post_decision(rider, get_overview(rider)["pendingChange"], "decline")

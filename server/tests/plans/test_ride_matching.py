@@ -132,3 +132,13 @@ def test_strength_session_is_completed_without_a_ride(create_rider):
 
 def test_cycling_workout_is_not_completed_without_a_ride(rider, workout):
     assert read_error(rider.put(f"/workouts/{workout['id']}/completion")) == (422, "ride_required")
+
+
+def test_reopened_workout_is_skipped_if_its_day_has_lost_the_time(rider, workout):
+    ride = ride_workout(rider, workout)
+    override = rider.put(f"/availability/overrides/{workout['date']}", json={"maxMinutes": 30})
+    apply_change(rider, read_json(override))
+
+    rider.delete(f"/rides/{ride['id']}")
+
+    assert reload_workout(rider, workout)["status"] == "skipped"

@@ -153,6 +153,11 @@ class Workout(UuidPrimaryKey, UserOwned, Base):
         return build_workout(self.prescription)
 
     @property
+    def pending_status(self) -> WorkoutStatus:
+        """The status that this workout has whenever it is still to be done."""
+        return WorkoutStatus.MOVED if self.moved_from else WorkoutStatus.PLANNED
+
+    @property
     def is_pending(self) -> bool:
         return self.status in PENDING_STATUSES
 

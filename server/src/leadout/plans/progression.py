@@ -6,10 +6,7 @@ from leadout.plans.adjustments import list_recent_changes, submit_adjustment
 from leadout.plans.changes import revert_plan_change
 from leadout.plans.edits import AdjustProgression
 from leadout.plans.models import ChangeKind, PlanChange, Workout
-from leadout.plans.planner_state import (
-    convert_ride,
-    convert_workout,
-)
+from leadout.plans.planner_state import convert_ride, convert_workout
 from leadout.rides.models import Ride
 from leadout.training.planner import assess_outcome
 

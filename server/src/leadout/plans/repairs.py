@@ -13,7 +13,9 @@ from leadout.plans.edits import RepairWeek
 from leadout.plans.models import PENDING_STATUSES, ChangeKind, PlanChange, Workout
 from leadout.plans.patches import is_applicable, read_patch
 from leadout.plans.planner_state import load_planner_state
+from leadout.plans.queries import list_workouts_between
 from leadout.training.planner import WorkoutStatus
+from leadout.training.planner.dates import ONE_DAY
 
 
 def mark_missed_workouts(context: Context, user: User) -> Sequence[UUID]:
@@ -28,6 +30,14 @@ def mark_missed_workouts(context: Context, user: User) -> Sequence[UUID]:
         .values(status=WorkoutStatus.MISSED)
         .returning(Workout.id)
     ).all()
+
+
+def restore_unexpired_workouts(context: Context, user: User) -> None:
+    """A time zone further west can return the rider to a day whose workouts were marked missed."""
+    today = user.get_local_date(context.now)
+    for workout in list_workouts_between(context, user, today, today + ONE_DAY):
+        if workout.status is WorkoutStatus.MISSED:
+            workout.status = workout.pending_status
 
 
 def repair_missed_workouts(context: Context, user: User, missed_ids: Sequence[UUID]) -> None:

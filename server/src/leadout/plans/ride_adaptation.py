@@ -17,6 +17,7 @@ from leadout.plans.models import PENDING_STATUSES, PlanChange, Workout
 from leadout.plans.planner_state import convert_ride, convert_workout
 from leadout.plans.progression import adjust_progression
 from leadout.plans.race_week import size_race_week
+from leadout.plans.repairs import refresh_proposed_adjustments
 from leadout.plans.ride_links import (
     find_matching_workout,
     link_ride,
@@ -108,4 +109,5 @@ def _adapt_to_load(context: Context, user: User, ride: Ride) -> None:
             context, user, AutoEaseWeek(), trigger_ids=[ride.id], deduplication_key=key
         )
     size_race_week(context, user)
+    refresh_proposed_adjustments(context, user)
     publish_update(context, user.id, "plan")

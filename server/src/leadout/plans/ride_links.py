@@ -11,12 +11,11 @@ from leadout.plans.changes import revert_plan_change
 from leadout.plans.device_sync import get_unsent_state, request_device_sync
 from leadout.plans.models import ChangeKind, ChangeState, PlanChange, Workout
 from leadout.plans.patches import read_patch
-from leadout.plans.planner_state import convert_ride, convert_workout
+from leadout.plans.planner_state import convert_ride, convert_workout, load_planner_state
 from leadout.plans.repairs import repair_missed_workouts
 from leadout.plans.workouts import list_visible_workouts
 from leadout.rides.models import Ride
-from leadout.training.planner import ScheduledWorkout, WorkoutStatus, match_ride
-from leadout.training.planner.dates import get_monday
+from leadout.training.planner import ScheduledWorkout, WorkoutStatus, is_overbooked, match_ride
 
 LINK_WINDOW = timedelta(days=7)
 
@@ -71,16 +70,23 @@ def unlink_ride(context: Context, user: User, ride: Ride) -> None:
 
 
 def reopen_workout(context: Context, user: User, workout: Workout) -> None:
-    """Make a done workout pending again, or missed if its day has passed."""
+    """Make a done workout pending again, unless its day has passed or is too short for it now."""
     today = user.get_local_date(context.now)
-    if workout.date >= today:
-        workout.status = WorkoutStatus.MOVED if workout.moved_from else WorkoutStatus.PLANNED
-        workout.device_sync_state = get_unsent_state(user)
-    else:
+    if workout.date < today:
         workout.status = WorkoutStatus.MISSED
-        if workout.date >= get_monday(today):
-            repair_missed_workouts(context, user, [workout.id])
+        repair_missed_workouts(context, user, [workout.id])
+    elif _exceeds_availability(context, user, workout):
+        workout.status = WorkoutStatus.SKIPPED
+    else:
+        workout.status = workout.pending_status
+        workout.device_sync_state = get_unsent_state(user)
     _publish_status(context, user)
+
+
+def _exceeds_availability(context: Context, user: User, workout: Workout) -> bool:
+    """Replanning leaves a done workout alone. A moved one may exceed its day by choice."""
+    state = load_planner_state(context, user, workout.date)
+    return workout.moved_from is None and is_overbooked(state, workout.date)
 
 
 def _list_repaired_workouts(context: Context, user: User) -> list[ScheduledWorkout]:

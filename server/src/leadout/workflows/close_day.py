@@ -12,7 +12,7 @@ from leadout.plans.day_cursor import advance_day_cursor, claim_due_riders, has_u
 from leadout.plans.device_sync import request_device_sync
 from leadout.plans.lifecycle import advance_plans
 from leadout.plans.race_week import size_race_week
-from leadout.plans.repairs import mark_missed_workouts, repair_missed_workouts
+from leadout.plans.repairs import mark_missed_workouts, repair_missed_workouts, restore_unexpired_workouts
 from leadout.plans.ride_adaptation import match_unlinked_rides
 
 JOB_NAME = "plans.close_due_days"
@@ -24,11 +24,13 @@ logger = logging.getLogger(__name__)
 def close_day(context: Context, user: User) -> None:
     """Close every day before today, once. The caller holds the rider's lock."""
     if has_unclosed_day(context, user):
+        restore_unexpired_workouts(context, user)
         match_unlinked_rides(context, user)
         missed_ids = mark_missed_workouts(context, user)
         advance_plans(context, user)
-        repair_missed_workouts(context, user, missed_ids)
+        # Race week comes first, or it would outdate the repair that a free rider is yet to apply.
         size_race_week(context, user, is_new_day=True)
+        repair_missed_workouts(context, user, missed_ids)
         if missed_ids:
             react_to_closed_day(context, user)
         # Another day has entered the range that the devices show.

@@ -44,7 +44,7 @@ from leadout.training.planner.state import (
     ScheduledWorkout,
     WorkoutStatus,
 )
-from leadout.training.planner.validation import Violation, validate_schedule
+from leadout.training.planner.validation import Violation, is_overbooked, validate_schedule
 
 __all__ = [
     "HISTORY_DAYS",
@@ -80,6 +80,7 @@ __all__ = [
     "compute_race_day_effect",
     "ease_workout",
     "find_race_week_event",
+    "is_overbooked",
     "lighten_week",
     "list_alternatives",
     "match_ride",

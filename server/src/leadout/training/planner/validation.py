@@ -50,6 +50,12 @@ def validate_schedule(state: PlannerState, candidate: Candidate) -> list[Violati
     return [*added, *_check_history(changed, state.today)]
 
 
+def is_overbooked(state: PlannerState, day: date) -> bool:
+    """Return whether the pending and done workouts on day exceed its availability."""
+    draft = Draft(state)
+    return draft.sum_active_duration(day) > draft.get_day(day).available_s
+
+
 def _list_affected_dates(changed: set[ScheduledWorkout]) -> list[date]:
     """Return the weeks of changed and the day on each side, which is as far as any rule reaches."""
     mondays = {get_monday(workout.date) for workout in changed}
