@@ -24,7 +24,9 @@ def compute_weighted_power(power_w: NDArray[np.float64]) -> float:
     A non-empty series shorter than the 30 s window gives its mean.
     """
     window_size = min(WEIGHTED_POWER_WINDOW_S, len(power_w))
-    return float(np.mean(compute_rolling_means(power_w, window_size) ** 4) ** 0.25)
+    # Squaring twice is several times faster than an exponent of 4.
+    fourth_powers = np.square(np.square(compute_rolling_means(power_w, window_size)))
+    return float(fourth_powers.mean() ** 0.25)
 
 
 def compute_intensity(weighted_power_w: float, ftp_w: float) -> float:

@@ -1,13 +1,8 @@
 import pytest
 
-from leadout.training.planner import (
-    Discipline,
-    Phase,
-    outline_weeks,
-)
-from leadout.training.workouts import (
-    WorkoutType,
-)
+from leadout.training.planner import Discipline, Phase, outline_weeks
+from leadout.training.thresholds import TargetMode
+from leadout.training.workouts import WorkoutType
 from tests.support.planner_states import (
     MONDAY,
     build_event,
@@ -89,3 +84,28 @@ def test_strength_sessions_stop_before_race_week():
     state = build_planned_state(build_rider(includes_strength=True), build_event(get_date(55)))
 
     assert max(workout.date for workout in state.workouts if not workout.is_ride) < get_date(48)
+
+
+def test_time_limited_week_with_days_off_spends_no_day_on_a_recovery_spin():
+    rider = build_rider(weekly_minutes=(0, 60, 60, 60, 0, 60, 60), recent_weekly_hours=5)
+
+    week = list_workouts(build_planned_state(rider), MONDAY, 7)
+
+    assert "recovery" not in {workout.type for workout in week}
+
+
+def test_retest_takes_the_hard_day_that_is_6_weeks_after_the_last_test():
+    rider = build_rider(
+        TargetMode.RPE, age=58, weekly_minutes=(25, 25, 25, 0, 0, 0, 0), recent_weekly_hours=0.6
+    )
+    state = build_planned_state(rider, today=get_date(6))
+
+    first, second, *_ = (workout.date for workout in state.workouts if workout.is_test)
+
+    assert (second - first).days >= 42
+
+
+def test_day_between_two_hard_days_holds_no_tempo():
+    state = build_planned_state(build_rider(weekly_minutes=(0, 60, 60, 60, 0, 0, 0)))
+
+    assert not get_workout(state, 2).name.startswith("Tempo")

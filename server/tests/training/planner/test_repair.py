@@ -107,3 +107,17 @@ def test_unavailable_period_suspends_repairs():
     state = edit_calendar(build_planned_state(), unavailable_periods=(illness,)).state
 
     assert compute_diff(*miss_workouts(state, 1)) == []
+
+
+def test_workout_missed_while_ill_is_not_made_up_afterwards():
+    state = build_planned_state()
+    illness = UnavailablePeriod(get_date(1), get_date(1), UnavailableReason.ILL)
+    state = replace(state, calendar=replace(state.calendar, unavailable_periods=(illness,)))
+
+    assert compute_diff(*miss_workouts(state, 1)) == []
+
+
+def test_repair_leaves_out_workouts_missed_over_a_week_ago():
+    state, candidate = miss_workouts(build_planned_state(), 1, 10)
+
+    assert get_workout(state, 1) not in [item.before for item in compute_diff(state, candidate)]

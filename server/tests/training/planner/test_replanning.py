@@ -187,3 +187,39 @@ def test_ride_and_strength_session_together_fit_an_override():
     candidate = replan(state, rider=replace(state.rider, includes_strength=True))
 
     assert validate_schedule(state, candidate) == []
+
+
+def test_easy_day_keeps_the_structure_of_an_easy_ride():
+    assert get_workout(add_event(11, Priority.B).state, 9).name == "Leg Loosener"
+
+
+def test_day_freed_by_a_removed_event_has_its_own_reason():
+    state = add_event(12, Priority.B).state
+
+    *_, item = compute_diff(state, edit_calendar(state, events=()))
+
+    assert item.reason == "You have 3 h to train that day."
+
+
+def test_short_trip_needs_no_gradual_return():
+    trip = UnavailablePeriod(get_date(9), get_date(9), UnavailableReason.AWAY)
+
+    assert list_changed_dates(edit_calendar(STATE, unavailable_periods=(trip,))) == [get_date(9)]
+
+
+def test_recovery_week_with_a_hard_club_ride_adds_no_intensity():
+    club_ride = {"kind": EventKind.CLUB, "effort": ClubEffort.HARD, "repeats_weekly": True}
+    state = add_event(5, Priority.C, duration_s=3 * 3600, **club_ride).state
+
+    week = list_workouts(state, get_date(21), 7)
+
+    assert max(workout.content.expected_rpe for workout in week) <= 4
+
+
+def test_rebuilt_week_keeps_one_tempo_ride():
+    state = build_planned_state(build_rider(weekly_minutes=(0, 60, 0, 60, 0, 0, 60)))
+
+    rider = replace(state.rider, weekly_minutes=(0, 60, 0, 60, 0, 60, 60))
+    week = list_workouts(replan(state, rider=rider).state, MONDAY, 7)
+
+    assert sum(workout.name.startswith("Tempo") for workout in week) == 1

@@ -154,9 +154,7 @@ def _count_easy_days_after(event: Event) -> int:
 
 def _list_return_days(calendar: Calendar, day: date) -> Iterator[EasyDay]:
     for period in calendar.unavailable_periods:
-        is_away = period.reason == UnavailableReason.AWAY
-        day_count = period.day_count // AWAY_DAYS_PER_RETURN_DAY if is_away else period.day_count
-        day_count = min(max(day_count, min(MIN_RETURN_DAYS, period.day_count + 1)), MAX_RETURN_DAYS)
+        day_count = _count_return_days(period)
         index = (day - period.end_date).days - 1
         if 0 <= index < day_count:
             share = (
@@ -164,6 +162,14 @@ def _list_return_days(calendar: Calendar, day: date) -> Iterator[EasyDay]:
             )
             days_off = "1 day" if period.day_count == 1 else f"{period.day_count} days"
             yield EasyDay(share, f"Eases you back in after {days_off} off.")
+
+
+def _count_return_days(period: UnavailablePeriod) -> int:
+    """A trip of a day or two is ordinary rest, but even one day of illness is not."""
+    if period.day_count < MIN_RETURN_DAYS:
+        return 0 if period.reason == UnavailableReason.AWAY else period.day_count + 1
+    days_per_return_day = AWAY_DAYS_PER_RETURN_DAY if period.reason == UnavailableReason.AWAY else 1
+    return min(max(period.day_count // days_per_return_day, MIN_RETURN_DAYS), MAX_RETURN_DAYS)
 
 
 def _compute_easy_limit(rider: Rider, available_s: int, share: float) -> int:

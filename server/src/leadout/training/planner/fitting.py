@@ -11,7 +11,7 @@ from leadout.training.workouts import (
     WorkoutType,
     build_workout,
 )
-from leadout.training.workouts.library import OPENERS_KEY
+from leadout.training.workouts.library import OPENERS_KEY, list_structure_keys
 from leadout.training.workouts.variants import prescribe_type, resize_prescription
 
 MAX_OPENERS_S = 2700
@@ -32,9 +32,10 @@ def fit_to_limits(day: Day, prescription: Prescription, used_s: int) -> Prescrip
         return Prescription(OPENERS_KEY, MIN_LEVEL, min(duration_s, MAX_OPENERS_S))
     follows_event = event and 0 < (day.date - event.date).days <= RECOVERY_SPIN_DAYS_AFTER_EVENT
     is_recovery = follows_event or workout_type is WorkoutType.RECOVERY
-    return prescribe_type(
-        WorkoutType.RECOVERY if is_recovery else WorkoutType.ENDURANCE, duration_s
-    )
+    easy_type = WorkoutType.RECOVERY if is_recovery else WorkoutType.ENDURANCE
+    if prescription.structure_key in list_structure_keys(easy_type):
+        return resize_prescription(prescription, duration_s)
+    return prescribe_type(easy_type, duration_s)
 
 
 def fit_to_day(draft: Draft, day: date, prescription: Prescription) -> Prescription | None:

@@ -10,6 +10,8 @@ from leadout.training.planner.generation.season import generate_season
 from leadout.training.planner.outline import Phase, WeekOutline, outline_calendar
 from leadout.training.planner.state import ScheduledWorkout
 from leadout.training.thresholds import TargetMode
+from leadout.training.workouts import WorkoutType
+from leadout.training.workouts.library import TEMPO_KEYS
 
 # On an unchanged day, a workout of the right type stays if its duration is this close.
 DURATION_TOLERANCE = 0.25
@@ -41,19 +43,25 @@ def _find_dates_to_rebuild(previous: Draft, draft: Draft) -> dict[date, str]:
             if day >= draft.today and draft.get_day(day).plan_id
         ]
         pairs = [(previous.get_day(day), draft.get_day(day)) for day in dates]
-        for old, new in pairs:
-            if old.plan_id != new.plan_id or _get_taper_date(old) != _get_taper_date(new):
-                reasons[new.date] = _explain_week(week)
-            elif new.available_s > old.available_s and not old.period:
-                reasons[new.date] = new.explain_availability()
         week_reasons = [
             _explain_week(week) if week != old_outlines.get(monday) else None,
             _explain_preferences(previous, draft),
             *(_explain_new_layout(old, new) for old, new in pairs),
         ]
-        if reason := next(filter(None, week_reasons), None):
-            reasons |= dict.fromkeys(dates, reason)
+        week_reason = next(filter(None, week_reasons), None)
+        for old, new in pairs:
+            if reason := _explain_changed_day(week, old, new) or week_reason:
+                reasons[new.date] = reason
     return reasons
+
+
+def _explain_changed_day(week: WeekOutline, old: Day, new: Day) -> str | None:
+    """Return why the date itself needs another workout, whatever happens to its week."""
+    if old.plan_id != new.plan_id or _get_taper_date(old) != _get_taper_date(new):
+        return _explain_week(week)
+    if new.available_s > old.available_s and not old.period:
+        return new.explain_availability()
+    return None
 
 
 def _get_taper_date(day: Day) -> date | None:
@@ -67,6 +75,8 @@ def _get_signature(day: Day) -> tuple[object, ...]:
 def _explain_week(week: WeekOutline) -> str:
     if week.is_recovery or week.phase is Phase.TRANSITION:
         return f"Week {week.index + 1} is for recovery."
+    if week.discipline is None:
+        return f"Week {week.index + 1} is a {week.phase} week for general fitness."
     return f"Week {week.index + 1} is in your {week.phase} phase."
 
 
@@ -90,7 +100,7 @@ def _explain_preferences(previous: Draft, draft: Draft) -> str | None:
 def _explain_new_layout(old: Day, new: Day) -> str | None:
     """Return why a change to one day calls for a new layout of its week, if it does."""
     if new.usual_s > old.usual_s or new.usual_s < MIN_RIDE_S <= old.usual_s:
-        return f"Rebalances the week for your new time on {new.date:%A}s."
+        return f"Rebalances the week, as your {new.date:%A}s have changed."
     old_load, new_load = (day.get_event_load(TargetMode.POWER) for day in (old, new))
     if new_load > old_load and (series := [event for event in new.events if event.repeats_weekly]):
         return f"Balances the week around {series[0].name}."
@@ -106,11 +116,16 @@ def _explain_new_layout(old: Day, new: Day) -> str | None:
 
 
 def _are_equivalent(current: list[ScheduledWorkout], replacements: list[ScheduledWorkout]) -> bool:
-    durations_s = {workout.type: workout.duration_s for workout in replacements}
-    return {workout.type for workout in current} == set(durations_s) and all(
-        abs(workout.duration_s / durations_s[workout.type] - 1) <= DURATION_TOLERANCE
+    durations_s = {_get_intensity(workout): workout.duration_s for workout in replacements}
+    return {_get_intensity(workout) for workout in current} == set(durations_s) and all(
+        abs(workout.duration_s / durations_s[_get_intensity(workout)] - 1) <= DURATION_TOLERANCE
         for workout in current
     )
+
+
+def _get_intensity(workout: ScheduledWorkout) -> tuple[WorkoutType, bool]:
+    """A tempo ride has the type endurance, but is no substitute for an easy day."""
+    return workout.type, workout.prescription.structure_key in TEMPO_KEYS
 
 
 def _replace_workouts(

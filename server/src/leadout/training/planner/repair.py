@@ -4,7 +4,7 @@ from collections.abc import Collection
 from uuid import UUID
 
 from leadout.training.planner.breaks import MIN_BREAK_DAYS, resume_after_break
-from leadout.training.planner.dates import ONE_DAY, list_dates
+from leadout.training.planner.dates import ONE_DAY, ONE_WEEK, list_dates
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.relocation import (
     Importance,
@@ -29,11 +29,18 @@ SKIP_REASON = "Catching up would cost more in fatigue than it gains."
 
 
 def repair_week(state: PlannerState, missed_ids: Collection[UUID]) -> Candidate:
-    """Return one repair for all of missed_ids, whose status in state is already missed."""
+    """Return one repair for all of missed_ids, whose status in state is already missed.
+
+    It leaves out those over a week old, and those in an unavailable period.
+    """
     draft = Draft(state)
     if draft.get_day(state.today).period:
         return draft.to_candidate()
-    missed = [workout for workout in state.workouts if workout.id in missed_ids and workout.is_ride]
+    missed = [
+        workout
+        for workout in draft.list_workouts(list_dates(state.today - ONE_WEEK, state.today))
+        if workout.id in missed_ids and workout.is_ride and not draft.get_day(workout.date).period
+    ]
     missed.sort(key=lambda workout: (get_importance(workout), workout.date), reverse=True)
     saved_count = 0
     for workout in missed:

@@ -1,6 +1,7 @@
 """Fits a structure's intervals to a level and a duration, and lays out the steps."""
 
 from dataclasses import dataclass
+from functools import cache, cached_property
 
 from leadout.training.load import SECONDS_PER_MINUTE
 from leadout.training.workouts.steps import (
@@ -41,7 +42,7 @@ class IntervalSet:
     repeat_count: int
     interval_s: int
 
-    @property
+    @cached_property
     def work_s(self) -> int:
         return self.repeat_count * self.interval_s
 
@@ -52,12 +53,9 @@ def choose_interval_set(structure: Structure, level: int, duration_s: int) -> In
     # An easy ride also has steady riding before its first interval and after its last.
     extra_rest_count = -1 if structure.type in HARD_TYPES else 0
     fitting = [
-        IntervalSet(count, interval_s)
-        for interval_s in (
-            round(minutes * SECONDS_PER_MINUTE) for minutes in structure.interval_minutes
-        )
-        for count in range(1, structure.max_repeat_count + 1)
-        if count * interval_s + (count + extra_rest_count) * structure.rest_s <= main_s
+        option
+        for option in _list_interval_sets(structure.interval_minutes, structure.max_repeat_count)
+        if option.work_s + (option.repeat_count + extra_rest_count) * structure.rest_s <= main_s
     ]
     if not fitting:
         return None
@@ -91,6 +89,17 @@ def build_warmup(duration_s: int) -> list[Step]:
 
 def build_cooldown(duration_s: int) -> Step:
     return Step(duration_s, EASY, StepRole.COOLDOWN, "Spin easily and let your breathing settle")
+
+
+@cache
+def _list_interval_sets(
+    interval_minutes: tuple[float, ...], max_repeat_count: int
+) -> tuple[IntervalSet, ...]:
+    return tuple(
+        IntervalSet(count, round(minutes * SECONDS_PER_MINUTE))
+        for minutes in interval_minutes
+        for count in range(1, max_repeat_count + 1)
+    )
 
 
 def _floor_to_minute(duration_s: float) -> int:

@@ -41,6 +41,7 @@ RECOVERY_FITNESS = (60, 160, 220)
 RECOVERY_LOAD_SHARES = (0.59, 0.65, 0.675)
 MIN_RECOVERY_LOAD_SHARE = 0.55
 RECOVERY_TIME_SHARE = 0.9
+MIN_TEST_INTERVAL = 6 * ONE_WEEK
 CONSOLIDATION_DAYS = 38
 MAX_LOAD_PER_FITNESS_BEFORE_EVENT = 1.45
 
@@ -104,23 +105,24 @@ class SeasonGenerator:
         if week.is_recovery:
             rides = designer.design_recovery_week()
         else:
-            rides = designer.design_loading_week(_find_earliest_test_date(draft, week))
+            rides = designer.design_loading_week(_find_test_due_date(draft, week))
         self._untapered_rides |= rides
         for day, prescription in [*sorted(rides.items()), *designer.strength_sessions.items()]:
             if not draft.is_settled(day) and (fitted := fit_to_day(draft, day, prescription)):
                 draft.add(day, fitted)
 
 
-def _find_earliest_test_date(draft: Draft, week: WeekOutline) -> date | None:
-    """Return the first date on which week may hold a threshold test, or None if none is due."""
+def _find_test_due_date(draft: Draft, week: WeekOutline) -> date | None:
+    """Return the date from which a threshold test is due, or None if week needs none."""
     if week.has_test:
-        return week.start_date
+        earlier = draft.list_workouts(list_week_dates(week.start_date - MIN_TEST_INTERVAL))
+        due_dates = (workout.date + MIN_TEST_INTERVAL for workout in earlier if workout.is_test)
+        return max(due_dates, default=week.start_date)
     if draft.rider.has_threshold or week.index > 1:
         return None
     dates = list_dates(week.start_date - ONE_WEEK, week.start_date + ONE_WEEK - ONE_DAY)
-    if any(workout.is_test for day in dates for workout in draft.list_active(day)):
-        return None
-    return next((day for day in dates if day >= draft.today and draft.get_day(day).plan_id), None)
+    has_test = any(workout.is_test for day in dates for workout in draft.list_active(day))
+    return None if has_test else week.start_date
 
 
 def _sum_week(draft: Draft, monday: date) -> Budget:

@@ -3,7 +3,7 @@
 from dataclasses import replace
 from datetime import date
 
-from leadout.training.planner.dates import ONE_DAY, list_week_dates
+from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, list_week_dates
 from leadout.training.planner.days import MIN_RIDE_S
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.generation.budget import Budget
@@ -32,7 +32,7 @@ from leadout.training.workouts.library import LONG_RIDE_KEYS, TEMPO_KEYS, list_s
 from leadout.training.workouts.variants import MAX_RECOVERY_S
 
 MIN_RIDE_COUNT_WITH_RECOVERY = 5
-# A week that cannot reach this share of its Load gets a tempo ride.
+# A week that cannot reach this share of its Load gets a tempo ride, and recovers on its days off.
 TIME_LIMITED_LOAD_SHARE = 0.85
 ACCEPTED_BUDGET_SHARES = (0.92, 1.03)
 RECOVERY_WEEK_HARD_KEYS = (WorkoutType.SWEETSPOT.value, WorkoutType.THRESHOLD.value)
@@ -53,6 +53,7 @@ class WeekDesigner:
         self._long_role = build_long_role(0 if week.is_recovery else week.goal_duration_s)
         club = sum_club_rides(draft, week.start_date)
         load, duration_s = budget.load - club.load, budget.duration_s - club.duration_s
+        self._accepted_loads = [budget.load * share - club.load for share in ACCEPTED_BUDGET_SHARES]
         self._layout = lay_out_week(draft, week, Budget(load, duration_s))
         self.strength_sessions = place_strength_sessions(draft, week, self._layout, duration_s)
         strength_s = {day: session.duration_s for day, session in self.strength_sessions.items()}
@@ -64,7 +65,7 @@ class WeekDesigner:
         }
 
     def design_loading_week(self, test_from: date | None) -> Rides:
-        """The first hard day on or after test_from, if that is given, holds a threshold test."""
+        """If test_from is given, a hard day holds a threshold test, preferably not before it."""
         slots = self._build_easy_slots()
         for day, workout_type in zip(
             self._layout.hard_dates, list_hard_types(self._week), strict=False
@@ -80,26 +81,24 @@ class WeekDesigner:
             is_time_limited
             and sum_loads(rides, self._mode) < self._budget.load * TIME_LIMITED_LOAD_SHARE
         ):
-            rides = self._size_rides(self._add_tempo(slots))
+            slots = self._add_tempo(slots)
+            if len(slots) + self._count_club_rides() < DAYS_PER_WEEK:
+                slots = self._replace_recovery_spin(slots)
+            rides = self._size_rides(slots)
         return self._name_long_ride(rides)
 
     def design_recovery_week(self) -> Rides:
         """Ride easy, and keep only as much intensity as the budget's Load calls for."""
         slots = self._build_easy_slots()
         attempts = [slots]
-        slots = {
-            day: self._build_slot(day, ENDURANCE, ENDURANCE_KEYS[0])
-            if slot.role is RECOVERY
-            else slot
-            for day, slot in slots.items()
-        }
+        slots = self._replace_recovery_spin(slots)
         attempts += [slots, self._add_tempo(slots)]
         for day in self._layout.hard_dates:
             for key in RECOVERY_WEEK_HARD_KEYS:
                 slots = slots | {day: self._build_slot(day, HARD, key)}
                 attempts.append(slots)
 
-        min_load, max_load = (self._budget.load * share for share in ACCEPTED_BUDGET_SHARES)
+        min_load, max_load = self._accepted_loads
         sized = []
         for attempt in attempts:
             sized.append(self._size_rides(attempt))
@@ -139,13 +138,14 @@ class WeekDesigner:
             slots[day] = self._build_slot(day, role, key)
         return slots
 
+    def _count_club_rides(self) -> int:
+        dates = list_week_dates(self._week.start_date)
+        return sum(self._draft.get_day(day).has_club_ride for day in dates)
+
     def _choose_recovery_date(self) -> date | None:
         """Return the day for a recovery spin: the shortest, preferably after a demanding one."""
         demanding = [self._layout.long_date]
-        club_count = sum(
-            self._draft.get_day(day).has_club_ride for day in list_week_dates(self._week.start_date)
-        )
-        if len(self._capacity_s) + club_count >= MIN_RIDE_COUNT_WITH_RECOVERY:
+        if len(self._capacity_s) + self._count_club_rides() >= MIN_RIDE_COUNT_WITH_RECOVERY:
             demanding += self._layout.hard_dates
         elif not self._week.is_recovery or len(self._capacity_s) < MIN_RIDE_COUNT:
             return None
@@ -162,20 +162,30 @@ class WeekDesigner:
         )
 
     def _build_test_slot(self, test_from: date) -> Slot | None:
-        for day in self._layout.hard_dates:
+        for day in sorted(self._layout.hard_dates, key=lambda day: day < test_from):
             test = select_test(
                 self._draft.rider, min(self._capacity_s[day], self._draft.get_day(day).available_s)
             )
-            if test and day >= test_from:
+            if test and day >= self._draft.today and self._draft.get_day(day).plan_id:
                 return Slot(day, HARD, test.structure_key, test.duration_s, test.duration_s)
         return None
+
+    def _replace_recovery_spin(self, slots: dict[date, Slot]) -> dict[date, Slot]:
+        """Return slots with an endurance ride in place of the recovery spin."""
+        return slots | {
+            day: self._build_slot(day, ENDURANCE, ENDURANCE_KEYS[0])
+            for day, slot in slots.items()
+            if slot.role is RECOVERY
+        }
 
     def _add_tempo(self, slots: dict[date, Slot]) -> dict[date, Slot]:
         """Return slots with one short endurance ride as tempo, preferably not before a hard day."""
         options = [
             slot
             for slot in slots.values()
-            if slot.structure_key in ENDURANCE_KEYS and slot.max_s < MIN_LONG_RIDE_S
+            if slot.structure_key in ENDURANCE_KEYS
+            and slot.max_s < MIN_LONG_RIDE_S
+            and not self._is_between_hard_days(slot.date)
         ]
         if not options:
             return slots
@@ -183,6 +193,10 @@ class WeekDesigner:
         return slots | {
             slot.date: replace(slot, structure_key=self._selector.select_structure(TEMPO_KEYS))
         }
+
+    def _is_between_hard_days(self, day: date) -> bool:
+        neighbours = {day - ONE_DAY, day + ONE_DAY}
+        return not self._week.is_recovery and neighbours <= set(self._layout.hard_dates)
 
     def _name_long_ride(self, rides: Rides) -> Rides:
         """The long day takes a long-ride structure once sizing has made it long enough."""
