@@ -192,3 +192,20 @@ test('a call is refused after 600 s until the next month', async ({ page, app, s
   await coach.startCall(await server.signIn(rider.email));
   await expect(page.getByText('Call with your Coach')).toBeVisible();
 });
+
+test.describe('dev controls', () => {
+  test.use({ viewport: { width: 1280, height: 940 } });
+
+  test('typed speech reaches the call', async ({ page, server }) => {
+    const rider = await server.createRider({ tier: 'premium' });
+    const phone = page.frameLocator('iframe');
+    await page.goto(`/voice-call#token=${rider.token}`);
+    await phone.getByRole('button', { name: 'Start call' }).click();
+    await expect(phone.getByText('Listening')).toBeVisible();
+
+    await page.getByLabel('Typed speech').fill('What is a taper?');
+    await page.getByRole('button', { name: 'Say', exact: true }).click();
+
+    await expect(phone.getByText('“What is a taper?”')).toBeVisible();
+  });
+});

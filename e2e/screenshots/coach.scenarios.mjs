@@ -8,6 +8,9 @@ import {
 } from '../createCoachDriver.mjs';
 import { expect, test as baseTest } from './fixtures.mjs';
 
+// The thread scrolls to a new reply on a timer, which must fire before the viewport changes.
+const SCROLL_WAIT_MS = 600;
+
 const EVENT_PLAN = {
   goalEvent: {
     name: 'Three Passes Fondo',
@@ -29,8 +32,9 @@ test('coach chat', async ({ page, app, coach, capture }) => {
   await expect(page.getByText('Try asking')).toBeVisible();
   await capture('coach-empty');
 
-  await coach.sendMessage('I’m short on time. Can you make Sunday’s ride shorter?');
+  await coach.sendMessage('Can you make Sunday shorter?');
   await expect(coach.getButton('Accept')).toBeVisible();
+  await page.waitForTimeout(SCROLL_WAIT_MS);
   await capture('coach-chat');
 
   await coach.getButton('Accept').click();

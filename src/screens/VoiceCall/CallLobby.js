@@ -15,6 +15,7 @@ import {
   StackHeader,
   StatusBanner,
 } from '../../components';
+import { NO_BREAK_SPACE } from '../../components/coach/preventUnitBreaks';
 import { useIsOnline } from '../../data/connectivity';
 import { formatDate, formatSpokenDuration } from '../../format';
 import { useServices } from '../../ServicesContext';
@@ -128,7 +129,7 @@ export function CallLobby({ session, state, voice }) {
         <RichText tone="muted" align="center" style={styles.message}>
           {t(`call.states.${lobbyState}.message`, {
             duration: formatSpokenDuration(voice.monthlyS),
-            date: formatDate(voice.resetsAt, 'dayMonth'),
+            date: formatDate(voice.resetsAt, 'dayMonth').replace(' ', NO_BREAK_SPACE),
           })}
         </RichText>
       </View>
