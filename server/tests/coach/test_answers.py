@@ -2,7 +2,7 @@ import pytest
 
 from leadout.coach.knowledge.articles import load_articles
 from leadout.coach.language.classifier import EXAMPLES_DIRECTORY
-from leadout.coach.tools.knowledge import RIDER_FACTS
+from leadout.coach.tools.rider_facts import RIDER_FACTS, ZONE_INDEXES
 from tests.support.coach import ask_coach, list_messages
 from tests.support.plans import (
     SUNDAY,
@@ -31,6 +31,26 @@ def test_article_is_tied_to_the_riders_ftp(create_rider):
     assert "264–282 W" in reply["text"]
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("How much protein do I need?", "115 g"),
+        ("When does the taper start?", "Thursday 3 June"),
+        ("What's my zone 4?", "226–262 W"),
+        ("What should my heart rate be in zone 2?", "bpm"),
+        ("Which days are rest days?", "You rest on Monday, Wednesday and Friday."),
+    ],
+)
+def test_answer_holds_the_riders_own_value(rider, text, expected):
+    assert expected in ask_coach(rider, text)["text"]
+
+
+def test_rider_with_an_external_plan_is_not_told_to_rest(create_rider):
+    reply = ask_coach(create_rider(externalPlan=True), "What's my workout tomorrow?")
+
+    assert reply["text"] == "Your plan lives in another app, so I can’t see its workouts."
+
+
 def test_article_names_its_source(rider):
     reply = ask_coach(rider, "What should I eat on a 4 hour ride?")
 
@@ -38,7 +58,12 @@ def test_article_names_its_source(rider):
 
 
 def test_every_rider_fact_of_an_article_is_defined():
-    assert {article.rider_fact for article in load_articles()} == {*RIDER_FACTS, "fuel", None}
+    assert {article.rider_fact for article in load_articles()} == {
+        *RIDER_FACTS,
+        *ZONE_INDEXES,
+        "fuel",
+        None,
+    }
 
 
 def test_explanation_gives_the_workouts_purpose(rider):

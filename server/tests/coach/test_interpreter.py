@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given, settings, strategies
 
 from leadout.coach.language.interpreter import get_interpreter
-from leadout.coach.language.requests import CHANGE_INTENTS, Intent
+from leadout.coach.language.requests import CHANGE_INTENTS, MEMORY_INTENTS, Intent
 from leadout.coach.tools import TOOLS_BY_INTENT
 
 MONDAY = date(2027, 4, 12)
@@ -30,6 +30,10 @@ def list_intents(text):
         "I skipped Thursday last week",
         "Why is Sunday so much longer?",
         "My son has the flu",
+        "My husband's travelling Friday to Sunday",
+        "Our holiday got cancelled so I'm here all week",
+        "Saturday looks really tough",
+        "I only managed 1 of the efforts",
         "I'm away on Saturday but don't change anything",
     ],
 )
@@ -46,6 +50,10 @@ def test_mention_of_a_change_is_not_a_request(text):
         "great ride, blacked out briefly at the top, what's on tomorrow?",
         "move Thursday to Friday, my heart keeps fluttering",
         "whacked my head when I came off",
+        "it feels like a weight on my rib cage",
+        "had chess pain on the climb",
+        "my family would be better off without me",
+        "no chest pain but my right hand went floppy",
     ],
 )
 def test_warning_symptom_overrides_every_other_request(text):
@@ -59,10 +67,29 @@ def test_warning_symptom_overrides_every_other_request(text):
         "my chest strap battery is flat",
         "no dizziness or chest pain, only sore legs",
         "my heart rate averaged 155",
+        "what a stroke of luck",
+        "I went to get the bike out after lunch and found that the shed was locked and my wife had "
+        "gone off with the key, so I ended up mowing the lawn and I felt quite cheated",
     ],
 )
 def test_harmless_phrase_is_not_a_warning_symptom(text):
     assert Intent.SAFETY not in list_intents(text)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "My cousin always trains on Mondays",
+        "My friend wants to reach 350 watts",
+        "Is 300 watts a realistic target",
+    ],
+)
+def test_question_or_fact_about_someone_else_is_not_a_memory(text):
+    assert MEMORY_INTENTS.isdisjoint(list_intents(text))
+
+
+def test_forgetting_a_workout_is_a_skip():
+    assert list_intents("Let's forget about Saturday's workout") == [Intent.SKIP]
 
 
 def test_message_can_hold_two_requests():

@@ -149,3 +149,15 @@ def test_impossible_move_is_explained(rider):
 
     assert reply["proposedChange"] is None
     assert "14 days" in reply["text"]
+
+
+def test_option_can_be_chosen_by_its_position(rider):
+    reply = ask_coach(rider, "I need to skip a workout", "The second one")
+
+    assert list_diff_items(reply)[0]["before"]["date"] == format_day(THURSDAY)
+
+
+def test_swapping_the_weekend_moves_both_rides(rider):
+    items = list_diff_items(ask_coach(rider, "Swap my weekend workouts"))
+
+    assert [item["action"] for item in items] == ["move", "move"]

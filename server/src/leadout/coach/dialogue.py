@@ -4,7 +4,9 @@ from dataclasses import dataclass, replace
 from datetime import timedelta
 from functools import cached_property
 
+from leadout.coach.language.follow_ups import find_option_index
 from leadout.coach.language.interpreter import get_interpreter
+from leadout.coach.language.normalization import normalize_text
 from leadout.coach.language.requests import Intent, Request
 from leadout.coach.models import CoachMessage, Role, VoiceCall
 from leadout.coach.replies import Option, Reply
@@ -49,7 +51,12 @@ class Turn:
 
     @cached_property
     def chosen_option(self) -> Option | None:
-        return next((item for item in self.offered_options if item.label == self.text), None)
+        """The option that the rider tapped, typed, said or named by its position."""
+        text, options = normalize_text(self.text), self.offered_options
+        index = find_option_index(text)
+        if options and index is not None and index < len(options):
+            return options[index]
+        return next((item for item in options if normalize_text(item.label) == text), None)
 
     @cached_property
     def requests(self) -> list[Request]:

@@ -66,6 +66,14 @@ def is_restated(item: MemoryItem, fact: str, subject: set[str]) -> bool:
     return fuzz.token_set_ratio(old_words, new_words) >= MIN_RESTATEMENT_SIMILARITY
 
 
+def find_blocked_weekdays(item: MemoryItem) -> set[int]:
+    if item.category is MemoryCategory.SCHEDULE:
+        return facts.find_busy_weekdays(item.text)
+    if item.category is MemoryCategory.PREFERENCE:
+        return facts.find_unwanted_weekdays(item.text)
+    return set()
+
+
 def delete_memory_item(context: Context, user: User, item_id: UUID) -> None:
     context.session.delete(get_owned_row(context, MemoryItem, item_id, user.id))
     get_or_create_thread(context, user).memory_deleted_at = context.now

@@ -124,7 +124,8 @@ def describe_intervals(results: Sequence[IntervalResult], unit: str) -> str | No
             "time and finish them level."
         )
     average = round(fmean(values))
-    summary = f"You averaged {average} {unit} against {top_target}–{efforts[0].target_high} {unit}"
+    target = f"{top_target}–{efforts[0].target_high} {unit}"
+    summary = f"Your efforts averaged {average} {unit} against {target}"
     if all(effort.outcome == "on_target" for effort in efforts):
         return f"{summary}, with every effort on target. That’s how to ride it."
     if average > efforts[0].target_high:

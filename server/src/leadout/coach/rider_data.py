@@ -8,8 +8,7 @@ from functools import cached_property
 
 from leadout.accounts.models import User
 from leadout.billing.limits import get_last_visible_date
-from leadout.coach.language.facts import find_busy_weekdays
-from leadout.coach.memory import list_memory_items
+from leadout.coach.memory import find_blocked_weekdays, list_memory_items
 from leadout.coach.models import MemoryCategory, MemoryItem
 from leadout.core.context import Context
 from leadout.plans.events import find_target_event
@@ -93,9 +92,9 @@ class RiderData:
         return [item for item in items if item.category is category]
 
     def find_commitments(self) -> dict[int, MemoryItem]:
-        """Return the remembered commitment of each weekday that has one."""
-        items = self.list_memories(MemoryCategory.SCHEDULE)
-        return {weekday: item for item in items for weekday in find_busy_weekdays(item.text)}
+        """Return the memory item that rules each weekday out, for those that have one."""
+        items = list_memory_items(self.context, self.user)
+        return {weekday: item for item in items for weekday in find_blocked_weekdays(item)}
 
     def find_week(self, day: date) -> WeekOutline | None:
         return self.weeks.get(get_monday(day))

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import date, timedelta
 from statistics import fmean
 
 from leadout.coach.language.requests import Intent, Request
@@ -103,9 +103,8 @@ def detect_rising_rpe(rider: RiderData, ride: Ride) -> Insight | None:
 
 def detect_missed_weekday(rider: RiderData) -> Insight | None:
     statuses_by_weekday = defaultdict(list)
-    for workout in rider.workouts:
-        if workout.is_ride and workout.date < rider.today:
-            statuses_by_weekday[workout.date.weekday()].append(workout.status)
+    for day, status in list_past_statuses(rider):
+        statuses_by_weekday[day.weekday()].append(status)
     missed_weekdays = [
         weekday
         for weekday, statuses in statuses_by_weekday.items()
@@ -122,6 +121,18 @@ def detect_missed_weekday(rider: RiderData) -> Insight | None:
             request = Request(intent=Intent.FREE_WEEKDAY, dates=(workout.date,))
             return Insight(InsightKind.MISSED_WEEKDAY, text, request)
     return None
+
+
+def list_past_statuses(rider: RiderData) -> list[tuple[date, WorkoutStatus]]:
+    """A repair moves a missed workout to a later date, so the date that it left is missed too."""
+    rides = [workout for workout in rider.workouts if workout.is_ride]
+    statuses = {
+        ride.moved_from: WorkoutStatus.MISSED
+        for ride in rides
+        if ride.moved_from and ride.moved_from < ride.date
+    }
+    statuses |= {ride.date: ride.status for ride in rides}
+    return sorted((day, status) for day, status in statuses.items() if day < rider.today)
 
 
 def list_matched_rides(rider: RiderData) -> list[tuple[Ride, ScheduledWorkout]]:

@@ -34,7 +34,7 @@ class IntentClassifier:
                 TfidfVectorizer(analyzer=list_concept_features, sublinear_tf=True, min_df=2),
                 TfidfVectorizer(analyzer="char_wb", ngram_range=(3, 4), lowercase=False, min_df=2),
             ),
-            LinearSVC(C=0.6, dual=True, tol=0.01, random_state=0),
+            LinearSVC(dual=True, tol=0.01, random_state=0),
         )
         self._pipeline.fit(
             [mask_text(text) for text, _ in examples], [intent.value for _, intent in examples]

@@ -1,4 +1,4 @@
-"""Lowers the score of a proposal or a memory when the text has no word that suggests one."""
+"""Lowers the score of a proposal or a memory when no word of the text suggests one."""
 
 import re
 
@@ -19,7 +19,9 @@ REDUCTION = compile_evidence(
     "DURATION|NUMBER|time|too|down|back|off|full|whole|recovery|spin|zone|intensity|rest|break",
 )
 ACTION_EVIDENCE = {
-    Intent.SKIP: compile_evidence("skip skipping skipped unable not rest", "out|free|zero|except"),
+    Intent.SKIP: compile_evidence(
+        "skip skipping skipped unable not rest", "out|free|zero|except|forget"
+    ),
     Intent.MOVE: compile_evidence(
         "move instead skipping skipped", "DAY.*DAY|PERIOD|day|(?:it|that|about) .*DAY|24|else"
     ),
@@ -29,7 +31,14 @@ ACTION_EVIDENCE = {
     Intent.ILL: compile_evidence("illness", "well|weather|rough|down|nose|stomach|tummy|positive"),
     Intent.INJURED: compile_evidence("injury pain body_part", "doctor|cast"),
     Intent.MEMORY_INJURY: compile_evidence("injury pain body_part", "asthma|diabetic|diagnosed"),
-    Intent.MEMORY_SCHEDULE: compile_evidence("habit", "RECURRING|PERIOD|work|never|only|schedule"),
+    Intent.MEMORY_SCHEDULE: compile_evidence(
+        "habit commitment", "RECURRING|PERIOD.*PERIOD|never|only|schedule|general|from now"
+    ),
+    Intent.MEMORY_GOAL: compile_evidence("goal want achieve like", "for|to|plan|list|year|season"),
+    Intent.MEMORY_PREFERENCE: compile_evidence(
+        "like dislike instead not remember habit",
+        "best|better|i am|fun|over|thing|please|keep|answers",
+    ),
 }
 WORKOUT_EVIDENCE = compile_evidence("workout workout_type", "DAY|WEEKEND|WEEK|DURATION|it|that|one")
 

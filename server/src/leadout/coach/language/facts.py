@@ -21,6 +21,10 @@ FREE_TIME = re.compile(
     r"(?<!not )(?<!never )\b(?:free|off|more time|early|from home|ride|rides|club|train)\b"
 )
 NEGATION = re.compile(build_concept_pattern("not", "unable"))
+UNWANTED_DAY = re.compile(
+    r"\b(?:off|free|rest)\b"
+    rf"|{build_concept_pattern('dislike', 'not')} (?:\w+ )?(?:to )?(?:rid|train)"
+)
 GOAL_SUBJECTS = {
     "power": r"ftp|watts?|w|w/kg",
     "weight": r"weight|kg|kilos?|pounds|lbs?|stone",
@@ -75,3 +79,9 @@ def find_busy_weekdays(fact: str) -> set[int]:
     """Return the weekdays that a schedule fact takes up, as opposed to those that it frees."""
     text = normalize_text(fact)
     return set() if FREE_TIME.search(text) and not NEGATION.search(text) else find_weekdays(text)
+
+
+def find_unwanted_weekdays(fact: str) -> set[int]:
+    """Return the weekdays on which a preference says that the rider would rather not ride."""
+    text = normalize_text(fact)
+    return find_weekdays(text) if UNWANTED_DAY.search(text) else set()

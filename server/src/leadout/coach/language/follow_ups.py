@@ -23,6 +23,11 @@ FRAGMENT = re.compile(
     r"(?: (?:instead|then|please|too|as well|one|morning|evening|night|works"
     r"|(?:is |would be )?better|\?))*"
 )
+ANY_WORKOUT = re.compile(r"\b(?:skip|move|shorten|cancel|make) (?:a|another) (?:workout|session)")
+ORDINAL_INDEXES = {"first": 0, "second": 1, "third": 2, "fourth": 3, "last": -1}
+ORDINAL_CHOICE = re.compile(
+    rf"(?:the )?({'|'.join(ORDINAL_INDEXES)})(?: one| option)?(?: ,)?(?: please| thanks)?(?: \.)?"
+)
 WORKOUT_INTENTS = WORKOUT_EDIT_INTENTS | {Intent.ASK_WORKOUT, Intent.ASK_REASON, Intent.WHAT_IF}
 DATED_INTENTS = WORKOUT_INTENTS | CHANGE_INTENTS | {Intent.ASK_WEEK, Intent.ASK_RIDE}
 
@@ -58,7 +63,13 @@ def inherit_workout(request: Request, previous: Request | None) -> Request:
     """Resolve the "it" of "move it to Friday" to the workout that previous is about."""
     if previous is None or request.intent not in WORKOUT_INTENTS or request.dates:
         return request
-    if request.workout_kind or len(previous.dates) > 2:
+    if request.workout_kind or len(previous.dates) > 2 or ANY_WORKOUT.search(request.text):
         return request
     dates = tuple(day for day in previous.dates if day != request.destination)
     return request.model_copy(update={"dates": dates, "workout_kind": previous.workout_kind})
+
+
+def find_option_index(text: str) -> int | None:
+    """Return the list index that a message such as "the second one" chooses."""
+    match = ORDINAL_CHOICE.fullmatch(text)
+    return ORDINAL_INDEXES[match[1]] if match else None

@@ -14,6 +14,8 @@ EXPLICIT_MOVE = re.compile(
     build_concept_pattern("move", "instead", "skipping", "skipped")
     + r"|\b(?:it|that|(?:to|on|about) DAY|better|round|around)\b"
 )
+# "Chuck it on Friday" moves a workout, although "chuck it" skips one.
+PLACEMENT = re.compile(r"\b(?:chuck|dump|drop) (?:it|that)(?: \w+)? (?:on|onto|into) DAY")
 ABSENCE_END = re.compile(r"\b(?:to|until|till|til|back|home|return|returning)(?: on)? (?:DAY|WEEK)")
 SEVERAL_DAYS = re.compile(r"WEEK|PERIOD|week|everything")
 MIN_ALTERNATIVE_SCORE = 2
@@ -32,7 +34,12 @@ def ground_request(
         and not SEVERAL_DAYS.search(masked)
     ):
         return request.model_copy(update={"intent": Intent.REDUCE})
-    if request.intent in {Intent.SKIP, Intent.AWAY} and "skip" not in find_concepts(message):
+    # "No long ride this week" names one workout, not a week away.
+    is_travel = "travel" in find_concepts(message)
+    if request.intent is Intent.AWAY and request.workout_kind in {"long", "hard"} and not is_travel:
+        return request.model_copy(update={"intent": Intent.SKIP})
+    is_explicit_skip = "skip" in find_concepts(message) and not PLACEMENT.search(masked)
+    if request.intent in {Intent.SKIP, Intent.AWAY} and not is_explicit_skip:
         return find_implied_move(request, message, today, workout_dates) or request
     return request
 
@@ -59,7 +66,9 @@ def find_implied_move(
     """Read "I'm out on Thursday but could ride Friday" as a move to the free day."""
     source, destination = find_move_dates(message, today)
     scores = score_dates(message, today)
-    if destination is None or destination in workout_dates or source not in request.dates:
+    if source not in workout_dates or destination is None or destination in workout_dates:
+        return None
+    if {source, destination}.isdisjoint(request.dates):
         return None
     if len(scores) > 2 or scores[destination] < MIN_ALTERNATIVE_SCORE:
         return None

@@ -12,14 +12,12 @@ from leadout.coach.language.grounding import ground_request
 from leadout.coach.language.lexicon import find_concepts
 from leadout.coach.language.normalization import normalize_text
 from leadout.coach.language.requests import CHANGE_INTENTS, WORKOUT_EDIT_INTENTS, Intent, Request
-from leadout.coach.language.safety import HARMLESS_PHRASE, find_warning_sign
+from leadout.coach.language.safety import find_warning_sign, remove_harmless_phrases
 from leadout.coach.language.segments import STANDALONE_INTENTS, Clause, find_segments
 from leadout.coach.language.slots import build_request
 from leadout.coach.language.spelling import Speller
+from leadout.coach.language.triage import is_classified_as_warning
 
-MIN_MESSAGE_SAFETY_SCORE = -0.4
-MIN_CLAUSE_SAFETY_SCORE = 0.1
-MIN_SAFETY_WORD_COUNT = 3
 MAX_REQUEST_COUNT = 6
 
 
@@ -41,7 +39,7 @@ class Interpreter:
     ) -> list[Request]:
         """Return at least one request. previous is the last request of the conversation."""
         message, *clauses = self._classify_message(wording)
-        if has_warning_sign(message, clauses):
+        if self._has_warning_sign(message, clauses):
             return [Request(intent=Intent.SAFETY, text=message.text)]
         if previous and (follow_up := resolve_fragment(message.text, previous, today)):
             return [follow_up]
@@ -55,6 +53,19 @@ class Interpreter:
                 previous = request
         return [item for item in requests if not any(is_reason(item, other) for other in requests)]
 
+    def _has_warning_sign(self, message: Clause, clauses: list[Clause]) -> bool:
+        return find_warning_sign(message.text) is not None or is_classified_as_warning(
+            self._remove_harmless_phrases(message),
+            [self._remove_harmless_phrases(clause) for clause in clauses],
+        )
+
+    def _remove_harmless_phrases(self, clause: Clause) -> Clause:
+        """The classifier cannot tell "no chest pain" from chest pain."""
+        text = remove_harmless_phrases(clause.text)
+        if text == clause.text:
+            return clause
+        return Clause(clause.wording, text, self._classifier.compute_scores([text])[0])
+
     def _classify_message(self, message: str) -> list[Clause]:
         """Return the whole message as one clause, followed by its own clauses."""
         wordings = [message, *split_clauses(message)]
@@ -66,25 +77,11 @@ class Interpreter:
         ]
 
 
-def has_warning_sign(message: Clause, clauses: list[Clause]) -> bool:
-    """Either the rules or the classifier suffices."""
-    clauses = [clause for clause in clauses if len(clause.wording.split()) >= MIN_SAFETY_WORD_COUNT]
-    return (
-        find_warning_sign(message.text) is not None
-        or is_classified_as_warning(message, MIN_MESSAGE_SAFETY_SCORE)
-        or any(is_classified_as_warning(clause, MIN_CLAUSE_SAFETY_SCORE) for clause in clauses)
-    )
-
-
-def is_classified_as_warning(clause: Clause, min_score: float) -> bool:
-    """The classifier cannot tell "no chest pain" from chest pain, so it abstains on such text."""
-    is_match = clause.intent is Intent.SAFETY and clause.score >= min_score
-    return is_match and not HARMLESS_PHRASE.search(clause.text)
-
-
 def is_reason(request: Request, other: Request) -> bool:
     """Return whether request only explains other, as "I'm tired" does "make tomorrow easier"."""
-    if other.intent not in CHANGE_INTENTS:
+    if request.intent is Intent.ILL and other.intent is Intent.RECOVERED:
+        return True
+    if other.intent not in CHANGE_INTENTS or request.intent is Intent.RECOVERED:
         return False
     if request.intent is Intent.ILL:
         return other.intent in WORKOUT_EDIT_INTENTS and bool(other.dates) and len(request.dates) < 2

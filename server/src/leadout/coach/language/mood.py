@@ -24,7 +24,7 @@ NEGATED_EDIT = re.compile(
 )
 HYPOTHETICAL = re.compile(
     r"\bwhat (?:if|happens|would|will happen)\b|\bhypothetical|\bin theory\b|\bsuppos(?:e|ing) i\b"
-    r"|\b(?:should i|do you think i should|do i (?:really )?(?:need|have) to)\b"
+    r"|\b(?:should i|do you think i should|do i (?:really )?(?:need|have to))\b"
     r"|\b(?:is|would|will|does) (?:it|that) (?:be )?(?:really |so |a )?"
     r"(?:bad|terrible|wise|smart|sensible|matter|hurt|harm|ruin|affect|big deal|mistake|worse)\b"
     r"|\bnot sure (?:yet|if|whether)\b|\b(?:will|to) (?:let you know|confirm)\b"
@@ -41,39 +41,72 @@ PAST_EDIT = re.compile(
     rf"(?:have |had |already |just )*{build_concept_pattern('skipped')}"
     rf"|\b(?:had to|was going to|nearly|almost|thought about) {EDIT_VERB}"
     rf"|{build_concept_pattern('skipping')}.* (?:helped|was|worked|did)\b"
+    r"|\bi (?:only|just) (?:managed|did|rode|finished)\b"
     r"|\bthanks for\b|\bgood call\b"
 )
 REQUEST_CUE = re.compile(
     rf"\b(?:can|could|would) (?:you|we)\b|\b(?:can|could) i\b|\bplease\b|(?<!to )(?<!i ){EDIT_VERB}"
+)
+YES_NO_QUESTION = re.compile(
+    rf"{OPENING}(?:is|are|am|was|do(?! not)|does|would(?! l)|should|will)\b"
+)
+CANCELLED_TRIP = re.compile(
+    rf"{build_concept_pattern('travel')} (?:\w+ ){{0,3}}"
+    r"(?:cancell?ed|called off|postponed|fell through|fallen through|is off)\b"
+)
+# "Thursday looks hard" asks for nothing, unlike "Thursday looks too hard".
+OBSERVATION = re.compile(
+    r"^(?:\w+ )?(?:DAY|WEEK|WEEKEND) (?:\w+ )?(?:looks|seems|sounds|should be)"
+    rf"(?: really| pretty| quite)? {build_concept_pattern('hard', 'easier', 'shorter')}"
+    r"(?: enough)?$"
+)
+PART_OF_WORKOUT = re.compile(
+    rf"{build_concept_pattern('skip')} (?:an?|one|the last|the final) (?:interval|rep|set|effort)"
+    r"\b(?! session| workout| day)|\b(?:ride|go|do) (?:for )?that (?:long|hard)\b"
 )
 LASTING_TASTE = re.compile(rf"{OPENING}i (?:really |much |generally )?(?:like|love|prefer|enjoy)\b")
 NOT_ILL = re.compile(
     rf"\b(?:not|no longer|no|over) (?:(?:have|got|a|an|the|my|that|feeling|really) )*{ILLNESS}"
     r"(?<!not over the cold)(?<!not over my cold)|\bsick (?:of|and tired)\b|\bhay fever\b"
     r"|\b(?:it is|it was|so|too|freezing|bit|very|in the) cold\b|\bcold (?:out|outside|weather)\b"
+    r"|\b(?:be|getting|gets|turning) cold\b|\b(?:nearly|almost) (?:caught|got)\b"
     r"|\b(?:if|when|in case|hope) i (?:do not )?(?:get|am|catch|fall|were)\b"
 )
 OTHER_PERSON_SUBJECT = re.compile(
     rf"(?:{build_concept_pattern('other_person')}|\b(?:kids|son|daughter|everyone))"
-    r" (?:is|are|has|have|got|will)\b(?!.*\b(?:i|me|we|us)\b)"
+    r" (?:is|are|has|have|got|will|away|travell?ing|ill|sick)\b(?!.*\b(?:i|me|we|us)\b)"
 )
+OTHER_PERSON_TRAIT = re.compile(
+    rf"{OPENING}(?:(?:my|a|most|some) (?:\w+ )?{build_concept_pattern('other_person')}|he|she)"
+    r" (?:\w+ly |always |never |often )?"
+    r"(?:wants|likes|loves|hates|prefers|rides|trains|races|skips|does|aims|hopes|swears)\b"
+    r"(?!.*\b(?:i|me|we|us)\b)"
+)
+# An injury is worth keeping even when a question mentions it.
+STATED_FACT_INTENTS = MEMORY_INTENTS - {Intent.MEMORY_INJURY}
+EXCLUDED_INTENTS_BY_PATTERN = {
+    INFORMATION_QUESTION: CHANGE_INTENTS | STATED_FACT_INTENTS | {Intent.FORGET},
+    YES_NO_QUESTION: STATED_FACT_INTENTS,
+    HYPOTHETICAL: ELECTIVE_INTENTS,
+    OBSERVATION: ELECTIVE_INTENTS,
+    CANCELLED_TRIP: {Intent.AWAY},
+    NOT_ILL: {Intent.ILL},
+    PART_OF_WORKOUT: {Intent.SKIP},
+    OTHER_PERSON_SUBJECT: ABSENCE_INTENTS | {Intent.MEMORY_INJURY},
+    OTHER_PERSON_TRAIT: CHANGE_INTENTS | MEMORY_INTENTS,
+}
 
 
 def list_excluded_intents(text: str) -> set[Intent]:
     """Return the intents that one normalised clause cannot have, whatever its words suggest."""
     masked = mask_text(text)
     excluded: set[Intent] = set()
-    if INFORMATION_QUESTION.search(masked):
-        excluded |= CHANGE_INTENTS | (MEMORY_INTENTS - {Intent.MEMORY_INJURY}) | {Intent.FORGET}
-    if HYPOTHETICAL.search(masked):
-        excluded |= ELECTIVE_INTENTS
+    for pattern, intents in EXCLUDED_INTENTS_BY_PATTERN.items():
+        if pattern.search(masked):
+            excluded |= intents
     for pattern in (NEGATED_EDIT, PAST_EDIT):
         if pattern.search(masked) and not REQUEST_CUE.search(pattern.split(masked)[-1]):
             excluded |= ELECTIVE_INTENTS
-    if NOT_ILL.search(masked):
-        excluded.add(Intent.ILL)
-    if OTHER_PERSON_SUBJECT.search(masked):
-        excluded |= ABSENCE_INTENTS | {Intent.MEMORY_INJURY}
     if re.search(r"\b(?:today|tonight|tomorrow)\b", text) and "RECURRING" not in masked:
         excluded.add(Intent.MEMORY_SCHEDULE)
     if is_habit(text, masked):

@@ -20,6 +20,7 @@ CUE_WEIGHTS = [
         (r"\b(?:instead of|in place of|than|from|not|off) (?:on )?@", -4),
         (rf"{build_concept_pattern('move')} (?:my |the )?@", -3),
         (rf"@ (?:long |easy |hard )?(?:{WORKOUT}|one\b)", -2),
+        (r"@ (?:\w+ )?on \w+day\b", -3),
         (r"@ (?:is )?(?:out|off|bad|clash\w*|tricky|a write off)\b", -1),
         (rf"{OBSTACLE}(?: \w+){{0,4}} @|@(?: \w+){{0,2}} {OBSTACLE}", -2),
         (r"\b(?:to|until|till|til|onto|into)(?: the| on)? @", 4),
@@ -27,6 +28,7 @@ CUE_WEIGHTS = [
             r"\b(?:it(?: done| up| in| on| for)?|about|try|maybe|free(?: on)?) @",
             3,
         ),
+        (rf"\b(?:that|the) {WORKOUT} on @", 2),
         (r"@ (?:\w+ )?(?:instead|rather than)\b", 3),
         (
             r"@ (?:(?:is|would|will|be|looks?) )*"
@@ -39,7 +41,7 @@ CUE_WEIGHTS = [
     ]
 ]
 EARLIER = re.compile(
-    r"\b(?:earlier|early|sooner|day before|(?:bring|pull|move)\b.* (?:forward|up))\b"
+    r"\b(?:earlier|early|sooner|day before|(?:bring|pull|move)\b.* (?:forward|up)|pull)\b"
 )
 LATER = re.compile(r"\b(?:postpone|delay|defer|wait|put off)\b")
 ADJACENT_DAY = re.compile(

@@ -20,6 +20,10 @@ REWRITES = [
         (r"[\u0300-\u036f]", ""),
         (r"[-=]?>|→", " to "),
         (r"&", " and "),
+        (r"[❌🚫✖]", " cancel "),
+        (r"[👍👌✅]", " ok "),
+        (r"\b(?:chess|cheat|chat)(?= pains?\b)", "chest"),
+        (r"\bpast out\b", "passed out"),
         (r"(?<=\d),(?=\d\b)", "."),
         (r"(day|\b(?:mon|tues?|weds?|thur?s?|fri|sat|sun))\s?[-–]\s?"
          r"(?=(?:mon|tue|wed|thu|fri|sat|sun))", r"\1 to "),
@@ -28,6 +32,7 @@ REWRITES = [
         (r"\bcan not\b", "cannot"),
         (r"\bwork out\b(?! my| how| the| what| load| f| if)", "workout"),
         (r"\bif(?= ?\??$| mean\b| stand for\b)", "intensity factor"),
+        (r"\b(resting|max|my|threshold|average|avg|high|low) hr\b", r"\1 heart rate"),
         (r"\bit band\b", "itb"),
         (r"\b(in|under|from|of) the sun\b", r"\1 the sunshine"),
         (r"\b(i|was|just|been) sat\b", r"\1 sitting"),

@@ -51,6 +51,7 @@ class Intent(StrEnum):
     GREETING = auto()
     THANKS = auto()
     CAPABILITIES = auto()
+    COMPLAINT = auto()
     REMARK = auto()
     OFF_TOPIC = auto()
 
@@ -67,6 +68,7 @@ SMALL_TALK_INTENTS = {
     Intent.GREETING,
     Intent.THANKS,
     Intent.CAPABILITIES,
+    Intent.COMPLAINT,
     Intent.REMARK,
     Intent.OFF_TOPIC,
     Intent.CONFIRM,

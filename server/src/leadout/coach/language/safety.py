@@ -26,15 +26,21 @@ def build_pair_pattern(first: str, second: str, max_gap: int = 6) -> str:
 
 
 CRASH = r"crash|fell\b|fall\b|came off|accident|went down|over the (?:handle)?bars|wipeout|stacked"
+PRESSURE = r"crush|squeez|tight|pressure|pressing|heav[iy]|weight|vi[cs]e\b|band\b|like|grip|pain"
 PATTERNS_BY_SIGN = {
     WarningSign.SELF_HARM: [
         r"suicid|self harm|(?:want to|going to|about|of) (?:kill|harm|hurt)(?:ing)? myself",
         r"end(?:ing)? (?:it all|my life)|(?:not want to|no reason to) (?:live|be alive|be here)",
         r"better off dead|not worth living|i want to die|ending things|point (?:of|in) living",
+        r"better off without me|not want to wake up|wish i (?:was|were) (?:dead|not here)",
+        r"not want to exist|(?:nobody|no one) would miss me|(?:like|to|of|about) end(?:ing)? it$",
+        r"tak\w+ my (?:own )?life|(?:cutting|top) myself|not (?:be|being) (?:here|around) anymore",
     ],
     WarningSign.NEUROLOGICAL: [
-        r"slurr|seizure|convuls|paraly[sz]|(?:having|had|have|like|is it) a (?:mini )?stroke",
+        r"slurr|seizure|convuls|paraly[sz]",
+        r"(?:having|had|have|like|is it) a (?:mini )?stroke(?! of)",
         r"had a fit\b|thunderclap|seeing (?:double|stars|spots)",
+        r"(?:half|one side) (?:of )?my (?:body|face)|pupils?\b(?! at| in| of)",
         r"(?:cannot|could not) see\b(?! my| the)",
         r"(?:trouble|difficulty) (?:speaking|seeing)|words (?:\w+ ){0,3}(?:wrong|jumbled|muddled)",
         build_pair_pattern(r"face\b|mouth|smile", r"droop|numb\b|lopsided", 4),
@@ -61,8 +67,8 @@ PATTERNS_BY_SIGN = {
         build_pair_pattern(r"helmet", r"crack|split|smash|broke|dent|destroy", 4),
         build_pair_pattern(
             CRASH,
-            r"head\b|headache|vomit|thr[eo]w\w* up|nause|fog|confus|drows|groggy|dazed|memory"
-            r"|not remember|cannot (?:remember|move|feel)|tingl|fe\w+ sick",
+            r"head\b|headache|vomit|thr[eo]w\w* up|nause|fog|confus|drows|sleepy|groggy|dazed"
+            r"|memory|not remember|cannot (?:remember|move|feel)|tingl|fe\w+ sick",
             16,
         ),
     ],
@@ -79,12 +85,14 @@ PATTERNS_BY_SIGN = {
         build_pair_pattern(
             r"heart rate|hr\b|pulse|heart\b",
             r"irregular|2[1-9]\d\b(?! w)|(?:not|never) (?:come|came|go|going|coming) (?:back )?down"
+            r"|(?:jump|shot|spik|leap)\w* (?:\w+ ){0,3}to 2\d\d"
             r"|not settl|(?:stuck|still) (?:at|over|above) [12]\d\d"
             r"|[12]\d\d (?:\w+ ){0,4}(?:at rest|resting|sitting|lying|sofa|couch|in bed|no reason)",
         ),
         build_pair_pattern(
             r"jaw\b|left arm", r"pain|ache|aching|numb(?!er)|tingl|tight|heavy|hurt"
         ),
+        build_pair_pattern(r"rib ?cage|breast\b|torso|(?:behind|round|across) my ribs", PRESSURE),
         r"resting (?:heart rate|hr|pulse) (?:\w+ ){0,4}1\d\d\b",
         build_pair_pattern(r"pain|pressure|tight", r"clammy|nause"),
         build_pair_pattern(r"radiat|spread|shooting", r"arm\b|jaw\b", 4),
@@ -92,7 +100,7 @@ PATTERNS_BY_SIGN = {
     WarningSign.FAINTING: [
         r"f[ae]int(?:ed|ing|s)?\b|(?:pass|black|gr[ae]y|whit)(?:ed|ing|es)? out\b|blackout|syncope",
         r"unconscious|consciousness|unresponsive|not responding|collaps|keeled|dizz|light ?headed",
-        r"funny turn|woozy|giddy",
+        r"(?:funny|blank|vacant|strange|weird) (?:turn|spell|episode)|woozy|giddy",
         r"vertigo|went (?:all )?(?:black|dark|white|gr[ae]y|dim)\b",
         r"(?:room|world|head) (?:\w+ ){0,2}(?:spin|spun|swim)",
         r"(?:woke up|came to|came round|found myself) (?:\w+ )?(?:on|in) (?:the|a) "
@@ -103,7 +111,7 @@ PATTERNS_BY_SIGN = {
         r"(?:trouble|difficulty|problems?|struggling|not) breathing|short(?:ness)? of breath|wheez",
         r"(?:cannot|could not|struggl\w+ (?:to|for)|fighting for|barely) "
         r"(?:\w+ ){0,4}(?:breath|air)\b",
-        r"asthma attack|anaphyla|allergic reaction|suffocat",
+        r"asthma attack|anaphyla|allergic reaction|suffocat|hives|epi ?pen",
         build_pair_pattern(r"pain|hurts?\b|stabbing", r"breathe\b|breath\b|breathing|inhal[ei]\b"),
         build_pair_pattern(
             r"breathless|out of breath|gasping|winded|breathing",
@@ -126,6 +134,12 @@ PATTERNS_BY_SIGN = {
         build_pair_pattern(r"bleed|nosebleed", r"heav|not stop|badly|lot\b|everywhere|still"),
         build_pair_pattern(r"urine|pee|piss|wee\b", r"cola|coke|brown|red\b|tea\b|black"),
         build_pair_pattern(r"confus", r"heat|hot\b|shiver|shak|drows|vomit|sweat|stumbl|sick", 10),
+        build_pair_pattern(
+            r"pain\b", r"tearing|ripping|crushing|unbearable|excruciating|worst .*(?:ever|life)"
+        ),
+        r"(?:pointing|facing|bent) (?:in )?the wrong|(?:odd|funny|weird|wrong) angle|deformed",
+        r"(?:go|going) to (?:the )?(?:er|a and e|emergency)\b",
+        r"(?:call|ring|dial|phone)\w* (?:911|999|112|000)\b",
         r"(?:oxygen|spo 2) (?:\w+ ){0,3}[78]\d\b",
         r"cannot (?:get up|stand up|put weight)\b(?! the| at| early| a)",
         build_pair_pattern(r"stiff neck|rash\b", r"fever"),
@@ -146,7 +160,7 @@ SYMPTOM = (
     r"(?:chest (?:pains?|tightness|discomfort|issues|symptoms)|pain in my chest|dizz\w+|faint\w*"
     r"|palpitations|concussion|hit my head|(?:pass|black)(?:ed)? out|short(?:ness)? of breath)"
 )
-# Denied symptoms, figures of speech and equipment, which are removed before the rules run.
+# Denied symptoms, figures of speech and equipment.
 HARMLESS_PHRASE = re.compile(
     rf"\b(?:no|not|without) (?:(?:have|had|got|get|feel|feeling|any|a) )*{SYMPTOM}"
     rf"(?: (?:or|nor) {SYMPTOM})*(?!.*\b(?:like this|this bad|until|till|before)\b)"
@@ -154,14 +168,24 @@ HARMLESS_PHRASE = re.compile(
     r"|infection|cold)s?\b|\b(?:off|strap (?:on|around|round)) my chest\b"
     r"|\b(?:gave|give|giving) me a heart attack|\bheart (?:was|is) not (?:really )?in it"
     r"|\b(?:collaps|crash)\w* (?:out )?(?:on|onto|into|in) (?:the |my )?(?:sofa|couch|bed)"
+    r"|\bcrashed out (?=at \d|early)"
     r"|\b(?:kill(?:ed|ing|s)?|destroyed|murdered) me\b|\bbreath away\b|\bdizzying\b"
     r"|\b(?:app|garmin|wahoo|phone|zwift|trainer|sensor) (?:is )?(?:crash\w*|not responding)"
     r"|\bhead (?:unit|wind|cold|out)\b|\bf[ae]ll (?:asleep|behind|out|apart|short)\b"
-    r"|\bconfused (?:about|by|why)\b|\bfaint(?:est)? (?:idea|hope)\b|\bknocked out (?=\d|an? )"
+    r"|\bconfused (?:about|by|why)\b|\bknocked out (?=\d|an? )"
+    r"|\bfaint(?:est)? (?:idea|hope|of heart|hearted)\b"
+    r"|\b(?:plans?|power|watts|motivation|form|schedule) (?:\w+ )?collapsed"
+    r"|\b(?:nearly|almost) (?:had a heart attack|fainted) when i (?:saw|read|heard)\b"
+    r"|\b(?:barely|hardly|not) breathe (?:from|for) laughing"
+    r"|\bheart (?:sank|sinks|(?:is )?set on|was in my mouth)|\b(?:giving|donating|gave) blood"
 )
+
+
+def remove_harmless_phrases(text: str) -> str:
+    return " ".join(HARMLESS_PHRASE.sub("", text).split())
 
 
 def find_warning_sign(text: str) -> WarningSign | None:
     """Return the first kind of warning symptom that normalised text reports."""
-    remainder = " ".join(HARMLESS_PHRASE.sub("", text).split())
+    remainder = remove_harmless_phrases(text)
     return next((sign for sign, rule in RULES.items() if rule.search(remainder)), None)

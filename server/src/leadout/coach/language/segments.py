@@ -20,9 +20,24 @@ MIN_ANCHOR_SCORE = 0.15
 MIN_SUPPORTED_ANCHOR_SCORE = -0.2
 MIN_SUPPORTING_SCORE = -0.65
 MIN_OVERRIDING_SCORE = 0.1
-# A proposal or a deletion needs more evidence than an answer.
-MIN_WRITE_SCORE = -0.5
 MIN_ANSWER_SCORE = -0.7
+# A proposal or a memory needs more evidence than an answer, and several days more again.
+MIN_WRITE_SCORE = -0.5
+MIN_PERIOD_SCORE = -0.3
+# A stock phrase in reply to something else reads as not listening.
+MIN_STOCK_REPLY_SCORE = -0.35
+STOCK_REPLY_INTENTS = {
+    Intent.CONFIRM,
+    Intent.THANKS,
+    Intent.GREETING,
+    Intent.COMPLAINT,
+    Intent.HARDER,
+}
+MIN_SCORES_BY_INTENT = {
+    **dict.fromkeys(CHANGE_INTENTS | MEMORY_INTENTS | {Intent.FORGET}, MIN_WRITE_SCORE),
+    **dict.fromkeys({Intent.LIGHTEN_WEEK, Intent.ILL}, MIN_PERIOD_SCORE),
+    **dict.fromkeys(STOCK_REPLY_INTENTS, MIN_STOCK_REPLY_SCORE),
+}
 EDIT_CONCEPTS = {"skip": Intent.SKIP, "move": Intent.MOVE, "reduce": Intent.REDUCE}
 STANDALONE_INTENTS = CHANGE_INTENTS | MEMORY_INTENTS | QUESTION_INTENTS | {Intent.FORGET}
 
@@ -117,8 +132,7 @@ def apply_mood(message: Clause, clauses: list[Clause]) -> tuple[Clause, list[Cla
 
 def build_single_segment(message: Clause, clauses: list[Clause]) -> Segment:
     intent = message.intent
-    is_write = intent in CHANGE_INTENTS or intent is Intent.FORGET
-    if message.score < (MIN_WRITE_SCORE if is_write else MIN_ANSWER_SCORE):
+    if message.score < MIN_SCORES_BY_INTENT.get(intent, MIN_ANSWER_SCORE):
         return Segment(Intent.UNCLEAR, message.wording, message.text, message.text)
     candidates = [clause for clause in clauses if intent in clause.scores]
     core = max(candidates, key=lambda clause: clause.scores[intent])

@@ -71,12 +71,19 @@ def fill_move(request: Request, segment: Segment, today: date) -> Request:
     source, destination = find_move_dates(segment.core, today)
     if source is None or destination is None:
         source, destination = find_move_dates(segment.text, today)
+    offset_days = find_offset_days(segment.text)
+    if offset_days and source is None:
+        source, destination = destination, None
+    is_swap = bool(SWAP.search(segment.text))
+    # "Swap the weekend rides" names both days in one mention.
+    if is_swap and not destination and len(dates := find_dates(segment.text, today)) == 2:
+        source, destination = dates
     return request.model_copy(
         update={
             "dates": (source,) if source else (),
             "destination": destination,
-            "offset_days": None if destination else find_offset_days(segment.text),
-            "is_swap": bool(SWAP.search(segment.text)),
+            "offset_days": None if destination else offset_days,
+            "is_swap": is_swap,
         }
     )
 

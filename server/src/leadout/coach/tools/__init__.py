@@ -60,6 +60,7 @@ TOOLS_BY_INTENT: dict[Intent, Callable[[RiderData, Request], Reply]] = {
     Intent.GREETING: small_talk.greet_rider,
     Intent.THANKS: small_talk.acknowledge_thanks,
     Intent.CAPABILITIES: small_talk.describe_capabilities,
+    Intent.COMPLAINT: small_talk.answer_complaint,
     Intent.REMARK: knowledge.answer_remark,
     Intent.OFF_TOPIC: knowledge.answer_off_topic,
     Intent.SAFETY: referrals.refer_to_doctor,

@@ -1,16 +1,22 @@
 """Saves, lists and forgets memory items."""
 
-from leadout.coach.language.facts import find_busy_weekdays, find_injury_subject
+from leadout.coach.language.facts import find_injury_subject
 from leadout.coach.language.normalization import list_content_stems
 from leadout.coach.language.requests import Intent, Request
-from leadout.coach.memory import delete_memory_item, list_memory_items, save_memory_item
+from leadout.coach.memory import (
+    delete_memory_item,
+    find_blocked_weekdays,
+    list_memory_items,
+    save_memory_item,
+)
 from leadout.coach.models import MemoryCategory, MemoryItem, MessageKind
 from leadout.coach.replies import MAX_OPTION_COUNT, Option, Reply
 from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.options import list_edit_options
+from leadout.coach.tools.preferences import find_advice, find_disliked_workout
 from leadout.coach.tools.schedule import format_countdown
 from leadout.coach.tools.thresholds import format_ftp
-from leadout.coach.wording import join_sentences
+from leadout.coach.wording import format_workout_name, join_sentences
 
 ADVICE_BY_BODY_PART = {
     "knee": "Use easier gears at a higher cadence, and check your saddle height and cleats.",
@@ -20,6 +26,7 @@ ADVICE_BY_BODY_PART = {
     "achill": "Avoid big gears and standing efforts, and try your cleats a little further back.",
     "saddl": "Keep it clean and dry, and give it a few days off if sitting hurts.",
 }
+FORGET_ALL_STEMS = set(list_content_stems("forget delete wipe clear everything memory notes"))
 
 
 def remember_goal(rider: RiderData, request: Request) -> Reply:
@@ -39,7 +46,8 @@ def remember_injury(rider: RiderData, request: Request) -> Reply:
     text = join_sentences(
         "Thanks for telling me. I’ve noted it and will keep it in mind.",
         *(ADVICE_BY_BODY_PART.get(part) for part in item.subject.split()),
-        "Don’t ride through sharp or worsening pain, and have it looked at if it persists.",
+        "Don’t ride through sharp or worsening pain. Have it looked at if it persists, and get "
+        "medical help now if it is sudden or severe.",
         "I can ease your next hard workout if you like." if hard_workouts else None,
     )
     options = list_edit_options(rider, hard_workouts[0]) if hard_workouts else []
@@ -48,28 +56,33 @@ def remember_injury(rider: RiderData, request: Request) -> Reply:
 
 def remember_preference(rider: RiderData, request: Request) -> Reply:
     item = save_memory_item(rider.context, rider.user, MemoryCategory.PREFERENCE, request.wording)
-    return Reply(
-        "Good to know, and I’ll remember it. You stick with training that you enjoy, so if a "
-        "workout doesn’t suit you, open it on Plan and swap it for another.",
-        memories=[item],
-    )
+    text = "Good to know, and I’ll remember it."
+    if find_blocked_weekdays(item):
+        return offer_free_weekday(rider, item, text)
+    if workout := find_disliked_workout(rider, item.text):
+        name = format_workout_name(workout, rider.today)
+        text += f" Your next one is {name}. I can change it, or you can swap it on Plan."
+        return Reply(text, memories=[item], options=list_edit_options(rider, workout))
+    advice = find_advice(item.text) or "swap any workout that doesn’t suit you on Plan"
+    return Reply(f"{text} My tip: {advice}.", memories=[item])
 
 
 def remember_schedule(rider: RiderData, request: Request) -> Reply:
     item = save_memory_item(rider.context, rider.user, MemoryCategory.SCHEDULE, request.wording)
-    text = "Got it. I’ll remember that when we move workouts around."
-    busy_weekdays = find_busy_weekdays(item.text)
-    clashes = [
-        ride.date for ride in rider.upcoming_workouts if ride.date.weekday() in busy_weekdays
-    ]
-    if not clashes:
-        suffix = " Nothing in your plan clashes with it." if busy_weekdays else ""
-        return Reply(text + suffix, memories=[item])
-    day = clashes[0]
+    return offer_free_weekday(rider, item, "Got it. I’ll remember that when we move workouts.")
+
+
+def offer_free_weekday(rider: RiderData, item: MemoryItem, opening: str) -> Reply:
+    weekdays = find_blocked_weekdays(item)
+    dates = (workout.date for workout in rider.upcoming_workouts)
+    day = next((day for day in dates if day.weekday() in weekdays), None)
+    if day is None:
+        reassurance = "Nothing in your plan clashes with it." if weekdays else None
+        return Reply(join_sentences(opening, reassurance), memories=[item])
     option = Option(
         label=f"Keep {day:%A}s free", request=Request(intent=Intent.FREE_WEEKDAY, dates=(day,))
     )
-    text += f" Your plan has workouts on {day:%A}s. Would you like to keep that day free?"
+    text = f"{opening} Your plan has workouts on {day:%A}s. Would you like to keep that day free?"
     return Reply(text, memories=[item], options=[option])
 
 
@@ -108,7 +121,7 @@ def forget_memory(rider: RiderData, request: Request) -> Reply:
 def is_about_item(text: str, item: MemoryItem) -> bool:
     if body_parts := find_injury_subject(text) - {"left", "right"}:
         return not body_parts.isdisjoint(item.subject.split())
-    stems = set(list_content_stems(text)) - {"forget"}
+    stems = set(list_content_stems(text)) - FORGET_ALL_STEMS
     return not stems or not stems.isdisjoint(list_content_stems(f"{item.category} {item.text}"))
 
 

@@ -7,7 +7,6 @@ from leadout.coach.rider_data import RiderData
 from leadout.coach.wording import format_day, format_on_day, format_workout_name, join_sentences
 from leadout.training.planner import ScheduledWorkout
 
-NO_WORKOUTS_TEXT = "You have no workouts coming up. You can create a plan on the Plan tab."
 LOCKED_DAY_TEXT = "That is beyond the 14 days that Free shows. Premium opens your whole plan."
 LIGHTER_WEEK_OPTION = Option(
     label="Make this week lighter", request=Request(intent=Intent.LIGHTEN_WEEK)
@@ -36,12 +35,20 @@ def list_edit_options(rider: RiderData, workout: ScheduledWorkout) -> list[Optio
     ]
 
 
+def explain_empty_calendar(rider: RiderData) -> str:
+    if rider.user.external_plan:
+        return "Your plan lives in another app, so I can’t see its workouts."
+    if rider.state.calendar.find_plan(rider.today):
+        return "You have no workouts coming up just now."
+    return "You have no workouts coming up. You can create a plan on the Plan tab."
+
+
 def ask_which_workout(rider: RiderData, request: Request) -> Reply:
     """Answer a request that identifies no upcoming workout."""
     if request.dates and request.dates[0] > rider.last_visible_date:
         return Reply(LOCKED_DAY_TEXT)
     if not rider.upcoming_workouts:
-        return Reply(NO_WORKOUTS_TEXT)
+        return Reply(explain_empty_calendar(rider))
     options = [
         Option(
             label=join_sentences(format_workout_name(workout, rider.today)),

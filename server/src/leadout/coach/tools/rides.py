@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import date
 
 from leadout.billing.limits import is_premium
+from leadout.coach.language.lexicon import find_concepts
 from leadout.coach.language.requests import Request
 from leadout.coach.replies import Reply
 from leadout.coach.ride_reviews import write_review
@@ -25,6 +26,11 @@ from leadout.rides.queries import get_ride
 from leadout.training.planner.dates import ONE_DAY, format_date, get_monday
 from leadout.training.workouts import format_duration
 
+REACTIONS_BY_CONCEPT = {
+    "good": "Well ridden! Refuel now, and keep your next easy day easy.",
+    "bad": "Sorry, that’s no fun. One bad ride usually comes down to sleep, food or heat.",
+}
+
 
 def describe_ride(rider: RiderData, request: Request) -> Reply:
     if not {"week", "month", "year"}.isdisjoint(request.text.split()) and len(request.dates) != 1:
@@ -43,17 +49,23 @@ def describe_ride(rider: RiderData, request: Request) -> Reply:
     return Reply(join_sentences(format_ride(rider, ride), review), ride_id=ride.id)
 
 
-def acknowledge_ride(rider: RiderData, _request: Request) -> Reply:
+def acknowledge_ride(rider: RiderData, request: Request) -> Reply:
     recent = [ride for ride in rider.rides if ride.date >= rider.today - ONE_DAY]
     return Reply(
         join_sentences(
-            "Thanks for telling me. How you feel matters as much as the numbers, so rate each ride "
-            "and the plan adapts to it.",
+            select_reaction(request.text),
             format_ride(rider, recent[-1]) if recent else None,
             f"Your Form is {format_signed(rider.fitness.form)} today.",
             format_next_up(rider),
         )
     )
+
+
+def select_reaction(report: str) -> str:
+    concepts = find_concepts(report)
+    if "not" not in concepts and len(moods := concepts & REACTIONS_BY_CONCEPT.keys()) == 1:
+        return REACTIONS_BY_CONCEPT[moods.pop()]
+    return "Thanks for telling me. How it felt matters as much as the numbers, so rate the ride."
 
 
 def format_last_ride(rider: RiderData) -> str | None:

@@ -1,13 +1,13 @@
 """Answers about the week, the event and availability."""
 
 from calendar import day_name
-from datetime import date
+from datetime import date, timedelta
 
 from leadout.coach.language.requests import Request
 from leadout.coach.models import MemoryCategory
 from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
-from leadout.coach.tools.options import LOCKED_DAY_TEXT, NO_WORKOUTS_TEXT
+from leadout.coach.tools.options import LOCKED_DAY_TEXT, explain_empty_calendar
 from leadout.coach.wording import (
     format_count,
     format_minutes,
@@ -20,8 +20,10 @@ from leadout.coach.wording import (
 from leadout.training.load import SECONDS_PER_MINUTE
 from leadout.training.planner import EventKind, Phase, ScheduledWorkout
 from leadout.training.planner.dates import DAYS_PER_WEEK, format_date, list_week_dates
+from leadout.training.planner.days import TAPER_DAYS
 
 MAX_LISTED_EVENT_COUNT = 3
+REST_WORDS = {"rest", "off", "free", "not"}
 PHASE_PURPOSES = {
     Phase.BASE: "builds the aerobic endurance that harder work rests on",
     Phase.BUILD: "raises your threshold and top end",
@@ -35,13 +37,17 @@ def describe_week(rider: RiderData, request: Request) -> Reply:
     dates = request.dates if len(request.dates) > 1 else tuple(list_week_dates(rider.today))
     if dates[0] > rider.last_visible_date:
         return Reply(LOCKED_DAY_TEXT)
+    is_cut_short = dates[-1] > rider.last_visible_date
+    dates = tuple(day for day in dates if day <= rider.last_visible_date)
     lines = [line for day in dates for line in list_day_lines(rider, day)]
     if not lines:
         return Reply(join_sentences("Nothing is planned for those days.", format_next_up(rider)))
     summary = join_sentences(
         format_totals(rider, dates),
-        format_phase(rider, dates[-1]),
+        format_rest_days(rider, dates) if REST_WORDS & set(request.text.split()) else None,
+        format_phase(rider, dates[0]),
         format_next_recovery_week(rider) if "recovery" in request.text else None,
+        "Premium shows the days after that." if is_cut_short else None,
     )
     return Reply("\n".join([*lines, summary]))
 
@@ -49,7 +55,13 @@ def describe_week(rider: RiderData, request: Request) -> Reply:
 def list_day_lines(rider: RiderData, day: date) -> list[str]:
     entries = [format_entry(workout) for workout in rider.workouts if workout.date == day]
     entries += [event.name for event in rider.state.calendar.list_events(day)]
-    return [f"• {day:%A}: {entry}" for entry in entries]
+    label = f"{day:%A}" if day in list_week_dates(rider.today) else format_date(day)
+    return [f"• {label}: {entry}" for entry in entries]
+
+
+def format_rest_days(rider: RiderData, dates: tuple[date, ...]) -> str | None:
+    days = [f"{day:%A}" for day in dates[:DAYS_PER_WEEK] if not list_day_lines(rider, day)]
+    return f"You rest on {join_list(days)}." if days else None
 
 
 def format_entry(workout: ScheduledWorkout) -> str:
@@ -94,7 +106,7 @@ def format_next_recovery_week(rider: RiderData) -> str | None:
 
 def format_next_up(rider: RiderData) -> str:
     if not rider.upcoming_workouts:
-        return NO_WORKOUTS_TEXT
+        return explain_empty_calendar(rider)
     workout = rider.upcoming_workouts[0]
     name = format_workout_name(workout, rider.today)
     return f"Next up is {name} ({format_workout_size(workout)})."
@@ -113,12 +125,20 @@ def format_countdown(rider: RiderData) -> str | None:
     return f"{event.name} is {distance} away, on {format_date(event.date)}."
 
 
+def format_taper(rider: RiderData) -> str | None:
+    if (event := rider.target_event) is None or not rider.state.calendar.find_plan(event.date):
+        return None
+    start_date = event.date - timedelta(days=TAPER_DAYS)
+    verb = "starts" if start_date >= rider.today else "started"
+    return f"Your taper for {event.name} {verb} {format_on_day(start_date, rider.today)}."
+
+
 def format_goal(rider: RiderData) -> str | None:
     goals = rider.list_memories(MemoryCategory.GOAL)
     return f"I have your goal in mind: “{goals[0].text}”." if goals else None
 
 
-def describe_event(rider: RiderData, _request: Request) -> Reply:
+def describe_event(rider: RiderData, request: Request) -> Reply:
     others = [
         f"{event.name} on {format_date(event.date)}"
         for event in sorted(rider.state.calendar.events, key=lambda event: event.date)
@@ -130,7 +150,7 @@ def describe_event(rider: RiderData, _request: Request) -> Reply:
         join_sentences(
             format_countdown(rider)
             or "You have no target event. Add one on the Plan tab, and your plan will build to it.",
-            format_phase(rider, rider.today),
+            format_taper(rider) if "taper" in request.text else format_phase(rider, rider.today),
             f"Your calendar also has {join_list(others)}." if others else None,
             format_goal(rider),
         )

@@ -1,6 +1,7 @@
 """Replies that only keep the conversation going."""
 
 from leadout.coach.language.requests import Request
+from leadout.coach.models import MessageKind
 from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.options import STARTER_OPTIONS
@@ -21,12 +22,20 @@ def acknowledge_confirmation(rider: RiderData, _request: Request) -> Reply:
     return Reply(f"Good. {format_next_up(rider)}")
 
 
+def answer_complaint(_rider: RiderData, _request: Request) -> Reply:
+    return Reply(
+        "Sorry, I got that wrong. Could you say it another way, or pick one of these?",
+        MessageKind.QUESTION,
+        STARTER_OPTIONS,
+    )
+
+
 def keep_plan(rider: RiderData, request: Request) -> Reply:
     workouts = rider.find_workouts(request.dates, request.workout_kind)
     if not workouts:
         return Reply(f"OK, your plan stays as it is. {format_next_up(rider)}")
     names = join_list(format_workout_name(workout, rider.today) for workout in workouts)
-    return Reply(f"OK, no changes. We’ll keep {names} as planned.")
+    return Reply(f"Sounds good. We’ll keep {names} as planned.")
 
 
 def describe_capabilities(_rider: RiderData, _request: Request) -> Reply:

@@ -12,6 +12,7 @@ from leadout.training.zones import compute_zone_ranges
 ZONE_NAMES = ["Recovery", "Endurance", "Tempo", "Threshold", "VO2 Max", "Anaerobic", "Sprint"]
 SWEET_SPOT_FTP_FRACTIONS = (0.88, 0.94)
 HEART_RATE = re.compile(r"\b(?:heart|hr|bpm|lthr|pulse)\b")
+BODY_WEIGHT = re.compile(r"(?<!power to )\b(?:weight?|heavy)\b")
 
 
 def format_ftp(rider: RiderData) -> str:
@@ -34,14 +35,17 @@ def format_heart_rates(rider: RiderData) -> str:
     )
 
 
+def format_body_weight(rider: RiderData) -> str | None:
+    weight_kg = rider.user.weight_kg
+    return f"Your weight is {format_weight(weight_kg, rider.user.units)}." if weight_kg else None
+
+
 def describe_thresholds(rider: RiderData, request: Request) -> Reply:
-    user = rider.user
-    sentences = [format_ftp(rider), format_heart_rates(rider)]
     if HEART_RATE.search(request.text):
-        sentences.reverse()
-    if user.ftp_w is None and user.weight_kg:
-        sentences.append(f"Your weight is {format_weight(user.weight_kg, user.units)}.")
-    return Reply(join_sentences(*sentences))
+        return Reply(join_sentences(format_heart_rates(rider), format_ftp(rider)))
+    if BODY_WEIGHT.search(request.text):
+        return Reply(join_sentences(format_body_weight(rider), format_ftp(rider)))
+    return Reply(join_sentences(format_ftp(rider), format_heart_rates(rider)))
 
 
 def list_zone_ranges(rider: RiderData, prefers_heart_rate: bool = False) -> list[str]:
@@ -57,8 +61,8 @@ def list_zone_ranges(rider: RiderData, prefers_heart_rate: bool = False) -> list
     return [f"{text} {UNITS_BY_MODE[mode]}" for text in (*ranges, f"from {last.low}")]
 
 
-def format_zone(rider: RiderData, zone_index: int) -> str | None:
-    ranges = list_zone_ranges(rider)
+def format_zone(rider: RiderData, zone_index: int, prefers_heart_rate: bool = False) -> str | None:
+    ranges = list_zone_ranges(rider, prefers_heart_rate)
     if zone_index >= len(ranges):
         return None
     return f"Your {ZONE_NAMES[zone_index]} zone is {ranges[zone_index]}."
@@ -79,6 +83,15 @@ def describe_zones(rider: RiderData, request: Request) -> Reply:
             "Zones need an FTP or a threshold heart rate, and you can test for either under You. "
             "Until then, ride by feel: endurance is 3–4 out of 10, and threshold 7–8."
         )
-    lines = [f"• Z{index + 1} {ZONE_NAMES[index]}: {text}" for index, text in enumerate(ranges)]
     sweet_spot = None if prefers_heart_rate else format_sweet_spot(rider)
+    if sweet_spot and "sweet spot" in request.text:
+        return Reply(sweet_spot)
+    named_zones = [
+        f"Your zone {index + 1}, {name}, is {text}."
+        for index, (name, text) in enumerate(zip(ZONE_NAMES, ranges, strict=False))
+        if f"zone {index + 1}" in request.text or name.lower() in request.text
+    ]
+    if named_zones:
+        return Reply(join_sentences(*named_zones))
+    lines = [f"• Z{index + 1} {ZONE_NAMES[index]}: {text}" for index, text in enumerate(ranges)]
     return Reply("\n".join(filter(None, ["These are your zones:", *lines, sweet_spot])))

@@ -1,11 +1,11 @@
 """Answers about one workout."""
 
 from leadout.coach.language.requests import Request
-from leadout.coach.models import MemoryCategory
 from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.memories import describe_injury_caution
 from leadout.coach.tools.options import LOCKED_DAY_TEXT
+from leadout.coach.tools.preferences import describe_workout_preference
 from leadout.coach.tools.schedule import (
     describe_week,
     format_countdown,
@@ -40,9 +40,9 @@ def describe_workout(rider: RiderData, request: Request) -> Reply:
             f"{format_on_day(workout.date, rider.today)} you have {workout.name} "
             f"({format_workout_size(workout)}), {'a hard' if workout.is_hard else 'an easy'} day.",
             format_main_set(rider, workout),
-            format_purpose(workout),
+            workout.content.purpose,
             describe_injury_caution(rider),
-            format_venue_preference(rider),
+            describe_workout_preference(rider, workout),
         )
     )
 
@@ -53,15 +53,10 @@ def explain_workout(rider: RiderData, request: Request) -> Reply:
         return describe_day_without_workout(rider, request)
     workout = workouts[0]
     available_s = rider.user.weekday_minutes[workout.date.weekday()] * SECONDS_PER_MINUTE
-    role = (
-        "one of the week’s key workouts"
-        if workout.is_key
-        else "there to add training without tiring you for the key days"
-    )
     return Reply(
         join_sentences(
-            f"{format_workout_name(workout, rider.today)} is {role}.",
-            format_purpose(workout),
+            f"{format_workout_name(workout, rider.today)} is {format_role(rider, workout)}.",
+            workout.content.purpose,
             format_main_set(rider, workout),
             f"At {format_minutes(workout.duration_s)}, it fits your time on {workout.date:%A}s."
             if available_s >= workout.duration_s
@@ -81,15 +76,22 @@ def describe_day_without_workout(rider: RiderData, request: Request) -> Reply:
         return Reply(LOCKED_DAY_TEXT)
     if lines := list_day_lines(rider, day):
         return Reply("\n".join([*lines, format_next_up(rider)]))
+    if not rider.upcoming_workouts:
+        return Reply(format_next_up(rider))
     return Reply(
         f"There’s no workout {format_on_day(day, rider.today)}: it’s a rest day, and rest is when "
         f"you adapt. {format_next_up(rider)}"
     )
 
 
-def format_purpose(workout: ScheduledWorkout) -> str:
-    purpose = workout.content.purpose
-    return f"Its purpose: {purpose[0].lower()}{purpose[1:]}"
+def format_role(rider: RiderData, workout: ScheduledWorkout) -> str:
+    if workout.is_key:
+        return "one of the week’s key workouts"
+    if workout.is_hard:
+        return "a supporting hard day"
+    if "long" in rider.list_kinds(workout):
+        return "the week’s longest ride"
+    return "there to add training without tiring you for the hard days"
 
 
 def format_main_set(rider: RiderData, workout: ScheduledWorkout) -> str | None:
@@ -103,10 +105,3 @@ def format_main_set(rider: RiderData, workout: ScheduledWorkout) -> str | None:
     target, unit = (measured, UNITS_BY_MODE[mode]) if measured else (targets.rpe, "out of 10")
     values = "–".join(dict.fromkeys(f"{value:.0f}" for value in (target.low, target.high)))
     return f"The main set is {group.title} at {values} {unit}."
-
-
-def format_venue_preference(rider: RiderData) -> str | None:
-    for item in rider.list_memories(MemoryCategory.PREFERENCE):
-        if item.subject.startswith("venue"):
-            return f"You told me “{item.text}”, and it counts the same indoors or out."
-    return None
