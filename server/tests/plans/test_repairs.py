@@ -9,6 +9,7 @@ from leadout.workflows import close_day
 from tests.support.plans import (
     MONDAY,
     SUNDAY,
+    THURSDAY,
     TUESDAY,
     apply_change,
     create_plan,
@@ -80,6 +81,16 @@ def test_travelling_west_restores_a_workout_whose_day_is_not_over(rider, clock):
 
     assert get_overview(rider)["pendingChange"] is None
     assert get_workout_on(rider, TUESDAY)["status"] == "planned"
+
+
+def test_race_day_withdraws_the_repair_of_its_taper(rider, clock):
+    create_plan(rider, goal_day_index=THURSDAY)
+    clock.advance_time(days=2)
+    assert get_overview(rider)["pendingChange"]["origin"] == "repair"
+
+    clock.advance_time(days=1)
+
+    assert list_changes(rider, "repair", state="proposed") == []
 
 
 def test_declined_repair_is_not_proposed_again(rider, miss_tuesday, clock):

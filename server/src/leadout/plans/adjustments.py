@@ -34,7 +34,7 @@ def submit_adjustment(
     """Apply or propose edit, by tier. Return None if it changes no workout or already happened."""
     if user.external_plan or (deduplication_key and is_key_used(context, user, deduplication_key)):
         return None
-    if not _has_effect(context, user, edit):
+    if not has_effect(context, user, edit):
         return None
     origin = ChangeOrigin.REPAIR if edit.kind is ChangeKind.REPAIR else ChangeOrigin.AUTO
     change = draft_change(load_planner_state(context, user), origin, [edit])
@@ -91,7 +91,7 @@ def withdraw_proposed_adjustments(context: Context, user: User) -> None:
         revert_plan_change(context, user, change)
 
 
-def _has_effect(context: Context, user: User, edit: PlanEdit) -> bool:
+def has_effect(context: Context, user: User, edit: PlanEdit) -> bool:
     """Most rides and most days change nothing, which the next few weeks are enough to tell."""
     state = load_planner_state(context, user, user.get_local_date(context.now) + EFFECT_HORIZON)
     return bool(compute_diff(state, edit.build_candidate(state)))

@@ -7,7 +7,7 @@ from sqlalchemy import update
 
 from leadout.accounts.models import User
 from leadout.core.context import Context
-from leadout.plans.adjustments import list_proposed_adjustments, submit_adjustment
+from leadout.plans.adjustments import has_effect, list_proposed_adjustments, submit_adjustment
 from leadout.plans.changes import revert_plan_change
 from leadout.plans.edits import RepairWeek
 from leadout.plans.models import PENDING_STATUSES, ChangeKind, PlanChange, Workout
@@ -61,14 +61,19 @@ def _withdraw_outdated_proposals(
     context: Context, user: User, *, has_new_misses: bool
 ) -> list[PlanChange]:
     """Withdraw the automatic proposals that no longer fit, and return the repairs among them."""
-    repairs = []
-    for change in list_proposed_adjustments(context, user):
-        is_repair = change.kind is ChangeKind.REPAIR
-        is_incomplete = is_repair and has_new_misses
-        if is_incomplete or not is_applicable(
-            read_patch(change), load_planner_state(context, user)
-        ):
-            revert_plan_change(context, user, change)
-            if is_repair:
-                repairs.append(change)
-    return repairs
+    outdated = [
+        change
+        for change in list_proposed_adjustments(context, user)
+        if _is_outdated(context, user, change, has_new_misses=has_new_misses)
+    ]
+    for change in outdated:
+        revert_plan_change(context, user, change)
+    return [change for change in outdated if change.kind is ChangeKind.REPAIR]
+
+
+def _is_outdated(context: Context, user: User, change: PlanChange, *, has_new_misses: bool) -> bool:
+    if change.kind is ChangeKind.REPAIR:
+        repair = RepairWeek(tuple(change.trigger_ids))
+        if has_new_misses or not has_effect(context, user, repair):
+            return True
+    return not is_applicable(read_patch(change), load_planner_state(context, user))

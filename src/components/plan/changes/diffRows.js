@@ -37,12 +37,13 @@ function buildRow(item, displacedItem) {
 
 /**
  * Converts a diff's `items` to rows that compare one date before and after the change. A move
- * and the removal that makes room for it share a row.
+ * and the removal that makes room for it share a row. Skips come last, so that a repair opens on
+ * the workout that it saves.
  */
 export function buildDiffRows(items) {
   const displacedItems = items.map(move => items.find(item => isDisplacedBy(item, move)));
   const rows = items.flatMap((item, index) =>
     displacedItems.includes(item) ? [] : buildRow(item, displacedItems[index]),
   );
-  return sortBy(rows, 'date');
+  return sortBy(rows, [row => row.kind === 'skipped', 'date']);
 }

@@ -37,6 +37,13 @@ test('a skip leaves no workout on its date', () => {
   expect(row).toMatchObject({ kind: 'skipped', before: workout, after: null });
 });
 
+test('a skip comes after a later move', () => {
+  const workout = buildWorkoutSummary({ date: '2027-04-01' });
+  const skip = { action: 'skip', before: workout, after: workout, reason: '' };
+
+  expect(buildDiffRows([skip, buildMoveItem()]).map(row => row.kind)).toEqual(['moved', 'skipped']);
+});
+
 test.each([
   [{ durationS: 2700, plannedLoad: 60 }, 'shortened'],
   [{ durationS: 5400, plannedLoad: 100 }, 'lengthened'],

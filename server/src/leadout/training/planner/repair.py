@@ -22,24 +22,21 @@ SAVE_REASONS = {
     Importance.KEY: "Saves your key session of the week.",
     Importance.HARD: "Keeps this step of your progression.",
     Importance.LONG: "Saves your long ride.",
-    Importance.ENDURANCE: "Keeps this ride without adding hours to your plan.",
-    Importance.FILLER: "Keeps this spin without adding hours to your plan.",
+    Importance.ENDURANCE: "Keeps this ride, with no extra hours.",
+    Importance.FILLER: "Keeps this spin, with no extra hours.",
 }
-SKIP_REASON = "Catching up would cost more in fatigue than it gains."
+SKIP_REASON = "Catching up would only add fatigue."
 
 
 def repair_week(state: PlannerState, missed_ids: Collection[UUID]) -> Candidate:
-    """Return one repair for all of missed_ids, whose status in state is already missed.
-
-    It leaves out those over a week old, and those in an unavailable period.
-    """
+    """Return one repair for the last 7 days of missed_ids, which state already has as missed."""
     draft = Draft(state)
     if draft.get_day(state.today).period:
         return draft.to_candidate()
     missed = [
         workout
         for workout in draft.list_workouts(list_dates(state.today - ONE_WEEK, state.today))
-        if workout.id in missed_ids and workout.is_ride and not draft.get_day(workout.date).period
+        if workout.id in missed_ids and _needs_repair(draft, workout)
     ]
     missed.sort(key=lambda workout: (get_importance(workout), workout.date), reverse=True)
     saved_count = 0
@@ -53,6 +50,13 @@ def repair_week(state: PlannerState, missed_ids: Collection[UUID]) -> Candidate:
     if missed and _is_after_break(draft):
         resume_after_break(draft, state.today, WEEKS_ADJUSTED_AFTER_BREAK)
     return draft.to_candidate()
+
+
+def _needs_repair(draft: Draft, workout: ScheduledWorkout) -> bool:
+    """Time off is not made up, and a taper is over once its race day comes."""
+    day = draft.get_day(workout.date)
+    is_taper_over = day.taper_event is not None and day.taper_event.date <= draft.today
+    return workout.is_ride and not (day.period or is_taper_over)
 
 
 def _save_workout(
