@@ -1,30 +1,17 @@
-"""Real recordings with reference values. They hold GPS tracks, so they are kept out of the repo."""
-
-import json
 from datetime import datetime, timedelta
 from itertools import permutations
-from pathlib import Path
 
 import pytest
 from pytest import approx
 
+from tests.support.real_files import (
+    RIDES_DIRECTORY,
+    approx_or_none,
+    parametrize_references,
+)
 from tests.support.rides import list_rides, upload_file
 
-RIDES_DIRECTORY = Path(__file__).parents[4] / "shared" / "rides"
-if not RIDES_DIRECTORY.is_dir():
-    pytest.skip("the real ride files are absent", allow_module_level=True)
-
-REFERENCES = json.loads((RIDES_DIRECTORY / "expected.json").read_text())
 ERROR_CODE_BY_KIND = {"not_cycling": "not_cycling", "route": "route_file"}
-
-
-def parametrize_references(*kinds):
-    references = [reference for reference in REFERENCES if reference["kind"] in kinds]
-    return pytest.mark.parametrize("expected", references, ids=lambda reference: reference["file"])
-
-
-def approx_or_none(expected, **tolerances):
-    return None if expected is None else approx(expected, **tolerances)
 
 
 def upload_real_file(rider, name):

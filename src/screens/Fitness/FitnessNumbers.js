@@ -41,6 +41,7 @@ export function FitnessNumbers({ day, timeline }) {
 
   const isToday = day.offset === 0;
   const context = day.offset > 0 ? 'forecast' : undefined;
+  const loadCaption = day.load === null ? '' : t('numbers.load', { load: formatNumber(day.load) });
 
   const describeChange = metric => {
     const earlierDay = timeline.find(({ offset }) => offset >= -CHANGE_DAYS[metric]);
@@ -70,9 +71,7 @@ export function FitnessNumbers({ day, timeline }) {
         name="fatigue"
         color={colors.chartFatigue}
         value={formatNumber(day.fatigue)}
-        caption={
-          isToday ? describeChange('fatigue') : t('numbers.load', { load: formatNumber(day.load) })
-        }
+        caption={isToday ? describeChange('fatigue') : loadCaption}
       />
       <Metric
         name="form"

@@ -8,7 +8,7 @@ import { useListEventsQuery } from '../../data/plan';
 import { buildTimeline, RANGES, selectChartDays } from './chart/chartDays';
 import { FitnessChart } from './chart/FitnessChart';
 import { FitnessNumbers } from './FitnessNumbers';
-import { FormReading, GoalReading } from './Readings';
+import { FormReading, GoalReading, NoPlanReading } from './Readings';
 
 export function FitnessOverview({ fitness }) {
   const { t } = useTranslation('fitness');
@@ -25,6 +25,7 @@ export function FitnessOverview({ fitness }) {
   const today = days.find(day => day.offset === 0);
   const selectedDay = days.find(day => day.date === scrubbedDate) ?? today;
   const goalDay = timeline.find(day => day.isGoal);
+  const hasPlannedLoad = fitness.forecast.some(day => day.load > 0);
   const options = Object.keys(RANGES).map(key => ({
     value: key,
     label: t(`ranges.${key}`),
@@ -43,6 +44,7 @@ export function FitnessOverview({ fitness }) {
         onLockedPress={() => navigation.navigate('Paywall', { reason: 'history_locked' })}
       />
       {goalDay && <GoalReading day={goalDay} />}
+      {!hasPlannedLoad && <NoPlanReading />}
       <FormReading form={today.form} />
     </>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +41,20 @@ export function GoalReading({ day }) {
       onPress={() => navigation.navigate('RouteStrategy', { eventId: day.event.id })}
       caption={t('goal.caption')}
       title={t('goal.values', { fitness: formatNumber(day.fitness), form: formatSigned(day.form) })}
+    />
+  );
+}
+
+export function NoPlanReading() {
+  const { t } = useTranslation('fitness');
+  const navigation = useNavigation();
+
+  return (
+    <Reading
+      icon={CalendarPlus}
+      caption={t('noPlan.caption')}
+      title={t('noPlan.action')}
+      onPress={() => navigation.navigate('Plan')}
     />
   );
 }

@@ -32,7 +32,6 @@ export function RecentRides() {
       actionLabel={t('common:actions.seeAll')}
       onActionPress={() => navigation.navigate('Rides')}
     >
-      <ImportStatus />
       <SectionContent query={query}>
         {() =>
           isEmpty ? (
@@ -48,6 +47,7 @@ export function RecentRides() {
           )
         }
       </SectionContent>
+      <ImportStatus />
       <ActionButton
         variant={isEmpty ? 'primary' : 'secondary'}
         size="medium"

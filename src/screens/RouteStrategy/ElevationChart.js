@@ -6,7 +6,7 @@ import { useRider } from '../../data/rider';
 import { formatNumber, formatQuantity, getUnitLabel, toDisplayValue } from '../../format';
 import { useTheme } from '../../theme';
 import { ClimbPin } from './ClimbPin';
-import { layOutPins, PIN_HEIGHT, STEM_HEIGHT } from './pinLayout';
+import { coversGridLabel, layOutPins, PIN_HEIGHT, STEM_HEIGHT } from './pinLayout';
 import { Slope } from './Slope';
 
 const CHART_HEIGHT = 186;
@@ -54,16 +54,17 @@ function ElevationPlot({ strategy: { profile, climbs, distanceM }, altitudeRange
     climb,
     number: index + 1,
   }));
+  const pins = layOutPins(summits, width);
+  const gridScale = scaleY.copy().domain(altitudeRangeM.map(convertAltitude));
+  const formatGridValue = value =>
+    pins.some(pin => coversGridLabel(pin, gridScale(value)))
+      ? ''
+      : `${formatNumber(value)} ${getUnitLabel('elevation', units)}`;
 
   return (
     <>
       <Slope points={profile.map(projectPoint)} baselineY={BASELINE_Y} />
-      <GridLines
-        scale={scaleY.copy().domain(altitudeRangeM.map(convertAltitude))}
-        width={width}
-        maxCount={3}
-        formatValue={value => `${formatNumber(value)} ${getUnitLabel('elevation', units)}`}
-      />
+      <GridLines scale={gridScale} width={width} maxCount={3} formatValue={formatGridValue} />
       {climbs.map((climb, index) => (
         <Slope
           key={climb.startM}
@@ -72,7 +73,7 @@ function ElevationPlot({ strategy: { profile, climbs, distanceM }, altitudeRange
           climbColor={zoneColors[climb.target.zoneIndex]}
         />
       ))}
-      {layOutPins(summits, width).map(pin => (
+      {pins.map(pin => (
         <ClimbPin key={pin.number} pin={pin} />
       ))}
       <DistanceAxis distanceM={distanceM} width={width} />

@@ -3,9 +3,19 @@ import { clamp, sortBy } from 'lodash-es';
 export const PIN_HEIGHT = 24;
 export const STEM_HEIGHT = 9;
 const LABELLED_PIN_WIDTH = 80;
+const GRID_LABEL = { width: 52, height: 14 };
 
 const isOverlapping = (first, second) =>
   Math.abs(first.left - second.left) < first.width && Math.abs(first.top - second.top) < PIN_HEIGHT;
+
+/** Returns whether `pin` would cover the label of the grid line at `lineY`. */
+export function coversGridLabel(pin, lineY) {
+  return (
+    pin.left < GRID_LABEL.width &&
+    pin.top < lineY &&
+    pin.top + PIN_HEIGHT > lineY - GRID_LABEL.height
+  );
+}
 
 function fitPins(summits, chartWidth, width) {
   const pins = [];

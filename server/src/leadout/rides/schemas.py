@@ -174,7 +174,7 @@ class DailyFitnessResponse(ApiModel):
     fitness: Rounded
     fatigue: Rounded
     form: Rounded
-    load: Rounded
+    load: Rounded | None = Field(description="Null on a day whose workouts are locked.")
 
 
 class FitnessResponse(ApiModel):

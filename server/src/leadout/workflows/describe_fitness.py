@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from leadout.accounts.models import User
-from leadout.billing.limits import get_limits
+from leadout.billing.limits import get_last_visible_date, get_limits
 from leadout.core.context import Context
 from leadout.plans.planner_state import get_planned_loads
 from leadout.rides.daily_fitness import list_fitness_days
@@ -18,4 +18,9 @@ def describe_fitness(context: Context, user: User) -> FitnessResponse:
 
     history = list_fitness_days(context, user, start_date, today)
     forecast = forecast_fitness(history[-1], get_planned_loads(context, user, end_date), end_date)
-    return FitnessResponse.model_validate({"history": history, "forecast": forecast})
+    response = FitnessResponse.model_validate({"history": history, "forecast": forecast})
+    last_visible_date = get_last_visible_date(context, user)
+    for day in response.forecast:
+        if day.date > last_visible_date:
+            day.load = None
+    return response

@@ -5,13 +5,12 @@ import { RadarChart } from 'react-native-gifted-charts/dist/RadarChart';
 
 import { useTheme } from '../../../theme';
 
-const CHART_SIZE = 270;
-const CANVAS = { width: CHART_SIZE, height: 210, shiftX: 0, shiftY: -30 };
+const CHART_SIZE = 240;
 const START_ANGLE_DEG = 135;
 const RING_COUNT = 3;
 // Relative to the best score, so that the shape is as readable for a beginner as for a racer.
 const OUTER_RING_RATIO = 1.1;
-const LABEL_OFFSET_RATIO = 0.2;
+const LABEL_OFFSET_RATIO = 0.3;
 
 export function ProfileRadar({ abilities }) {
   const { t } = useTranslation('fitness');
@@ -33,10 +32,10 @@ export function ProfileRadar({ abilities }) {
         labels={names}
         maxValue={maxValue}
         chartSize={CHART_SIZE}
-        chartContainerProps={CANVAS}
         noOfSections={RING_COUNT}
         startAngle={START_ANGLE_DEG}
         isClockWise
+        circular
         labelsPositionOffset={maxValue * LABEL_OFFSET_RATIO}
         labelConfig={{
           ...typography.caption,

@@ -17,7 +17,7 @@ const RIGHT_INSET = 14;
 // Keeps some fill below the lowest value.
 const FLOOR_HEIGHT = 30;
 // Keeps the noise of a steady week from filling the chart.
-const MIN_VALUE_SPAN = 10;
+const MIN_VALUE_SPAN = 30;
 const MIN_FORM_EXTENT = 5;
 const MAX_BAR_WIDTH = 9;
 const BAR_FILL_RATIO = 0.65;
@@ -31,13 +31,13 @@ function createDayScale(days, width) {
 export function computeLayout(days, width) {
   const values = days.flatMap(day => [day.fitness, day.fatigue]);
   const forms = days.map(day => day.form);
-  const lowest = Math.min(...values);
+  const highest = Math.max(...values, MIN_VALUE_SPAN);
 
   return {
     width,
     scaleX: createDayScale(days, width),
     scaleY: scaleLinear(
-      [lowest, Math.max(...values, lowest + MIN_VALUE_SPAN)],
+      [Math.min(...values, highest - MIN_VALUE_SPAN), highest],
       [PLOT_BOTTOM - FLOOR_HEIGHT, PLOT_TOP],
     ),
     scaleForm: scaleLinear(

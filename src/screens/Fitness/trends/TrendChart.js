@@ -13,7 +13,7 @@ const PLOT_HEIGHT = 120;
 const AXIS_HEIGHT = 20;
 const EMPTY_BAR_HEIGHT = 2;
 const BAR_PADDING_RATIO = 0.24;
-const UNSELECTED_OPACITY = 0.5;
+const PLOT_TOP = 6;
 const WEEKS_PER_LABEL = 3;
 
 function StackedBar({ parts, partColors, x, width, scaleY }) {
@@ -49,7 +49,7 @@ export function TrendChart({ weeks, metric, average, selectedIndex, onSelect }) 
 
   const { listParts, formatValue } = TREND_METRICS[metric];
   const totals = weeks.map(week => computeWeekTotal(week, metric));
-  const scaleY = scaleLinear([0, Math.max(...totals, 1)], [PLOT_HEIGHT, 0]);
+  const scaleY = scaleLinear([0, Math.max(...totals, 1)], [PLOT_HEIGHT, PLOT_TOP]);
   const summary = t('trends.summary', {
     metric: t(`trends.metrics.${metric}`),
     values: totals.map(total => formatValue(total)).join(', '),
@@ -69,20 +69,29 @@ export function TrendChart({ weeks, metric, average, selectedIndex, onSelect }) 
       onScrub={handleScrub}
     >
       {width => {
-        const scaleX = scaleBand(weeks.keys(), [0, width]).paddingInner(BAR_PADDING_RATIO);
+        const scaleX = scaleBand(weeks.keys(), [0, width])
+          .paddingInner(BAR_PADDING_RATIO)
+          .paddingOuter(BAR_PADDING_RATIO / 2);
         return (
           <>
+            <Rect
+              x={selectedIndex * scaleX.step()}
+              y={0}
+              width={scaleX.step()}
+              height={PLOT_HEIGHT + spacing[4]}
+              rx={spacing[8]}
+              fill={colors.chartNeutral}
+              fillOpacity={0.6}
+            />
             {weeks.map((week, index) => (
               <G key={week.startDate}>
-                <G opacity={index === selectedIndex ? 1 : UNSELECTED_OPACITY}>
-                  <StackedBar
-                    parts={listParts(week)}
-                    partColors={metric === 'zones' ? zoneColors : [colors.chartFitness]}
-                    x={scaleX(index)}
-                    width={scaleX.bandwidth()}
-                    scaleY={scaleY}
-                  />
-                </G>
+                <StackedBar
+                  parts={listParts(week)}
+                  partColors={metric === 'zones' ? zoneColors : [colors.chartFitness]}
+                  x={scaleX(index)}
+                  width={scaleX.bandwidth()}
+                  scaleY={scaleY}
+                />
                 {index % WEEKS_PER_LABEL === 1 && (
                   <ChartLabel
                     x={scaleX(index) + scaleX.bandwidth() / 2}
