@@ -3,10 +3,10 @@
 import pytest
 from fastapi import FastAPI
 
-from dev.platforms.server import serve_in_thread
 from dev.stores.app import create_stand_in
 from dev.stores.ledger import PurchaseOrder
 from dev.stores.settings import build_store_settings
+from dev.threaded_server import serve_in_thread
 from leadout.billing.models import Store, SubscriptionState
 
 

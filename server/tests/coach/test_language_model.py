@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import update
 
 from dev.language_model import build_text_message, build_tool_message, create_language_model_app
-from dev.platforms.server import serve_in_thread
+from dev.threaded_server import serve_in_thread
 from leadout.core.context import open_context
 from leadout.rides.models import Ride, RideSource
 from tests.support.coach import REFERRAL, ask_coach, list_memory_texts, post_message

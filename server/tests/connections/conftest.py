@@ -6,8 +6,8 @@ from fastapi import FastAPI
 from dev.platforms.app import create_platforms_app, create_stand_ins
 from dev.platforms.consent import connect_platform
 from dev.platforms.expected_calendar import list_upcoming_rides
-from dev.platforms.server import serve_in_thread
 from dev.platforms.settings import build_platform_settings
+from dev.threaded_server import serve_in_thread
 from tests.support.platforms import Platform
 
 
