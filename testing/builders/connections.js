@@ -9,7 +9,6 @@ function buildConnection(provider, overrides) {
     lastSyncAt: null,
     importProgress: null,
     pausedUntil: null,
-    disconnectsAt: null,
     ...overrides,
   };
 }

@@ -7,13 +7,6 @@ import { useStyles } from '../../theme';
 import { Badge, ProgressBar, Text } from '..';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
-function getProblemKey({ status, errorCode, disconnectsAt }) {
-  if (status === 'expired') {
-    return disconnectsAt ? 'revoked' : 'expired';
-  }
-  return errorCode;
-}
-
 function LastSyncText({ syncedAt }) {
   const { t } = useTranslation('connections');
   const isToday = useToday() === toIsoDate(syncedAt);
@@ -48,9 +41,9 @@ export function ConnectionDetails({ connection }) {
   const { t } = useTranslation('connections');
   const styles = useStyles(createStyles);
 
-  const { provider, status, lastSyncAt, importProgress, pausedUntil, disconnectsAt } = connection;
+  const { provider, status, errorCode, lastSyncAt, importProgress, pausedUntil } = connection;
   const name = t(`names.${provider}`);
-  const problemKey = getProblemKey(connection);
+  const problemKey = status === 'expired' ? 'expired' : errorCode;
 
   return (
     <>
@@ -58,11 +51,7 @@ export function ConnectionDetails({ connection }) {
         <Badge label={t(`statuses.${status}`)} {...STATUS_APPEARANCES[status]} />
         {lastSyncAt && <LastSyncText syncedAt={lastSyncAt} />}
       </View>
-      {problemKey && (
-        <Text variant="caption">
-          {t(`problems.${problemKey}`, { name, date: disconnectsAt && formatDate(disconnectsAt) })}
-        </Text>
-      )}
+      {problemKey && <Text variant="caption">{t(`problems.${problemKey}`, { name })}</Text>}
       {importProgress && <ImportProgress {...importProgress} />}
       {pausedUntil && (
         <Text variant="caption" tone="muted">

@@ -63,7 +63,7 @@ test.each([
   [{ importProgress: { doneCount: 37, totalCount: 120 } }, '37 of 120'],
   [{ pausedUntil: '2027-04-16T09:15:00Z' }, /resumes at 09:15/],
   [{ status: 'error', errorCode: 'platform_unavailable' }, /We’ll keep trying/],
-  [{ status: 'expired', disconnectsAt: '2027-04-23T09:00:00Z' }, /before Fri 23 April/],
+  [{ status: 'expired' }, /Reconnect to catch up/],
 ])('describes a connection with %j', async (strava, expectedText) => {
   await renderList({ strava });
 

@@ -61,7 +61,6 @@ def run_catch_up(services: Services, connection_id: UUID, client: PlatformClient
         # A different value means that a webhook has asked for another catch-up meanwhile.
         if connection.catch_up_due_at == retry_at:
             connection.catch_up_due_at = context.now + CATCH_UP_INTERVAL
-            connection.revoked_at = None
         record_import_success(context, connection)
 
 

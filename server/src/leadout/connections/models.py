@@ -42,8 +42,6 @@ class Connection(UuidPrimaryKey, UserOwned, Base):
     can_import_rides: Mapped[bool]
     can_send_workouts: Mapped[bool]
     last_sync_at: Mapped[datetime | None]
-    # When a webhook reported that the rider revoked access on the platform.
-    revoked_at: Mapped[datetime | None]
 
     # The end of the period that the last catch-up covered. Null until the backfill has run.
     caught_up_at: Mapped[datetime | None]

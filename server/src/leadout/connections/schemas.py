@@ -43,9 +43,6 @@ class ConnectionResponse(ApiModel):
     paused_until: datetime | None = Field(
         default=None, description="Set while the platform's rate limit is exhausted."
     )
-    disconnects_at: datetime | None = Field(
-        default=None, description="Set after the rider has revoked access on the platform."
-    )
 
 
 class AuthorizationResponse(ApiModel):

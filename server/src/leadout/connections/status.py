@@ -1,7 +1,5 @@
 """What the Connections screen shows."""
 
-from datetime import timedelta
-
 from leadout.accounts.models import User
 from leadout.connections.models import Connection
 from leadout.connections.platform_access import get_pauses
@@ -14,8 +12,6 @@ from leadout.core.context import Context
 
 # Shorter outages end before the rider needs to know.
 MIN_REPORTED_FAILURE_COUNT = 3
-# The platforms' terms require deletion after a revocation. The delay lets a rider undo a mistake.
-REVOCATION_GRACE_PERIOD = timedelta(days=7)
 
 
 def describe_platforms(context: Context, user: User) -> list[ConnectionResponse]:
@@ -39,8 +35,6 @@ def describe_connection(context: Context, connection: Connection) -> ConnectionR
         last_sync_at=connection.last_sync_at,
     )
     if connection.grant.is_expired:
-        if connection.revoked_at is not None:
-            response.disconnects_at = connection.revoked_at + REVOCATION_GRACE_PERIOD
         return response
     response.error_code = _find_error_code(connection)
     response.status = ConnectionStatus.ERROR if response.error_code else ConnectionStatus.CONNECTED

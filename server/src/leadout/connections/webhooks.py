@@ -49,8 +49,6 @@ def receive_webhook(
 
 def _store_event(context: Context, connection: Connection, event: WebhookEvent) -> None:
     if isinstance(event, AccessEvent):
-        if event.is_revocation and connection.revoked_at is None:
-            connection.revoked_at = context.now
         request_catch_up(context, connection)
     else:
         request_imports(context, connection, [event.reference], should_refetch=event.is_change)

@@ -11,7 +11,6 @@ from leadout.core.context import open_context
 from leadout.core.jobs import Job
 from leadout.core.services import Services
 from leadout.plans.device_sync import SYNC_JOB_NAME
-from leadout.workflows.disconnect_platform import disconnect_revoked_platforms
 from leadout.workflows.import_platform_rides import import_platform_rides
 
 
@@ -32,6 +31,5 @@ JOBS = [
     Job(SYNC_JOB_NAME, sync_device_calendars),
     Job(REVOKE_JOB_NAME, revoke_grant),
     Job("connections.enqueue_due_work", enqueue_due_work, interval_s=30),
-    Job("connections.disconnect_revoked_platforms", disconnect_revoked_platforms, interval_s=3600),
     Job("connections.delete_expired_rows", delete_expired_rows, interval_s=3600),
 ]

@@ -64,16 +64,13 @@ class GarminWebhook(GarminModel):
     user_permissions_change: list[GarminUser] = Field(default_factory=list)
 
     def list_events(self) -> list[WebhookEvent]:
-        events: list[WebhookEvent] = [
+        activity_events = [
             ActivityEvent(file.user_id, file.build_reference())
             for file in self.activity_files
             if file.activity_type in CYCLING_ACTIVITY_TYPES
         ]
-        for user in self.deregistrations:
-            events.append(AccessEvent(user.user_id, is_revocation=True))
-        for user in self.user_permissions_change:
-            events.append(AccessEvent(user.user_id, is_revocation=False))
-        return events
+        changed_users = self.deregistrations + self.user_permissions_change
+        return [*activity_events, *(AccessEvent(user.user_id) for user in changed_users)]
 
 
 class GarminClient(PlatformClient):

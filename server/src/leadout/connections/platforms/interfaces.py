@@ -41,7 +41,6 @@ class AccessEvent:
     """A webhook's report that the account's permissions changed or were revoked."""
 
     account_id: str
-    is_revocation: bool
 
 
 WebhookEvent = ActivityEvent | AccessEvent

@@ -58,13 +58,12 @@ class StravaWebhook(BaseModel):
     object_id: PlatformId
     aspect_type: str
     owner_id: PlatformId
-    updates: dict[str, Any] = {}
 
     def list_events(self) -> list[WebhookEvent]:
         if self.object_type == "activity":
             reference = ActivityReference(self.object_id)
             return [ActivityEvent(self.owner_id, reference, is_change=self.aspect_type != "create")]
-        return [AccessEvent(self.owner_id, is_revocation=self.updates.get("authorized") == "false")]
+        return [AccessEvent(self.owner_id)]
 
 
 class StravaClient(PlatformClient):
