@@ -8,8 +8,8 @@ from typing import Annotated
 from urllib.parse import urlencode
 
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
-from fastapi import APIRouter, Form, HTTPException, Request
-from fastapi.responses import HTMLResponse, RedirectResponse
+from fastapi import APIRouter, Form, Request
+from fastapi.responses import HTMLResponse, JSONResponse, RedirectResponse
 from pydantic import BaseModel
 
 from dev.platforms.activities import PlatformActivity
@@ -71,13 +71,17 @@ async def submit_consent(
 
 
 @router.post("/oauth/token")
-async def issue_tokens(stand_in: StandIn, form: Annotated[TokenForm, Form()]) -> Json:
+async def issue_tokens(stand_in: StandIn, form: Annotated[TokenForm, Form()]) -> JSONResponse:
     if (form.client_id, form.client_secret) != (CLIENT_ID, CLIENT_SECRET):
-        raise HTTPException(401, "invalid_client")
+        return stand_in.build_token_error("invalid_client")
     is_refresh = form.grant_type == "refresh_token"
     account = find_token_owner(stand_in, form) if is_refresh else redeem_code(stand_in, form)
     if account is None:
-        raise HTTPException(400, "invalid_grant")
+        return stand_in.build_token_error("invalid_grant")
+    return JSONResponse(rotate_tokens(stand_in, account))
+
+
+def rotate_tokens(stand_in: PlatformStandIn, account: Account) -> Json:
     access_token = secrets.token_urlsafe()
     account.token_expiries[access_token] = stand_in.clock.now() + stand_in.token_lifetime
     account.refresh_token = secrets.token_urlsafe()
@@ -90,16 +94,22 @@ async def issue_tokens(stand_in: StandIn, form: Annotated[TokenForm, Form()]) ->
 
 
 def find_token_owner(stand_in: PlatformStandIn, form: TokenForm) -> Account | None:
-    accounts = stand_in.accounts.values()
-    return next((item for item in accounts if item.refresh_token == form.refresh_token), None)
+    for account in stand_in.accounts.values():
+        if account.refresh_token == form.refresh_token:
+            is_verified = account.code_verifier == form.code_verifier
+            return account if is_verified or not stand_in.requires_verifier_to_refresh else None
+    return None
 
 
 def redeem_code(stand_in: PlatformStandIn, form: TokenForm) -> Account | None:
     account, query = stand_in.authorizations.pop(form.code, (None, {}))
+    if account is None or query["redirect_uri"] != form.redirect_uri:
+        return None
     is_verified = query.get("code_challenge") == create_s256_code_challenge(form.code_verifier)
     if stand_in.requires_pkce and not is_verified:
         return None
-    return account if query.get("redirect_uri") == form.redirect_uri else None
+    account.code_verifier = form.code_verifier
+    return account
 
 
 def add_history(stand_in: PlatformStandIn, account: Account) -> None:

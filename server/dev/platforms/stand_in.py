@@ -7,9 +7,10 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from enum import StrEnum
 from itertools import count
-from typing import Annotated, Any, ClassVar, TypeVar
+from typing import Annotated, Any, ClassVar, Literal, TypeVar
 
 from fastapi import APIRouter, Depends, HTTPException, Request
+from fastapi.responses import JSONResponse
 
 from dev.platforms.activities import PlatformActivity
 from leadout.core.clock import Clock
@@ -17,6 +18,7 @@ from leadout.core.clock import Clock
 Json = dict[str, Any]
 # Takes the path on Leadout's API and the body. It must not block.
 WebhookSender = Callable[[str, Json], None]
+TokenError = Literal["invalid_client", "invalid_grant"]
 RecordT = TypeVar("RecordT")
 
 
@@ -35,6 +37,7 @@ class Account:
     permissions: list[str] = field(default_factory=list)
     token_expiries: dict[str, datetime] = field(default_factory=dict)
     refresh_token: str | None = None
+    code_verifier: str = ""
     activities: dict[int, PlatformActivity] = field(default_factory=dict)
     definitions: dict[int, Json] = field(default_factory=dict)
     schedules: dict[int, Json] = field(default_factory=dict)
@@ -58,6 +61,7 @@ class PlatformStandIn(ABC):
     router: ClassVar[APIRouter]
     token_lifetime: ClassVar[timedelta]
     requires_pkce: ClassVar[bool] = True
+    requires_verifier_to_refresh: ClassVar[bool] = False
     # The permissions that the rider can withhold on the consent page, with their labels.
     optional_permissions: ClassVar[dict[str, str]] = {}
 
@@ -93,6 +97,9 @@ class PlatformStandIn(ABC):
     def revoke_access(self, account: Account) -> None:
         """Act as the rider who removes Leadout in the platform's settings."""
         account.invalidate_tokens()
+
+    def build_token_error(self, error: TokenError) -> JSONResponse:
+        return JSONResponse({"error": error}, 401 if error == "invalid_client" else 400)
 
     def list_calendar(self, account: Account) -> list[CalendarItem]:
         return []

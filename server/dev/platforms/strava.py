@@ -2,6 +2,7 @@ from datetime import timedelta
 from typing import Annotated, ClassVar
 
 from fastapi import APIRouter, Depends, Form, HTTPException
+from fastapi.responses import JSONResponse
 from fastapi.security import HTTPBasic, HTTPBasicCredentials
 
 from dev.platforms.activities import PlatformActivity
@@ -12,6 +13,7 @@ from dev.platforms.stand_in import (
     Json,
     PlatformStandIn,
     StandIn,
+    TokenError,
     get_record,
 )
 
@@ -38,6 +40,12 @@ class StravaStandIn(PlatformStandIn):
     def revoke_access(self, account: Account) -> None:
         super().revoke_access(account)
         self.notify_revocation(account)
+
+    def build_token_error(self, error: TokenError) -> JSONResponse:
+        """Strava has its own error format, and answers 400 to wrong client credentials too."""
+        resource = "Application" if error == "invalid_client" else "RefreshToken"
+        errors = [{"resource": resource, "code": "invalid"}]
+        return JSONResponse({"message": "Bad Request", "errors": errors}, 400)
 
     def notify_revocation(self, account: Account) -> None:
         self._send_event(

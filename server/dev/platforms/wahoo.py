@@ -27,6 +27,7 @@ class WahooStandIn(PlatformStandIn):
     name = "Wahoo"
     router = router
     token_lifetime = timedelta(hours=2)
+    requires_verifier_to_refresh = True
 
     def notify_activity(self, account: Account, activity_id: int) -> None:
         workout = describe_activity(self, account, activity_id)

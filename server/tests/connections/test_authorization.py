@@ -42,6 +42,10 @@ def test_device_platforms_receive_a_pkce_challenge(rider, device):
     assert params["code_challenge_method"] == "S256"
 
 
+def test_strava_is_asked_to_show_its_consent_page_every_time(rider, strava):
+    assert httpx.URL(start_authorization(rider, "strava")).params["approval_prompt"] == "force"
+
+
 def test_consent_in_another_browser_connects_nothing(rider, client, strava, callback_url):
     open_callback(client, callback_url)
 

@@ -1,7 +1,6 @@
 import logging
 from concurrent.futures import ThreadPoolExecutor
 
-from pydantic import SecretStr
 from sqlalchemy import select
 
 from dev.platforms.stand_in import Fault
@@ -75,15 +74,17 @@ def test_a_refused_refresh_token_expires_the_connection(rider, platform, connect
     assert get_connection(rider, platform)["status"] == "expired"
 
 
-def test_a_wrong_client_secret_does_not_expire_the_connection(
-    rider, settings, strava, connect, advance_time
+@pytest.mark.parametrize("setting_name", ["client_id", "token_url"])
+def test_a_mistyped_setting_does_not_expire_the_connection(
+    rider, settings, platform, connect, advance_time, setting_name
 ):
-    connect(strava)
+    connect(platform)
+    provider_settings = getattr(settings.platforms, platform.provider)
 
-    settings.platforms.strava.client_secret = SecretStr("mistyped")
+    setattr(provider_settings, setting_name, getattr(provider_settings, setting_name) + "x")
     advance_time(days=1)
 
-    assert get_connection(rider, strava)["status"] == "connected"
+    assert get_connection(rider, platform)["status"] == "connected"
 
 
 def test_reconnecting_imports_the_rides_of_the_gap(rider, platform, connect, advance_time):

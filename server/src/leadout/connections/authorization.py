@@ -55,7 +55,7 @@ def start_authorization(context: Context, user: User, provider: Provider) -> str
     context.session.add(attempt)
     context.session.flush()
     return create_oauth_client(context.services, provider).build_authorization_url(
-        _build_redirect_uri(context, provider), state, _derive_code_verifier(context, attempt)
+        state, _derive_code_verifier(context, attempt)
     )
 
 
@@ -144,7 +144,6 @@ def _fetch_account(context: Context, attempt: AuthorizationAttempt) -> Authorize
     provider = attempt.provider
     tokens = create_oauth_client(context.services, provider).exchange_code(
         code=create_cipher(context.settings).decrypt(attempt.encrypted_code).decode(),
-        redirect_uri=_build_redirect_uri(context, provider),
         code_verifier=_derive_code_verifier(context, attempt),
         now=context.now,
     )
@@ -164,7 +163,3 @@ def _fetch_account(context: Context, attempt: AuthorizationAttempt) -> Authorize
 def _derive_code_verifier(context: Context, attempt: AuthorizationAttempt) -> str:
     """A keyed digest is as unpredictable as a random PKCE verifier, and needs no storage."""
     return compute_digest(context.settings, "oauth_code_verifier", str(attempt.id))
-
-
-def _build_redirect_uri(context: Context, provider: Provider) -> str:
-    return f"{context.settings.public_url}/oauth/{provider}/callback"

@@ -18,6 +18,7 @@ from leadout.connections.platforms.interfaces import (
     PlatformClient,
     WebhookEvent,
 )
+from leadout.connections.platforms.oauth import OAuthOptions
 from leadout.connections.platforms.transport import check_file_url, read_seconds_header
 from leadout.rides.activity import Activity
 from leadout.rides.files.reader import read_activity
@@ -74,7 +75,7 @@ class GarminWebhook(GarminModel):
 
 
 class GarminClient(PlatformClient):
-    has_pkce = True
+    oauth_options = OAuthOptions(has_pkce=True)
     # Garmin sends every file of a backfill period again, so the overlap is short.
     catch_up_overlap = timedelta(days=3)
 

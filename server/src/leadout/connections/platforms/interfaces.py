@@ -9,6 +9,7 @@ from uuid import UUID
 import httpx
 
 from leadout.connections.exports.device_workout import DeviceWorkout
+from leadout.connections.platforms.oauth import OAuthOptions
 from leadout.connections.platforms.session import PlatformSession
 from leadout.rides.activity import Activity
 
@@ -52,8 +53,7 @@ class PlatformClient(ABC):
 
     session: PlatformSession
 
-    scope: ClassVar[str | None] = None
-    has_pkce: ClassVar[bool] = False
+    oauth_options: ClassVar[OAuthOptions]
     # How far each catch-up reaches back before the previous one, to cover late uploads.
     catch_up_overlap: ClassVar[timedelta] = timedelta(days=30)
 

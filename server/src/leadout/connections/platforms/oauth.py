@@ -1,84 +1,109 @@
-"""The OAuth 2 authorization-code flow. Authlib builds the messages and Transport sends them."""
+"""The OAuth 2 authorization-code flow, on Authlib's client."""
 
-from dataclasses import dataclass
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from typing import Any
 
-from authlib.oauth2.rfc6749.parameters import prepare_grant_uri, prepare_token_request
-from authlib.oauth2.rfc7636 import create_s256_code_challenge
+import httpx2
+from authlib.integrations.base_client import OAuthError
+from authlib.integrations.httpx_client import OAuth2Client
 from pydantic import BaseModel, Field
 
-from leadout.connections.platforms.errors import PlatformError, RejectedError, UnauthorizedError
-from leadout.connections.platforms.transport import Transport, parse_response
+from leadout.connections.platforms.errors import PlatformError, UnauthorizedError
 from leadout.settings.platforms import ProviderSettings
 
-FORM_HEADERS = {"Content-Type": "application/x-www-form-urlencoded", "Accept": "application/json"}
+# The error code of RFC 6749, and the resource that Strava names in its place.
+INVALID_GRANT_CODES = ("invalid_grant", "RefreshToken")
+
+
+@dataclass(frozen=True)
+class OAuthOptions:
+    scope: str | None = None
+    authorization_params: Mapping[str, str] = field(default_factory=dict)
+    has_pkce: bool = False
+    needs_verifier_to_refresh: bool = False
 
 
 class Tokens(BaseModel):
     access_token: str = Field(repr=False)
     refresh_token: str = Field(repr=False)
+    code_verifier: str = Field(repr=False)
     expires_at: datetime
-
-
-class TokenResponse(BaseModel):
-    access_token: str = Field(repr=False)
-    refresh_token: str = Field(repr=False)
-    expires_in: int
 
 
 @dataclass(frozen=True)
 class OAuthClient:
     settings: ProviderSettings
-    transport: Transport
-    scope: str | None
-    has_pkce: bool
+    options: OAuthOptions
+    redirect_uri: str
+    timeout_s: float
 
-    def build_authorization_url(self, redirect_uri: str, state: str, code_verifier: str) -> str:
-        challenge = {
-            "code_challenge": create_s256_code_challenge(code_verifier),
-            "code_challenge_method": "S256",
-        }
-        return prepare_grant_uri(
-            self.settings.authorize_url,
-            client_id=self.settings.client_id,
-            response_type="code",
-            redirect_uri=redirect_uri,
-            scope=self.scope,
-            state=state,
-            **(challenge if self.has_pkce else {}),
-        )
+    def build_authorization_url(self, state: str, code_verifier: str) -> str:
+        with self._open_client() as client:
+            url, _ = client.create_authorization_url(
+                self.settings.authorize_url,
+                state=state,
+                code_verifier=code_verifier,
+                scope=self.options.scope,
+                **self.options.authorization_params,
+            )
+        return url
 
-    def exchange_code(
-        self, code: str, redirect_uri: str, code_verifier: str, now: datetime
-    ) -> Tokens:
-        verifier = {"code_verifier": code_verifier} if self.has_pkce else {}
-        return self._fetch_tokens(
-            "authorization_code", now, code=code, redirect_uri=redirect_uri, **verifier
-        )
+    def exchange_code(self, code: str, code_verifier: str, now: datetime) -> Tokens:
+        with self._open_client() as client:
+            response = client.fetch_token(
+                self.settings.token_url,
+                code=code,
+                code_verifier=code_verifier if self.options.has_pkce else None,
+            )
+            return _build_tokens(response, code_verifier, now)
 
     def refresh_tokens(self, tokens: Tokens, now: datetime) -> Tokens:
-        return self._fetch_tokens("refresh_token", now, refresh_token=tokens.refresh_token)
+        """Raise UnauthorizedError only if the platform names the refresh token as invalid."""
+        code_verifier = tokens.code_verifier if self.options.needs_verifier_to_refresh else None
+        with self._open_client() as client:
+            response = client.refresh_token(
+                self.settings.token_url,
+                refresh_token=tokens.refresh_token,
+                code_verifier=code_verifier,
+            )
+            return _build_tokens(response, tokens.code_verifier, now)
 
-    def _fetch_tokens(self, grant_type: str, now: datetime, **parameters: str) -> Tokens:
-        form = prepare_token_request(
-            grant_type,
+    @contextmanager
+    def _open_client(self) -> Iterator[OAuth2Client]:
+        client = OAuth2Client(
             client_id=self.settings.client_id,
             client_secret=self.settings.client_secret.get_secret_value(),
-            **parameters,
+            token_endpoint_auth_method="client_secret_post",
+            redirect_uri=self.redirect_uri,
+            code_challenge_method="S256" if self.options.has_pkce else None,
+            timeout=self.timeout_s,
         )
+        client.register_compliance_hook("access_token_response", _check_token_response)
+        client.register_compliance_hook("refresh_token_response", _check_token_response)
         try:
-            body = self.transport.send_request(
-                "POST", self.settings.token_url, content=form, headers=FORM_HEADERS
-            )
-        except UnauthorizedError as error:
-            # RFC 6749, 5.2: a 401 concerns the operator's credentials, and must not expire
-            # every rider's connection.
-            raise PlatformError("token endpoint refused client_id or client_secret") from error
-        except RejectedError as error:
-            raise UnauthorizedError(f"token endpoint refused the {grant_type} grant") from error
-        response = parse_response(TokenResponse, body)
-        return Tokens(
-            access_token=response.access_token,
-            refresh_token=response.refresh_token,
-            expires_at=now + timedelta(seconds=response.expires_in),
-        )
+            with client:
+                yield client
+        except (OAuthError, httpx2.HTTPError, KeyError, ValueError) as error:
+            # The error can quote a token, so it is not chained.
+            raise PlatformError(f"token request failed with {type(error).__name__}") from None
+
+
+def _check_token_response(response: httpx2.Response) -> httpx2.Response:
+    """The status cannot identify a refused grant: a wrong client_id or token_url is a 4xx too."""
+    if response.is_success:
+        return response
+    if response.is_client_error and any(code in response.text for code in INVALID_GRANT_CODES):
+        raise UnauthorizedError("token endpoint refused the grant")
+    raise PlatformError(f"token endpoint returned {response.status_code}")
+
+
+def _build_tokens(response: Mapping[str, Any], code_verifier: str, now: datetime) -> Tokens:
+    return Tokens(
+        access_token=response["access_token"],
+        refresh_token=response["refresh_token"],
+        code_verifier=code_verifier,
+        expires_at=now + timedelta(seconds=int(response["expires_in"])),
+    )

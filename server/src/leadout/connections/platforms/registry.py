@@ -34,17 +34,20 @@ def find_provider_settings(settings: Settings, provider: Provider) -> ProviderSe
 def create_oauth_client(services: Services, provider: Provider) -> OAuthClient:
     return OAuthClient(
         settings=_get_provider_settings(services, provider),
-        transport=_create_transport(services, provider),
-        scope=CLIENT_CLASSES[provider].scope,
-        has_pkce=CLIENT_CLASSES[provider].has_pkce,
+        options=CLIENT_CLASSES[provider].oauth_options,
+        redirect_uri=f"{services.settings.public_url}/oauth/{provider}/callback",
+        timeout_s=services.settings.platforms.request_timeout_s,
     )
 
 
 def create_platform_session(
     services: Services, provider: Provider, get_access_token: AccessTokenSource
 ) -> PlatformSession:
-    settings = _get_provider_settings(services, provider)
-    return PlatformSession(settings, _create_transport(services, provider), get_access_token)
+    transport = Transport(
+        services.settings.platforms.request_timeout_s,
+        lambda headers: CLIENT_CLASSES[provider].read_retry_after_s(headers, services.clock.now()),
+    )
+    return PlatformSession(_get_provider_settings(services, provider), transport, get_access_token)
 
 
 def _get_provider_settings(services: Services, provider: Provider) -> ProviderSettings:
@@ -52,10 +55,3 @@ def _get_provider_settings(services: Services, provider: Provider) -> ProviderSe
     if provider_settings is None:
         raise PlatformError(f"provider={provider} has no credentials")
     return provider_settings
-
-
-def _create_transport(services: Services, provider: Provider) -> Transport:
-    return Transport(
-        services.settings.platforms.request_timeout_s,
-        lambda headers: CLIENT_CLASSES[provider].read_retry_after_s(headers, services.clock.now()),
-    )

@@ -17,6 +17,7 @@ from leadout.connections.platforms.interfaces import (
     PlatformClient,
     WebhookEvent,
 )
+from leadout.connections.platforms.oauth import OAuthOptions
 from leadout.rides.activity import Activity
 from leadout.rides.errors import NotCyclingError
 
@@ -67,7 +68,10 @@ class StravaWebhook(BaseModel):
 
 
 class StravaClient(PlatformClient):
-    scope = "activity:read_all"
+    # Without approval_prompt, Strava can skip the page on which a rider grants a withheld scope.
+    oauth_options = OAuthOptions(
+        scope="activity:read_all", authorization_params={"approval_prompt": "force"}
+    )
 
     @staticmethod
     def read_retry_after_s(headers: httpx.Headers, now: datetime) -> float:

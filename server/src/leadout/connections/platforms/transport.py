@@ -39,7 +39,6 @@ class RequestPayload(TypedDict, total=False):
     params: Mapping[str, str | int]
     data: Mapping[str, str | int]
     json: object
-    content: str
 
 
 class RequestOptions(RequestPayload, total=False):

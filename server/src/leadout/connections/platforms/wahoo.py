@@ -17,6 +17,7 @@ from leadout.connections.platforms.interfaces import (
     PlatformClient,
     WebhookEvent,
 )
+from leadout.connections.platforms.oauth import OAuthOptions
 from leadout.connections.platforms.session import PlatformSession
 from leadout.connections.platforms.transport import check_file_url, read_seconds_header
 from leadout.rides.activity import Activity
@@ -86,8 +87,11 @@ class WahooWorkoutPage(BaseModel):
 
 
 class WahooClient(PlatformClient):
-    scope = "user_read workouts_read workouts_write plans_read plans_write offline_data"
-    has_pkce = True
+    oauth_options = OAuthOptions(
+        scope="user_read workouts_read workouts_write plans_read plans_write offline_data",
+        has_pkce=True,
+        needs_verifier_to_refresh=True,
+    )
 
     @staticmethod
     def read_retry_after_s(headers: httpx.Headers, now: datetime) -> float:
