@@ -23,6 +23,8 @@ class FaultMiddleware:
         fault = self.stand_in.choose_fault(scope["method"], scope["path"])
         if fault is None:
             await self.app(scope, receive, send)
+        elif fault is Fault.NOT_FOUND:
+            await JSONResponse({"message": "Not Found"}, 404)(scope, receive, send)
         elif fault is Fault.RATE_LIMIT:
             response = JSONResponse({"message": "Rate Limit Exceeded"}, 429, RATE_LIMIT_HEADERS)
             await response(scope, receive, send)

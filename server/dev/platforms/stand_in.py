@@ -23,8 +23,9 @@ RecordT = TypeVar("RecordT")
 
 
 class Fault(StrEnum):
-    """The first two refuse a request. The last two carry it out and withhold the response."""
+    """The first three refuse a request. The last two carry it out and withhold the response."""
 
+    NOT_FOUND = "not_found"
     RATE_LIMIT = "rate_limit"
     SERVER_ERROR = "server_error"
     LOST_RESPONSE = "lost_response"

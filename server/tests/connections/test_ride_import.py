@@ -58,6 +58,26 @@ def test_rides_that_arrive_minutes_apart_share_one_progress(rider, garmin, conne
     assert get_connection(rider, garmin)["importProgress"] == {"doneCount": 1, "totalCount": 2}
 
 
+def test_an_edit_of_an_imported_ride_shows_no_progress(rider, strava, connect, run_until_idle):
+    ride_id = strava.add_ride()
+    connect(strava)
+    strava.set_fault(Fault.RATE_LIMIT)
+
+    strava.stand_in.notify_activity(strava.account, ride_id, "update")
+    run_until_idle()
+
+    assert get_connection(rider, strava)["importProgress"] is None
+
+
+def test_history_that_is_shared_on_reconnecting_is_imported(rider, garmin, connect):
+    garmin.add_ride(hours_ago=24 * 20, should_notify=False)
+    connect(garmin, permissions=["ACTIVITY_EXPORT"])
+
+    connect(garmin)
+
+    assert len(list_rides(rider)) == 1
+
+
 def test_garmin_connects_without_access_to_history(rider, garmin, connect):
     connect(garmin, permissions=["ACTIVITY_EXPORT", "WORKOUT_IMPORT"])
 
@@ -152,6 +172,31 @@ def test_a_failed_download_is_retried(rider, platform, connect, run_until_idle, 
     assert list_rides(rider) == []
 
     advance_time(seconds=15)
+
+    assert len(list_rides(rider)) == 1
+
+
+def test_a_ride_from_a_refused_file_host_arrives_once_the_setting_is_corrected(
+    rider, settings, wahoo, connect, advance_time
+):
+    file_host_url = settings.platforms.wahoo.file_host_url
+    settings.platforms.wahoo.file_host_url = f"{file_host_url}/mistyped"
+    wahoo.add_ride()
+    connect(wahoo)
+
+    settings.platforms.wahoo.file_host_url = file_host_url
+    advance_time(hours=12)
+
+    assert len(list_rides(rider)) == 1
+
+
+def test_a_missing_wahoo_file_does_not_delete_its_ride(rider, wahoo, connect, run_until_idle):
+    ride_id = wahoo.add_ride()
+    connect(wahoo)
+    wahoo.fail_once(Fault.NOT_FOUND, "GET", "/files/")
+
+    wahoo.stand_in.notify_activity(wahoo.account, ride_id)
+    run_until_idle()
 
     assert len(list_rides(rider)) == 1
 

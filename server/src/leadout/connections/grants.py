@@ -38,6 +38,8 @@ def save_connection(context: Context, user: User, account: AuthorizedAccount) ->
     if connection is None:
         connection = Connection(id=uuid4(), user_id=user.id, provider=grant.provider, grant=grant)
         context.session.add(connection)
+    # A new consent can include history that the previous one withheld, so the backfill repeats.
+    connection.caught_up_at = None
     connection.import_failure_count = connection.calendar_failure_count = 0
     request_catch_up(context, connection)
     save_permissions(context, user, connection, account.permissions)

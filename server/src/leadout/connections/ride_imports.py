@@ -81,10 +81,12 @@ def record_import_failure(context: Context, connection: Connection) -> None:
 
 
 def get_import_progress(context: Context, connection: Connection) -> ImportProgress | None:
-    """Count the activities that were queued with, or after, the oldest pending one."""
+    """Count the activities that were queued with, or after, the oldest pending new one."""
     is_own = RideImport.connection_id == connection.id
     oldest_created_at = context.session.scalar(
-        select(func.min(RideImport.created_at)).where(is_own, RideImport.due_at.is_not(None))
+        select(func.min(RideImport.created_at)).where(
+            is_own, RideImport.due_at.is_not(None), ~RideImport.is_imported
+        )
     )
     if oldest_created_at is None:
         return None

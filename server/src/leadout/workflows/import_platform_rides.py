@@ -106,7 +106,8 @@ def _skip_activity(services: Services, claimed: RideImport, error: Exception) ->
         if ride_import.is_imported and isinstance(error, ResourceMissingError | NotCyclingError):
             remove_recordings(context, user, RideSource(connection.provider), claimed.external_id)
             ride_import.is_imported = False
-        # Without its row, an activity whose file link expired is imported when it is resent.
-        if ride_import.due_at is None and isinstance(error, ResourceMissingError):
+        # Without its row, an activity whose download was refused is requested by the next catch-up.
+        is_unused = ride_import.due_at is None and not ride_import.is_imported
+        if is_unused and isinstance(error, RejectedError):
             context.session.delete(ride_import)
         record_import_success(context, connection)

@@ -8,7 +8,7 @@ from itertools import count
 import httpx
 from pydantic import AwareDatetime, BaseModel
 
-from leadout.connections.platforms.errors import RejectedError
+from leadout.connections.platforms.errors import ForbiddenError, RejectedError, ResourceMissingError
 from leadout.connections.platforms.fields import PlatformId, PlatformText
 from leadout.connections.platforms.interfaces import (
     ActivityEvent,
@@ -117,9 +117,7 @@ class WahooClient(PlatformClient):
             raise NotCyclingError(str(workout.workout_type_id))
         if workout.file_url is None:
             raise RejectedError(f"workout id={workout.id} has no file")
-        check_file_url(workout.file_url, allowed_prefix=f"{self.session.settings.file_host_url}/")
-        # The file host needs no token, so it receives none.
-        activity = read_activity(self.session.transport.send_request("GET", workout.file_url))
+        activity = read_activity(self._download_file(workout.file_url))
         is_e_bike = workout.workout_type_id == E_BIKE_TYPE_ID
         return replace(
             activity,
@@ -130,6 +128,15 @@ class WahooClient(PlatformClient):
 
     def revoke_access(self) -> None:
         self.session.send_request("DELETE", "/v1/permissions")
+
+    def _download_file(self, file_url: str) -> bytes:
+        check_file_url(file_url, allowed_prefix=f"{self.session.settings.file_host_url}/")
+        try:
+            # The file host needs no token, so it receives none.
+            return self.session.transport.send_request("GET", file_url)
+        except (ForbiddenError, ResourceMissingError) as error:
+            # The workout exists, so these mean neither a deleted ride nor a withheld permission.
+            raise RejectedError(str(error)) from error
 
 
 def iterate_workouts(session: PlatformSession, start_at: datetime) -> Iterator[WahooWorkout]:
