@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import pytest
 
 from dev.platforms.settings import WEBHOOK_SECRET
@@ -9,7 +11,7 @@ from dev.platforms.settings import WEBHOOK_SECRET
         ("/oauth/strava/callback", 302),
         ("/oauth/strava/callback?state=%00&code=1", 422),
         ("/oauth/polar/callback", 422),
-        ("/calendar/%00%ff.ics", 404),
+        (f"/calendar/{UUID(int=0)}/%00%ff.ics", 404),
         ("/webhooks/strava/%00%ff?hub.challenge=a", 401),
     ],
 )

@@ -1,5 +1,6 @@
 import pytest
 import vobject
+from pydantic import SecretStr
 
 from dev.platforms.expected_calendar import list_upcoming_rides
 from tests.support.platforms import apply_edit
@@ -12,6 +13,12 @@ def feed_url(rider, workout):
 
 def read_events(client, feed_url):
     return vobject.readOne(client.get(feed_url).text, validate=True).contents.get("vevent", [])
+
+
+def add_club_ride(rider, **fields):
+    event = {"name": "Chaingang", "date": "2027-04-14", "kind": "club", "priority": "C"} | fields
+    change = rider.post("/events", json=event).raise_for_status().json()
+    rider.post(f"/plan-changes/{change['id']}/apply").raise_for_status()
 
 
 def test_there_is_no_feed_until_the_rider_asks(rider):
@@ -58,3 +65,34 @@ def test_a_revoked_address_never_works_again(rider, client, feed_url):
     rider.post("/calendar-feed")
 
     assert client.get(feed_url).status_code == 404
+
+
+def test_a_wrong_signature_is_refused(client, feed_url):
+    assert client.get(feed_url.replace(".ics", "0.ics")).status_code == 404
+
+
+def test_the_address_survives_a_new_encryption_secret(rider, settings, feed_url):
+    settings.encryption_secret = SecretStr("n" * 32)
+
+    assert rider.get("/calendar-feed").json() == {"url": feed_url}
+
+
+def test_a_weekly_club_ride_repeats_through_the_visible_days(rider, client, feed_url):
+    add_club_ride(rider, repeatsWeekly=True)
+
+    events = [item for item in read_events(client, feed_url) if item.summary.value == "Chaingang"]
+
+    assert [str(event.dtstart.value) for event in events] == ["2027-04-14", "2027-04-21"]
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_title"),
+    [
+        ("Ride\r\nEND:VEVENT\rBEGIN:VEVENT\x07!", "Ride END:VEVENT BEGIN:VEVENT !"),
+        ('Côte; <b>50%2C</b>, "a\\n" 🚴', 'Côte; <b>50%2C</b>, "a\\n" 🚴'),
+    ],
+)
+def test_an_event_name_stays_text(rider, client, feed_url, name, expected_title):
+    add_club_ride(rider, name=name)
+
+    assert read_events(client, feed_url)[-1].summary.value == expected_title

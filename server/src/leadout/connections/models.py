@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, PrimaryKeyConstraint, UniqueConstraint, text
+from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from leadout.connections.providers import Provider
@@ -106,12 +106,11 @@ class CalendarEntry(Base):
     content_hash: Mapped[str | None]
 
 
-class CalendarFeed(UserOwned, Base):
-    __tablename__ = "calendar_feeds"
-    __table_args__ = (PrimaryKeyConstraint("user_id"),)
+class CalendarFeed(UuidPrimaryKey, UserOwned, Base):
+    """The feed's address holds this row's ID and a signature of it."""
 
-    token_digest: Mapped[str] = mapped_column(unique=True, info=SECRET)
-    encrypted_token: Mapped[bytes] = mapped_column(info=SECRET)
+    __tablename__ = "calendar_feeds"
+    __table_args__ = (UniqueConstraint("user_id"),)
 
 
 class RateLimitPause(Base):

@@ -46,7 +46,8 @@ def delete_calendar_feed(context: RequestContext, user: CurrentUser) -> None:
     revoke_feed(context, user)
 
 
-@router.get("/calendar/{token}.ics", response_class=Response)
-def download_calendar_feed(context: RequestContext, token: str) -> Response:
+@router.get("/calendar/{feed_id}/{signature}.ics", response_class=Response)
+def download_calendar_feed(context: RequestContext, feed_id: UUID, signature: str) -> Response:
+    content = render_feed(context, feed_id, signature)
     headers = {"Cache-Control": "private, no-cache"}
-    return Response(render_feed(context, token), media_type="text/calendar", headers=headers)
+    return Response(content, media_type="text/calendar", headers=headers)

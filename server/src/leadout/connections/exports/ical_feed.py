@@ -1,5 +1,6 @@
 """Encodes all-day entries as an iCalendar feed (RFC 5545)."""
 
+import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
@@ -8,6 +9,8 @@ from icalendar import Calendar, Event
 
 CALENDAR_NAME = "Leadout"
 REFRESH_INTERVAL = timedelta(hours=1)
+# RFC 5545 forbids these in text, and a rider's event name can hold them.
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f]+")
 
 
 @dataclass(frozen=True)
@@ -32,7 +35,7 @@ def encode_ical_feed(entries: Iterable[FeedEntry], created_at: datetime) -> byte
         event.add("dtstamp", created_at)
         event.add("dtstart", entry.date)
         event.add("dtend", entry.date + timedelta(days=1))
-        event.add("summary", entry.title)
+        event.add("summary", CONTROL_CHARACTERS.sub(" ", entry.title))
         event.add("description", entry.description)
         event.add("transp", "TRANSPARENT")
         calendar.add_component(event)
