@@ -175,14 +175,13 @@ def upgrade() -> None:
     )
     op.create_table(
         "calendar_feeds",
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("token_digest", sa.Text(), nullable=False),
-        sa.Column("encrypted_token", sa.LargeBinary(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_calendar_feeds_user_id"), ondelete="CASCADE"
         ),
-        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_calendar_feeds")),
-        sa.UniqueConstraint("token_digest", name=op.f("uq_calendar_feeds_token_digest")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_feeds")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_calendar_feeds_user_id")),
     )
     op.create_table(
         "coach_threads",
@@ -210,7 +209,6 @@ def upgrade() -> None:
         sa.Column("can_import_rides", sa.Boolean(), nullable=False),
         sa.Column("can_send_workouts", sa.Boolean(), nullable=False),
         sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("caught_up_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("catch_up_due_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("calendar_due_at", sa.DateTime(timezone=True), nullable=True),

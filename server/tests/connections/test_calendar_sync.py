@@ -259,3 +259,11 @@ def test_send_to_device_restores_a_workout_deleted_on_the_platform(
 
 def test_send_to_device_needs_a_device(rider, workout):
     assert rider.post(f"/workouts/{workout['id']}/send").json()["code"] == "no_device"
+
+
+def test_send_to_device_is_limited_to_30_an_hour(rider, workout, wahoo, connect):
+    connect(wahoo)
+
+    statuses = [rider.post(f"/workouts/{workout['id']}/send").status_code for _ in range(31)]
+
+    assert statuses == [204] * 30 + [429]

@@ -1,6 +1,8 @@
 import logging
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+from pydantic import SecretStr
 from sqlalchemy import select
 
 from dev.platforms.stand_in import Fault
@@ -85,6 +87,29 @@ def test_a_mistyped_setting_does_not_expire_the_connection(
     advance_time(days=1)
 
     assert get_connection(rider, platform)["status"] == "connected"
+
+
+def test_a_new_encryption_secret_expires_the_connection(rider, settings, strava, connect):
+    connect(strava)
+
+    settings.encryption_secret = SecretStr("n" * 32)
+
+    assert get_connection(rider, strava)["status"] == "expired"
+
+
+def test_restoring_the_encryption_secret_resumes_imports(
+    rider, settings, strava, connect, advance_time
+):
+    connect(strava)
+    original_secret = settings.encryption_secret
+    settings.encryption_secret = SecretStr("n" * 32)
+    strava.add_ride()
+    advance_time(days=1)
+
+    settings.encryption_secret = original_secret
+    advance_time(hours=1)
+
+    assert len(list_rides(rider)) == 1
 
 
 def test_reconnecting_imports_the_rides_of_the_gap(rider, platform, connect, advance_time):

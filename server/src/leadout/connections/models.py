@@ -28,10 +28,6 @@ class PlatformGrant(UuidPrimaryKey, Base):
     revocation_due_at: Mapped[datetime | None] = mapped_column(index=True)
     revocation_attempt_count: Mapped[int] = mapped_column(default=0)
 
-    @property
-    def is_expired(self) -> bool:
-        return self.encrypted_tokens is None
-
 
 class Connection(UuidPrimaryKey, UserOwned, Base):
     __tablename__ = "connections"

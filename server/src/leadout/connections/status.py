@@ -8,6 +8,7 @@ from leadout.connections.providers import Provider
 from leadout.connections.queries import list_connections
 from leadout.connections.ride_imports import get_import_progress
 from leadout.connections.schemas import ConnectionErrorCode, ConnectionResponse, ConnectionStatus
+from leadout.connections.tokens import is_grant_expired
 from leadout.core.context import Context
 
 # Shorter outages end before the rider needs to know.
@@ -34,7 +35,7 @@ def describe_connection(context: Context, connection: Connection) -> ConnectionR
         can_send_workouts=connection.can_send_workouts,
         last_sync_at=connection.last_sync_at,
     )
-    if connection.grant.is_expired:
+    if is_grant_expired(context, connection.grant):
         return response
     response.error_code = _find_error_code(connection)
     response.status = ConnectionStatus.ERROR if response.error_code else ConnectionStatus.CONNECTED

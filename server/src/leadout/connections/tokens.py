@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from cryptography.fernet import InvalidToken
 from sqlalchemy import select, update
 
 from leadout.connections.models import PlatformGrant
@@ -18,6 +19,20 @@ EXPIRY_MARGIN = timedelta(minutes=2)
 
 def encrypt_tokens(context: Context, tokens: Tokens) -> bytes:
     return create_cipher(context.settings).encrypt(tokens.model_dump_json().encode())
+
+
+def decrypt_tokens(context: Context, ciphertext: bytes | None) -> Tokens | None:
+    """Return None for an expired grant, or for one saved under another encryption_secret."""
+    if ciphertext is None:
+        return None
+    try:
+        return Tokens.model_validate_json(create_cipher(context.settings).decrypt(ciphertext))
+    except InvalidToken:
+        return None
+
+
+def is_grant_expired(context: Context, grant: PlatformGrant) -> bool:
+    return decrypt_tokens(context, grant.encrypted_tokens) is None
 
 
 def get_access_token(services: Services, grant: PlatformGrant, rejected_token: str | None) -> str:
@@ -37,9 +52,9 @@ def _load_current_tokens(
     ciphertext = context.session.scalar(
         select(PlatformGrant.encrypted_tokens).where(PlatformGrant.id == grant.id)
     )
-    if ciphertext is None:
+    tokens = decrypt_tokens(context, ciphertext)
+    if tokens is None:
         return None
-    tokens = Tokens.model_validate_json(create_cipher(context.settings).decrypt(ciphertext))
     if tokens.access_token != rejected_token and context.now + EXPIRY_MARGIN < tokens.expires_at:
         return tokens
 

@@ -12,12 +12,17 @@ from leadout.connections.exports.zwo_workout import encode_zwo_workout
 from leadout.connections.models import CalendarEntry
 from leadout.connections.queries import list_device_connections
 from leadout.connections.schemas import ExportFormat
+from leadout.connections.tokens import is_grant_expired
 from leadout.core.context import Context
 from leadout.core.errors import ConflictError
+from leadout.core.rate_limits import enforce_rate_limit
 from leadout.notifications.updates import publish_update
 from leadout.plans.device_sync import request_device_sync
 from leadout.plans.models import DeviceSyncState
 from leadout.plans.workouts import get_visible_workout
+
+# Each send spends requests from a quota that all riders share.
+MAX_SEND_COUNT_PER_HOUR = 30
 
 
 @dataclass(frozen=True)
@@ -38,9 +43,10 @@ def send_workout(context: Context, user: User, workout_id: UUID) -> None:
     if not workout.is_pending or workout.date < user.get_local_date(context.now):
         raise ConflictError("workout_not_upcoming", "Only an upcoming workout can be sent.")
     connections = list_device_connections(context, user)
-    grant_ids = [item.grant_id for item in connections if not item.grant.is_expired]
+    grant_ids = [item.grant_id for item in connections if not is_grant_expired(context, item.grant)]
     if not grant_ids:
         raise ConflictError("no_device", "Connect Garmin Connect or Wahoo to send workouts.")
+    enforce_rate_limit(context, f"send:{user.id}", MAX_SEND_COUNT_PER_HOUR, window_s=3600)
 
     context.session.execute(
         update(CalendarEntry)
