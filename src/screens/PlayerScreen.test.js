@@ -161,6 +161,18 @@ describe('ending', () => {
     });
   });
 
+  test('a ride that could not be queued is saved whole by a retry', async () => {
+    const { pressButton, server, storage } = await startRide({ step: { durationS: 10 } });
+    const setItem = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    await waitSeconds(10);
+    await waitSeconds(1);
+    setItem.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(server.getRequests('POST /rides')).toMatchObject([{ body: { durationS: 10 } }]);
+  });
+
   test('a discarded ride is neither uploaded nor kept', async () => {
     const { pressButton, server, storage } = await startRide();
     await waitSeconds(5);
