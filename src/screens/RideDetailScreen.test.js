@@ -60,6 +60,20 @@ describe('a saved ride', () => {
     expect(screen.getByText(explanation)).toBeOnTheScreen();
   });
 
+  test('does not ask for an FTP when too little power was recorded to score', async () => {
+    await renderRide({
+      ride: { loadSource: 'rpe', needsRating: true, weightedPower: null, avgHr: null },
+    });
+
+    expect(screen.getByText('Rate this ride to give it a Load.')).toBeOnTheScreen();
+  });
+
+  test('shows the year of a ride from an earlier year', async () => {
+    await renderRide({ ride: { localStartAt: '2013-11-16T18:05:00+01:00' } });
+
+    expect(screen.getByText('16 Nov 2013, 18:05')).toBeOnTheScreen();
+  });
+
   test('uses miles, feet, °F and pounds for an imperial rider', async () => {
     await renderRide({ rider: buildRider({ units: 'imperial' }) });
 

@@ -29,12 +29,11 @@ export function getRideTitle(ride) {
   return ride.name || ride.workoutName || i18n.t(`rides:defaultTitle.${period.key}`);
 }
 
-/** Returns "Tue 13 April, 17:40", or "16 August 2013, 18:05" in another year than `today`. */
+/** Returns "Tue 13 April, 17:40", or "16 Aug 2013, 18:05" in another year than `today`. */
 export function formatRideStart(ride, today) {
   const start = getWallClockStart(ride);
-  return start.getFullYear() === parseLocalDate(today).getFullYear()
-    ? formatDate(start, 'dateTime')
-    : `${formatDate(start, 'full')}, ${formatDate(start, 'time')}`;
+  const isThisYear = start.getFullYear() === parseLocalDate(today).getFullYear();
+  return formatDate(start, isThisYear ? 'dateTime' : 'dateTimeYear');
 }
 
 /** Returns the duration, distance and setting, for joinDetails. */

@@ -52,10 +52,10 @@ export function SavedRide({ rideId, outboxId, sentRide }) {
             {analysis?.effortChart && <EffortChart ride={ride} analysis={analysis} />}
             <LoadSummary ride={ride} />
             {ride.ftpPrompt && <FtpPromptCard ride={ride} />}
-            <BreakthroughCard ride={ride} />
             <PersonalBestBadges ride={ride} isNewRide={Boolean(outboxId)} />
             <RideRating ride={ride} outboxId={outboxId} />
             <CoachReviewCard rideId={ride.id} />
+            <BreakthroughCard ride={ride} />
             {ride.workoutId && <WorkoutComparison ride={ride} analysis={analysis} />}
             {analysis?.zoneMode && <TimeInZone analysis={analysis} />}
             {analysis?.channelCharts.length > 0 && <ChannelCharts analysis={analysis} />}
