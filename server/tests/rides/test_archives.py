@@ -108,6 +108,13 @@ def test_oversized_archive_is_refused_at_upload(rider, monkeypatch, limit_name):
     assert rider.get("/ride-archives").json()["items"] == []
 
 
+def test_files_of_any_type_count_toward_the_limit(rider, monkeypatch):
+    monkeypatch.setattr(archive_reader, "MAX_ARCHIVE_FILE_COUNT", 5)
+    photos = {f"{index}.jpg": b"" for index in range(6)}
+
+    assert upload_archive(rider, photos)["code"] == "archive_too_large"
+
+
 def test_zip_bomb_is_refused_at_upload(rider, monkeypatch):
     monkeypatch.setattr(archive_reader, "MAX_FILE_BYTES", 1000)
 

@@ -50,7 +50,7 @@ def rescore_next_batch(context: Context, user: User) -> None:
     if len(rides) == RESCORE_BATCH_SIZE:
         context.enqueue_job(RESCORE_JOB_NAME, user.id)
     else:
-        publish_update(context, user.id, "fitness")
+        publish_update(context, user.id, "rides")
 
 
 def enqueue_pending_rescoring(context: Context) -> None:

@@ -30,9 +30,12 @@ from leadout.rides.limits import (
     MAX_COMPRESSION_RATIO,
     MAX_FILE_BYTES,
     MAX_FILE_MB,
+    MEGABYTE,
 )
 
 ZIP_SIGNATURES = (b"PK\x03\x04", b"PK\x05\x06")
+DIRECTORY_ENTRY_SIGNATURE = b"PK\x01\x02"
+DIRECTORY_SCAN_BYTES = 64 * MEGABYTE
 ZIP_SUFFIX = ".zip"
 RIDE_SUFFIXES = (".fit", ".tcx", ".gpx", ".fit.gz", ".tcx.gz", ".gpx.gz")
 MACOS_METADATA_PREFIX = "._"
@@ -69,8 +72,7 @@ class ArchiveBudget:
     def add_members(self, members: list[ZipInfo]) -> None:
         self._file_count += len(members)
         self._content_bytes += sum(member.file_size for member in members)
-        if self._file_count > MAX_ARCHIVE_FILE_COUNT:
-            raise ArchiveLimitError(f"more than {MAX_ARCHIVE_FILE_COUNT:,} files")
+        _check_file_count(self._file_count)
         if self._content_bytes > MAX_ARCHIVE_CONTENT_BYTES:
             raise ArchiveLimitError(f"more than {MAX_ARCHIVE_CONTENT_BYTES // GIGABYTE} GB")
         if self._content_bytes > max(self._archive_bytes * MAX_COMPRESSION_RATIO, MAX_FILE_BYTES):
@@ -109,6 +111,11 @@ def read_only_entry(content: bytes) -> bytes:
         return ArchiveEntry(archive, members[0]).read_content()
 
 
+def _check_file_count(file_count: int) -> None:
+    if file_count > MAX_ARCHIVE_FILE_COUNT:
+        raise ArchiveLimitError(f"more than {MAX_ARCHIVE_FILE_COUNT:,} files")
+
+
 def _is_nested_zip(member: ZipInfo) -> bool:
     return member.filename.lower().endswith(ZIP_SUFFIX)
 
@@ -129,6 +136,9 @@ def _walk_zip(file: IO[bytes], budget: ArchiveBudget, depth: int) -> Iterator[Ar
 
 
 def _open_zip(file: IO[bytes]) -> ZipFile:
+    # ZipFile builds an object for every entry of the directory, which ends the file.
+    file.seek(max(file.seek(0, io.SEEK_END) - DIRECTORY_SCAN_BYTES, 0))
+    _check_file_count(file.read().count(DIRECTORY_ENTRY_SIGNATURE))
     with _translate_zip_errors():
         return ZipFile(file)
 
