@@ -267,3 +267,16 @@ def test_send_to_device_is_limited_to_30_an_hour(rider, workout, wahoo, connect)
     statuses = [rider.post(f"/workouts/{workout['id']}/send").status_code for _ in range(31)]
 
     assert statuses == [204] * 30 + [429]
+
+
+def test_send_to_device_names_the_expired_connection(
+    rider, workout, garmin, wahoo, connect, advance_time
+):
+    connect(garmin)
+    connect(wahoo)
+    wahoo.account.invalidate_tokens()
+    advance_time(hours=12)
+
+    response = rider.post(f"/workouts/{workout['id']}/send")
+
+    assert response.json()["message"] == "Reconnect Wahoo to send workouts."

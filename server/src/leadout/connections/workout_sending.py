@@ -10,6 +10,7 @@ from leadout.connections.device_workouts import build_device_workout, require_ri
 from leadout.connections.exports.fit_workout import encode_fit_workout
 from leadout.connections.exports.zwo_workout import encode_zwo_workout
 from leadout.connections.models import CalendarEntry
+from leadout.connections.providers import PROVIDER_NAMES
 from leadout.connections.queries import list_device_connections
 from leadout.connections.schemas import ExportFormat
 from leadout.connections.tokens import is_grant_expired
@@ -42,10 +43,7 @@ def send_workout(context: Context, user: User, workout_id: UUID) -> None:
         )
     if not workout.is_pending or workout.date < user.get_local_date(context.now):
         raise ConflictError("workout_not_upcoming", "Only an upcoming workout can be sent.")
-    connections = list_device_connections(context, user)
-    grant_ids = [item.grant_id for item in connections if not is_grant_expired(context, item.grant)]
-    if not grant_ids:
-        raise ConflictError("no_device", "Connect Garmin Connect or Wahoo to send workouts.")
+    grant_ids = _require_device_grant_ids(context, user)
     enforce_rate_limit(context, f"send:{user.id}", MAX_SEND_COUNT_PER_HOUR, window_s=3600)
 
     context.session.execute(
@@ -69,3 +67,14 @@ def build_workout_file(
         content = encode_fit_workout(device_workout, context.now)
         return WorkoutFile(name, "application/vnd.ant.fit", content)
     return WorkoutFile(name, "application/xml", encode_zwo_workout(device_workout))
+
+
+def _require_device_grant_ids(context: Context, user: User) -> list[UUID]:
+    connections = list_device_connections(context, user)
+    if not connections:
+        raise ConflictError("no_device", "Connect Garmin Connect or Wahoo to send workouts.")
+    for connection in connections:
+        if is_grant_expired(context, connection.grant):
+            name = PROVIDER_NAMES[connection.provider]
+            raise ConflictError("connection_expired", f"Reconnect {name} to send workouts.")
+    return [connection.grant_id for connection in connections]
