@@ -42,7 +42,11 @@ export function ProfileRadar({ abilities }) {
           fontWeight: 'normal',
           stroke: colors.foregroundMuted,
         }}
-        gridConfig={{ stroke: colors.chartNeutral, fill: 'none', showGradient: false }}
+        gridConfig={{
+          stroke: colors.chartNeutral,
+          fill: colors.backgroundCard,
+          showGradient: false,
+        }}
         polygonConfig={{
           stroke: colors.chartFitness,
           strokeWidth: 3,
