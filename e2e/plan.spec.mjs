@@ -118,7 +118,7 @@ test('the target event is removed only once its diff is applied', async ({ page,
   await app.open(rider);
 
   await plan.pressButtons(/Three Passes Fondo/, 'Remove target event');
-  await expect(page.getByText('Later weeks')).toBeVisible();
+  await expect(page.getByText('Later weeks', { exact: true })).toBeVisible();
   expect((await rider.get('/events')).items).toHaveLength(1);
 
   await plan.applyProposal();

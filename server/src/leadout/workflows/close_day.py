@@ -12,7 +12,11 @@ from leadout.plans.day_cursor import advance_day_cursor, claim_due_riders, has_u
 from leadout.plans.device_sync import request_device_sync
 from leadout.plans.lifecycle import advance_plans
 from leadout.plans.race_week import size_race_week
-from leadout.plans.repairs import mark_missed_workouts, repair_missed_workouts, restore_unexpired_workouts
+from leadout.plans.repairs import (
+    mark_missed_workouts,
+    repair_missed_workouts,
+    restore_unexpired_workouts,
+)
 from leadout.plans.ride_adaptation import match_unlinked_rides
 
 JOB_NAME = "plans.close_due_days"
