@@ -74,6 +74,17 @@ def test_tier_follows_the_notified_state(store, rider, clock, state, elapsed_day
     assert get_tier(rider) == expected_tier
 
 
+@pytest.mark.parametrize(("overdue_hours", "expected_tier"), [(23, "premium"), (24, "free")])
+def test_unreported_renewal_keeps_premium_for_a_day(
+    store, rider, clock, overdue_hours, expected_tier
+):
+    store.subscribe_rider(rider)
+
+    clock.advance_time(days=30, hours=overdue_hours)
+
+    assert get_tier(rider) == expected_tier
+
+
 def test_replayed_token_does_not_undo_a_refund(store, rider):
     purchase = store.subscribe_rider(rider)
     store.change_state(purchase, "refunded")

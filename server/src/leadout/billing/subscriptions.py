@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 
 from leadout.accounts.models import User
 from leadout.accounts.users import lock_user
@@ -20,6 +20,8 @@ ENTITLED_STATES = {SubscriptionState.ACTIVE, SubscriptionState.CANCELLED, Subscr
 ENDED_STATES = {SubscriptionState.EXPIRED, SubscriptionState.REFUNDED}
 MIN_CHECK_INTERVAL = timedelta(minutes=5)
 MAX_CHECK_INTERVAL = timedelta(hours=12)
+# A store can report a renewal after the paid period has ended.
+RENEWAL_LEEWAY = timedelta(hours=24)
 
 
 def describe_entitlement(context: Context, user: User) -> EntitlementResponse:
@@ -104,8 +106,12 @@ def set_premium_until(context: Context, user: User, premium_until: datetime | No
 
 
 def _update_tier(context: Context, user: User) -> None:
+    access_ends_at = case(
+        (Subscription.state == SubscriptionState.ACTIVE, Subscription.expires_at + RENEWAL_LEEWAY),
+        else_=Subscription.expires_at,
+    )
     premium_until = context.session.scalar(
-        select(func.max(Subscription.expires_at)).where(
+        select(func.max(access_ends_at)).where(
             Subscription.user_id == user.id, Subscription.state.in_(ENTITLED_STATES)
         )
     )
