@@ -1,5 +1,8 @@
+import json
 import re
+from io import BytesIO
 from uuid import UUID
+from zipfile import ZipFile
 
 from fastapi.testclient import TestClient
 
@@ -41,3 +44,8 @@ class RiderClient(TestClient):
         self.email = email
         self.token = token
         self.user_id = UUID(self.get("/me").json()["id"])
+
+
+def download_export(rider):
+    with ZipFile(BytesIO(rider.get("/me/export").content)) as archive:
+        return {name: json.loads(archive.read(name)) for name in archive.namelist()}

@@ -1,4 +1,4 @@
-"""Exports all of a rider's data as a zip: one JSON file per table, and one per recording."""
+"""Exports all of a rider's data as a zip: one JSON file per table, recording and route."""
 
 from collections.abc import Iterator
 from dataclasses import asdict
@@ -12,7 +12,10 @@ from sqlalchemy import LargeBinary, select
 
 from leadout.accounts.models import AuthSession, User
 from leadout.accounts.profile import describe_user
+from leadout.analytics.models import EventRoute
+from leadout.analytics.route_storage import load_profile
 from leadout.billing.limits import get_last_visible_date
+from leadout.connections.models import Connection
 from leadout.core.context import Context
 from leadout.core.database import Base, UserOwned
 from leadout.core.rate_limits import enforce_rate_limit
@@ -37,6 +40,8 @@ def export_account(context: Context, user: User) -> Iterator[bytes]:
         _write_tables(archive, context, user)
         _write_plan_changes(archive, context, user)
         _write_samples(archive, context, user)
+        _write_route_profiles(archive, context, user)
+        _write_platform_accounts(archive, context, user)
     return _read_chunks(file)
 
 
@@ -70,6 +75,18 @@ def _write_samples(archive: ZipFile, context: Context, user: User) -> None:
         streams = asdict(decompress_streams(samples.compressed_streams))
         channels = {to_camel(name): values.tolist() for name, values in streams.items()}
         _write_json(archive, f"samples/{samples.recording_id}", channels)
+
+
+def _write_route_profiles(archive: ZipFile, context: Context, user: User) -> None:
+    for route in context.session.scalars(select(EventRoute).filter_by(user_id=user.id)):
+        altitudes_m = load_profile(route).altitudes_m.round(1).tolist()
+        _write_json(archive, f"routes/{route.event_id}", {"altitudesM": altitudes_m})
+
+
+def _write_platform_accounts(archive: ZipFile, context: Context, user: User) -> None:
+    connections = context.session.scalars(select(Connection).filter_by(user_id=user.id))
+    account_ids = {connection.provider: connection.grant.account_id for connection in connections}
+    _write_json(archive, "platform_accounts", account_ids)
 
 
 def _write_json(archive: ZipFile, name: str, content: object) -> None:
