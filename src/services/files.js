@@ -4,7 +4,13 @@ import RNFS from 'react-native-fs';
 // Neither system has a type for FIT files, so the server identifies a file by its content.
 const BINARY_MIME_TYPE = 'application/octet-stream';
 
-const getPath = file => decodeURIComponent(file.uri.replace(/^file:\/*/, '/'));
+// The server writes a whole export before its first byte, and the library's default is 15 s.
+const DOWNLOAD_READ_TIMEOUT_MS = 5 * 60_000;
+
+const getPath = uri => decodeURIComponent(uri.replace('file://', ''));
+
+// iOS moves the document directory at an app update, so a picked file stores no absolute path.
+const getCopyDirectoryUri = file => `file://${RNFS.DocumentDirectoryPath}/${file.directoryName}`;
 
 function ignoreCancellation(error) {
   if (error.code !== errorCodes.OPERATION_CANCELED) {
@@ -28,21 +34,29 @@ export const files = {
     if (copy.status === 'error') {
       throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
     }
-    return { uri: copy.localUri, name, size: document.size, type: BINARY_MIME_TYPE };
+    // The library puts each copy in a directory of its own.
+    const [directoryName, encodedName] = copy.localUri.split('/').slice(-2);
+    return { directoryName, encodedName, name, size: document.size, type: BINARY_MIME_TYPE };
   },
 
-  /** Resolves to the FormData value of `file`. */
+  /** Resolves to the FormData value of a picked `file`. */
   async getUploadPart(file) {
+    const uri = `${getCopyDirectoryUri(file)}/${file.encodedName}`;
     // React Native reports a missing file as a network error, which would be retried forever.
-    await RNFS.stat(getPath(file));
-    return { uri: file.uri, name: file.name, type: file.type };
+    await RNFS.stat(getPath(uri));
+    return { uri, name: file.name, type: file.type };
   },
 
   /** Downloads `url` to a temporary file, and resolves to `{ status, file }`. */
   async downloadFile({ url, headers, fileName }) {
     const name = fileName.replaceAll('/', '-');
     const file = { uri: `file://${RNFS.CachesDirectoryPath}/${encodeURIComponent(name)}`, name };
-    const download = RNFS.downloadFile({ fromUrl: url, headers, toFile: getPath(file) });
+    const download = RNFS.downloadFile({
+      fromUrl: url,
+      headers,
+      toFile: getPath(file.uri),
+      readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
+    });
     return { status: (await download.promise).statusCode, file };
   },
 
@@ -60,9 +74,11 @@ export const files = {
     return document !== undefined;
   },
 
+  /** Deletes a picked or a downloaded file. */
   async deleteFile(file) {
-    if (await RNFS.exists(getPath(file))) {
-      await RNFS.unlink(getPath(file));
+    const path = getPath(file.directoryName ? getCopyDirectoryUri(file) : file.uri);
+    if (await RNFS.exists(path)) {
+      await RNFS.unlink(path);
     }
   },
 };
