@@ -46,6 +46,52 @@ test('a purchase returns the rider to the screen that was limited', async ({
   await expect(premiumButton).toBeHidden();
 });
 
+// The screen and control of each limit, and the heading of the Paywall that it opens.
+const LIMITS = [
+  { screenName: 'Plans', controlName: 'See Premium', heading: 'every goal' },
+  { screenName: 'Fitness', role: 'radio', controlName: '1 year', heading: 'a whole year' },
+  { screenName: 'Coach', controlName: 'No messages left', heading: 'Keep talking' },
+  { screenName: 'Coach', controlName: 'Voice call', heading: 'call with your Coach' },
+  { screenName: 'RideDetail', controlName: 'Get a Coach review', heading: 'every ride' },
+  { screenName: 'RideDetail', controlName: 'See how deep', heading: 'kind of rider' },
+  { screenName: 'RouteStrategy', controlName: 'See Premium', heading: 'every climb' },
+];
+
+/** Opens `screenName` for a free rider who has a plan, a ride and no Coach messages left. */
+async function openAsLimitedRider({ app, plan }, screenName) {
+  const rider = await plan.createRider();
+  const { id: rideId } = await rider.post('/rides', {
+    source: 'player',
+    externalId: 'ride',
+    startAt: `${plan.getDate(0)}T06:00:00Z`,
+    durationS: 1800,
+    samples: { power: Array(1800).fill(200) },
+  });
+  for (let index = 0; index < 5; index += 1) {
+    await rider.post('/coach/messages', { text: 'What is my FTP?' });
+  }
+  const [{ id: eventId }] = (await rider.get('/events')).items;
+  await app.open(rider);
+  if (['Coach', 'Fitness'].includes(screenName)) {
+    await app.navigate('Tabs', { screen: screenName });
+  } else {
+    await app.navigate(screenName, { eventId, rideId });
+  }
+}
+
+for (const { screenName, role = 'button', controlName, heading } of LIMITS) {
+  test(`the Paywall for "${heading}" returns to ${screenName}`, async ({ page, app, plan }) => {
+    await openAsLimitedRider({ app, plan }, screenName);
+    await page.getByRole(role, { name: controlName }).click();
+    await page.getByRole('heading', { name: heading }).waitFor();
+
+    await createBillingDriver(page, app).startPurchase();
+    await page.getByRole('button', { name: 'Continue' }).click();
+
+    await expect.poll(app.getScreenName).toBe(screenName);
+  });
+}
+
 test('a purchase survives an outage and a restart', async ({ page, app, server }) => {
   const rider = await server.createRider();
   await app.open(rider, '/premium');

@@ -19,6 +19,7 @@ export function createAppDriver(page) {
   return {
     control,
     open,
+    getScreenName: () => page.evaluate(() => window.devApp.navigationRef.getCurrentRoute().name),
     navigate: (...route) =>
       page.evaluate(args => window.devApp.navigationRef.navigate(...args), route),
     setOffline: isOffline => control(({ network }, value) => network.setOffline(value), isOffline),

@@ -1,4 +1,4 @@
-import { secondsInWeek } from 'date-fns/constants';
+import { daysInWeek, secondsInWeek } from 'date-fns/constants';
 
 import { createPlayerDriver } from './createPlayerDriver.mjs';
 import { expect, test } from './fixtures.mjs';
@@ -76,6 +76,44 @@ test('Plan is drawn from the cache before the server answers', async ({ page, ap
   await app.restart();
 
   await expect(countdown).toBeVisible();
+});
+
+test('a cold start offline opens the last workout of a 52-week plan', async ({
+  page,
+  app,
+  plan,
+}) => {
+  const rider = await plan.createRider({
+    tier: 'premium',
+    goalDay: 363,
+    availability: Array.from({ length: daysInWeek }, (_, weekday) => ({
+      weekday,
+      maxMinutes: 180,
+    })),
+    recentWeeklyHours: 15,
+    strengthEnabled: true,
+  });
+  const workout = (await plan.listWorkouts(rider, 350, 362)).at(-1);
+  const calendarResponse = page.waitForResponse('**/api/calendar');
+  await app.open(rider);
+  await (await calendarResponse).finished();
+  await page.waitForLoadState('networkidle');
+  await app.setOffline(true);
+
+  await app.restart();
+  await app.navigate('WorkoutDetail', { workoutId: workout.id });
+
+  await expect(page.getByText(workout.purpose)).toBeVisible();
+});
+
+test('the cached plan says when the server is unreachable', async ({ page, app, plan }) => {
+  await app.open(await plan.createRider());
+  await page.getByRole('heading', { name: 'weeks to go' }).waitFor();
+  await page.route('**/api/**', route => route.abort());
+
+  await app.restart();
+
+  await expect(page.getByText('Can’t reach Leadout')).toBeVisible();
 });
 
 test('a queued file survives a restart and an ended session', async ({ page, app, server }) => {

@@ -1,22 +1,27 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { useIsOnline } from '../data/connectivity';
+import { retryRequested, selectIsServerReachable, useIsOnline } from '../data/connectivity';
 import { StatusBanner } from './feedback/StatusBanner';
 
-/** Draws nothing while the phone is online. */
+/** Draws nothing while the phone is online and the server answers. */
 export function OfflineBanner({ message, style }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const isOnline = useIsOnline();
+  const isServerReachable = useSelector(selectIsServerReachable);
 
-  if (isOnline) {
+  if (isOnline && isServerReachable) {
     return null;
   }
   return (
     <StatusBanner
       icon={CloudOff}
-      title={t('offline.title')}
+      title={isOnline ? t('offline.unreachableTitle') : t('offline.title')}
       message={message ?? t('offline.bannerMessage')}
+      actionLabel={isOnline ? t('offline.retry') : undefined}
+      onActionPress={() => dispatch(retryRequested())}
       style={style}
     />
   );

@@ -3,6 +3,7 @@ export { AvailabilityEditor } from './availability/AvailabilityEditor';
 export { ActionButton } from './buttons/ActionButton';
 export { ButtonRow } from './buttons/ButtonRow';
 export { IconButton } from './buttons/IconButton';
+export { LinkRow } from './buttons/LinkRow';
 export { Touchable } from './buttons/Touchable';
 
 export { Card } from './cards/Card';

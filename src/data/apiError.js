@@ -1,3 +1,5 @@
+import { HttpStatusCode } from 'axios';
+
 import { i18n } from '../i18n';
 
 /**
@@ -20,5 +22,12 @@ export function parseErrorResponse(response) {
     return createApiError('unreachable');
   }
   const { status, data } = response;
-  return data?.code && data.message ? { ...data, status } : createApiError('server_error', status);
+  if (data?.code && data.message) {
+    return { ...data, status };
+  }
+  // A failed download has a status and no body.
+  return createApiError(
+    status === HttpStatusCode.TooManyRequests ? 'rate_limited' : 'server_error',
+    status,
+  );
 }

@@ -2,6 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 import axios, { HttpStatusCode } from 'axios';
 
 import { parseErrorResponse } from './apiError';
+import { requestSettled } from './connectivity';
 import { selectToken, sessionEnded } from './sessionState';
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -18,6 +19,11 @@ async function createUploadForm(files, file) {
   const form = new FormData();
   form.append('file', await files.getUploadPart(file));
   return form;
+}
+
+/** Every error of the API has a `code`, which the error page of a gateway lacks. */
+function isApiResponse(errorResponse) {
+  return errorResponse?.data?.code !== undefined;
 }
 
 /** Applies the app-wide effect of a 401 or 402 response to a request sent with `token`. */
@@ -58,8 +64,12 @@ export const sendRequest =
         },
         ...options,
       });
+      dispatch(requestSettled({ isServerReachable: true }));
       return { data: response.data };
     } catch (error) {
+      if (!axios.isCancel(error)) {
+        dispatch(requestSettled({ isServerReachable: isApiResponse(error.response) }));
+      }
       return dispatch(handleErrorResponse(error.response, token));
     }
   };

@@ -6,6 +6,7 @@ import {
   appForegrounded,
   networkLost,
   networkRestored,
+  retryRequested,
   selectIsOnline,
   socketOpened,
 } from './connectivity';
@@ -63,7 +64,7 @@ export const liveUpdatesListener = {
 
 /** Refetches the queries on screen, because updates published while disconnected are lost. */
 export const reconnectListener = {
-  matcher: isAnyOf(networkRestored, socketOpened),
+  matcher: isAnyOf(networkRestored, retryRequested, socketOpened),
   effect(action, { dispatch }) {
     dispatch(api.internalActions.onOnline());
   },

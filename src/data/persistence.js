@@ -1,19 +1,16 @@
 import orderBy from 'lodash-es/orderBy';
-import { createMigrate, createTransform, persistReducer } from 'redux-persist';
+import { createMigrate, createTransform, persistReducer, REHYDRATE } from 'redux-persist';
 
-/** Increase it, and add the migration under the new number, when a persisted slice changes shape. */
-const STATE_VERSION = 1;
-const STATE_MIGRATIONS = {};
+import { createCacheStorage } from './cacheStorage';
+import { STATE_MIGRATIONS, STATE_VERSION } from './stateMigrations';
 
 /** Increase it when screens can no longer read older responses. The cache is then discarded. */
 const CACHE_VERSION = 1;
 
-// Android cannot read a stored value above 2 MB, and redux-persist escapes the JSON once more.
-export const MAX_CACHE_LENGTH = 1_500_000;
 const CACHE_WRITE_INTERVAL_MS = 250;
 const OFFLINE_PRIORITY_TAG = 'plan';
 
-/** Returns the last successful result of each query that fits: the plan first, then the newest. */
+/** Returns the last successful result of each query: the plan first, then the newest. */
 function selectQueriesToStore(queries, key, { provided }) {
   const hasPriority = cacheKey =>
     provided.keys[cacheKey]?.some(tag => tag.type === OFFLINE_PRIORITY_TAG) ?? false;
@@ -22,32 +19,30 @@ function selectQueriesToStore(queries, key, { provided }) {
     [hasPriority, cacheKey => queries[cacheKey].fulfilledTimeStamp],
     ['desc', 'desc'],
   );
-  const storedQueries = {};
-  let remainingLength = MAX_CACHE_LENGTH;
-  for (const cacheKey of cacheKeys) {
-    // A pending or failed refetch still holds the previous result.
-    const query = { ...queries[cacheKey], status: 'fulfilled', error: undefined };
-    const { length } = JSON.stringify(query);
-    if (length <= remainingLength) {
-      storedQueries[cacheKey] = query;
-      remainingLength -= length;
-    }
-  }
-  return storedQueries;
+  // A pending or failed refetch still holds the previous result.
+  return Object.fromEntries(
+    cacheKeys.map(cacheKey => [
+      cacheKey,
+      { ...queries[cacheKey], status: 'fulfilled', error: undefined },
+    ]),
+  );
 }
 
-function createBaseConfig({ crashReporter, storage }) {
+function createBaseConfig({ crashReporter }) {
   // With a timeout, a slow read would be treated as empty storage and then overwritten.
-  return { storage, timeout: 0, writeFailHandler: crashReporter.recordError };
+  return { timeout: 0, writeFailHandler: crashReporter.recordError };
 }
 
 /** The cache has its own storage key, so that a failure to read it cannot lose the outbox. */
 export function persistCache(services, apiReducer) {
   const config = {
     ...createBaseConfig(services),
+    storage: createCacheStorage(services.storage),
+    serialize: false,
+    deserialize: false,
     key: 'cache',
     version: CACHE_VERSION,
-    migrate: async cache => (cache?._persist.version === CACHE_VERSION ? cache : undefined),
+    migrate: async cache => (cache._persist?.version === CACHE_VERSION ? cache : undefined),
     whitelist: ['queries'],
     transforms: [createTransform(selectQueriesToStore, null, { whitelist: ['queries'] })],
     throttle: CACHE_WRITE_INTERVAL_MS,
@@ -75,3 +70,9 @@ export function persistState(services, rootReducer, onWrite) {
   };
   return persistReducer(config, rootReducer);
 }
+
+/** redux-persist starts with empty state, and logs nothing, when a read or a migration fails. */
+export const rehydrationErrorListener = {
+  predicate: action => action.type === REHYDRATE && Boolean(action.err),
+  effect: (action, { extra }) => extra.crashReporter.recordError(action.err),
+};

@@ -8,7 +8,7 @@ import { liveUpdatesListener, reconnectListener } from './liveUpdates';
 import { outboxDeliveryListener } from './outbox/delivery';
 import { outboxSlice } from './outbox/outboxState';
 import { persistedValuesSlice } from './persistedState';
-import { persistCache, persistState } from './persistence';
+import { persistCache, persistState, rehydrationErrorListener } from './persistence';
 import { purchaseRecoveryListener, purchaseUpdated } from './purchases';
 import { accountSlice } from './rider';
 import { restoreSession } from './session';
@@ -26,6 +26,7 @@ const LISTENERS = [
   outboxDeliveryListener,
   purchaseRecoveryListener,
   reconnectListener,
+  rehydrationErrorListener,
   timeZoneListener,
   tokenRenewalListener,
 ];

@@ -7,7 +7,9 @@ import { AgeBlockScreen } from '../screens/AgeBlockScreen';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
 import { OnboardingConnectionsScreen } from '../screens/OnboardingConnectionsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { TermsScreen } from '../screens/TermsScreen';
 import { DarkScope, useTheme } from '../theme';
 import { screens } from './features';
 import { LINK_PREFIX, navigationRef } from './navigationRef';
@@ -38,6 +40,8 @@ const RootStack = createNativeStackNavigator({
     SignedOut: createDarkGroup(useIsSignedOut, {
       SignIn: SignInScreen,
       CodeEntry: CodeEntryScreen,
+      SignInTerms: TermsScreen,
+      SignInPrivacy: PrivacyScreen,
     }),
     AgeBlocked: createDarkGroup(useIsAgeBlocked, { AgeBlock: AgeBlockScreen }),
     Onboarding: createDarkGroup(useIsOnboarding, {

@@ -6,7 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import * as z from 'zod';
 
-import { ActionButton, FormTextField, Glow, Headline, Screen, Text, Wordmark } from '../components';
+import {
+  ActionButton,
+  FormTextField,
+  Glow,
+  Headline,
+  LinkRow,
+  Screen,
+  Text,
+  Wordmark,
+} from '../components';
 import { useRequestCodeMutation } from '../data/auth';
 import { useRider } from '../data/rider';
 import { i18n } from '../i18n';
@@ -31,6 +40,11 @@ export function SignInScreen() {
     resolver: zodResolver(SCHEMA),
     values: { email: expiredRider?.email ?? '' },
   });
+
+  const legalLinks = [
+    { label: t('legal:terms.link'), onPress: () => navigation.navigate('SignInTerms') },
+    { label: t('legal:privacy.link'), onPress: () => navigation.navigate('SignInPrivacy') },
+  ];
 
   const submitEmail = handleSubmit(async ({ email }) => {
     const { error } = await requestCode(email);
@@ -68,7 +82,10 @@ export function SignInScreen() {
       }
       contentStyle={styles.content}
     >
-      <Wordmark />
+      <View style={styles.header}>
+        <Wordmark />
+        <LinkRow links={legalLinks} />
+      </View>
       <ZoneIllustration style={styles.illustration} />
       <Headline variant={width < MIN_DISPLAY_HEADLINE_WIDTH ? 'title1' : 'display'}>
         {t('signIn.title')}
@@ -84,6 +101,15 @@ export function SignInScreen() {
 
 const createStyles = ({ spacing }) => ({
   content: { gap: spacing[12], paddingTop: spacing[16] },
+  // The illustration overlaps the header, whose links must stay pressable.
+  header: {
+    zIndex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing[12],
+  },
   illustration: {
     flex: 1,
     marginTop: -spacing[16],

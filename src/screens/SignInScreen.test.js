@@ -45,3 +45,14 @@ test('lets a rider past the code limit enter the newest code', async () => {
     params: { warning: 'Use the newest one.' },
   });
 });
+
+test.each([
+  ['Terms', 'SignInTerms'],
+  ['Privacy', 'SignInPrivacy'],
+])('opens %s before sign-in', async (name, expectedRouteName) => {
+  const { getCurrentRoute, user } = await renderScreen(<SignInScreen />, { rider: null });
+
+  await user.press(screen.getByRole('button', { name }));
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
+});

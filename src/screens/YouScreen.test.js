@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildRider, NO_RESPONSE, renderScreen } from '../../testing';
+import {
+  advanceTime,
+  buildErrorResponse,
+  buildRider,
+  NO_RESPONSE,
+  renderScreen,
+} from '../../testing';
 import { buildNewRider, buildRideWrite } from '../../testing/builders/account';
 import { startRide, waitSeconds } from '../../testing/player';
 import { enqueueWrite } from '../data/outbox/commands';
@@ -30,6 +36,45 @@ test('shows the weight in pounds after choosing imperial units', async () => {
   await pressControl('radio', /Imperial/);
 
   expect(await screen.findByText('158.7 lb')).toBeOnTheScreen();
+});
+
+describe('imperial units chosen offline', () => {
+  async function chooseImperialOffline(routes) {
+    const context = await renderYou({ isOnline: false, routes });
+    await context.pressControl('button', /Units/);
+    await context.pressControl('radio', /Imperial/);
+    await advanceTime(1000);
+    return context;
+  }
+
+  async function restoreNetwork({ network }) {
+    await act(async () => network.setOffline(false));
+    await advanceTime();
+  }
+
+  test('apply at once', async () => {
+    await chooseImperialOffline();
+
+    expect(screen.getByText('158.7 lb')).toBeOnTheScreen();
+  });
+
+  test('reach the server when the network returns', async () => {
+    const { server, services } = await chooseImperialOffline();
+
+    await restoreNetwork(services);
+
+    expect(server.getRequests('PUT /me')).toMatchObject([{ body: { units: 'imperial' } }]);
+  });
+
+  test('revert if the server rejects them', async () => {
+    const { services } = await chooseImperialOffline({
+      'PUT /me': buildErrorResponse(422, 'invalid_input'),
+    });
+
+    await restoreNetwork(services);
+
+    expect(screen.getByRole('button', { name: /Units/ })).toHaveTextContent(/Metric/);
+  });
 });
 
 test('reverts a setting that could not be saved, and says why', async () => {
@@ -78,6 +123,15 @@ test('passes the export to the save dialog', async () => {
   await pressControl('button', 'Export my data');
 
   expect(services.files.saveFile).toHaveBeenCalledWith({ name: 'leadout-2027-04-16.zip' });
+});
+
+test('explains the limit on exports', async () => {
+  const { pressControl, services } = await renderYou();
+  services.files.downloadFile.mockResolvedValue({ status: 429 });
+
+  await pressControl('button', 'Export my data');
+
+  expect(await screen.findByText(/too many requests/)).toBeOnTheScreen();
 });
 
 test('warns of an unsent ride before signing out', async () => {

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TextInput } from 'react-native';
 
 import { createFakeTokenStore } from '../../fakes/tokenStore';
@@ -6,6 +5,7 @@ import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { links } from './links';
 import { SafeAreaProvider } from './SafeAreaProvider';
+import { storage } from './storage';
 
 /** Stand-ins for the native services that the phone's dev entry point leaves real. */
 export const browserServices = {
@@ -16,6 +16,6 @@ export const browserServices = {
   links,
   SafeAreaProvider,
   SheetTextInput: TextInput,
-  storage: AsyncStorage,
-  tokenStore: createFakeTokenStore(AsyncStorage),
+  storage,
+  tokenStore: createFakeTokenStore(storage),
 };

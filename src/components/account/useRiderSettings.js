@@ -1,4 +1,4 @@
-import { useToast } from '../../components';
+import { useToast } from '..';
 import { useRider, useUpdateRiderMutation } from '../../data/rider';
 
 /**

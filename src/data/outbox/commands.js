@@ -16,7 +16,7 @@ import { deletePayload, writeBody } from './payloadStorage';
  * and queues nothing.
  *
  * @param {object} write
- * @param {string} write.kind ride, import, rating, completion, threshold, coachMessage or deviceSend.
+ * @param {string} write.kind A key of `outbox.kinds` in the account strings, such as ride.
  * @param {string} write.title Names the item in the list of unsent items.
  * @param {{ method: string, url: string, body?: object, file?: object }} write.request
  * @param {string[]} [write.invalidates] The cache tags to invalidate once it is sent.

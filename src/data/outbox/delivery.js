@@ -4,7 +4,13 @@ import { HttpStatusCode } from 'axios';
 import { api } from '../api';
 import { createApiError, NO_RESPONSE_STATUS } from '../apiError';
 import { computeBackoffMs } from '../backoff';
-import { appForegrounded, networkRestored, selectIsOnline, socketOpened } from '../connectivity';
+import {
+  appForegrounded,
+  networkRestored,
+  retryRequested,
+  selectIsOnline,
+  socketOpened,
+} from '../connectivity';
 import { sendRequest } from '../httpClient';
 import { selectIsSignedIn, sessionEnded, sessionStarted } from '../sessionState';
 import {
@@ -34,6 +40,7 @@ const endsBackoff = isAnyOf(
   itemDiscarded,
   itemRetried,
   networkRestored,
+  retryRequested,
   socketOpened,
 );
 
@@ -42,7 +49,7 @@ function shouldRetry(item, { code, status }) {
     return code === 'unreachable';
   }
   if (status === HttpStatusCode.InternalServerError) {
-    return item.attemptCount < MAX_SERVER_ERROR_RETRIES;
+    return item.serverErrorCount < MAX_SERVER_ERROR_RETRIES;
   }
   return status > HttpStatusCode.InternalServerError || TRANSIENT_STATUSES.includes(status);
 }

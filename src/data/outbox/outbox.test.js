@@ -128,6 +128,20 @@ describe('retries', () => {
     expect(new Set(listPostedNames())).toEqual(new Set(['first']));
   });
 
+  test('retries the first 500 after a long outage', async () => {
+    const rideRoute = jest.fn(() => NO_RESPONSE);
+    const { enqueueRide, getItem } = await startOutbox({ rideRoute });
+    const id = await enqueueRide('first');
+    await advanceTime(HOUR_MS);
+
+    rideRoute
+      .mockReturnValueOnce(buildErrorResponse(500, 'internal_error'))
+      .mockImplementation(storeRide);
+    await advanceTime(HOUR_MS);
+
+    expect(getItem(id).status).toBe('sent');
+  });
+
   test('rejects an item that always receives 500', async () => {
     const { enqueueRide, getItem } = await startOutbox({
       rideRoute: buildErrorResponse(500, 'internal_error'),

@@ -1,19 +1,33 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { HttpStatusCode } from 'axios';
 
 import { accountCleared } from '../sessionState';
 
 // Sent items are kept for a while, so that a screen can read the response of its write.
 const RETAINED_SENT_ITEM_COUNT = 10;
 
-const QUEUED_FIELDS = { status: 'queued', attemptCount: 0, error: null, response: null };
+const QUEUED_FIELDS = {
+  status: 'queued',
+  attemptCount: 0,
+  serverErrorCount: 0,
+  error: null,
+  response: null,
+};
 
 const isSent = item => item.status === 'sent';
 const findItem = (items, id) => items.find(item => item.id === id);
 
 function recordAttempt(items, id, fields) {
-  return items.map(item =>
-    item.id === id ? { ...item, ...fields, attemptCount: item.attemptCount + 1 } : item,
-  );
+  const item = findItem(items, id);
+  // The rider can discard an item while it is being sent.
+  if (!item) {
+    return;
+  }
+  Object.assign(item, fields);
+  item.attemptCount += 1;
+  if (item.error?.status === HttpStatusCode.InternalServerError) {
+    item.serverErrorCount += 1;
+  }
 }
 
 function pruneSentItems(items) {

@@ -4,6 +4,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Gauge from 'lucide-react-native/icons/gauge';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Watch from 'lucide-react-native/icons/watch';
@@ -21,6 +22,7 @@ const ICONS_BY_KIND = {
   rating: Gauge,
   completion: Dumbbell,
   threshold: Zap,
+  units: Ruler,
   coachMessage: MessageCircle,
   deviceSend: Watch,
 };

@@ -1,4 +1,4 @@
-import { useRiderSettings } from '../You/useRiderSettings';
+import { useRiderSettings } from '../../components/account/useRiderSettings';
 
 /** Reads and saves whether the rider's plan lives in another app. */
 export function useExternalPlan() {

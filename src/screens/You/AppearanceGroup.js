@@ -1,19 +1,27 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
-import { ListGroup } from '../../components';
+import { ListGroup, useToast } from '../../components';
 import { zUnits } from '../../data/generated/schemas';
 import { useThemePreference } from '../../data/preferences';
+import { changeUnits, useRider } from '../../data/rider';
 import { ChoiceRow } from './ChoiceRow';
-import { useRiderSettings } from './useRiderSettings';
 
 const THEME_PREFERENCES = ['system', 'light', 'dark'];
 
 export function AppearanceGroup() {
   const { t } = useTranslation('account');
-  const [rider, saveSettings] = useRiderSettings();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const rider = useRider();
   const [themePreference, setThemePreference] = useThemePreference();
+
+  const handleUnitsChange = units =>
+    dispatch(changeUnits(units)).catch(() =>
+      showToast({ tone: 'error', message: t('units.saveFailed') }),
+    );
 
   return (
     <ListGroup title={t('you.appearance')}>
@@ -23,7 +31,7 @@ export function AppearanceGroup() {
         translationKey="units"
         values={zUnits.options}
         value={rider.units}
-        onChange={units => saveSettings({ units })}
+        onChange={handleUnitsChange}
       />
       <ChoiceRow
         icon={SunMoon}

@@ -9,10 +9,10 @@ import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, SwitchRow } from '../../components';
+import { useRiderSettings } from '../../components/account/useRiderSettings';
 import { zTargetMode } from '../../data/generated/schemas';
 import { formatDuration } from '../../format';
 import { ChoiceRow } from './ChoiceRow';
-import { useRiderSettings } from './useRiderSettings';
 
 const HARD_DAY_COUNTS = [2, 3];
 

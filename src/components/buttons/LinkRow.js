@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import { useStyles } from '../../theme';
+import { Text } from '../text/Text';
+import { Touchable } from './Touchable';
+
+/** Each of `links` has a `label`, and the props of a Touchable. */
+export function LinkRow({ links }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.row}>
+      {links.map(({ label, ...touchableProps }) => (
+        <Touchable key={label} style={styles.link} {...touchableProps}>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ sizes, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginVertical: -spacing[4],
+  },
+  link: {
+    minHeight: sizes.minTouchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing[12],
+  },
+});
