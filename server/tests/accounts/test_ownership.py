@@ -14,7 +14,7 @@ from tests.support.riders import download_export
 from tests.support.rides import THIS_MORNING, build_ride_body, post_ride
 
 # These select among the caller's own data, or are credentials.
-NON_ID_PATH_PARAMETERS = {"day", "provider", "secret", "token"}
+NON_ID_PATH_PARAMETERS = {"day", "provider", "secret"}
 
 BODY_FIELDS = {
     "PUT /unavailable-periods/{period_id}": {
@@ -134,7 +134,10 @@ def resource_ids(populated_rider):
         "workout_id": "workouts",
         "workoutId": "workouts",
     }
-    return {name: files[f"{table_name}.json"][0]["id"] for name, table_name in table_names.items()}
+    ids = {name: files[f"{table_name}.json"][0]["id"] for name, table_name in table_names.items()}
+    # Calendar apps cannot sign in, so a feed is protected by the signature of its id.
+    feed_id = populated_rider.get("/calendar-feed").json()["url"].split("/")[-2]
+    return ids | {"feed_id": feed_id, "signature": "invalid"}
 
 
 @pytest.fixture
