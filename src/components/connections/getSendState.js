@@ -1,8 +1,8 @@
-const UPCOMING_STATUSES = ['planned', 'moved'];
+import { isPending } from '../plan/workoutTraits';
 
 /** Returns the state that the Send to device sheet shows, or null if it offers only files. */
 export function getSendState({ workout, today, connections, hasExternalPlan, isQueued }) {
-  const isUpcoming = UPCOMING_STATUSES.includes(workout.status) && workout.date >= today;
+  const isUpcoming = isPending(workout) && workout.date >= today;
   const devices = connections.filter(connection => connection.canSendWorkouts);
 
   if (!isUpcoming || !connections.some(connection => connection.hasCalendar)) {

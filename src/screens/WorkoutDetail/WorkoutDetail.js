@@ -6,6 +6,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { HeroScreen, IconButton, Text, TintedCard } from '../../components';
 import { SendToDeviceButton } from '../../components/connections/SendToDeviceButton';
+import { SendToDeviceSheet } from '../../components/connections/SendToDeviceSheet';
 import { isPending } from '../../components/plan/workoutTraits';
 import { useToday } from '../../data/useToday';
 import { formatRelativeDate } from '../../format';
@@ -26,6 +27,9 @@ export function WorkoutDetail({ workout }) {
   const { fontScale, width } = useWindowDimensions();
 
   const fitsTwoButtons = width / fontScale >= MIN_TWO_BUTTON_WIDTH;
+  const sendButton = workout.type !== 'strength' && !workout.rideId && (
+    <SendToDeviceButton onPress={() => setOpenSheet('send')} />
+  );
 
   return (
     <HeroScreen
@@ -41,7 +45,9 @@ export function WorkoutDetail({ workout }) {
         )
       }
       hero={<WorkoutHero workout={workout} />}
-      footer={<WorkoutFooter workout={workout} today={today} hasSendButton={fitsTwoButtons} />}
+      footer={
+        <WorkoutFooter workout={workout} today={today} sendButton={fitsTwoButtons && sendButton} />
+      }
     >
       <WorkoutStatusBanner workout={workout} onMovePress={() => setOpenSheet('move')} />
       {workout.type === 'strength' ? (
@@ -58,7 +64,12 @@ export function WorkoutDetail({ workout }) {
           })}
         </Text>
       </TintedCard>
-      {!fitsTwoButtons && !workout.rideId && <SendToDeviceButton workout={workout} />}
+      {!fitsTwoButtons && sendButton}
+      <SendToDeviceSheet
+        workout={workout}
+        isOpen={openSheet === 'send'}
+        onClose={() => setOpenSheet(null)}
+      />
       <WorkoutEditSheets workout={workout} openSheet={openSheet} onOpenSheetChange={setOpenSheet} />
     </HeroScreen>
   );

@@ -6,7 +6,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, ButtonRow, useToast } from '../../components';
-import { SendToDeviceButton } from '../../components/connections/SendToDeviceButton';
 import { useSetCompletionMutation } from '../../data/plan';
 
 function CompletionButton({ workout }) {
@@ -34,7 +33,7 @@ function CompletionButton({ workout }) {
   );
 }
 
-export function WorkoutFooter({ workout, today, hasSendButton }) {
+export function WorkoutFooter({ workout, today, sendButton }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
 
@@ -51,7 +50,7 @@ export function WorkoutFooter({ workout, today, hasSendButton }) {
   }
   return (
     <ButtonRow>
-      {hasSendButton && !isStrength && <SendToDeviceButton workout={workout} />}
+      {sendButton}
       {isStrength && workout.date <= today && <CompletionButton workout={workout} />}
       {workout.status !== 'done' && (
         <ActionButton

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRider, renderScreen } from '../../../testing';
 import { buildConnections } from '../../../testing/builders/connections';
-import { SendToDeviceButton } from './SendToDeviceButton';
+import { SendToDeviceSheet } from './SendToDeviceSheet';
 
 const SEND_ROUTE = 'POST /workouts/w1/send';
 const WORKOUT = {
@@ -15,11 +15,14 @@ const WORKOUT = {
 };
 
 async function openSheet({ workout, connections = { garmin: {} }, rider } = {}) {
-  const result = await renderScreen(<SendToDeviceButton workout={{ ...WORKOUT, ...workout }} />, {
-    rider: buildRider(rider),
-    routes: { 'GET /connections': buildConnections(connections), [SEND_ROUTE]: {} },
-  });
-  await result.user.press(screen.getByRole('button', { name: 'Send to device' }));
+  const result = await renderScreen(
+    <SendToDeviceSheet workout={{ ...WORKOUT, ...workout }} isOpen onClose={jest.fn()} />,
+    {
+      rider: buildRider(rider),
+      routes: { 'GET /connections': buildConnections(connections), [SEND_ROUTE]: {} },
+    },
+  );
+  await screen.findByText('FIT file');
   return result;
 }
 
