@@ -201,6 +201,17 @@ def test_a_missing_wahoo_file_does_not_delete_its_ride(rider, wahoo, connect, ru
     assert len(list_rides(rider)) == 1
 
 
+def test_a_retired_api_address_deletes_no_ride(rider, strava, connect, run_until_idle):
+    ride_id = strava.add_ride()
+    connect(strava)
+    strava.set_fault(Fault.NOT_FOUND)
+
+    strava.stand_in.notify_activity(strava.account, ride_id, "update")
+    run_until_idle()
+
+    assert len(list_rides(rider)) == 1
+
+
 def test_retries_back_off(strava, connect, advance_time):
     connect(strava)
     strava.set_fault(Fault.SERVER_ERROR)

@@ -82,6 +82,9 @@ def _import_due_rides(services: Services, connection: Connection, client: Platfo
         try:
             _store_activity(services, claimed, client.fetch_activity(reference))
         except (RejectedError, RideFileError) as error:
+            if claimed.is_imported and isinstance(error, ResourceMissingError):
+                # An api_url that answers 404 to everything raises here, so it deletes no ride.
+                client.fetch_account_id()
             logger.info("Import id=%s yielded no ride: %s", claimed.id, error)
             _skip_activity(services, claimed, error)
 
