@@ -12,7 +12,7 @@ from leadout.analytics.route_storage import store_route
 from leadout.core.context import open_context
 from leadout.core.services import Services
 from leadout.plans.decisions import accept_plan_change
-from leadout.plans.events import find_target_event, propose_new_event
+from leadout.plans.events import propose_new_event
 from leadout.plans.lifecycle import create_plan
 from leadout.plans.queries import list_workouts_between
 from leadout.plans.schemas.events import EventRequest
@@ -111,10 +111,10 @@ def create_event_plan(timeline: RiderTimeline, start_monday: date, event_date: d
     )
     with timeline.open_rider() as (context, user):
         set_tier(context, user, Tier.PREMIUM)
-        create_plan(context, user, PlanRequest(goal_event=goal_event))
+        plan = create_plan(context, user, PlanRequest(goal_event=goal_event))
         accept_plan_change(context, user, propose_new_event(context, user, club_event))
-        route = read_route(build_route_gpx())
-        store_route(context, find_target_event(context, user), "three-passes.gpx", route)
+        assert plan.goal_event is not None
+        store_route(context, plan.goal_event, "three-passes.gpx", read_route(build_route_gpx()))
 
 
 def build_availability(weekday_minutes: list[int]) -> list[dict[str, int]]:

@@ -23,6 +23,7 @@ from leadout.workflows.ingest_ride import ingest_history, ingest_ride
 from leadout.workflows.update_profile import update_profile
 
 NOMINAL_FTP_W = 200
+NOMINAL_THRESHOLD_HR = 160
 RIDE_START_TIME = time(9, 30)
 EVENING = time(20)
 ATTENDANCE_RATE = 0.9
@@ -100,5 +101,8 @@ class RiderTimeline:
 
     def _create_simulator(self, user: User) -> RideSimulator:
         return RideSimulator(
-            self.generator, user.ftp_w or NOMINAL_FTP_W, user.thr_hr, user.ftp_w is not None
+            self.generator,
+            user.ftp_w or NOMINAL_FTP_W,
+            user.thr_hr or NOMINAL_THRESHOLD_HR,
+            user.ftp_w is not None,
         )
