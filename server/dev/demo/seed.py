@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import date, timedelta
 
 from dev.demo.conversations import FREE_CONVERSATION, PREMIUM_CONVERSATION, seed_conversation
@@ -39,8 +40,12 @@ def seed_demo_riders(services: Services) -> None:
     for rider, seed_rider in ((FREE_RIDER, seed_free_rider), (PREMIUM_RIDER, seed_premium_rider)):
         with open_context(services) as context:
             is_present = find_user_by_email(context, rider.email) is not None
-        if not is_present:
-            seed_rider(services, today)
+        if is_present:
+            continue
+        print(f"Creating the demo rider {rider.name}…", flush=True)
+        # Every session joins this transaction, so an interrupted seed leaves no partial rider.
+        with services.engine.begin() as connection:
+            seed_rider(replace(services, engine=connection), today)
 
 
 def seed_free_rider(services: Services, today: date) -> None:
