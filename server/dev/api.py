@@ -1,5 +1,7 @@
 """The API with the development services and routes."""
 
+import logging
+
 import email_validator
 import uvicorn
 from fastapi import FastAPI
@@ -15,6 +17,8 @@ from leadout.main import create_app
 
 def create_dev_app() -> FastAPI:
     configure_logging()
+    # A line for each request would hide the sign-in codes and errors.
+    logging.getLogger("leadout.access").setLevel(logging.WARNING)
     # Accepts addresses in the reserved .test domain.
     email_validator.TEST_ENVIRONMENT = True
     app = create_app(create_dev_services())
@@ -24,4 +28,4 @@ def create_dev_app() -> FastAPI:
 
 
 if __name__ == "__main__":
-    uvicorn.run(create_dev_app, factory=True, host=HOST, port=API_PORT)
+    uvicorn.run(create_dev_app, factory=True, host=HOST, port=API_PORT, log_level="warning")

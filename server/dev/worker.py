@@ -1,6 +1,9 @@
 """The Celery worker and its scheduler, with the development services."""
 
+import warnings
 from tempfile import TemporaryDirectory
+
+from celery.exceptions import SecurityWarning
 
 from dev.services import create_dev_services
 from leadout.core.logs import configure_logging
@@ -8,6 +11,8 @@ from leadout.worker import create_worker
 
 if __name__ == "__main__":
     configure_logging()
+    # Development containers usually run as root, which Celery warns about.
+    warnings.filterwarnings("ignore", category=SecurityWarning)
     with TemporaryDirectory() as directory:
         create_worker(create_dev_services()).start(
             ["--quiet", "worker", "--concurrency=2", "--beat", f"--schedule={directory}/schedule"]
