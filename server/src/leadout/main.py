@@ -1,5 +1,6 @@
 """API entry point: `uvicorn --factory leadout.main:create_production_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -8,6 +9,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
+from leadout.coach.chat import prepare_coach
 from leadout.core.discovery import import_modules
 from leadout.core.logs import configure_logging
 from leadout.core.services import Services, create_services
@@ -20,6 +22,10 @@ from leadout.settings import Settings
 @asynccontextmanager
 async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
     with run_decoder_pool():
+        prepare_coach()
+        # Otherwise every full collection scans the modules and the Coach while requests wait.
+        gc.collect()
+        gc.freeze()
         yield
 
 

@@ -1,9 +1,7 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, FastAPI, Query
+from fastapi import Depends, Query
 
 from leadout.coach import chat, memory, ride_reviews, thread
 from leadout.coach.dialogue import ModelDraft
@@ -21,15 +19,7 @@ from leadout.routes.http import AppServices, CurrentUser, RequestContext, create
 from leadout.routes.http.authentication import BearerToken
 from leadout.routes.http.plan_user import PlanUser
 
-
-@asynccontextmanager
-async def prepare_on_startup(_app: FastAPI) -> AsyncIterator[None]:
-    chat.prepare_coach()
-    yield
-
-
 router = create_router("coach")
-router.lifespan_context = prepare_on_startup
 
 
 def draft_chat_reply(
