@@ -5,8 +5,19 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Text,
+    create_engine,
+    event,
+    make_url,
+)
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 CONNECT_TIMEOUT_S = 3
@@ -56,8 +67,15 @@ class UserOwned:
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), sort_order=-1)
 
 
+def remove_error_detail(context: ExceptionContext) -> None:
+    """Keep only the first line of PostgreSQL's message. The others quote the failing row."""
+    if context.sqlalchemy_exception is not None:
+        for error in (context.original_exception, context.sqlalchemy_exception):
+            error.args = (str(error).partition("\n")[0],)
+
+
 def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
         pool_pre_ping=True,
@@ -65,3 +83,5 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
     )
+    event.listen(engine, "handle_error", remove_error_detail)
+    return engine

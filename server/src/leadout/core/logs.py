@@ -22,5 +22,9 @@ def configure_logging() -> None:
     )
     # Celery sets the root logger's level from its own --loglevel option.
     logging.getLogger("leadout").setLevel(logging.INFO)
+    # Uvicorn logs unhandled exceptions, and its own handler would omit their request id.
+    uvicorn_logger = logging.getLogger("uvicorn")
+    uvicorn_logger.handlers.clear()
+    uvicorn_logger.propagate = True
     for name in URL_LOGGER_NAMES:
         logging.getLogger(name).setLevel(logging.WARNING)

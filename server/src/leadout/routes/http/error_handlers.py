@@ -49,7 +49,8 @@ async def handle_http_error(_request: Request, error: HTTPException) -> JSONResp
 
 
 async def handle_outage(_request: Request, error: Exception) -> JSONResponse:
-    logger.error("PostgreSQL or Redis failed", exc_info=error)
+    # An outage fails every request, so tracebacks would flood the log.
+    logger.error("PostgreSQL or Redis failed: %s", str(error).partition("\n")[0])
     return build_error_response(503, "unavailable", "Leadout is unavailable. Try again shortly.")
 
 
