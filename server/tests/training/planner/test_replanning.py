@@ -29,6 +29,7 @@ from tests.support.planner_states import (
     get_workout,
     list_workouts,
     set_status,
+    sum_hours,
 )
 
 # Tuesdays hold the key workout, Thursdays the other hard one, and Saturdays the long ride.
@@ -223,3 +224,12 @@ def test_rebuilt_week_keeps_one_tempo_ride():
     week = list_workouts(replan(state, rider=rider).state, MONDAY, 7)
 
     assert sum(workout.name.startswith("Tempo") for workout in week) == 1
+
+
+def test_fitness_scored_by_feel_does_not_inflate_the_hours_of_a_power_plan():
+    minutes = (0, 180, 180, 180, 0, 300, 300)
+    state = build_planned_state(build_rider(TargetMode.RPE))
+
+    candidate = replan(state, rider=build_rider(weekly_minutes=minutes))
+
+    assert sum_hours(list_workouts(candidate.state, get_date(14), 7)) <= 8

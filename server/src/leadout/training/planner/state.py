@@ -121,7 +121,7 @@ class PlannerState:
     """A rider's schedule and everything that it depends on.
 
     workouts holds every status, from HISTORY_DAYS before today on. fitness is yesterday's.
-    rides covers at least the current ISO week, today included.
+    rides covers the same past days, and today.
     """
 
     today: datetime.date

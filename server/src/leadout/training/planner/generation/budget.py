@@ -4,9 +4,9 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from leadout.training.fitness import FITNESS_WEIGHT, LOAD_PER_HOUR
+from leadout.training.fitness import FITNESS_WEIGHT
 from leadout.training.load import SECONDS_PER_HOUR
-from leadout.training.planner.dates import DAYS_PER_WEEK
+from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_WEEK
 from leadout.training.planner.outline import WeekOutline
 from leadout.training.planner.state import PlannerState, Rider
 
@@ -22,6 +22,7 @@ MIN_WEEKLY_HOURS = 2
 MAX_WEEKLY_HOURS = 28
 # The partial first week and the first full week both count as the start.
 STARTING_WEEK_COUNT = 2
+RIDDEN_WEEK_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -64,11 +65,17 @@ def compute_first_week_limit(rider: Rider) -> float:
 def _compute_weekly_hours(state: PlannerState, week: WeekOutline) -> float:
     recent = state.rider.recent_weekly_hours
     if week.index >= STARTING_WEEK_COUNT:
-        weekly_load = state.fitness.fitness * DAYS_PER_WEEK
-        recent = max(recent, weekly_load / LOAD_PER_HOUR[state.rider.target_mode])
+        recent = max(recent, _compute_ridden_weekly_hours(state))
     starting = max(recent + STARTING_INCREASE.compute_hours(recent), MIN_WEEKLY_HOURS)
     growth = WEEKLY_INCREASE.compute_hours(recent) * max(
         week.loading_index + 1 - STARTING_WEEK_COUNT, 0
     )
     season_limit = recent + MAX_SEASON_INCREASE.compute_hours(recent)
     return min(starting + growth, season_limit, max(MAX_WEEKLY_HOURS, starting))
+
+
+def _compute_ridden_weekly_hours(state: PlannerState) -> float:
+    """Fitness is no guide to hours, because it keeps the scale of an earlier target mode."""
+    first_date = state.today - ONE_WEEK * RIDDEN_WEEK_COUNT
+    duration_s = sum(ride.duration_s for ride in state.rides if ride.date > first_date)
+    return duration_s / SECONDS_PER_HOUR / RIDDEN_WEEK_COUNT
