@@ -2,7 +2,7 @@
 // once the servers respond.
 import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createConcurrently, KillOthers, LogError, Logger, LogOutput } from 'concurrently';
+import { createConcurrently, LogError, Logger, LogOutput } from 'concurrently';
 
 const { API_PORT = 8000, PREVIEW_PORT = 5173 } = process.env;
 const API_URL = `http://127.0.0.1:${API_PORT}`;
