@@ -52,7 +52,7 @@ def test_gravel_is_slower_than_road():
     assert pace_route(discipline=Discipline.GRAVEL).duration_s > pace_route().duration_s
 
 
-@settings(deadline=None, max_examples=60)
+@settings(deadline=None, derandomize=True, max_examples=60)
 @given(
     rises_m_per_km=st.lists(st.integers(-200, 200), min_size=1, max_size=80),
     ftp_w=st.integers(40, 600),
