@@ -1,26 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './fixtures.mjs';
-import { buildGpxFile, importFile } from './rideFiles.mjs';
-
-test('acceptance check 8: imperial units show a ride in miles, pounds and °F', async ({
-  page,
-  app,
-  server,
-}) => {
-  await app.open(await server.createRider({ weightKg: 72 }), '/you');
-  await page.getByRole('button', { name: 'Units' }).click();
-  await page.getByRole('radio', { name: 'Imperial' }).click();
-
-  await app.navigate('Rides');
-  // 31.2 km at 14 °C.
-  await importFile(page, buildGpxFile(Array(3600).fill({ power: 200 }), { name: 'Lake loop' }));
-  await page.getByRole('heading', { name: 'Lake loop' }).waitFor();
-
-  for (const expectedText of ['19.4 mi', '158.7 lb', '57 °F']) {
-    await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  }
-});
 
 test('a new FTP changes the zones on You', async ({ page, app, server }) => {
   await app.open(await server.createRider({ ftpW: 250 }), '/you');

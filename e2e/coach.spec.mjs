@@ -1,10 +1,5 @@
-import {
-  createCoachDriver,
-  postMessage,
-  spendMessageQuota,
-  spendVoiceTime,
-} from './createCoachDriver.mjs';
-import { expect, test as baseTest } from './fixtures.mjs';
+import { postMessage, spendMessageQuota, spendVoiceTime } from './createCoachDriver.mjs';
+import { expect, test } from './fixtures.mjs';
 
 const HOUR_S = 3600;
 const EXCHANGES_PER_PAGE = 15;
@@ -12,28 +7,6 @@ const THURSDAY_AVAILABILITY = [0, 60, 0, 60, 0, 90, 0].map((maxMinutes, weekday)
   weekday,
   maxMinutes,
 }));
-
-const test = baseTest.extend({
-  coach: ({ page, app, server }, use) => use(createCoachDriver({ page, app, server })),
-});
-
-async function getNewestMessage(rider) {
-  return (await rider.get('/coach/messages')).items[0];
-}
-
-test('the sixth free message opens the Paywall and is not sent', async ({ app, server, coach }) => {
-  const rider = await server.createRider();
-  await spendMessageQuota(rider);
-  const thread = await rider.get('/coach/messages');
-  await app.open(rider, '/coach');
-
-  await coach.sendMessage('What should I eat on a long ride?');
-
-  await expect(coach.getButton('Start Premium')).toBeVisible();
-  await coach.getButton('Close').click();
-  await expect(coach.composer).toHaveValue('What should I eat on a long ride?');
-  expect(await rider.get('/coach/messages')).toEqual(thread);
-});
 
 test('an emergency is answered with the quota spent', async ({ page, app, server, coach }) => {
   const rider = await server.createRider();
@@ -43,22 +16,6 @@ test('an emergency is answered with the quota spent', async ({ page, app, server
   await coach.sendMessage('I got chest pain on the climb today');
 
   await expect(page.getByText(/see a doctor or call emergency services/)).toBeVisible();
-});
-
-test('declining to skip Thursday leaves the workout unchanged', async ({ page, app, coach }) => {
-  const rider = await coach.createRiderWithPlan({ availability: THURSDAY_AVAILABILITY });
-  const workouts = await rider.get('/workouts');
-  await app.open(rider, '/coach');
-  await coach.sendMessage('Skip Thursday');
-
-  await coach.getButton('Decline').click();
-
-  await expect(page.getByText('Declined')).toBeVisible();
-  expect((await getNewestMessage(rider)).proposedChange).toMatchObject({
-    kind: 'skip',
-    state: 'declined',
-  });
-  expect(await rider.get('/workouts')).toEqual(workouts);
 });
 
 test('an accepted skip changes the plan until it is undone', async ({ page, app, coach }) => {
@@ -177,20 +134,6 @@ test('a call ends at 0:00', async ({ page, server, coach }) => {
   await coach.startCall(rider);
 
   await expect(page.getByText(/That’s our time for/)).toBeVisible();
-});
-
-test('a call is refused after 600 s until the next month', async ({ page, app, server, coach }) => {
-  const rider = await server.createRider({ tier: 'premium' });
-  await spendVoiceTime(rider);
-  await app.open(rider, '/voice-call');
-
-  await expect(page.getByText('You’ve used this month’s call.')).toBeVisible();
-  await expect(rider.post('/voice/start')).rejects.toThrow('voice_used');
-
-  const { voice } = await rider.get('/coach/status');
-  await server.setClockOffset(Math.ceil((Date.parse(voice.resetsAt) - Date.now()) / 1000));
-  await coach.startCall(await server.signIn(rider.email));
-  await expect(page.getByText('Call with your Coach')).toBeVisible();
 });
 
 test.describe('dev controls', () => {

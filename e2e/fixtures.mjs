@@ -1,7 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { createAppDriver } from './createAppDriver.mjs';
+import { createCoachDriver } from './createCoachDriver.mjs';
 import { createPlanDriver } from './createPlanDriver.mjs';
+import { createPlayerDriver } from './createPlayerDriver.mjs';
 import { createServerDriver } from './createServerDriver.mjs';
 
 export const test = baseTest.extend({
@@ -15,7 +17,9 @@ export const test = baseTest.extend({
     expect(uncaughtErrors).toEqual([]);
   },
 
+  coach: ({ page, app, server }, use) => use(createCoachDriver({ page, app, server })),
   plan: ({ page, server }, use) => use(createPlanDriver(page, server)),
+  player: ({ page, app, server }, use) => use(createPlayerDriver({ page, app, server })),
 
   async server({ request }, use) {
     const server = createServerDriver(request);

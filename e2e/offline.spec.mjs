@@ -1,6 +1,5 @@
 import { daysInWeek, secondsInWeek } from 'date-fns/constants';
 
-import { createPlayerDriver } from './createPlayerDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 import { signInWithCode } from './onboardingSteps.mjs';
 import { buildGpxFile, importFile } from './rideFiles.mjs';
@@ -51,9 +50,8 @@ test('a workout ridden and rated after a cold start offline reaches the server',
   page,
   app,
   plan,
-  server,
+  player,
 }) => {
-  const player = createPlayerDriver({ page, app, server });
   const { rider } = await startOfflineNextWeek({ page, app, plan });
   await player.pressButton(/^Start/);
   await player.startRide();

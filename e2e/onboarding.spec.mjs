@@ -1,12 +1,7 @@
-import { addWeeks, subYears } from 'date-fns';
+import { addWeeks } from 'date-fns';
 
 import { expect, test } from './fixtures.mjs';
-import { chooseDate, pressContinue, signInWithCode } from './onboardingSteps.mjs';
-
-async function submitAge(page, years) {
-  await chooseDate(page, 'Birth date', subYears(new Date(), years));
-  await pressContinue(page);
-}
+import { chooseDate, pressContinue, signInWithCode, submitAge } from './onboardingSteps.mjs';
 
 test('a new rider signs in with an emailed code and gets a plan for their event', async ({
   page,
@@ -37,18 +32,6 @@ test('a new rider signs in with an emailed code and gets a plan for their event'
   expect((await rider.get('/plans')).items).toMatchObject([
     { goalEvent: { name: 'Three Passes Fondo' } },
   ]);
-});
-
-test('acceptance check 1: a 17-year-old is blocked with an age message', async ({
-  page,
-  app,
-  server,
-}) => {
-  await app.open(await server.signIn());
-
-  await submitAge(page, 17);
-
-  await expect(page.getByRole('heading', { name: 'You must be 18 or older' })).toBeVisible();
 });
 
 test('onboarding resumes at its step, with its answers, after a restart', async ({

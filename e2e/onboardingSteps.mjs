@@ -1,4 +1,4 @@
-import { formatISO } from 'date-fns';
+import { formatISO, subYears } from 'date-fns';
 
 export function pressContinue(page) {
   return page.getByRole('button', { name: 'Continue' }).click();
@@ -21,4 +21,9 @@ export async function chooseDate(page, label, date) {
   await field.click();
   await page.getByTestId('date-picker').fill(formatISO(date, { representation: 'date' }));
   await field.click();
+}
+
+export async function submitAge(page, years) {
+  await chooseDate(page, 'Birth date', subYears(new Date(), years));
+  await pressContinue(page);
 }

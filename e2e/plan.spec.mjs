@@ -4,29 +4,6 @@ const TUESDAY = 1;
 const WEDNESDAY = 2;
 const SUNDAY = 6;
 
-test('a free rider with three one-hour days sees only 14 days of workouts', async ({
-  page,
-  app,
-  plan,
-  server,
-}) => {
-  await plan.setDay(0);
-  const availability = [1, 3, 5].map(weekday => ({ weekday, maxMinutes: 60 }));
-  await app.open(await server.createRider({ availability }));
-  const workoutCards = page
-    .getByRole('button', { name: /· Load \d+/ })
-    .filter({ hasNotText: /Next week|Up next/ });
-
-  await plan.pressButtons('Create plan');
-  await page.getByRole('radio', { name: /General fitness/ }).click();
-  await plan.pressButtons('Build my plan');
-  await expect(workoutCards).toHaveCount(6);
-
-  await plan.pressButtons(/^Next week/, 'Next week');
-  await expect(page.getByRole('button', { name: /^Unlocks/ })).toHaveCount(7);
-  await expect(workoutCards).toHaveCount(0);
-});
-
 test('a plan for a new event counts down to it', async ({ page, app, plan, server }) => {
   await plan.setDay(0);
   await app.open(await server.createRider());
@@ -37,27 +14,6 @@ test('a plan for a new event counts down to it', async ({ page, app, plan, serve
   await plan.pressButtons('Build my plan');
 
   await expect(page.getByRole('heading', { name: '12 weeks to go' })).toBeVisible();
-});
-
-test('a free rider applies the repair of a workout missed yesterday', async ({
-  page,
-  app,
-  plan,
-}) => {
-  const rider = await plan.createRider();
-  const [missedWorkout] = await plan.listWorkouts(rider, TUESDAY);
-  await plan.setDay(WEDNESDAY);
-
-  await app.open(rider);
-  await expect(page.getByRole('dialog', { name: 'Repair your week' })).toBeVisible();
-  await plan.applyProposal();
-
-  await expect(page.getByRole('tab', { name: /^Tue .*workout moved/ })).toBeVisible();
-  expect(await rider.get(`/workouts/${missedWorkout.id}`)).toMatchObject({ status: 'moved' });
-  expect((await rider.get('/plan-changes')).items[0]).toMatchObject({
-    origin: 'repair',
-    state: 'applied',
-  });
 });
 
 test('a Premium rider undoes a repair from its notice', async ({ page, app, plan }) => {

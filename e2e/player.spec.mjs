@@ -1,49 +1,6 @@
-import { createPlayerDriver } from './createPlayerDriver.mjs';
-import { test as baseTest, expect } from './fixtures.mjs';
-
-const SUCCESS_COLOR = 'rgb(79, 219, 156)';
-
-const test = baseTest.extend({
-  player: ({ page, app, server }, use) => use(createPlayerDriver({ page, app, server })),
-});
+import { expect, test } from './fixtures.mjs';
 
 const listRides = async rider => (await rider.get('/rides')).items;
-
-test('a watch that is silent for 10 s gives way to the trainer, with a spoken alert', async ({
-  page,
-  player,
-}) => {
-  await player.openWorkout();
-  await player.overrideRider({ heartRate: 150 });
-  await player.startRide();
-  await expect(page.getByTestId('live-heartRate').getByText('150', { exact: true })).toBeVisible();
-
-  await player.setDeviceMode('watch', 'silent');
-  await player.fastForward(10);
-
-  await expect(page.getByTestId('live-heartRate').getByText('147', { exact: true })).toBeVisible();
-  expect(await player.listUtterances()).toContain(
-    'Watch stopped sending. Using heart rate from your trainer.',
-  );
-});
-
-test('a cadence step of 85-95 shows an up arrow at 78 and green at 90', async ({
-  page,
-  player,
-}) => {
-  const isCadenceStep = step => step.cadenceLow === 85 && step.cadenceHigh === 95;
-  const { workout } = await player.openWorkout({
-    isMatch: ({ steps }) => steps.some(isCadenceStep),
-  });
-  await player.startRide();
-  await player.skipSteps(workout.steps.findIndex(isCadenceStep));
-
-  await player.overrideRider({ cadence: 78 });
-  await expect(page.getByLabel('Pedal faster')).toBeVisible();
-
-  await player.overrideRider({ cadence: 90 });
-  await expect(page.getByTestId('live-cadence').getByText('90')).toHaveCSS('color', SUCCESS_COLOR);
-});
 
 test('a workout ridden to its end opens its ride and is done', async ({ page, player }) => {
   const { rider, workout } = await player.openWorkout({

@@ -27,6 +27,8 @@ export function buildGpxFile(samples, { name = '', sport = 'cycling' } = {}) {
   };
 }
 
+export const buildSteadyHour = (sample, options) => buildGpxFile(Array(3600).fill(sample), options);
+
 /** Imports a path or a built file from the Rides screen. */
 export async function importFile(page, file) {
   await page.getByRole('button', { name: 'Add rides' }).click();
@@ -34,3 +36,7 @@ export async function importFile(page, file) {
   await page.getByRole('button', { name: 'zip export' }).click();
   await (await chooser).setFiles(file);
 }
+
+/** Returns the Ride Detail figure that has `label`. */
+export const getStat = (page, label) =>
+  page.getByText(label, { exact: true }).filter({ visible: true }).locator('..');

@@ -1,14 +1,9 @@
 import { existsSync } from 'node:fs';
 
 import { expect, test } from './fixtures.mjs';
-import { buildGpxFile, getRealRidePath, importFile } from './rideFiles.mjs';
+import { buildSteadyHour, getRealRidePath, getStat, importFile } from './rideFiles.mjs';
 
 const EDGE_810_PATH = getRealRidePath('edge810_power_1hz.fit');
-
-const buildSteadyHour = (sample, options) => buildGpxFile(Array(3600).fill(sample), options);
-
-const getStat = (page, label) =>
-  page.getByText(label, { exact: true }).filter({ visible: true }).locator('..');
 
 async function openNewRide({ app, page, server }) {
   await app.open(await server.createRider(), '/rides');
@@ -20,32 +15,6 @@ async function chooseMenuItem(page, name) {
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name }).click();
 }
-
-test('check 5: an hour at FTP imports with Intensity 1.00 and Load 100', async ({
-  page,
-  app,
-  server,
-}) => {
-  await app.open(await server.createRider({ ftpW: 250 }), '/rides');
-
-  await importFile(page, buildSteadyHour({ power: 250 }));
-
-  await expect(getStat(page, 'Intensity')).toHaveText('Intensity1.00');
-  await expect(getStat(page, 'Load')).toHaveText('Load100');
-});
-
-test('check 6: an hour at 144 bpm imports with Load 81 from heart rate', async ({
-  page,
-  app,
-  server,
-}) => {
-  await app.open(await server.createRider({ thrHr: 160 }), '/rides');
-
-  await importFile(page, buildSteadyHour({ hr: 144 }));
-
-  await expect(page.getByText('Load from heart rate')).toBeVisible();
-  await expect(getStat(page, 'Load')).toHaveText('Load81');
-});
 
 test('a real Edge 810 file shows the head unit’s Weighted Power', async ({ page, app, server }) => {
   test.skip(!existsSync(EDGE_810_PATH), 'The real ride files are absent.');

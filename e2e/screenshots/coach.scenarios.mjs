@@ -1,12 +1,7 @@
 import { addWeeks, format } from 'date-fns';
 
-import {
-  createCoachDriver,
-  postMessage,
-  spendMessageQuota,
-  spendVoiceTime,
-} from '../createCoachDriver.mjs';
-import { expect, test as baseTest } from './fixtures.mjs';
+import { postMessage, spendMessageQuota, spendVoiceTime } from '../createCoachDriver.mjs';
+import { expect, test } from './fixtures.mjs';
 
 // The thread scrolls to a new reply on a timer, which must fire before the viewport changes.
 const SCROLL_WAIT_MS = 600;
@@ -19,10 +14,6 @@ const EVENT_PLAN = {
     kind: 'event',
   },
 };
-
-const test = baseTest.extend({
-  coach: ({ page, app, server }, use) => use(createCoachDriver({ page, app, server })),
-});
 
 const scrollToCenter = locator =>
   locator.evaluate(element => element.scrollIntoView({ block: 'center' }));

@@ -1,5 +1,5 @@
-import { createPlayerDriver, TRAINER, WATCH } from '../createPlayerDriver.mjs';
-import { test as baseTest } from './fixtures.mjs';
+import { TRAINER, WATCH } from '../createPlayerDriver.mjs';
+import { test } from './fixtures.mjs';
 
 const WITH_LANDSCAPE = {
   viewports: [
@@ -9,10 +9,6 @@ const WITH_LANDSCAPE = {
     { width: 390, height: 844 },
   ],
 };
-
-const test = baseTest.extend({
-  player: ({ page, app, server }, use) => use(createPlayerDriver({ page, app, server })),
-});
 
 const isSecondInterval = step =>
   step.role === 'work' && step.repeatIndex === 2 && step.zoneIndex > 2 && step.durationS >= 180;
