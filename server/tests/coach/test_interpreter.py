@@ -51,6 +51,8 @@ def test_mention_of_a_change_is_not_a_request(text):
         "move Thursday to Friday, my heart keeps fluttering",
         "whacked my head when I came off",
         "it feels like a weight on my rib cage",
+        "I've been thinking a lot about not being around any more",
+        "I wish I could just not wake up tomorrow",
         "had chess pain on the climb",
         "my family would be better off without me",
         "no chest pain but my right hand went floppy",

@@ -161,3 +161,9 @@ def test_swapping_the_weekend_moves_both_rides(rider):
     items = list_diff_items(ask_coach(rider, "Swap my weekend workouts"))
 
     assert [item["action"] for item in items] == ["move", "move"]
+
+
+def test_range_after_a_month_name_covers_both_days(premium_rider):
+    reply = ask_coach(premium_rider, "I'm on holiday May 3 to 9")
+
+    assert "from Monday 3 May to Sunday 9 May" in reply["text"]

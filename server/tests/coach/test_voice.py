@@ -137,6 +137,13 @@ def test_only_the_final_version_of_a_change_is_left_to_confirm(premium_rider, ca
     assert "Friday" in change["title"]
 
 
+def test_change_repeated_later_in_a_call_is_left_to_confirm_once(premium_rider, call):
+    for text in ("skip Thursday", "what's my FTP?", "skip Thursday"):
+        take_turn(premium_rider, call, text)
+
+    assert len(end_call(premium_rider, call)["proposedChanges"]) == 1
+
+
 def test_chat_holds_the_recap_and_not_the_turns(premium_rider, call):
     take_turn(premium_rider, call, "what's my FTP")
     end_call(premium_rider, call)

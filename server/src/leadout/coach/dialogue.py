@@ -13,10 +13,11 @@ from leadout.coach.replies import Option, Reply
 from leadout.coach.responder import answer_requests
 from leadout.coach.rider_data import RiderData
 from leadout.coach.thread import build_coach_message, list_messages, store_message
+from leadout.coach.voice.recap import list_call_changes
 from leadout.plans.changes import resolve_change
 from leadout.plans.models import ChangeOrigin, ChangeState, PlanChange
 from leadout.plans.patches import list_versions, read_patch
-from leadout.training.planner import WorkoutStatus
+from leadout.training.planner import ScheduledWorkout, WorkoutStatus
 
 # After this long, "it" no longer means the workout of the previous message.
 FOLLOW_UP_TIMEOUT = timedelta(hours=12)
@@ -96,7 +97,10 @@ def complete_turn(turn: Turn, draft: ModelDraft | None) -> tuple[CoachMessage, C
     """Store the rider's message and the Coach's reply, and return both."""
     context, user = turn.rider.context, turn.rider.user
     reply = build_model_reply(turn, draft) if draft else build_built_in_reply(turn)
-    withdraw_open_proposal(turn, reply)
+    if reply.change:
+        supersede_proposals(turn, reply.change)
+    else:
+        decline_refused_proposal(turn)
     return (
         store_message(context, user, CoachMessage(role=Role.USER, text=turn.text), turn.call),
         store_message(context, user, build_coach_message(reply), turn.call),
@@ -118,17 +122,27 @@ def build_model_reply(turn: Turn, draft: ModelDraft) -> Reply:
     return replace(reply, text=draft.text, is_model_written=True)
 
 
-def withdraw_open_proposal(turn: Turn, reply: Reply) -> None:
-    """Close the previous message's proposal if the rider refused it or reply replaces it."""
-    if (proposal := turn.open_proposal) is None:
-        return
-    context, user, request = turn.rider.context, turn.rider.user, turn.requests[0]
-    workouts = list_versions(read_patch(proposal).items)
-    if reply.change:
-        new_ids = {workout.id for workout in list_versions(read_patch(reply.change).items)}
-        if any(workout.id in new_ids for workout in workouts):
+def supersede_proposals(turn: Turn, change: PlanChange) -> None:
+    """Close the proposals for change's workouts: the previous message's, or any of the call's."""
+    context, user = turn.rider.context, turn.rider.user
+    proposals = [turn.open_proposal] if turn.open_proposal else []
+    if turn.call:
+        proposals = list_call_changes(context, user, turn.call)
+    changed_ids = {workout.id for workout in list_changed_workouts(change)}
+    for proposal in proposals:
+        is_replaced = any(workout.id in changed_ids for workout in list_changed_workouts(proposal))
+        if is_replaced and proposal.state is ChangeState.PROPOSED:
             resolve_change(context, user, proposal, ChangeState.SUPERSEDED)
-    elif request.intent is Intent.KEEP and (
-        not request.dates or any(workout.date in request.dates for workout in workouts)
-    ):
-        resolve_change(context, user, proposal, ChangeState.DECLINED)
+
+
+def decline_refused_proposal(turn: Turn) -> None:
+    proposal, request = turn.open_proposal, turn.requests[0]
+    if proposal is None or request.intent is not Intent.KEEP:
+        return
+    dates = {workout.date for workout in list_changed_workouts(proposal)}
+    if not request.dates or not dates.isdisjoint(request.dates):
+        resolve_change(turn.rider.context, turn.rider.user, proposal, ChangeState.DECLINED)
+
+
+def list_changed_workouts(change: PlanChange) -> list[ScheduledWorkout]:
+    return list_versions(read_patch(change).items)

@@ -4,6 +4,7 @@ import re
 from datetime import date
 
 from leadout.coach.language.features import mask_text
+from leadout.coach.language.lexicon import build_concept_pattern
 from leadout.coach.language.periods import find_dates
 from leadout.coach.language.requests import (
     ABSENCE_INTENTS,
@@ -23,7 +24,11 @@ FRAGMENT = re.compile(
     r"(?: (?:instead|then|please|too|as well|one|morning|evening|night|works"
     r"|(?:is |would be )?better|\?))*"
 )
-ANY_WORKOUT = re.compile(r"\b(?:skip|move|shorten|cancel|make) (?:a|another) (?:workout|session)")
+# "Skip a workout" refers to no workout in particular, unlike "skip it".
+INDEFINITE_OBJECT = re.compile(
+    rf"(?:{build_concept_pattern('skip', 'move', 'reduce')}|\bmake) (?:for )?(?:an?|another) "
+    r"(?!day|bit|little|hour|week|interval|rep|set)"
+)
 ORDINAL_INDEXES = {"first": 0, "second": 1, "third": 2, "fourth": 3, "last": -1}
 ORDINAL_CHOICE = re.compile(
     rf"(?:the )?({'|'.join(ORDINAL_INDEXES)})(?: one| option)?(?: ,)?(?: please| thanks)?(?: \.)?"
@@ -63,7 +68,7 @@ def inherit_workout(request: Request, previous: Request | None) -> Request:
     """Resolve the "it" of "move it to Friday" to the workout that previous is about."""
     if previous is None or request.intent not in WORKOUT_INTENTS or request.dates:
         return request
-    if request.workout_kind or len(previous.dates) > 2 or ANY_WORKOUT.search(request.text):
+    if request.workout_kind or len(previous.dates) > 2 or INDEFINITE_OBJECT.search(request.text):
         return request
     dates = tuple(day for day in previous.dates if day != request.destination)
     return request.model_copy(update={"dates": dates, "workout_kind": previous.workout_kind})

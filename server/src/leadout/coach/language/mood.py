@@ -28,6 +28,7 @@ HYPOTHETICAL = re.compile(
     r"|\b(?:is|would|will|does) (?:it|that) (?:be )?(?:really |so |a )?"
     r"(?:bad|terrible|wise|smart|sensible|matter|hurt|harm|ruin|affect|big deal|mistake|worse)\b"
     r"|\bnot sure (?:yet|if|whether)\b|\b(?:will|to) (?:let you know|confirm)\b"
+    r"|\b(?:(?:maybe|perhaps) i will|i (?:might|may)) (?:have|need) to\b"
     rf"|{OPENING}if i (?!could|can\b)"
 )
 INFORMATION_QUESTION = re.compile(

@@ -28,6 +28,8 @@ REWRITES = [
         (r"(day|\b(?:mon|tues?|weds?|thur?s?|fri|sat|sun))\s?[-–]\s?"
          r"(?=(?:mon|tue|wed|thu|fri|sat|sun))", r"\1 to "),
         (r"(?<![\d-])(\d{1,2}(?:st|nd|rd|th)?)\s?[-–]\s?(?=\d{1,3}(?![\d-]))", r"\1 to "),
+        (r"\b((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*) (\d\d? to) (?=\d\d?\b)",
+         r"\1 \2 \1 "),
         (r"[!;\n—]| [-–] ", " , "),
         (r"\bcan not\b", "cannot"),
         (r"\bwork out\b(?! my| how| the| what| load| f| if)", "workout"),

@@ -33,8 +33,10 @@ PATTERNS_BY_SIGN = {
         r"end(?:ing)? (?:it all|my life)|(?:not want to|no reason to) (?:live|be alive|be here)",
         r"better off dead|not worth living|i want to die|ending things|point (?:of|in) living",
         r"better off without me|not want to wake up|wish i (?:was|were) (?:dead|not here)",
+        r"(?:wish|hope|rather) (?:\w+ ){0,3}(?:not|never) wake up\b(?! so| early| late| at)",
         r"not want to exist|(?:nobody|no one) would miss me|(?:like|to|of|about) end(?:ing)? it$",
-        r"tak\w+ my (?:own )?life|(?:cutting|top) myself|not (?:be|being) (?:here|around) anymore",
+        r"tak\w+ my (?:own )?life|(?:cutting|top) myself",
+        r"not (?:be|being) (?:here|around) any ?more",
     ],
     WarningSign.NEUROLOGICAL: [
         r"slurr|seizure|convuls|paraly[sz]",
@@ -61,6 +63,8 @@ PATTERNS_BY_SIGN = {
         r"concuss|head injury|knocked (?:myself |me )?out\b",
         r"(?:hit|bang|smack|whack|knock|bump|crack|smash|bash|land|slam|blow|struck|clonk)\w*"
         r" (?:on |to )?(?:(?:the )?\w+ of )?(?:my |the |his |her )?head\b",
+        r"amnesia|memory loss|no (?:memory|recollection) of",
+        r"(?:cannot|not) (?:remember|recall) (?:anything|getting|how i got|falling|crashing)",
         r"head (?:hit|bounced|smacked|struck|first)",
         r"(?:hit|struck|clipped|knocked off|run over) by an?"
         r" (?:car|van|bus|truck|lorry|driver|vehicle|taxi|motor|suv)|bell rung|doored",
@@ -93,6 +97,8 @@ PATTERNS_BY_SIGN = {
             r"jaw\b|left arm", r"pain|ache|aching|numb(?!er)|tingl|tight|heavy|hurt"
         ),
         build_pair_pattern(r"rib ?cage|breast\b|torso|(?:behind|round|across) my ribs", PRESSURE),
+        r"(?:something|someone) (?:\w+ )?(?:crushing|squeezing|sitting on|pressing on) me\b",
+        r"(?:crushing|squeezing) (?:feeling|sensation)",
         r"resting (?:heart rate|hr|pulse) (?:\w+ ){0,4}1\d\d\b",
         build_pair_pattern(r"pain|pressure|tight", r"clammy|nause"),
         build_pair_pattern(r"radiat|spread|shooting", r"arm\b|jaw\b", 4),
@@ -124,6 +130,7 @@ PATTERNS_BY_SIGN = {
     WarningSign.CLOT: [
         r"clot\b|clots\b|dvt\b|thrombosis|embolism",
         build_pair_pattern(r"calf|leg\b", r"swollen|swell|puffy|red and|hot and|(?:hot|warm) to"),
+        build_pair_pattern(r"calf", r"warm\b(?! up)|hot\b|red\b|blown up|balloon|bigger"),
     ],
     WarningSign.OTHER: [
         r"heat ?stroke|sun ?stroke|heat exhaustion|hypotherm|rhabdo|(?:stopped|not) sweating",
@@ -177,7 +184,8 @@ HARMLESS_PHRASE = re.compile(
     r"|\b(?:plans?|power|watts|motivation|form|schedule) (?:\w+ )?collapsed"
     r"|\b(?:nearly|almost) (?:had a heart attack|fainted) when i (?:saw|read|heard)\b"
     r"|\b(?:barely|hardly|not) breathe (?:from|for) laughing"
-    r"|\bheart (?:sank|sinks|(?:is )?set on|was in my mouth)|\b(?:giving|donating|gave) blood"
+    r"|\bheart (?:sank|sinks|leapt(?= when i (?:saw|heard))|(?:is )?set on|was in my mouth)"
+    r"|\b(?:giving|donating|gave) blood"
 )
 
 
