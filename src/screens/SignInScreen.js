@@ -100,10 +100,8 @@ export function SignInScreen() {
 }
 
 const createStyles = ({ spacing }) => ({
-  content: { gap: spacing[12], paddingTop: spacing[16] },
-  // The illustration overlaps the header, whose links must stay pressable.
+  content: { gap: spacing[12], paddingTop: spacing[8] },
   header: {
-    zIndex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -112,7 +110,6 @@ const createStyles = ({ spacing }) => ({
   },
   illustration: {
     flex: 1,
-    marginTop: -spacing[16],
     marginBottom: spacing[24],
     marginHorizontal: -spacing.screenInset,
   },
