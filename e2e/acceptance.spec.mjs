@@ -248,7 +248,7 @@ test('acceptance 12: a call is refused after 600 s until the next month', async 
   await expect(rider.post('/voice/start')).rejects.toThrow('voice_used');
 
   const { voice } = await rider.get('/coach/status');
-  await server.setClockOffset(Math.ceil((Date.parse(voice.resetsAt) - Date.now()) / 1000));
+  await server.setTime(voice.resetsAt);
   await coach.startCall(await server.signIn(rider.email));
   await expect(page.getByText('Call with your Coach')).toBeVisible();
 });

@@ -1,7 +1,9 @@
+import { addHours } from 'date-fns';
+
+import { START_TIME } from './clock.mjs';
 import { postMessage, spendMessageQuota, spendVoiceTime } from './createCoachDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
-const HOUR_S = 3600;
 const EXCHANGES_PER_PAGE = 15;
 const THURSDAY_AVAILABILITY = [0, 60, 0, 60, 0, 90, 0].map((maxMinutes, weekday) => ({
   weekday,
@@ -89,7 +91,7 @@ test('a live message marks the Coach tab until it is opened', async ({ page, app
   await app.open(rider, '/you');
 
   // The job closes the abandoned call and posts its recap.
-  await server.setClockOffset(HOUR_S);
+  await server.setTime(addHours(START_TIME, 1));
   await server.runJobs();
   await page.getByRole('tab', { name: /^Coach.+/ }).click();
 

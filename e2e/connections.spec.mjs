@@ -49,7 +49,7 @@ test('an expired connection can be reconnected', async ({ page, server }) => {
 
 test('disconnecting deletes the rides that the confirmation counts', async ({ page }) => {
   await connectPlatform(page, 'Strava', { hasHistory: true });
-  await expect.poll(listRides, { timeout: 60_000 }).toHaveLength(HISTORY_RIDE_COUNT);
+  await expect.poll(listRides).toHaveLength(HISTORY_RIDE_COUNT);
 
   await page.getByRole('button', { name: 'Manage Strava' }).click();
   await page.getByRole('button', { name: 'Disconnect' }).click();

@@ -1,22 +1,13 @@
-import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
+import { getDateAfterStart } from './clock.mjs';
 
+const DAYS_TO_MONDAY = 3;
 const DEFAULT_GOAL_DAY = 110;
 
-/**
- * Returns the operations that set up and use a plan. A `day` counts from next Monday, so that a
- * test meets the same weekdays whenever it runs.
- */
+/** Returns the operations that set up and use a plan. `day` 0 is the Monday after START_TIME. */
 export function createPlanDriver(page, server) {
-  const daysToMonday = (8 - new Date().getUTCDay()) % 7 || 7;
-
-  const getDate = day =>
-    new Date(Date.now() + (daysToMonday + day) * millisecondsInDay).toISOString().slice(0, 10);
+  const getDate = day => getDateAfterStart(DAYS_TO_MONDAY + day);
   const getButton = name => page.getByRole('button', { name, exact: true }).first();
-
-  function setDay(day) {
-    const offsetMs = Date.parse(`${getDate(day)}T12:00:00Z`) - Date.now();
-    return server.setClockOffset(Math.round(offsetMs / millisecondsInSecond));
-  }
+  const setDay = day => server.setTime(`${getDate(day)}T12:00:00Z`);
 
   async function pressButtons(...names) {
     for (const name of names) {

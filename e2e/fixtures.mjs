@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { START_TIME } from './clock.mjs';
 import { createAppDriver } from './createAppDriver.mjs';
 import { createCoachDriver } from './createCoachDriver.mjs';
 import { createPlanDriver } from './createPlanDriver.mjs';
@@ -23,8 +24,8 @@ export const test = baseTest.extend({
 
   async server({ request }, use) {
     const server = createServerDriver(request);
+    await server.setTime(START_TIME);
     await use(server);
-    await server.setClockOffset(0);
   },
 });
 

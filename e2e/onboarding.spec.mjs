@@ -1,5 +1,6 @@
 import { addWeeks } from 'date-fns';
 
+import { START_TIME } from './clock.mjs';
 import { expect, test } from './fixtures.mjs';
 import { chooseDate, pressContinue, signInWithCode, submitAge } from './onboardingSteps.mjs';
 
@@ -20,7 +21,7 @@ test('a new rider signs in with an emailed code and gets a plan for their event'
   await pressContinue(page);
   await page.getByRole('radio', { name: 'Train for an event' }).click();
   await page.getByRole('textbox', { name: 'Event name' }).fill('Three Passes Fondo');
-  await chooseDate(page, 'Event date', addWeeks(new Date(), 16));
+  await chooseDate(page, 'Event date', addWeeks(START_TIME, 16));
   await pressContinue(page);
   await page.getByRole('checkbox').click();
   await page.getByRole('button', { name: 'Build my plan' }).click();

@@ -1,5 +1,7 @@
 import { formatISO, subYears } from 'date-fns';
 
+import { START_TIME } from './clock.mjs';
+
 export function pressContinue(page) {
   return page.getByRole('button', { name: 'Continue' }).click();
 }
@@ -24,6 +26,6 @@ export async function chooseDate(page, label, date) {
 }
 
 export async function submitAge(page, years) {
-  await chooseDate(page, 'Birth date', subYears(new Date(), years));
+  await chooseDate(page, 'Birth date', subYears(START_TIME, years));
   await pressContinue(page);
 }

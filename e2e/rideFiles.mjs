@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
+import { START_TIME } from './clock.mjs';
+
 /** Real recordings hold GPS tracks, so they are kept beside the repository and can be absent. */
 export const getRealRidePath = name =>
   fileURLToPath(new URL(`../../shared/rides/${name}`, import.meta.url));
@@ -15,9 +17,9 @@ function buildTrackPoint(startMs, { power, hr, cadence, altitude = 400 }, index)
   );
 }
 
-/** Returns a GPX file of 1 Hz `samples` that ends now, for a Playwright file chooser. */
+/** Returns a GPX file of 1 Hz `samples` that ends at START_TIME, for a file chooser. */
 export function buildGpxFile(samples, { name = '', sport = 'cycling' } = {}) {
-  const startMs = Date.now() - samples.length * 1000;
+  const startMs = START_TIME.getTime() - samples.length * 1000;
   const points = samples.map((sample, index) => buildTrackPoint(startMs, sample, index));
   const track = `<name>${name}</name><type>${sport}</type><trkseg>${points.join('')}</trkseg>`;
   return {

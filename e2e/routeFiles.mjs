@@ -1,5 +1,6 @@
+import { getDateAfterStart } from './clock.mjs';
+
 const DEGREES_PER_KILOMETRE = 0.008993;
-const DAY_MS = 86_400_000;
 
 /** Kilometres and altitudes of a 60 km route with two climbs. */
 export const TWO_CLIMB_POINTS = [
@@ -35,7 +36,7 @@ export async function chooseRouteFile(page, file) {
 /** Opens the Route strategy screen of a new rider's goal event. */
 export async function openRouteStrategy({ app, server }, profile) {
   const rider = await server.createRider({ tier: 'premium', ...profile });
-  const date = new Date(Date.now() + 70 * DAY_MS).toISOString().slice(0, 10);
+  const date = getDateAfterStart(70);
   const plan = await rider.post('/plans', {
     goalEvent: { name: 'Ridge Classic', date, priority: 'A', kind: 'event' },
   });

@@ -1,6 +1,6 @@
 import { addWeeks, subYears } from 'date-fns';
-import { secondsInWeek } from 'date-fns/constants';
 
+import { START_TIME } from '../clock.mjs';
 import { chooseDate, pressContinue, requestCode } from '../onboardingSteps.mjs';
 import { test } from './fixtures.mjs';
 
@@ -25,7 +25,7 @@ test('sign-in', async ({ page, app, server, capture }) => {
 test('onboarding', async ({ page, app, server, capture }) => {
   await app.open(await server.signIn());
   await page.getByRole('textbox', { name: 'Name' }).fill('Sam Keller');
-  await chooseDate(page, 'Birth date', subYears(new Date(), 38));
+  await chooseDate(page, 'Birth date', subYears(START_TIME, 38));
   await capture('onboarding-about');
   await pressContinue(page);
   await page.getByRole('textbox', { name: 'Weight' }).fill('72');
@@ -37,7 +37,7 @@ test('onboarding', async ({ page, app, server, capture }) => {
   await capture('onboarding-goal');
   await page.getByRole('radio', { name: 'Train for an event' }).click();
   await page.getByRole('textbox', { name: 'Event name' }).fill('Three Passes Fondo');
-  await chooseDate(page, 'Event date', addWeeks(new Date(), 16));
+  await chooseDate(page, 'Event date', addWeeks(START_TIME, 16));
   await capture('onboarding-goal-event');
   await pressContinue(page);
   await page.getByRole('checkbox').click();
@@ -49,7 +49,7 @@ test('onboarding', async ({ page, app, server, capture }) => {
 
 test('age block', async ({ page, app, server, capture }) => {
   await app.open(await server.signIn());
-  await chooseDate(page, 'Birth date', subYears(new Date(), 17));
+  await chooseDate(page, 'Birth date', subYears(START_TIME, 17));
   await pressContinue(page);
   await capture('onboarding-age-block');
 });
@@ -74,7 +74,7 @@ test('you', async ({ page, app, server, capture }) => {
 
 test('profile and zones', async ({ page, app, server, capture }) => {
   const rider = await server.createRider({ ftpW: 238, weightKg: 73.4 });
-  await server.setClockOffset(6 * secondsInWeek);
+  await server.setTime(addWeeks(START_TIME, 6));
   await rider.put('/me', { ftpW: 250, weightKg: 72 });
   await app.open(rider, '/zones');
   await capture('zones');

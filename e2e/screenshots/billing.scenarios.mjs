@@ -1,5 +1,6 @@
 import { addWeeks, formatISO } from 'date-fns';
 
+import { START_TIME } from '../clock.mjs';
 import { createBillingDriver } from '../createBillingDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
@@ -27,7 +28,7 @@ const TITLES_BY_STATE = {
 
 test('paywall reasons', async ({ page, app, server, capture }) => {
   const rider = await server.createRider();
-  const date = formatISO(addWeeks(Date.now(), 10), { representation: 'date' });
+  const date = formatISO(addWeeks(START_TIME, 10), { representation: 'date' });
   await rider.post('/plans', {
     goalEvent: { name: 'Three Passes', date, priority: 'A', kind: 'event' },
   });

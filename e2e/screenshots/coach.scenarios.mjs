@@ -1,5 +1,6 @@
 import { addWeeks, format } from 'date-fns';
 
+import { START_TIME } from '../clock.mjs';
 import { postMessage, spendMessageQuota, spendVoiceTime } from '../createCoachDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
@@ -9,7 +10,7 @@ const SCROLL_WAIT_MS = 600;
 const EVENT_PLAN = {
   goalEvent: {
     name: 'Three Passes Fondo',
-    date: format(addWeeks(new Date(), 9), 'yyyy-MM-dd'),
+    date: format(addWeeks(START_TIME, 9), 'yyyy-MM-dd'),
     priority: 'A',
     kind: 'event',
   },

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 
+import { START_TIME } from '../clock.mjs';
 import { buildGpxFile, getRealRidePath, importFile } from '../rideFiles.mjs';
 import { expect, test } from './fixtures.mjs';
 
@@ -44,7 +45,7 @@ async function addEarlierRides(rider) {
     },
   ];
   for (const [index, ride] of rides.entries()) {
-    const startAt = new Date(Date.now() - (index + 1) * 4 * DAY_MS);
+    const startAt = new Date(START_TIME.getTime() - (index + 1) * 4 * DAY_MS);
     await rider.post('/rides', { source: 'player', externalId: ride.name, startAt, ...ride });
   }
 }
@@ -69,9 +70,7 @@ test('ride with a workout', async ({ page, app, server, capture }) => {
   await rider.post('/plans', {});
   const { workouts } = await rider.get('/plan-overview');
   const workout = workouts.find(({ steps }) => steps.some(step => step.repeatCount > 1));
-  await server.setClockOffset(
-    Math.round((Date.parse(`${workout.date}T18:00Z`) - Date.now()) / 1000),
-  );
+  await server.setTime(`${workout.date}T18:00Z`);
   const power = buildSamples(
     workout.steps.map((step, index) => [step.durationS / 60, step.height * (265 - index * 3.5)]),
   ).map(sample => sample.power);
