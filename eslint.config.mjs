@@ -101,6 +101,11 @@ export default [
           selector: `JSXAttribute[name.name=/^(${TEXT_PROPS.join('|')})$/] > Literal[value=/[a-z]/]`,
           message: 'Text that riders see or hear goes through i18next.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+          message: 'A string outside Text is an error on a phone.',
+        },
       ],
     },
   },

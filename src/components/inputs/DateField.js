@@ -41,7 +41,6 @@ function PickerField({ label, icon, text, placeholder, error, hint, style, onCle
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       <View style={styles.row}>
-        {' '}
         <Touchable
           accessibilityLabel={`${label}, ${text || placeholder}`}
           aria-expanded={isOpen}
