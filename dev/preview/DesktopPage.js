@@ -26,6 +26,8 @@ export function DesktopPage() {
     (windowSize.width - RESERVED_SIZE.width) / width,
     (windowSize.height - RESERVED_SIZE.height) / height,
   );
+  // A fractional pixel would show the frame's white background as a line.
+  const scaledSize = { width: Math.floor(width * scale), height: Math.floor(height * scale) };
 
   function restartApp() {
     setDevApp(null);
@@ -34,7 +36,7 @@ export function DesktopPage() {
 
   return (
     <main className="desktop">
-      <div className="phone" style={{ width: width * scale, height: height * scale }}>
+      <div className="phone" style={scaledSize}>
         <iframe
           ref={frameRef}
           name={SIMULATED_PHONE_NAME}

@@ -33,6 +33,13 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+#root:empty::before {
+  margin: auto;
+  color: #5b6070;
+  content: 'Loading Leadout…';
+  font: 15px Inter-Medium;
+}
+
 /* A phone draws neither focus outlines nor scroll bars that take up width. */
 input,
 textarea {

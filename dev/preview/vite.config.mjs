@@ -66,7 +66,11 @@ export default defineConfig(({ command }) => ({
       resolve: { extensions: EXTENSIONS },
     },
   },
-  server: { ...serverOptions, fs: { allow: [PROJECT_DIRECTORY] } },
+  server: {
+    ...serverOptions,
+    fs: { allow: [PROJECT_DIRECTORY] },
+    warmup: { clientFiles: ['./main.js'] },
+  },
 
   // The browser tests run on a build, which loads faster than hundreds of modules.
   build: {

@@ -1,7 +1,6 @@
 """The Celery worker and its scheduler, with the development services."""
 
 import warnings
-from tempfile import TemporaryDirectory
 
 from celery.exceptions import SecurityWarning
 
@@ -13,7 +12,7 @@ if __name__ == "__main__":
     configure_logging()
     # Development containers usually run as root, which Celery warns about.
     warnings.filterwarnings("ignore", category=SecurityWarning)
-    with TemporaryDirectory() as directory:
-        create_worker(create_dev_services()).start(
-            ["--quiet", "worker", "--concurrency=2", "--beat", f"--schedule={directory}/schedule"]
-        )
+    # This scheduler keeps its state in memory, so it leaves no file behind.
+    create_worker(create_dev_services()).start(
+        ["--quiet", "worker", "--concurrency=2", "--beat", "--scheduler=celery.beat:Scheduler"]
+    )

@@ -14,6 +14,6 @@ FREE_RIDER = DemoRider(
 PREMIUM_RIDER = DemoRider(
     email="premium@example.com",
     name="Sam Keller",
-    description="Premium, power, a year of rides and an A event",
+    description="Premium, a year of rides, an A event",
 )
 DEMO_RIDERS = [NEW_RIDER, FREE_RIDER, PREMIUM_RIDER]
