@@ -41,11 +41,15 @@ function runScripts(scriptNames) {
 }
 
 function stopOnFailure({ command, exitCode }) {
-  if (exitCode !== 0 && !shutdownController.signal.aborted) {
-    console.error(`[${command.name}] Failed with exit code ${exitCode}.`);
-    process.exitCode = 1;
-    shutdownController.abort();
+  if (exitCode === 0 || shutdownController.signal.aborted) {
+    return;
   }
+  // A process that fails prints its own error, unless a signal kills it.
+  if (typeof exitCode === 'string') {
+    console.error(`[${command.name}] Killed by ${exitCode}.`);
+  }
+  process.exitCode = 1;
+  shutdownController.abort();
 }
 
 async function waitForServer(url) {
