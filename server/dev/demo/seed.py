@@ -18,6 +18,7 @@ from leadout.plans.lifecycle import create_plan
 from leadout.plans.queries import list_workouts_between
 from leadout.plans.schemas.events import EventRequest
 from leadout.plans.schemas.plans import PlanRequest
+from leadout.training.dates import get_monday
 
 CLUB_RIDE = WeeklyRide(6, "Valley CC club ride", 180, 0.64, has_attack=True)
 PREMIUM_WEEKLY_RIDES = [
@@ -71,7 +72,7 @@ def seed_free_rider(services: Services, today: date) -> None:
 
 
 def seed_premium_rider(services: Services, today: date) -> None:
-    monday = today - timedelta(days=today.weekday())
+    monday = get_monday(today)
     plan_start = monday - timedelta(weeks=6)
     timeline = RiderTimeline(services, PREMIUM_RIDER.email, today - timedelta(weeks=53))
     timeline.update_profile(

@@ -4,6 +4,7 @@ from dataclasses import dataclass, field, replace
 from datetime import timedelta
 from random import Random
 
+from leadout.training.dates import get_monday, list_week_dates
 from leadout.training.fitness import compute_next_day
 from leadout.training.planner import (
     UnavailablePeriod,
@@ -18,7 +19,6 @@ from leadout.training.planner import (
     update_levels,
     validate_schedule,
 )
-from leadout.training.planner.dates import get_monday, list_week_dates
 from leadout.training.planner.draft import Draft
 from tests.support.planner_states import (
     draw_event_plan,

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, time
 from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -7,9 +7,8 @@ from sqlalchemy import ARRAY, BigInteger, CheckConstraint, ForeignKey, Identity,
 from sqlalchemy.orm import Mapped, mapped_column
 
 from leadout.core.database import Base, UserOwned, UuidPrimaryKey
+from leadout.training.dates import DAYS_PER_WEEK
 from leadout.training.thresholds import TargetMode, Thresholds, list_target_modes
-
-DAYS_PER_WEEK = 7
 
 
 class Tier(StrEnum):
@@ -92,6 +91,9 @@ class User(UuidPrimaryKey, Base):
 
     def get_local_date(self, instant: datetime) -> date:
         return instant.astimezone(ZoneInfo(self.time_zone)).date()
+
+    def get_local_midnight(self, day: date) -> datetime:
+        return datetime.combine(day, time.min, ZoneInfo(self.time_zone))
 
 
 class ThresholdEntry(UserOwned, Base):

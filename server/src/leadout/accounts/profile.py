@@ -2,13 +2,14 @@
 
 from datetime import date
 
-from leadout.accounts.models import DAYS_PER_WEEK, ThresholdKind, User
+from leadout.accounts.models import ThresholdKind, User
 from leadout.accounts.schemas import Availability, ProfileUpdate, UserResponse
 from leadout.accounts.sign_in import delete_codes
 from leadout.accounts.thresholds import record_threshold
 from leadout.accounts.users import delete_user
 from leadout.core.context import Context
 from leadout.core.errors import InvalidInputError
+from leadout.training.dates import DAYS_PER_WEEK
 from leadout.training.thresholds import TargetMode, list_target_modes
 from leadout.training.zones import compute_zone_ranges
 

@@ -6,8 +6,9 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, EmailStr, Field, field_validator
 
-from leadout.accounts.models import DAYS_PER_WEEK, Sex, ThresholdKind, Tier, Units
+from leadout.accounts.models import Sex, ThresholdKind, Tier, Units
 from leadout.core.schemas import ApiModel, InputDate, InputText
+from leadout.training.dates import DAYS_PER_WEEK
 from leadout.training.thresholds import TargetMode
 
 MAX_DAILY_MINUTES = 720

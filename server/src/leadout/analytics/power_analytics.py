@@ -19,7 +19,7 @@ from leadout.training.analytics.critical_power import MIDDLE_DURATION_S, estimat
 from leadout.training.analytics.durability import Durability, compute_durability
 from leadout.training.analytics.power_history import RECENT_DAYS, BestPowers
 from leadout.training.analytics.rider_profile import compute_rider_profile, list_missing_efforts
-from leadout.training.planner.dates import ONE_WEEK
+from leadout.training.dates import ONE_WEEK
 from leadout.training.power_curve import FATIGUING_WORK_KJ_PER_KG, get_curve_power
 
 YEAR_DAYS = 365

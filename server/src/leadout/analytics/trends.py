@@ -6,7 +6,7 @@ from leadout.analytics.schemas.trends import WeeklyTotals
 from leadout.core.context import Context
 from leadout.rides.models import Ride
 from leadout.rides.queries import list_rides_between
-from leadout.training.planner.dates import ONE_WEEK, get_monday
+from leadout.training.dates import ONE_WEEK, get_monday
 
 TREND_WEEK_COUNT = 12
 

@@ -1,7 +1,6 @@
 """The free tier's weekly message quota."""
 
-from datetime import date, datetime, time
-from zoneinfo import ZoneInfo
+from datetime import date, datetime
 
 from leadout.accounts.models import User
 from leadout.billing.limits import PremiumFeature, get_limits, require_premium
@@ -9,7 +8,7 @@ from leadout.coach.models import CoachThread
 from leadout.coach.schemas import MessageQuota
 from leadout.coach.thread import get_or_create_thread
 from leadout.core.context import Context
-from leadout.training.planner.dates import ONE_WEEK, get_monday
+from leadout.training.dates import ONE_WEEK, get_monday
 
 
 def get_message_quota(context: Context, user: User) -> MessageQuota:
@@ -45,8 +44,4 @@ def get_week_usage(context: Context, user: User) -> tuple[date, datetime, int]:
             return thread.quota_week, thread.quota_resets_at, thread.used_message_count
         # After a move west, the local date can still lie in the week that has ended.
         monday = max(monday, thread.quota_week + ONE_WEEK)
-    return monday, get_local_midnight(user, monday + ONE_WEEK), 0
-
-
-def get_local_midnight(user: User, day: date) -> datetime:
-    return datetime.combine(day, time(), ZoneInfo(user.time_zone))
+    return monday, user.get_local_midnight(monday + ONE_WEEK), 0

@@ -16,6 +16,7 @@ from leadout.plans.planner_state import convert_event, get_planned_loads, load_p
 from leadout.rides.daily_fitness import get_fitness_day
 from leadout.rides.models import Ride, RideSource
 from leadout.rides.queries import list_rides_between
+from leadout.training.dates import get_monday
 from leadout.training.fitness import FitnessDay, project_fitness
 from leadout.training.planner import (
     HISTORY_DAYS,
@@ -24,7 +25,6 @@ from leadout.training.planner import (
     ScheduledWorkout,
     WeekOutline,
 )
-from leadout.training.planner.dates import get_monday
 from leadout.training.planner.outline import outline_calendar
 
 

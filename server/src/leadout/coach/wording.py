@@ -4,11 +4,10 @@ from collections.abc import Iterable
 from datetime import date
 
 from leadout.accounts.models import Units
-from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.dates import DAYS_PER_WEEK, format_date
+from leadout.training.durations import SECONDS_PER_MINUTE, format_duration
 from leadout.training.planner import ScheduledWorkout
-from leadout.training.planner.dates import DAYS_PER_WEEK, format_date
 from leadout.training.thresholds import TargetMode
-from leadout.training.workouts import format_duration
 
 METRES_PER_MILE = 1609.344
 METRES_PER_FOOT = 0.3048

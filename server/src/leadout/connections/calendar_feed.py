@@ -17,9 +17,9 @@ from leadout.core.rate_limits import enforce_rate_limit
 from leadout.plans.models import Workout
 from leadout.plans.planner_state import load_calendar
 from leadout.plans.workouts import list_visible_workouts
+from leadout.training.dates import list_dates
+from leadout.training.durations import format_duration
 from leadout.training.planner import WorkoutStatus
-from leadout.training.planner.dates import list_dates
-from leadout.training.workouts import format_duration
 
 HISTORY_DURATION = timedelta(days=28)
 # A weekly club ride can repeat without end.

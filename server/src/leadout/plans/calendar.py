@@ -22,8 +22,8 @@ from leadout.plans.weeks import build_weeks
 from leadout.plans.workout_responses import build_workout_responses
 from leadout.plans.workouts import list_visible_workouts
 from leadout.rides.models import Ride
+from leadout.training.dates import ONE_WEEK, get_monday, list_dates, list_week_dates
 from leadout.training.planner import Calendar
-from leadout.training.planner.dates import ONE_WEEK, get_monday, list_dates, list_week_dates
 
 MAX_WEEK_COUNT = 60
 # How far outside a range its calendar reaches, for moved workouts and a goal that has just passed.

@@ -20,9 +20,9 @@ from leadout.plans.schemas.changes import (
 )
 from leadout.plans.schemas.workouts import WorkoutSummary
 from leadout.plans.workout_responses import build_profile
+from leadout.training.dates import get_monday
 from leadout.training.fitness import FitnessDay
 from leadout.training.planner import DiffAction, DiffItem, RaceDayEffect, ScheduledWorkout
-from leadout.training.planner.dates import get_monday
 
 # Profiles are most of a diff's size, and a new 52-week plan has hundreds of items.
 MAX_PROFILED_ITEM_COUNT = 20

@@ -1,15 +1,15 @@
 """Tracks which local days have been closed, for each rider who has had a plan."""
 
 from collections.abc import Sequence
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select, update
 
 from leadout.accounts.models import User
 from leadout.core.context import Context
 from leadout.plans.models import DayCursor
+from leadout.training.dates import ONE_DAY
 
 # A claimed rider whom the worker fails to process becomes due again after this time.
 CLAIM_TIMEOUT = timedelta(minutes=15)
@@ -25,7 +25,7 @@ def has_unclosed_day(context: Context, user: User) -> bool:
 def advance_day_cursor(context: Context, user: User) -> None:
     """Record that every day before today is closed, and make the rider due at local midnight."""
     today = user.get_local_date(context.now)
-    midnight = datetime.combine(today + timedelta(days=1), time.min, ZoneInfo(user.time_zone))
+    midnight = user.get_local_midnight(today + ONE_DAY)
     context.session.merge(DayCursor(user_id=user.id, open_date=today, due_at=midnight))
 
 

@@ -17,7 +17,7 @@ from leadout.plans.queries import list_active_plans
 from leadout.plans.schemas.calendar import Countdown, CountdownUnit, PlanOverview
 from leadout.plans.weeks import build_weeks
 from leadout.plans.workout_responses import build_workout_responses
-from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, ONE_WEEK, get_monday, list_dates
+from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY, ONE_WEEK, get_monday, list_dates
 from leadout.training.planner.days import TAPER_DAYS
 
 DETAILED_WEEK_COUNT = 3

@@ -8,6 +8,7 @@ from pydantic import TypeAdapter
 
 from leadout.plans.inputs import Inputs, capture_inputs, replace_inputs
 from leadout.plans.models import PlanChange
+from leadout.training.dates import get_monday
 from leadout.training.planner import (
     Calendar,
     Candidate,
@@ -21,7 +22,6 @@ from leadout.training.planner import (
     compute_race_day_effect,
     validate_schedule,
 )
-from leadout.training.planner.dates import get_monday
 from leadout.training.planner.validation import Rule
 from leadout.training.thresholds import list_target_modes
 

@@ -6,8 +6,8 @@ from leadout.plans.adjustments import is_key_used, submit_adjustment
 from leadout.plans.edits import ResizeRaceWeek
 from leadout.plans.events import list_events
 from leadout.plans.planner_state import load_planner_state
+from leadout.training.dates import ONE_WEEK
 from leadout.training.planner import EventKind, find_race_week_event, needs_race_week_cut
-from leadout.training.planner.dates import ONE_WEEK
 
 
 def size_race_week(context: Context, user: User, *, is_new_day: bool = False) -> None:

@@ -14,8 +14,8 @@ from leadout.plans.models import PENDING_STATUSES, ChangeKind, PlanChange, Worko
 from leadout.plans.patches import is_applicable, read_patch
 from leadout.plans.planner_state import load_planner_state
 from leadout.plans.queries import list_workouts_between
+from leadout.training.dates import ONE_DAY
 from leadout.training.planner import WorkoutStatus
-from leadout.training.planner.dates import ONE_DAY
 
 
 def mark_missed_workouts(context: Context, user: User) -> Sequence[UUID]:

@@ -25,8 +25,8 @@ from leadout.plans.ride_links import (
     unlink_ride,
 )
 from leadout.rides.models import Ride
+from leadout.training.dates import get_monday
 from leadout.training.planner import WorkoutStatus, match_ride
-from leadout.training.planner.dates import get_monday
 
 
 def adapt_to_ride(context: Context, user: User, ride: Ride, workout_id: UUID | None = None) -> None:

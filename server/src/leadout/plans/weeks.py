@@ -11,14 +11,8 @@ from leadout.plans.models import Workout
 from leadout.plans.planner_state import build_rider
 from leadout.plans.schemas.calendar import CalendarWeek
 from leadout.rides.models import Ride
+from leadout.training.dates import DAYS_PER_WEEK, ONE_WEEK, get_monday, list_dates, list_week_dates
 from leadout.training.planner import Calendar, Rider, WorkoutStatus, outline_weeks
-from leadout.training.planner.dates import (
-    DAYS_PER_WEEK,
-    ONE_WEEK,
-    get_monday,
-    list_dates,
-    list_week_dates,
-)
 from leadout.training.planner.outline import outline_calendar
 
 Weeks = dict[date, CalendarWeek]

@@ -6,8 +6,9 @@ The daily weight is 1 - exp(-1 / days), as in GoldenCheetah.
 import math
 from collections.abc import Mapping
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 
+from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY
 from leadout.training.thresholds import TargetMode
 
 FITNESS_WEIGHT = 1 - math.exp(-1 / 42)
@@ -29,7 +30,7 @@ class FitnessDay:
 def compute_next_day(previous: FitnessDay, load: float) -> FitnessDay:
     """Return the day after previous, given the Load ridden on it."""
     return FitnessDay(
-        date=previous.date + timedelta(days=1),
+        date=previous.date + ONE_DAY,
         fitness=previous.fitness + (load - previous.fitness) * FITNESS_WEIGHT,
         fatigue=previous.fatigue + (load - previous.fatigue) * FATIGUE_WEIGHT,
         form=previous.fitness - previous.fatigue,
@@ -43,7 +44,7 @@ def project_fitness(
     """Return each day after previous, through end_date. A missing date has Load 0."""
     days = []
     while previous.date < end_date:
-        load = load_by_date.get(previous.date + timedelta(days=1), 0.0)
+        load = load_by_date.get(previous.date + ONE_DAY, 0.0)
         previous = compute_next_day(previous, load)
         days.append(previous)
     return days
@@ -51,4 +52,4 @@ def project_fitness(
 
 def estimate_fitness(recent_weekly_hours: float, target_mode: TargetMode) -> float:
     """Return the Fitness that steady riding of recent_weekly_hours converges to."""
-    return recent_weekly_hours * LOAD_PER_HOUR[target_mode] / 7
+    return recent_weekly_hours * LOAD_PER_HOUR[target_mode] / DAYS_PER_WEEK

@@ -8,6 +8,7 @@ from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
+from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY, list_dates
 from leadout.training.fitness import (
     FATIGUE_WEIGHT,
     FITNESS_WEIGHT,
@@ -33,7 +34,7 @@ def advance_fitness(previous: FitnessDay, day: date, load: float = 0.0) -> Fitne
     """Return day, a date after previous, with load ridden on it and none in between."""
     rest_day_count = (day - previous.date).days - 1
     day_before = FitnessDay(
-        date=day - timedelta(days=1),
+        date=day - ONE_DAY,
         fitness=previous.fitness * (1 - FITNESS_WEIGHT) ** rest_day_count,
         fatigue=previous.fatigue * (1 - FATIGUE_WEIGHT) ** rest_day_count,
     )
@@ -43,7 +44,7 @@ def advance_fitness(previous: FitnessDay, day: date, load: float = 0.0) -> Fitne
 def is_seed_covered(seed: Seed, ride_dates: Iterable[date]) -> bool:
     """Return whether ride_dates cover enough of the weeks before seed to replace it."""
     week_indexes = {
-        ((seed.date - ride_date).days - 1) // 7
+        ((seed.date - ride_date).days - 1) // DAYS_PER_WEEK
         for ride_date in ride_dates
         if seed.date - SEED_LOOKBACK <= ride_date < seed.date
     }
@@ -73,8 +74,7 @@ def expand_checkpoints(
     """Return each day from start_date through end_date. previous is the last checkpoint before."""
     checkpoint_by_date = {checkpoint.date: checkpoint for checkpoint in checkpoints}
     days = []
-    for offset in range((end_date - start_date).days + 1):
-        day = start_date + timedelta(days=offset)
+    for day in list_dates(start_date, end_date):
         previous = checkpoint_by_date.get(day) or advance_fitness(previous, day)
         days.append(previous)
     return days

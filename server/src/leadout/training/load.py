@@ -6,8 +6,8 @@ The power formulas follow Allen and Coggan, Training and Racing with a Power Met
 import numpy as np
 from numpy.typing import NDArray
 
-SECONDS_PER_MINUTE = 60
-SECONDS_PER_HOUR = 3600
+from leadout.training.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
+
 WEIGHTED_POWER_WINDOW_S = 30
 RPE_LOAD_FACTOR = 0.55
 

@@ -5,13 +5,10 @@ import numpy as np
 import pytest
 from pytest import approx
 
+from leadout.training.durations import format_duration
 from leadout.training.load import compute_power_load, compute_rpe_load, compute_weighted_power
 from leadout.training.thresholds import TargetMode
-from leadout.training.workouts import (
-    Prescription,
-    build_workout,
-    format_duration,
-)
+from leadout.training.workouts import Prescription, build_workout
 from leadout.training.workouts.variants import ease_prescription
 
 VO2_5_BY_4 = build_workout(Prescription("vo2", 7, 3600))

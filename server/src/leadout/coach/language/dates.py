@@ -8,7 +8,7 @@ from datetime import date, timedelta
 
 from leadout.coach.language.durations import COUNT, parse_day_count
 from leadout.coach.language.lexicon import build_concept_pattern
-from leadout.training.planner.dates import ONE_WEEK, get_monday, list_dates
+from leadout.training.dates import ONE_WEEK, get_monday, list_dates
 
 WEEKDAY_NAMES = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 MONTH_PREFIXES = [

@@ -8,7 +8,7 @@ from leadout.coach.language.dates import DateMention, find_date_mentions
 from leadout.coach.language.durations import DAY_COUNT, parse_day_count
 from leadout.coach.language.lexicon import build_concept_pattern
 from leadout.coach.language.periods import drop_enclosing_weeks
-from leadout.training.planner.dates import ONE_WEEK
+from leadout.training.dates import ONE_WEEK
 
 WORKOUT = build_concept_pattern("workout", "workout_type")
 OBSTACLE = build_concept_pattern("unable", "not", "travel")

@@ -16,7 +16,7 @@ from leadout.coach.language.requests import (
     Reduction,
     Request,
 )
-from leadout.training.planner.dates import ONE_WEEK
+from leadout.training.dates import ONE_WEEK
 
 DEFAULT_SHORTER_FRACTION = 2 / 3
 PAST_INTENTS = {Intent.ASK_RIDE, Intent.ASK_VOLUME, Intent.RIDE_REPORT, Intent.MISSED_REPORT}

@@ -11,7 +11,7 @@ from leadout.coach.language.requests import Intent, Reduction, Request
 from leadout.coach.language_model.client import FunctionCall
 from leadout.coach.memory import MAX_FACT_LENGTH
 from leadout.core.schemas import InputDate, InputText
-from leadout.training.planner.dates import list_week_dates
+from leadout.training.dates import list_week_dates
 
 ShortText = Annotated[InputText, Field(min_length=1, max_length=MAX_FACT_LENGTH)]
 DayCount = Annotated[int, Field(ge=1, le=MAX_PERIOD_DAYS)]

@@ -10,8 +10,8 @@ from leadout.coach.tools.options import LIGHTER_WEEK_OPTION, list_edit_options
 from leadout.coach.tools.schedule import format_next_up, format_totals
 from leadout.coach.tools.workouts import describe_day_without_workout
 from leadout.coach.wording import format_signed, format_workout_name, join_list, join_sentences
+from leadout.training.dates import list_week_dates
 from leadout.training.planner import ScheduledWorkout
-from leadout.training.planner.dates import list_week_dates
 
 GENERAL_QUESTION_WORDS = {"off", "break", "lose", "missing", "skipping", "workouts", "sessions"}
 

@@ -9,13 +9,13 @@ from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.options import ask_which_workout, target_workout
 from leadout.coach.wording import format_day, format_workout_name, join_sentences
 from leadout.plans.edits import MoveWorkout
+from leadout.training.dates import list_dates
 from leadout.training.planner import (
     ScheduledWorkout,
     WorkoutStatus,
     move_workout,
     validate_schedule,
 )
-from leadout.training.planner.dates import list_dates
 
 SEARCH_RADIUS = timedelta(days=3)
 MAX_ALTERNATIVE_COUNT = 2

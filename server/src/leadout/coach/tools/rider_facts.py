@@ -23,7 +23,7 @@ from leadout.coach.wording import (
     format_workout_name,
     format_workout_size,
 )
-from leadout.training.load import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
 from leadout.training.route.pacing import get_sustainable_intensity
 
 # Grams of carbohydrate an hour, for a ride longer than the hours (Jeukendrup 2014).

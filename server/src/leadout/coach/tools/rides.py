@@ -23,8 +23,8 @@ from leadout.coach.wording import (
 from leadout.rides.models import Ride
 from leadout.rides.personal_bests import list_current_bests
 from leadout.rides.queries import get_ride
-from leadout.training.planner.dates import ONE_DAY, format_date, get_monday
-from leadout.training.workouts import format_duration
+from leadout.training.dates import ONE_DAY, format_date, get_monday
+from leadout.training.durations import format_duration
 
 REACTIONS_BY_CONCEPT = {
     "good": "Well ridden! Refuel now, and keep your next easy day easy.",

@@ -17,9 +17,9 @@ from leadout.coach.wording import (
     join_list,
     join_sentences,
 )
-from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.dates import DAYS_PER_WEEK, format_date, list_week_dates
+from leadout.training.durations import SECONDS_PER_MINUTE
 from leadout.training.planner import EventKind, Phase, ScheduledWorkout
-from leadout.training.planner.dates import DAYS_PER_WEEK, format_date, list_week_dates
 from leadout.training.planner.days import TAPER_DAYS
 
 MAX_LISTED_EVENT_COUNT = 3

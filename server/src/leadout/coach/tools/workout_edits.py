@@ -15,7 +15,7 @@ from leadout.coach.wording import (
     join_sentences,
 )
 from leadout.plans.edits import EaseWorkout, ShortenWorkout, SkipWorkout
-from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_MINUTE
 from leadout.training.planner import ScheduledWorkout
 from leadout.training.workouts import MIN_DURATION_S
 

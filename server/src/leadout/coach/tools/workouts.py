@@ -22,7 +22,7 @@ from leadout.coach.wording import (
     join_sentences,
 )
 from leadout.plans.workout_responses import resolve_targets
-from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_MINUTE
 from leadout.training.planner import ScheduledWorkout
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts.steps import StepRole

@@ -7,7 +7,6 @@ from sqlalchemy import func, select
 from leadout.accounts.models import User
 from leadout.billing.limits import get_limits
 from leadout.coach.models import VoiceCall
-from leadout.coach.quota import get_local_midnight
 from leadout.coach.schemas import VoiceAllowance
 from leadout.core.context import Context
 
@@ -61,7 +60,7 @@ def get_current_month(
         if context.now < latest.month_ends_at:
             return latest.month, latest.month_ends_at
         first_date = max(first_date, get_next_month(date.fromisoformat(f"{latest.month}-01")))
-    return f"{first_date:%Y-%m}", get_local_midnight(user, get_next_month(first_date))
+    return f"{first_date:%Y-%m}", user.get_local_midnight(get_next_month(first_date))
 
 
 def get_next_month(first_date: date) -> date:

@@ -10,7 +10,7 @@ from leadout.coach.thread import find_current_change, list_messages
 from leadout.coach.wording import format_count
 from leadout.core.context import Context
 from leadout.plans.models import ChangeState, PlanChange
-from leadout.training.workouts import format_duration
+from leadout.training.durations import format_duration
 
 SENTENCE_END = re.compile(r"(?<=[.!?]) ")
 SUMMARY_SENTENCE_COUNT = 2

@@ -6,6 +6,7 @@ from typing import Literal
 
 from leadout.plans.edits.base import BaseEdit, require_lead_time
 from leadout.plans.models import ChangeKind
+from leadout.training.dates import format_date
 from leadout.training.planner import (
     HISTORY_DAYS,
     Candidate,
@@ -15,7 +16,6 @@ from leadout.training.planner import (
     UnavailableReason,
     replan,
 )
-from leadout.training.planner.dates import format_date
 
 MAX_PERIOD_COUNT = 50
 MAX_PERIOD_DAYS = 366

@@ -13,7 +13,7 @@ from leadout.plans.edits.plan_dates import (
     sequence_event_plans,
 )
 from leadout.plans.models import ChangeKind
-from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_MINUTE, format_duration
 from leadout.training.planner import (
     Candidate,
     Event,
@@ -23,7 +23,7 @@ from leadout.training.planner import (
     compute_plan_end,
     replan,
 )
-from leadout.training.workouts import MIN_DURATION_S, format_duration
+from leadout.training.workouts import MIN_DURATION_S
 
 
 @dataclass(frozen=True)

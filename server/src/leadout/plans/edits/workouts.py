@@ -8,8 +8,8 @@ from uuid import UUID
 from leadout.plans.edits.base import BaseEdit
 from leadout.plans.models import ChangeKind
 from leadout.training import planner
+from leadout.training.dates import format_date
 from leadout.training.planner import Candidate, PlannerState, PlanningError
-from leadout.training.planner.dates import format_date
 from leadout.training.workouts import Prescription
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from leadout.core.schemas import ApiModel, InputDate, InputText
-from leadout.training.load import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
 from leadout.training.planner import ClubEffort, Discipline, EventKind, Priority
 
 MIN_EVENT_DURATION_S = 5 * SECONDS_PER_MINUTE

@@ -6,7 +6,7 @@ from pydantic import Field
 from leadout.accounts.schemas import MAX_DAILY_MINUTES
 from leadout.core.schemas import ApiModel, InputDate, InputText
 from leadout.plans.models import DeviceSyncState
-from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_MINUTE
 from leadout.training.planner import WorkoutStatus
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import StepRole, ThresholdTestKind, WorkoutType

@@ -3,7 +3,7 @@
 from dataclasses import replace
 from datetime import date
 
-from leadout.training.planner.dates import ONE_WEEK, list_dates
+from leadout.training.dates import ONE_WEEK, list_dates
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.ramp import limit_ramp
 from leadout.training.workouts import HARD_TYPES, build_workout

@@ -3,8 +3,8 @@
 from dataclasses import replace
 from datetime import date
 
+from leadout.training.dates import ONE_DAY, list_week_dates
 from leadout.training.planner.calendar import UnavailableReason
-from leadout.training.planner.dates import ONE_DAY, list_week_dates
 from leadout.training.planner.days import MIN_RIDE_S, Day
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.events import Event

@@ -5,12 +5,11 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from leadout.training.load import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE, format_duration
 from leadout.training.planner.calendar import Calendar, UnavailablePeriod, UnavailableReason
 from leadout.training.planner.events import Event, Priority
 from leadout.training.planner.state import Rider
 from leadout.training.thresholds import TargetMode
-from leadout.training.workouts import format_duration
 from leadout.training.workouts.variants import DURATION_STEP_S
 
 MASTERS_AGE = 55

@@ -6,8 +6,8 @@ from dataclasses import dataclass, replace
 from datetime import date
 from uuid import UUID, uuid4
 
+from leadout.training.dates import ONE_DAY, list_dates, list_week_dates
 from leadout.training.fitness import FitnessDay, project_fitness
-from leadout.training.planner.dates import ONE_DAY, list_dates, list_week_dates
 from leadout.training.planner.days import Day, resolve_day
 from leadout.training.planner.state import PlannerState, ScheduledWorkout, WorkoutStatus
 from leadout.training.workouts import Prescription, build_workout

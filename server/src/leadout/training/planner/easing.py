@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from leadout.training.planner.dates import get_monday, list_dates, list_week_dates
+from leadout.training.dates import get_monday, list_dates, list_week_dates
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.state import (
     PlannerState,

@@ -4,15 +4,10 @@ from dataclasses import replace
 from datetime import date
 from uuid import UUID
 
-from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_MINUTE, format_duration
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.state import PlannerState, ScheduledWorkout, WorkoutStatus
-from leadout.training.workouts import (
-    MIN_DURATION_S,
-    Prescription,
-    format_duration,
-    get_min_duration,
-)
+from leadout.training.workouts import MIN_DURATION_S, Prescription, get_min_duration
 from leadout.training.workouts.library import list_structure_keys
 from leadout.training.workouts.strength import CIRCUITS
 from leadout.training.workouts.variants import (

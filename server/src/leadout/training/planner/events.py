@@ -7,7 +7,7 @@ from uuid import UUID
 
 import numpy as np
 
-from leadout.training.load import SECONDS_PER_HOUR
+from leadout.training.durations import SECONDS_PER_HOUR
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts.ride_effort import RideEffort
 

@@ -2,8 +2,8 @@
 
 from datetime import date
 
+from leadout.training.dates import ONE_DAY, list_dates
 from leadout.training.fitness import FitnessDay
-from leadout.training.planner.dates import ONE_DAY, list_dates
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.events import Event
 from leadout.training.planner.state import PlannerState

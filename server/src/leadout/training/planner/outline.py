@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 
+from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY, ONE_WEEK, get_monday
 from leadout.training.planner.calendar import Calendar, Plan
-from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, ONE_WEEK, get_monday
 from leadout.training.planner.days import MASTERS_AGE, TAPER_DAYS, TRANSITION_DAYS
 from leadout.training.planner.events import (
     DEFAULT_DURATION_S,

@@ -4,7 +4,7 @@ from dataclasses import replace
 from enum import StrEnum
 from uuid import UUID
 
-from leadout.training.planner.dates import get_monday
+from leadout.training.dates import get_monday
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.outline import list_recovery_mondays
 from leadout.training.planner.state import PlannerState, Rider, RideSummary, ScheduledWorkout

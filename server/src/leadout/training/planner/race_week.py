@@ -1,6 +1,6 @@
 """Sizes race week to the Form that the rider really has when it arrives."""
 
-from leadout.training.planner.dates import DAYS_PER_WEEK, list_dates
+from leadout.training.dates import DAYS_PER_WEEK, list_dates
 from leadout.training.planner.days import find_upcoming_event
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.events import Event, Priority

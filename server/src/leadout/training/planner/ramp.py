@@ -2,8 +2,8 @@
 
 from datetime import date
 
+from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY, ONE_WEEK, list_dates
 from leadout.training.fitness import FitnessDay
-from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, ONE_WEEK, list_dates
 from leadout.training.planner.days import MIN_RIDE_S
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.state import ScheduledWorkout

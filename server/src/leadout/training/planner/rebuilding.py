@@ -3,7 +3,7 @@
 from dataclasses import replace
 from datetime import date
 
-from leadout.training.planner.dates import list_week_dates
+from leadout.training.dates import list_week_dates
 from leadout.training.planner.days import MIN_RIDE_S, Day
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.generation.season import generate_season

@@ -4,13 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from enum import IntEnum
 
-from leadout.training.planner.dates import (
-    ONE_DAY,
-    ONE_WEEK,
-    get_monday,
-    list_dates,
-    list_week_dates,
-)
+from leadout.training.dates import ONE_DAY, ONE_WEEK, get_monday, list_dates, list_week_dates
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.generation.layout import MIN_LONG_RIDE_S
 from leadout.training.planner.outline import list_recovery_mondays

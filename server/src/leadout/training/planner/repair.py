@@ -3,8 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from leadout.training.dates import ONE_DAY, ONE_WEEK, list_dates
 from leadout.training.planner.breaks import MIN_BREAK_DAYS, resume_after_break
-from leadout.training.planner.dates import ONE_DAY, ONE_WEEK, list_dates
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.relocation import (
     Importance,

@@ -5,10 +5,10 @@ from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
 
-from leadout.training.planner.dates import ONE_DAY, ONE_WEEK, format_date, get_monday, list_dates
+from leadout.training.dates import ONE_DAY, ONE_WEEK, format_date, get_monday, list_dates
+from leadout.training.durations import format_duration
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.state import PlannerState, ScheduledWorkout, WorkoutStatus
-from leadout.training.workouts import format_duration
 
 
 class Rule(StrEnum):

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from leadout.training.load import SECONDS_PER_HOUR
+from leadout.training.durations import SECONDS_PER_HOUR
 
 # Each rate applies to events longer than its hours.
 CARBOHYDRATE_G_PER_HOUR_BY_HOURS = {3: 90, 2: 60, 1: 30, 0: 0}

@@ -6,7 +6,8 @@ from dataclasses import dataclass
 import numpy as np
 
 from leadout.training.analytics.w_prime_balance import compute_balances
-from leadout.training.load import SECONDS_PER_HOUR, compute_intensity, compute_weighted_power
+from leadout.training.durations import SECONDS_PER_HOUR
+from leadout.training.load import compute_intensity, compute_weighted_power
 from leadout.training.planner.events import RACE_HOURS, RACE_INTENSITIES
 from leadout.training.ride_streams import Series
 from leadout.training.route.climbs import Climb

@@ -1,6 +1,5 @@
 """The workout library. build_workout turns a Prescription into steps, targets and Load."""
 
-from leadout.training.workouts.durations import format_duration
 from leadout.training.workouts.groups import StepGroup
 from leadout.training.workouts.steps import Step, StepRole, Target
 from leadout.training.workouts.strength import Exercise
@@ -38,6 +37,5 @@ __all__ = [
     "WorkoutType",
     "build_workout",
     "estimate_ftp",
-    "format_duration",
     "get_min_duration",
 ]

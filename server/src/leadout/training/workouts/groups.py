@@ -4,8 +4,8 @@ from collections import defaultdict
 from collections.abc import Hashable, Sequence
 from dataclasses import dataclass
 
+from leadout.training.durations import format_duration
 from leadout.training.thresholds import TargetMode
-from leadout.training.workouts.durations import format_duration
 from leadout.training.workouts.steps import Step, StepRole, Target, sum_durations
 
 

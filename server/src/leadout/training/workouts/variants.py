@@ -3,7 +3,7 @@
 from dataclasses import replace
 from itertools import pairwise
 
-from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_MINUTE
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts.library import LONG_RIDE_KEYS
 from leadout.training.workouts.structure import MIN_DURATION_S, MIN_LEVEL, Prescription, WorkoutType

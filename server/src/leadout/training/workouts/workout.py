@@ -5,7 +5,8 @@ from functools import cache, cached_property, lru_cache
 
 import numpy as np
 
-from leadout.training.load import SECONDS_PER_MINUTE, compute_weighted_power
+from leadout.training.durations import SECONDS_PER_MINUTE
+from leadout.training.load import compute_weighted_power
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts.groups import StepGroup, group_steps
 from leadout.training.workouts.intervals import (

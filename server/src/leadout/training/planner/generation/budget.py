@@ -4,9 +4,9 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from leadout.training.dates import DAYS_PER_WEEK, ONE_WEEK
+from leadout.training.durations import SECONDS_PER_HOUR
 from leadout.training.fitness import FITNESS_WEIGHT
-from leadout.training.load import SECONDS_PER_HOUR
-from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_WEEK
 from leadout.training.planner.outline import WeekOutline
 from leadout.training.planner.state import PlannerState, Rider
 

@@ -9,9 +9,9 @@ from dataclasses import dataclass
 from datetime import date
 from itertools import combinations
 
+from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY, list_week_dates
+from leadout.training.durations import SECONDS_PER_HOUR
 from leadout.training.fitness import LOAD_PER_HOUR
-from leadout.training.load import SECONDS_PER_HOUR
-from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, list_week_dates
 from leadout.training.planner.days import MIN_RIDE_S
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.generation.budget import Budget

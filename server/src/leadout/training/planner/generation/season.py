@@ -6,10 +6,7 @@ from statistics import mean
 
 import numpy as np
 
-from leadout.training.fitness import LOAD_PER_HOUR
-from leadout.training.load import SECONDS_PER_HOUR
-from leadout.training.planner.calendar import Plan
-from leadout.training.planner.dates import (
+from leadout.training.dates import (
     DAYS_PER_WEEK,
     ONE_DAY,
     ONE_WEEK,
@@ -17,6 +14,9 @@ from leadout.training.planner.dates import (
     list_dates,
     list_week_dates,
 )
+from leadout.training.durations import SECONDS_PER_HOUR
+from leadout.training.fitness import LOAD_PER_HOUR
+from leadout.training.planner.calendar import Plan
 from leadout.training.planner.days import MIN_RIDE_S, TAPER_DAYS, find_upcoming_event
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.events import Priority

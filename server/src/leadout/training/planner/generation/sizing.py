@@ -7,7 +7,7 @@ from datetime import date
 
 import numpy as np
 
-from leadout.training.load import SECONDS_PER_MINUTE
+from leadout.training.durations import SECONDS_PER_MINUTE
 from leadout.training.planner.generation.budget import Budget
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import MIN_LEVEL, Prescription, build_workout, get_min_duration

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, get_monday, list_week_dates
+from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY, get_monday, list_week_dates
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.events import Priority
 from leadout.training.planner.generation.layout import WeekLayout

@@ -5,7 +5,7 @@ from datetime import date
 
 import numpy as np
 
-from leadout.training.planner.dates import ONE_DAY, ONE_WEEK, get_monday, list_dates
+from leadout.training.dates import ONE_DAY, ONE_WEEK, get_monday, list_dates
 from leadout.training.planner.days import TAPER_DAYS
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.events import Event

@@ -3,7 +3,7 @@
 from dataclasses import replace
 from datetime import date
 
-from leadout.training.planner.dates import DAYS_PER_WEEK, ONE_DAY, list_week_dates
+from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY, list_week_dates
 from leadout.training.planner.days import MIN_RIDE_S
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.generation.budget import Budget

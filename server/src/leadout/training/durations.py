@@ -1,7 +1,7 @@
-"""Durations as riders read them."""
+"""Units of time, and durations as riders read them."""
 
-from leadout.training.load import SECONDS_PER_MINUTE
-
+SECONDS_PER_MINUTE = 60
+SECONDS_PER_HOUR = 3600
 MAX_SECONDS_SHOWN = 90
 
 
