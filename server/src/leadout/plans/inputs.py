@@ -52,12 +52,12 @@ def capture_inputs(state: PlannerState) -> Inputs:
 
 
 def replace_inputs(state: PlannerState, removed: Inputs, added: Inputs) -> PlannerState:
-    kept = capture_inputs(state) - removed
+    retained = capture_inputs(state) - removed
     calendar = Calendar(
         plans=state.calendar.plans if added.plans is None else tuple(added.plans),
-        events=tuple({event.id: event for event in (*kept.events, *added.events)}.values()),
-        overrides=dict(kept.overrides) | dict(added.overrides),
-        unavailable_periods=tuple(kept.periods | added.periods),
+        events=tuple({event.id: event for event in (*retained.events, *added.events)}.values()),
+        overrides=dict(retained.overrides) | dict(added.overrides),
+        unavailable_periods=tuple(retained.periods | added.periods),
     )
     rider = replace(state.rider, **vars(added.preferences)) if added.preferences else state.rider
     return replace(state, rider=rider, calendar=calendar)

@@ -122,10 +122,11 @@ def is_applicable(patch: Patch, state: PlannerState) -> bool:
         return False
     result = _apply_patch(patch, state)
     before, after = capture_inputs(state), capture_inputs(result)
+    conflict_dates = {violation.date for violation in patch.violations}
     return (
         (before - after, after - before) == (patch.removed, patch.added)
         and not _has_orphaned_workout(result)
-        and _list_newly_blocked_dates(state, result) <= {found.date for found in patch.violations}
+        and _list_newly_blocked_dates(state, result) <= conflict_dates
         and set(_list_violations(state, result)) <= set(patch.violations)
     )
 

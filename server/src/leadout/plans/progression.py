@@ -14,17 +14,17 @@ from leadout.training.planner import assess_outcome
 def adjust_progression(context: Context, user: User, ride: Ride) -> None:
     """Adjust once for the outcome of ride, in place of the adjustment for an earlier outcome."""
     if ride.workout_id is None:
-        _revert_adjustments(context, user, ride, kept_key=None)
+        _revert_adjustments(context, user, ride, retained_key=None)
         return
     workout = convert_workout(context.session.get_one(Workout, ride.workout_id))
     key = f"progression:{ride.id}:{workout.id}:{assess_outcome(workout, convert_ride(ride))}"
-    _revert_adjustments(context, user, ride, kept_key=key)
+    _revert_adjustments(context, user, ride, retained_key=key)
     if workout.is_hard:
         edit = AdjustProgression(workout.id)
         submit_adjustment(context, user, edit, trigger_ids=[ride.id], deduplication_key=key)
 
 
-def _revert_adjustments(context: Context, user: User, ride: Ride, kept_key: str | None) -> None:
+def _revert_adjustments(context: Context, user: User, ride: Ride, retained_key: str | None) -> None:
     changes = list_recent_changes(
         context,
         user,
@@ -32,6 +32,6 @@ def _revert_adjustments(context: Context, user: User, ride: Ride, kept_key: str 
         PlanChange.trigger_ids.contains([ride.id]),
     )
     for change in changes:
-        if change.deduplication_key != kept_key and revert_plan_change(context, user, change):
+        if change.deduplication_key != retained_key and revert_plan_change(context, user, change):
             # Another rating can bring the same outcome back.
             change.deduplication_key = None

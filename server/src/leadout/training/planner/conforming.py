@@ -63,7 +63,7 @@ def resolve_hard_days(previous: Draft, draft: Draft) -> None:
 def _is_tighter(old: Day, new: Day) -> bool:
     """A day with no availability can hold a workout that the rider moved there."""
     is_newly_blocked = bool(new.period or new.events) and not (old.period or old.events)
-    is_easier = new.easy is not None and (old.easy is None or new.easy.share < old.easy.share)
+    is_easier = new.easy is not None and (old.easy is None or new.easy.fraction < old.easy.fraction)
     return new.available_s < old.available_s or is_newly_blocked or is_easier
 
 

@@ -21,9 +21,9 @@ POWER_LOAD_PER_EASY_DAY = 150
 MIN_RETURN_DAYS = 3
 MAX_RETURN_DAYS = 14
 AWAY_DAYS_PER_RETURN_DAY = 3
-EASY_DAY_SHARE = 0.6
-FIRST_RETURN_SHARE = 0.5
-LAST_RETURN_SHARE = 0.9
+EASY_DAY_FRACTION = 0.6
+FIRST_RETURN_FRACTION = 0.5
+LAST_RETURN_FRACTION = 0.9
 MIN_RIDE_S = 900
 MIN_TYPICAL_RIDE_S = 3000
 MAX_TYPICAL_RIDE_S = 7200
@@ -31,9 +31,9 @@ MAX_TYPICAL_RIDE_S = 7200
 
 @dataclass(frozen=True)
 class EasyDay:
-    """A day without hard work. share scales the rider's typical ride."""
+    """A day without hard work. fraction scales the rider's typical ride."""
 
-    share: float
+    fraction: float
     reason: str
     event: Event | None = None
 
@@ -98,13 +98,13 @@ def resolve_day(rider: Rider, calendar: Calendar, day: date) -> Day:
     minutes = 0 if period or events else calendar.overrides.get(day, usual_minutes)
     available_s = minutes * SECONDS_PER_MINUTE
     easy_days = [*_list_event_easy_days(rider, calendar, day), *_list_return_days(calendar, day)]
-    easy = min(easy_days, key=lambda easy_day: easy_day.share, default=None)
+    easy = min(easy_days, key=lambda easy_day: easy_day.fraction, default=None)
     return Day(
         date=day,
         plan_id=plan.id if plan else None,
         usual_s=usual_minutes * SECONDS_PER_MINUTE,
         available_s=available_s,
-        max_ride_s=_compute_easy_limit(rider, available_s, easy.share) if easy else available_s,
+        max_ride_s=_compute_easy_limit(rider, available_s, easy.fraction) if easy else available_s,
         events=events,
         period=period,
         easy=easy,
@@ -131,9 +131,9 @@ def _list_event_easy_days(rider: Rider, calendar: Calendar, day: date) -> Iterat
         if abs(days_after) > TRANSITION_DAYS:
             continue
         if 0 < -days_after <= _count_easy_days_before(rider, event):
-            yield EasyDay(EASY_DAY_SHARE, f"Keeps you fresh for {event.name}.", event)
+            yield EasyDay(EASY_DAY_FRACTION, f"Keeps you fresh for {event.name}.", event)
         elif 0 < days_after <= _count_easy_days_after(event):
-            yield EasyDay(EASY_DAY_SHARE, f"Lets you recover from {event.name}.", event)
+            yield EasyDay(EASY_DAY_FRACTION, f"Lets you recover from {event.name}.", event)
 
 
 def _count_easy_days_before(rider: Rider, event: Event) -> int:
@@ -156,11 +156,12 @@ def _list_return_days(calendar: Calendar, day: date) -> Iterator[EasyDay]:
         day_count = _count_return_days(period)
         index = (day - period.end_date).days - 1
         if 0 <= index < day_count:
-            share = (
-                FIRST_RETURN_SHARE + (LAST_RETURN_SHARE - FIRST_RETURN_SHARE) * index / day_count
+            fraction = (
+                FIRST_RETURN_FRACTION
+                + (LAST_RETURN_FRACTION - FIRST_RETURN_FRACTION) * index / day_count
             )
             days_off = "1 day" if period.day_count == 1 else f"{period.day_count} days"
-            yield EasyDay(share, f"Eases you back in after {days_off} off.")
+            yield EasyDay(fraction, f"Eases you back in after {days_off} off.")
 
 
 def _count_return_days(period: UnavailablePeriod) -> int:
@@ -171,9 +172,9 @@ def _count_return_days(period: UnavailablePeriod) -> int:
     return min(max(period.day_count // days_per_return_day, MIN_RETURN_DAYS), MAX_RETURN_DAYS)
 
 
-def _compute_easy_limit(rider: Rider, available_s: int, share: float) -> int:
+def _compute_easy_limit(rider: Rider, available_s: int, fraction: float) -> int:
     ride_count = max(sum(minutes > 0 for minutes in rider.weekly_minutes), 1)
     recent_ride_s = rider.recent_weekly_hours * SECONDS_PER_HOUR / ride_count
     typical_s = min(max(recent_ride_s, MIN_TYPICAL_RIDE_S), MAX_TYPICAL_RIDE_S, available_s)
-    limit_s = round(typical_s * share / DURATION_STEP_S) * DURATION_STEP_S
+    limit_s = round(typical_s * fraction / DURATION_STEP_S) * DURATION_STEP_S
     return min(max(limit_s, MIN_RIDE_S), available_s)

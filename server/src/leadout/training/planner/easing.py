@@ -14,7 +14,7 @@ from leadout.training.thresholds import TargetMode
 from leadout.training.workouts.variants import ease_prescription, scale_prescription
 
 AUTO_EASE_LOAD_RATIO = 1.15
-LIGHTER_WEEK_DURATION_SHARE = 0.75
+LIGHTER_WEEK_DURATION_FRACTION = 0.75
 
 
 def auto_ease_week(state: PlannerState) -> Candidate:
@@ -49,7 +49,7 @@ def lighten_week(state: PlannerState, week_date: date) -> Candidate:
             if workout.is_hard
             else None
         )
-        lighter = scale_prescription(eased or workout.prescription, LIGHTER_WEEK_DURATION_SHARE)
+        lighter = scale_prescription(eased or workout.prescription, LIGHTER_WEEK_DURATION_FRACTION)
         draft.pin(workout, lighter, "You asked for a lighter week.")
     return draft.to_candidate()
 

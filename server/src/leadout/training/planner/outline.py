@@ -20,8 +20,8 @@ ROLLING_WEEK_COUNT = 16
 BLOCK_WEEK_COUNT = 4
 MASTERS_BLOCK_WEEK_COUNT = 3
 BLOCKS_PER_TEST = 2
-BUILD_SHARE = 0.4
-PEAK_SHARE = 0.2
+BUILD_FRACTION = 0.4
+PEAK_FRACTION = 0.2
 MAX_BUILD_WEEKS = 16
 MAX_PEAK_WEEKS = 6
 MIN_WEEKS_WITH_BASE = 5
@@ -142,8 +142,8 @@ def _list_event_phases(plan: Plan, goal: Event, week_count: int) -> list[Phase]:
     if training_count < MIN_WEEKS_WITH_BASE:
         phases = [Phase.BUILD] * training_count
     else:
-        peak_count = min(round(training_count * PEAK_SHARE), MAX_PEAK_WEEKS)
-        build_count = min(round(training_count * BUILD_SHARE), MAX_BUILD_WEEKS)
+        peak_count = min(round(training_count * PEAK_FRACTION), MAX_PEAK_WEEKS)
+        build_count = min(round(training_count * BUILD_FRACTION), MAX_BUILD_WEEKS)
         base_count = training_count - build_count - peak_count
         phases = [Phase.BASE] * base_count + [Phase.BUILD] * build_count + [Phase.PEAK] * peak_count
     phases += [Phase.TAPER] * (_get_week_index(plan, goal.date) + 1 - training_count)

@@ -11,7 +11,7 @@ from leadout.training.planner.state import PlannerState, Rider, RideSummary, Sch
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import MAX_LEVEL, MIN_LEVEL, TYPE_NAMES, build_workout
 
-MIN_COMPLETED_SHARE = 0.8
+MIN_COMPLETED_FRACTION = 0.8
 HIGH_RPE_EXCESS = 2
 # Each outcome adjusts only the next workouts of its type. Later outcomes adjust the rest.
 ADJUSTED_WORKOUT_COUNT = 2
@@ -29,7 +29,7 @@ def assess_outcome(workout: ScheduledWorkout, ride: RideSummary) -> Outcome:
         actual, planned = ride.load, workout.content.get_load(ride.load_source)
     else:
         actual, planned = ride.duration_s, workout.duration_s
-    if actual < planned * MIN_COMPLETED_SHARE:
+    if actual < planned * MIN_COMPLETED_FRACTION:
         return Outcome.FAILED
     if ride.rpe is not None and ride.rpe >= workout.content.expected_rpe + HIGH_RPE_EXCESS:
         return Outcome.STRUGGLED

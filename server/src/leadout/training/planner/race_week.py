@@ -5,12 +5,12 @@ from leadout.training.planner.days import find_upcoming_event
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.events import Event, Priority
 from leadout.training.planner.forecast import project_race_morning
-from leadout.training.planner.generation.taper_solver import MAX_FORM, MIN_FORM_SHARE
+from leadout.training.planner.generation.taper_solver import MAX_FORM, MIN_FORM_FRACTION
 from leadout.training.planner.state import PlannerState
 from leadout.training.workouts.variants import scale_prescription
 
 CUT_BELOW_FORM = -10
-CUT_DURATION_SHARE = 0.7
+CUT_DURATION_FRACTION = 0.7
 # In order of preference: the smallest change that puts Form in range wins.
 RESIZE_FACTORS = (0.9, 1.1, 0.8, 1.2)
 MIN_FORM_IMPROVEMENT = 1
@@ -30,7 +30,7 @@ def resize_race_week(state: PlannerState) -> Candidate:
     event, unchanged = find_race_week_event(state), Draft(state)
     if event and needs_race_week_cut(state):
         reason = f"Your Form is {state.form:.0f}, so race week is cut by 30%."
-        return _scale_rides(state, event, CUT_DURATION_SHARE, reason).to_candidate()
+        return _scale_rides(state, event, CUT_DURATION_FRACTION, reason).to_candidate()
     if event is None or not event.has_priority(Priority.A):
         return unchanged.to_candidate()
     form = project_race_morning(unchanged, event).form
@@ -55,4 +55,4 @@ def _scale_rides(state: PlannerState, event: Event, factor: float, reason: str) 
 
 def _measure_form_error(draft: Draft, event: Event) -> float:
     morning = project_race_morning(draft, event)
-    return max(morning.fitness * MIN_FORM_SHARE - morning.form, morning.form - MAX_FORM, 0)
+    return max(morning.fitness * MIN_FORM_FRACTION - morning.form, morning.form - MAX_FORM, 0)

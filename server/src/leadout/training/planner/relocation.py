@@ -12,8 +12,8 @@ from leadout.training.planner.state import ScheduledWorkout
 from leadout.training.workouts import WorkoutType, get_min_duration
 from leadout.training.workouts.variants import prescribe_type, resize_prescription
 
-# A workout is still worth riding at this share of its duration.
-MIN_KEPT_SHARE = 0.5
+# A workout is still worth riding at this fraction of its duration.
+MIN_RETAINED_FRACTION = 0.5
 AMPLE_HARD_WORKOUT_S = 2400
 SPACING_REASON = "Avoids two hard days in a row."
 
@@ -131,10 +131,10 @@ def _is_legal(draft: Draft, workout: ScheduledWorkout, option: Relocation) -> bo
 
 
 def _compute_min_duration(workout: ScheduledWorkout) -> float:
-    kept_s = workout.duration_s * MIN_KEPT_SHARE
+    retained_s = workout.duration_s * MIN_RETAINED_FRACTION
     if workout.is_hard:
-        kept_s = min(kept_s, AMPLE_HARD_WORKOUT_S)
-    return max(kept_s, get_min_duration(workout.prescription.structure_key))
+        retained_s = min(retained_s, AMPLE_HARD_WORKOUT_S)
+    return max(retained_s, get_min_duration(workout.prescription.structure_key))
 
 
 def _may_displace(workout: ScheduledWorkout, other: ScheduledWorkout) -> bool:
@@ -151,7 +151,8 @@ def _may_replace(draft: Draft, workout: ScheduledWorkout, other: ScheduledWorkou
     """Hard work spares the long ride, and only a test adds a hard day to a week meant for rest."""
     if not workout.is_hard:
         return (
-            other.type is workout.type and workout.duration_s >= other.duration_s * MIN_KEPT_SHARE
+            other.type is workout.type
+            and workout.duration_s >= other.duration_s * MIN_RETAINED_FRACTION
         )
     if other.is_hard:
         return get_importance(other) <= get_importance(workout)

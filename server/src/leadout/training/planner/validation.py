@@ -41,11 +41,14 @@ def validate_schedule(state: PlannerState, candidate: Candidate) -> list[Violati
         candidate.state.calendar,
     )
     dates = _list_affected_dates(changed) if has_same_limits else None
-    accepted = {(found.rule, found.date): found.excess for found in _list_violations(state, dates)}
+    accepted = {
+        (violation.rule, violation.date): violation.excess
+        for violation in _list_violations(state, dates)
+    }
     added = [
-        found
-        for found in _list_violations(candidate.state, dates)
-        if found.excess > accepted.get((found.rule, found.date), 0)
+        violation
+        for violation in _list_violations(candidate.state, dates)
+        if violation.excess > accepted.get((violation.rule, violation.date), 0)
     ]
     return [*added, *_check_history(changed, state.today)]
 

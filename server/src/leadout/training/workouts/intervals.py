@@ -29,10 +29,10 @@ WORK_MINUTES = {
     WorkoutType.VO2: (10, 25),
     WorkoutType.ANAEROBIC: (3, 9),
 }
-EASY_RIDE_WORK_SHARE = 0.3
-# Sets within this share of the most interval time count as equal, and the best shape wins.
+EASY_RIDE_WORK_FRACTION = 0.3
+# Sets within this fraction of the most interval time count as equal, and the best shape wins.
 WORK_TOLERANCE = 0.9
-PREFERRED_REPEAT_SHARE = 0.85
+PREFERRED_REPEAT_FRACTION = 0.85
 MIN_STEADY_S = 600
 WARMUP_EXTENSION_S = 300
 
@@ -62,7 +62,7 @@ def choose_interval_set(structure: Structure, level: int, duration_s: int) -> In
     target_s = _compute_work_target(structure, level, duration_s)
     totals = [option.work_s for option in fitting]
     best_s = max((total for total in totals if total <= target_s), default=min(totals))
-    preferred_count = structure.max_repeat_count * PREFERRED_REPEAT_SHARE
+    preferred_count = structure.max_repeat_count * PREFERRED_REPEAT_FRACTION
     return min(
         (option for option in fitting if best_s * WORK_TOLERANCE <= option.work_s <= best_s),
         key=lambda option: (abs(option.repeat_count - preferred_count), -option.work_s),
@@ -108,15 +108,15 @@ def _floor_to_minute(duration_s: float) -> int:
 
 def _compute_warmup_and_cooldown(structure: Structure, duration_s: int) -> tuple[int, int]:
     """Return the minimum seconds of each: 3 to 12 minutes, and 2 to 5 minutes."""
-    warmup_share = 0.2 if structure.type in HARD_TYPES else 0.12
-    warmup_s = min(max(_floor_to_minute(duration_s * warmup_share), 180), 720)
+    warmup_fraction = 0.2 if structure.type in HARD_TYPES else 0.12
+    warmup_s = min(max(_floor_to_minute(duration_s * warmup_fraction), 180), 720)
     cooldown_s = min(max(_floor_to_minute(duration_s * 0.08), 120), 300)
     return warmup_s, cooldown_s
 
 
 def _compute_work_target(structure: Structure, level: int, duration_s: int) -> float:
     if structure.type not in HARD_TYPES:
-        return duration_s * EASY_RIDE_WORK_SHARE * structure.work_scale
+        return duration_s * EASY_RIDE_WORK_FRACTION * structure.work_scale
     first, last = WORK_MINUTES[structure.type]
     minutes = first + (last - first) * (level - MIN_LEVEL) / (MAX_LEVEL - MIN_LEVEL)
     return minutes * SECONDS_PER_MINUTE * structure.work_scale

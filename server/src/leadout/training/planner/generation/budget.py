@@ -27,13 +27,13 @@ RIDDEN_WEEK_COUNT = 4
 
 @dataclass(frozen=True)
 class Increase:
-    """An increase in weekly hours: the larger of a share of them and a fixed amount."""
+    """An increase in weekly hours: the larger of a fraction of them and a fixed amount."""
 
-    share: float
+    fraction: float
     hours: float
 
     def compute_hours(self, weekly_hours: float) -> float:
-        return max(weekly_hours * self.share, self.hours)
+        return max(weekly_hours * self.fraction, self.hours)
 
 
 STARTING_INCREASE = Increase(0.2, 1.5)

@@ -38,9 +38,9 @@ from leadout.training.workouts.variants import DURATION_STEP_S, resize_prescript
 
 # A fitter rider keeps more Load in a recovery week, or it would undo the block's gain.
 RECOVERY_FITNESS = (60, 160, 220)
-RECOVERY_LOAD_SHARES = (0.59, 0.65, 0.675)
-MIN_RECOVERY_LOAD_SHARE = 0.55
-RECOVERY_TIME_SHARE = 0.9
+RECOVERY_LOAD_FRACTIONS = (0.59, 0.65, 0.675)
+MIN_RECOVERY_LOAD_FRACTION = 0.55
+RECOVERY_TIME_FRACTION = 0.9
 MIN_TEST_INTERVAL = 6 * ONE_WEEK
 CONSOLIDATION_DAYS = 38
 MAX_LOAD_PER_FITNESS_BEFORE_EVENT = 1.45
@@ -141,7 +141,7 @@ def _is_ordinary_week(draft: Draft, monday: date) -> bool:
 def _compute_recovery_budget(
     draft: Draft, week: WeekOutline, fitness: float, loading_budget: Budget
 ) -> Budget:
-    """Return a share of the two weeks before, or of a loading week where those were disrupted."""
+    """Return a fraction of the two weeks before, or of a loading week if those were disrupted."""
     mondays = [week.start_date - ONE_WEEK * count for count in (1, 2)]
     references = [
         _sum_week(draft, monday) for monday in mondays if _is_ordinary_week(draft, monday)
@@ -151,11 +151,12 @@ def _compute_recovery_budget(
         duration_s = min(loading_budget.duration_s, available_s)
         load = duration_s / SECONDS_PER_HOUR * LOAD_PER_HOUR[draft.rider.target_mode]
         references = [Budget(min(load, loading_budget.load), duration_s)]
-    share = float(np.interp(fitness, RECOVERY_FITNESS, RECOVERY_LOAD_SHARES))
+    fraction = float(np.interp(fitness, RECOVERY_FITNESS, RECOVERY_LOAD_FRACTIONS))
     latest = references[0]
-    load = share * min(latest.load, mean(reference.load for reference in references))
+    load = fraction * min(latest.load, mean(reference.load for reference in references))
     return Budget(
-        max(load, latest.load * MIN_RECOVERY_LOAD_SHARE), latest.duration_s * RECOVERY_TIME_SHARE
+        max(load, latest.load * MIN_RECOVERY_LOAD_FRACTION),
+        latest.duration_s * RECOVERY_TIME_FRACTION,
     )
 
 

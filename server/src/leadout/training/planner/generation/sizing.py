@@ -17,7 +17,7 @@ from leadout.training.workouts.variants import DURATION_STEP_S
 FINE_STEP_LIMIT_S = 7200
 COARSE_STEP_S = 900
 SHORT_DAY_S = 1800
-MIN_REDUCED_SHARE = 0.45
+MIN_REDUCED_FRACTION = 0.45
 
 Rides = dict[date, Prescription]
 
@@ -80,7 +80,7 @@ def list_durations(min_s: int, max_s: int) -> list[int]:
 
 def compute_reduced_min_duration(structure_key: str, max_s: int) -> int:
     """Return the shortest ride of a recovery week or taper, on a day that allows max_s."""
-    reduced_s = int(max_s * MIN_REDUCED_SHARE / DURATION_STEP_S) * DURATION_STEP_S
+    reduced_s = int(max_s * MIN_REDUCED_FRACTION / DURATION_STEP_S) * DURATION_STEP_S
     return max(min(reduced_s, RECOVERY.min_s), get_min_duration(structure_key))
 
 

@@ -1,4 +1,4 @@
-"""Places a week's optional strength sessions."""
+"""Schedules a week's optional strength sessions."""
 
 from datetime import date
 
@@ -17,7 +17,7 @@ MIN_SHARED_DAY_S = 2100
 MIN_WEEK_FOR_TWO_SESSIONS_S = 10800
 
 
-def place_strength_sessions(
+def schedule_strength_sessions(
     draft: Draft, week: WeekOutline, layout: WeekLayout, duration_s: float
 ) -> dict[date, Prescription]:
     """Return two sessions in base and build, one in peak, and none in a recovery week."""

@@ -16,7 +16,11 @@ from leadout.training.planner.generation.sizing import (
     compute_reduced_min_duration,
     list_durations,
 )
-from leadout.training.planner.generation.taper_solver import MIN_FORM_SHARE, TaperDay, solve_taper
+from leadout.training.planner.generation.taper_solver import (
+    MIN_FORM_FRACTION,
+    TaperDay,
+    solve_taper,
+)
 from leadout.training.planner.outline import list_recovery_mondays
 from leadout.training.planner.state import ScheduledWorkout
 from leadout.training.workouts import (
@@ -29,17 +33,17 @@ from leadout.training.workouts import (
 from leadout.training.workouts.library import OPENERS_KEY, list_structure_keys
 from leadout.training.workouts.variants import prescribe_type, scale_prescription
 
-TAPER_LOAD_SHARE = 0.6
+TAPER_LOAD_FRACTION = 0.6
 REFERENCE_WEEKS_EARLIER = (2, 3, 4)
-# The share of a normal day's Load, by days before the event.
+# The fraction of a normal day's Load, by days before the event.
 SHAPE_DAYS_BEFORE = (2, 3, TAPER_DAYS)
-SHAPE_LOAD_SHARES = (0.3, 0.5, 0.75)
+SHAPE_LOAD_FRACTIONS = (0.3, 0.5, 0.75)
 IDEAL_OPENERS_S = 2400
 MAX_TAPER_LEVEL = 4
 # In a shorter plan, no taper day is longer than the normal day that it replaces.
 MIN_BUILD_UP_DAYS = 40
-# The shares of the week before the taper to try, in order, until Form is high enough.
-LEAD_IN_SHARES = (1.0, 0.75, 0.5, 0.25)
+# The fractions of the week before the taper to try, in order, until Form is high enough.
+LEAD_IN_FRACTIONS = (1.0, 0.75, 0.5, 0.25)
 
 # The rides that each date can take. None is rest.
 Options = dict[date, list[Prescription | None]]
@@ -62,9 +66,9 @@ class Taper:
         if not self._templates:
             return
         options = {day: self._list_usual_options(day) for day in self._templates}
-        self._place_rides(options)
+        self._schedule_rides(options)
         if self._has_build_up and not self._is_fresh() and not self._shed_fatigue():
-            self._place_rides(options)
+            self._schedule_rides(options)
 
     def _shed_fatigue(self) -> bool:
         """Allow rides of any length, then shrink the week before. Return whether Form is met.
@@ -79,10 +83,10 @@ class Taper:
             for day, template in self._templates.items()
         }
         lead_in = self._list_lead_in_rides()
-        for share in LEAD_IN_SHARES:
+        for fraction in LEAD_IN_FRACTIONS:
             for ride in lead_in:
-                draft.prescribe(ride, scale_prescription(ride.prescription, share))
-            self._place_rides(options)
+                draft.prescribe(ride, scale_prescription(ride.prescription, fraction))
+            self._schedule_rides(options)
             if self._is_fresh():
                 return True
         for ride in lead_in:
@@ -100,9 +104,9 @@ class Taper:
 
     def _is_fresh(self) -> bool:
         morning = project_race_morning(self._draft, self._event)
-        return morning.form >= morning.fitness * MIN_FORM_SHARE
+        return morning.form >= morning.fitness * MIN_FORM_FRACTION
 
-    def _place_rides(self, options: Options) -> None:
+    def _schedule_rides(self, options: Options) -> None:
         draft = self._draft
         for ride in draft.list_upcoming_rides(options):
             draft.remove(ride)
@@ -173,8 +177,8 @@ class Taper:
     def _compute_ideal_load(self, day: date) -> float:
         if self._draft.get_day(day).has_openers:
             return self._get_load(self._templates[day])
-        share = np.interp((self._event.date - day).days, SHAPE_DAYS_BEFORE, SHAPE_LOAD_SHARES)
-        return self._get_load(self._untapered.get(day)) * float(share)
+        fraction = np.interp((self._event.date - day).days, SHAPE_DAYS_BEFORE, SHAPE_LOAD_FRACTIONS)
+        return self._get_load(self._untapered.get(day)) * float(fraction)
 
     def _compute_target_load(self) -> float | None:
         """Return the Load left for the adjustable days, or None with no weeks to compare."""
@@ -189,7 +193,7 @@ class Taper:
             self._sum_planned_load([day - ONE_WEEK * week_count for day in window])
             for week_count in REFERENCE_WEEKS_EARLIER
         )
-        remaining_load = reference_load * TAPER_LOAD_SHARE - self._sum_planned_load(window)
+        remaining_load = reference_load * TAPER_LOAD_FRACTION - self._sum_planned_load(window)
         return remaining_load if remaining_load > 0 else None
 
     def _sum_planned_load(self, dates: list[date]) -> float:

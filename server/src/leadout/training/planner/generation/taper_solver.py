@@ -12,10 +12,10 @@ from numpy.typing import NDArray
 
 from leadout.training.fitness import FATIGUE_WEIGHT, FITNESS_WEIGHT, FitnessDay
 
-MIN_FORM_SHARE = 0.1
+MIN_FORM_FRACTION = 0.1
 MAX_FORM = 25
 # Where it can, the solver avoids each end of the Form range by the smaller of these margins.
-FORM_MARGIN_SHARE = 0.3
+FORM_MARGIN_FRACTION = 0.3
 FORM_MARGIN_PER_FITNESS = 0.015
 # At a target of 60% of the reference Load, these allow 55 to 65%, and just inside 50 to 70%.
 PREFERRED_LOAD_ERROR = 0.08
@@ -100,9 +100,9 @@ def _score_load(totals: Values, target_load: float) -> Values:
 
 
 def _score_form(form: Values, fitness: Values) -> Values:
-    min_form = fitness * MIN_FORM_SHARE
+    min_form = fitness * MIN_FORM_FRACTION
     margin = np.minimum(
-        (MAX_FORM - min_form) * FORM_MARGIN_SHARE, fitness * FORM_MARGIN_PER_FITNESS
+        (MAX_FORM - min_form) * FORM_MARGIN_FRACTION, fitness * FORM_MARGIN_PER_FITNESS
     )
     clearance = np.minimum(form - min_form, MAX_FORM - form)
     distance: Values = np.maximum(-clearance, 0) / MAX_FORM

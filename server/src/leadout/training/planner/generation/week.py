@@ -25,16 +25,16 @@ from leadout.training.planner.generation.sizing import (
     size_rides,
     sum_loads,
 )
-from leadout.training.planner.generation.strength import place_strength_sessions
+from leadout.training.planner.generation.strength import schedule_strength_sessions
 from leadout.training.planner.outline import WeekOutline
 from leadout.training.workouts import MIN_LEVEL, WorkoutType
 from leadout.training.workouts.library import LONG_RIDE_KEYS, TEMPO_KEYS, list_structure_keys
 from leadout.training.workouts.variants import MAX_RECOVERY_S
 
 MIN_RIDE_COUNT_WITH_RECOVERY = 5
-# A week that cannot reach this share of its Load gets a tempo ride, and recovers on its days off.
-TIME_LIMITED_LOAD_SHARE = 0.85
-ACCEPTED_BUDGET_SHARES = (0.92, 1.03)
+# A week that stays below this fraction of its Load gets a tempo ride, and recovers on its days off.
+TIME_LIMITED_LOAD_FRACTION = 0.85
+ACCEPTED_BUDGET_FRACTIONS = (0.92, 1.03)
 RECOVERY_WEEK_HARD_KEYS = (WorkoutType.SWEETSPOT.value, WorkoutType.THRESHOLD.value)
 ENDURANCE_KEYS = list_structure_keys(WorkoutType.ENDURANCE)
 RECOVERY_KEYS = list_structure_keys(WorkoutType.RECOVERY)
@@ -53,9 +53,11 @@ class WeekDesigner:
         self._long_role = build_long_role(0 if week.is_recovery else week.goal_duration_s)
         club = sum_club_rides(draft, week.start_date)
         load, duration_s = budget.load - club.load, budget.duration_s - club.duration_s
-        self._accepted_loads = [budget.load * share - club.load for share in ACCEPTED_BUDGET_SHARES]
+        self._accepted_loads = [
+            budget.load * fraction - club.load for fraction in ACCEPTED_BUDGET_FRACTIONS
+        ]
         self._layout = lay_out_week(draft, week, Budget(load, duration_s))
-        self.strength_sessions = place_strength_sessions(draft, week, self._layout, duration_s)
+        self.strength_sessions = schedule_strength_sessions(draft, week, self._layout, duration_s)
         strength_s = {day: session.duration_s for day, session in self.strength_sessions.items()}
         self._budget = Budget(load, duration_s - sum(strength_s.values()))
         self._capacity_s = {
@@ -79,7 +81,7 @@ class WeekDesigner:
         is_time_limited = sum(self._capacity_s.values()) <= self._budget.duration_s
         if (
             is_time_limited
-            and sum_loads(rides, self._mode) < self._budget.load * TIME_LIMITED_LOAD_SHARE
+            and sum_loads(rides, self._mode) < self._budget.load * TIME_LIMITED_LOAD_FRACTION
         ):
             slots = self._add_tempo(slots)
             if len(slots) + self._count_club_rides() < DAYS_PER_WEEK:
