@@ -1,4 +1,6 @@
-import { test as baseTest } from '../fixtures.mjs';
+import { test as baseTest, expect } from '../fixtures.mjs';
+import { auditScreen } from './auditScreen.mjs';
+import { scaleText } from './scaleText.mjs';
 
 // The default viewport and theme come last, so that a scenario continues in them.
 const VIEWPORTS = [
@@ -6,26 +8,43 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 const COLOR_SCHEMES = ['dark', 'light'];
+// maxFontSize equals MAX_SCALED_FONT_SIZE in src/components/text/Text.js.
+const LARGE_TEXT = { fontScale: 1.5, maxFontSize: 48 };
 
 // Longer than the sheet and chart animations, which run in JavaScript and emit no event.
 const ANIMATION_WAIT_MS = 600;
 
+async function captureVariant(page, fileName) {
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+  expect.soft(await page.evaluate(auditScreen), `Violations in ${fileName}`).toEqual([]);
+}
+
+async function captureLargeText(page, name) {
+  const animations = await page.evaluateHandle(scaleText, LARGE_TEXT);
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
+  await captureVariant(page, `${name}.large-text.${page.viewportSize().width}`);
+  await animations.evaluate(list => list.forEach(animation => animation.cancel()));
+}
+
 export const test = baseTest.extend({
-  /** `capture(name)` writes screenshots/NAME.THEME.WIDTH.png for each theme and viewport. */
+  /**
+   * `capture(name)` writes and audits screenshots/NAME.VARIANT.WIDTH.png for each theme and
+   * viewport, and once with large text.
+   */
   async capture({ page }, use) {
     await use(async (name, { viewports = VIEWPORTS } = {}) => {
       for (const viewport of viewports) {
         await page.setViewportSize(viewport);
+        await page.waitForTimeout(ANIMATION_WAIT_MS);
         for (const colorScheme of COLOR_SCHEMES) {
           await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(ANIMATION_WAIT_MS);
-          await page.screenshot({
-            path: `screenshots/${name}.${colorScheme}.${viewport.width}.png`,
-          });
+          await page.evaluate(() => new Promise(requestAnimationFrame));
+          await captureVariant(page, `${name}.${colorScheme}.${viewport.width}`);
         }
       }
+      await captureLargeText(page, name);
     });
   },
 });
 
-export { expect } from '../fixtures.mjs';
+export { expect };
