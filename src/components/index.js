@@ -74,6 +74,7 @@ export { TabHeader } from './layout/TabHeader';
 export { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 export { useMeasuredSize } from './layout/useMeasuredSize';
 
+export { AnimatedRow } from './lists/AnimatedRow';
 export { DatedRow } from './lists/DatedRow';
 export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';

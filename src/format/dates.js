@@ -39,15 +39,15 @@ export function formatRelativeDate(date, today, style) {
     : dateText;
 }
 
-/** Returns "12–18 April" or "26 Apr – 2 May". */
-export function formatDateRange(startDate, endDate) {
+/** Returns "12–18 April" or "26 Apr – 2 May". `style` applies to a range within one month. */
+export function formatDateRange(startDate, endDate, style = 'dayMonth') {
   const start = parseLocalDate(startDate);
   const end = parseLocalDate(endDate);
   if (isSameDay(start, end)) {
-    return formatDate(start, 'dayMonth');
+    return formatDate(start, style);
   }
   return isSameMonth(start, end)
-    ? `${formatDate(start, 'day')}–${formatDate(end, 'dayMonth')}`
+    ? `${formatDate(start, 'day')}–${formatDate(end, style)}`
     : `${formatDate(start, 'dayMonthShort')} – ${formatDate(end, 'dayMonthShort')}`;
 }
 
@@ -57,8 +57,8 @@ export function formatWeekday(weekday, style = 'weekday') {
 }
 
 /** Returns the range of the week that starts on `monday`. */
-export function formatWeekRange(monday) {
-  return formatDateRange(monday, endOfISOWeek(parseLocalDate(monday)));
+export function formatWeekRange(monday, style) {
+  return formatDateRange(monday, endOfISOWeek(parseLocalDate(monday)), style);
 }
 
 /** Returns "Friday" within a week of `referenceDate`, else "23 Apr". */

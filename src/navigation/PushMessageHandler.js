@@ -1,5 +1,4 @@
 import { useLinkTo } from '@react-navigation/native';
-import truncate from 'lodash-es/truncate';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +10,6 @@ import {
   LINK_PREFIX,
   useIsNavigationReady,
 } from './navigationRef';
-
-const MAX_TOAST_LENGTH = 110;
 
 /** Opens the screen of a pressed notification, and shows a foreground message as a toast. */
 export function PushMessageHandler() {
@@ -36,11 +33,8 @@ export function PushMessageHandler() {
     }
     showToast({
       tone: 'brand',
-      message: truncate(t('push.toast', { title, body }), {
-        length: MAX_TOAST_LENGTH,
-        separator: ' ',
-        omission: '…',
-      }),
+      message: title,
+      details: body,
       action: { label: t('push.open'), onPress: openLink },
     });
   });

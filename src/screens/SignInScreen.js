@@ -16,12 +16,12 @@ import {
   Text,
   Wordmark,
 } from '../components';
+import { ZoneIllustration } from '../components/account/ZoneIllustration';
 import { useRequestCodeMutation } from '../data/auth';
 import { useRider } from '../data/rider';
 import { i18n } from '../i18n';
 import { useStyles } from '../theme';
 import { ExpiredSessionBanner } from './SignIn/ExpiredSessionBanner';
-import { ZoneIllustration } from './SignIn/ZoneIllustration';
 
 const MIN_DISPLAY_HEADLINE_WIDTH = 360;
 

@@ -13,6 +13,7 @@ import {
   StatRow,
   Text,
 } from '../components';
+import { ZoneIllustration } from '../components/account/ZoneIllustration';
 import { useRider } from '../data/rider';
 import { formatNumber, formatSigned } from '../format';
 import { THRESHOLDS_BY_TEST_KIND } from '../player/thresholdTests';
@@ -48,10 +49,11 @@ function ResultConfirmation({ testResult, onDone }) {
 
   return (
     <Screen
-      background={<Glow preset="paywall" />}
+      background={<Glow preset="signIn" />}
       contentStyle={styles.content}
       footer={<TestResultActions {...testResult} onDone={onDone} />}
     >
+      <ZoneIllustration style={styles.illustration} />
       <View style={styles.heading}>
         <Overline>{t('tests.complete')}</Overline>
         <Headline>{t(`tests.${testKind}.resultTitle`)}</Headline>
@@ -100,6 +102,7 @@ function MissingResult({ testKind, onDone }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  content: { justifyContent: 'center', gap: spacing[24] },
+  content: { gap: spacing[20] },
+  illustration: { flexGrow: 1, marginHorizontal: -spacing.screenInset },
   heading: { gap: spacing[8] },
 });

@@ -7,6 +7,8 @@ import { Dot } from '../icons/Dot';
 import { Text } from '../text/Text';
 
 const DOT_SIZE = 7;
+// A legend with more zones wraps, and is aligned in three columns.
+const MAX_SINGLE_ROW_ZONE_COUNT = 4;
 
 /** `secondsByZone` and the optional `zoneNames` are indexed by zone. Empty zones are omitted. */
 export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
@@ -24,6 +26,7 @@ export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
       }),
     }))
     .filter(zone => zone.durationS > 0);
+  const isGrid = zones.length > MAX_SINGLE_ROW_ZONE_COUNT;
 
   return (
     <View style={[styles.container, style]}>
@@ -37,7 +40,7 @@ export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
       </View>
       <View style={styles.legend}>
         {zones.map(({ label, color, durationS }) => (
-          <View key={label} accessible>
+          <View key={label} accessible style={isGrid && styles.gridCell}>
             <View style={styles.legendTitle}>
               <Dot color={color} size={DOT_SIZE} />
               <Text variant="captionSmall" tone="muted">
@@ -59,6 +62,7 @@ const createStyles = ({ spacing }) => ({
   bar: { height: spacing[14], flexDirection: 'row', gap: spacing[2] },
   segment: { width: spacing[4], borderRadius: spacing[4] },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing[14], rowGap: spacing[10] },
+  gridCell: { minWidth: '30%' },
   legendTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing[4] },
   duration: { marginLeft: DOT_SIZE + spacing[4] },
 });

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Text } from '..';
+import { preventUnitBreaks } from '../../format';
 import { useStyles } from '../../theme';
-import { preventUnitBreaks } from './preventUnitBreaks';
 
 const BULLET_PREFIX = '• ';
 

@@ -1,5 +1,4 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Flag from 'lucide-react-native/icons/flag';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +42,7 @@ export function EmptyPlaceholder({
 }) {
   return (
     <ScreenPlaceholder
-      illustration={<SeasonIllustration icon={icon ?? Flag} isIconFilled={!icon} />}
+      illustration={<SeasonIllustration icon={icon} />}
       title={title}
       message={message}
     >

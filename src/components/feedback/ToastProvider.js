@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 
+import { joinDetails } from '../../format';
 import { DarkScope, useStyles } from '../../theme';
 import { ActionButton } from '../buttons/ActionButton';
 import { Icon } from '../icons/Icon';
@@ -14,7 +15,7 @@ const LONG_TIMEOUT_MS = 7000;
 
 const ToastContext = createContext(null);
 
-function Toast({ message, tone = 'success', action, onDismiss }) {
+function Toast({ message, details, tone = 'success', action, onDismiss }) {
   const styles = useStyles(createStyles);
   const { top } = useScreenInsets();
 
@@ -32,11 +33,25 @@ function Toast({ message, tone = 'success', action, onDismiss }) {
     >
       <View accessible role="alert" style={styles.content}>
         <Icon icon={TONE_ICONS[tone]} tone={tone} />
-        <Text variant="headline" weight="semiBold" style={styles.message}>
-          {message}
-        </Text>
+        <View style={styles.labels}>
+          <Text variant="headline" weight="semiBold">
+            {message}
+          </Text>
+          {details && (
+            <Text variant="caption" tone="muted" numberOfLines={2}>
+              {details}
+            </Text>
+          )}
+        </View>
       </View>
-      {action && <ActionButton variant="text" label={action.label} onPress={handleActionPress} />}
+      {action && (
+        <ActionButton
+          variant="text"
+          label={action.label}
+          onPress={handleActionPress}
+          style={styles.action}
+        />
+      )}
     </Animated.View>
   );
 }
@@ -48,7 +63,7 @@ export function ToastProvider({ children }) {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(joinDetails([toast.message, toast.details]));
     const timeoutMs = toast.action || toast.tone === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const timer = setTimeout(() => setToast(null), timeoutMs);
     return () => clearTimeout(timer);
@@ -62,7 +77,7 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Returns `showToast({message, tone, action: {label, onPress}})`, which replaces any other toast. */
+/** Returns `showToast({message, details, tone, action: {label, onPress}})`. One shows at a time. */
 export function useToast() {
   return useContext(ToastContext);
 }
@@ -87,5 +102,6 @@ const createStyles = ({ colors, radii, shadows, spacing }) => ({
     padding: spacing.cardInset,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  labels: { flex: 1, gap: spacing[2] },
+  action: { marginLeft: -spacing.cardInset },
 });

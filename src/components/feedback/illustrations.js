@@ -1,3 +1,4 @@
+import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
@@ -21,8 +22,8 @@ function Bar({ height, style, children }) {
   );
 }
 
-/** A season whose first week is filled in and whose last week carries `icon`. */
-export function SeasonIllustration({ icon, isIconFilled }) {
+/** A season whose first week is filled in. It carries `icon`, or else ends in a flag. */
+export function SeasonIllustration({ icon }) {
   const styles = useStyles(createStyles);
 
   return (
@@ -33,8 +34,13 @@ export function SeasonIllustration({ icon, isIconFilled }) {
         <Bar key={height} height={height} style={styles.futureBar} />
       ))}
       <Bar height={62} style={styles.futureBar}>
-        <Icon icon={icon} size={24} isFilled={isIconFilled} />
+        {!icon && <Icon icon={Flag} size={24} isFilled />}
       </Bar>
+      {icon && (
+        <View style={styles.seasonIcon}>
+          <Icon icon={icon} size={26} strokeWidth={2.25} tone="onFill" />
+        </View>
+      )}
     </View>
   );
 }
@@ -65,7 +71,7 @@ export function GapIllustration({ icon, tone }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing, zoneColors }) => ({
+const createStyles = ({ colors, radii, shadows, spacing, zoneColors }) => ({
   chart: { flex: 1, flexDirection: 'row', gap: spacing[6] },
   glow: { top: -100, bottom: -70, left: -spacing.screenInset, right: -spacing.screenInset },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing[8] },
@@ -81,6 +87,13 @@ const createStyles = ({ colors, radii, spacing, zoneColors }) => ({
     borderColor: zoneColors[1],
     backgroundColor: colors.backgroundBase,
     opacity: 0.8,
+  },
+  seasonIcon: {
+    position: 'absolute',
+    padding: spacing[14],
+    borderRadius: radii.card,
+    backgroundColor: colors.brandFill,
+    boxShadow: shadows.button,
   },
   gap: { flex: 2.2, alignItems: 'center', justifyContent: 'flex-end', gap: spacing[16] },
   gapIcon: { borderRadius: radii.full },

@@ -32,7 +32,7 @@ export function SegmentedControl({
             aria-checked={isSelected}
             accessibilityLabel={isLocked ? t('premium.lockedOption', { label }) : label}
             onPress={() => (isLocked ? onLockedPress(optionValue) : selectValue(optionValue))}
-            style={styles.target}
+            style={[styles.target, isLocked && styles.lockedTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               {isLocked && <Icon icon={Lock} size={11} strokeWidth={2.75} tone="muted" />}
@@ -60,12 +60,14 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) => ({
     backgroundColor: colors.backgroundCard,
   },
   target: { flex: 1, minHeight: sizes.minTouchTarget, paddingVertical: spacing[4] },
+  // The lock icon needs more width than the label alone.
+  lockedTarget: { flex: 1.25 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing[4],
+    gap: spacing[2],
     borderRadius: radii.full,
   },
   selectedSegment: { backgroundColor: colors.backgroundSelected, boxShadow: shadows.segment },

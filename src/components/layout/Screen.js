@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
+import { ScrollFade } from './ScrollFade';
 import { useRefreshControl } from './useRefreshControl';
 import { useScreenInsets } from './useScreenInsets';
 
@@ -21,7 +22,7 @@ export function Screen({
   children,
   ...scrollViewProps
 }) {
-  const { isDark, spacing } = useTheme();
+  const { colors, isDark, spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useScreenInsets();
   const isFocused = useIsFocused();
@@ -45,6 +46,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            // The number pad on iOS has no key that closes it.
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[
@@ -61,7 +64,12 @@ export function Screen({
             {children}
           </View>
         )}
-        {footer && <View style={[styles.footer, { paddingBottom: insets.bottom }]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+            <ScrollFade color={colors.backgroundBase} />
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme';
 
-/** Returns the padding that keeps content clear of the status bar and the home indicator. */
+/** Returns the padding that keeps content clear of the status bar, home indicator and notch. */
 export function useScreenInsets() {
   const { spacing } = useTheme();
   const safeArea = useSafeAreaInsets();
@@ -13,5 +13,6 @@ export function useScreenInsets() {
   return {
     top: safeArea.top + spacing[8],
     bottom: Math.max(isAboveTabBar ? 0 : safeArea.bottom, spacing[12]),
+    horizontal: Math.max(safeArea.left, safeArea.right),
   };
 }

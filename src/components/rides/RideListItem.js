@@ -36,7 +36,7 @@ export function RideListItem({ ride, onPress }) {
       <Card accessibilityLabel={summary} onPress={onPress} style={styles.card}>
         <View style={styles.labels}>
           <View style={styles.titleRow}>
-            <Text variant="headline" numberOfLines={1} style={styles.title}>
+            <Text variant="headline" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             {hasPersonalBest && <Icon icon={Trophy} size={15} tone="warning" />}

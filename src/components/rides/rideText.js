@@ -3,12 +3,12 @@ import {
   formatDuration,
   formatQuantity,
   joinDetails,
+  NO_BREAK_SPACE,
   parseLocalDate,
 } from '../../format';
 import { i18n } from '../../i18n';
 
 const PLATFORM_SOURCES = ['garmin', 'strava', 'wahoo'];
-const NO_BREAK_SPACE = '\u00a0';
 const UTC_OFFSET_PATTERN = /(Z|[+-]\d\d:\d\d)$/;
 const DAY_PERIODS = [
   { key: 'night', endHour: 5 },

@@ -59,6 +59,7 @@ function SheetLayout({ sheetRef, canSwipeToClose, onClosed, slotProps, children 
         handleComponent={SheetHeader}
         footerComponent={slotProps.footer ? SheetFooter : undefined}
         onClose={onClosed}
+        style={{ marginHorizontal: insets.horizontal }}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.body, { paddingBottom }]}>{children}</View>

@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useStyles, useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
+import { ScrollFade } from '../layout/ScrollFade';
 import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 import { useScreenInsets } from '../layout/useScreenInsets';
 import { Overline } from '../text/Overline';
@@ -64,12 +65,14 @@ export function SheetHeader() {
 
 export function SheetFooter({ animatedFooterPosition }) {
   const { footer, onFooterLayout } = useContext(SheetContext);
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useScreenInsets();
 
   return (
     <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
       <View onLayout={onFooterLayout} style={[styles.footer, { paddingBottom: insets.bottom }]}>
+        <ScrollFade color={colors.backgroundSheet} />
         {footer}
       </View>
     </BottomSheetFooter>

@@ -10,12 +10,20 @@ import { Icon, IconButton, Text, Touchable, useIsNarrowScreen } from '../../comp
 import { formatWeekRange, shiftDate } from '../../format';
 import { useStyles } from '../../theme';
 
+// A longer title, such as "20–26 September", does not fit beside the buttons.
+const MAX_TITLE_LENGTH = 13;
+
+function formatTitle(monday) {
+  const title = formatWeekRange(monday);
+  return title.length > MAX_TITLE_LENGTH ? formatWeekRange(monday, 'dayMonthShort') : title;
+}
+
 /** `onChange` receives the Monday of the previous or the next week. */
 export function WeekHeader({ monday, onChange }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const titleVariant = useIsNarrowScreen() ? 'buttonLabel' : 'numericMedium';
+  const titleVariant = useIsNarrowScreen() ? 'title2' : 'title1';
 
   return (
     <View style={styles.row}>
@@ -29,12 +37,11 @@ export function WeekHeader({ monday, onChange }) {
       <Text
         role="heading"
         variant={titleVariant}
-        weight="extraBold"
         numberOfLines={1}
         adjustsFontSizeToFit
         style={styles.title}
       >
-        {formatWeekRange(monday)}
+        {formatTitle(monday)}
       </Text>
       <IconButton
         icon={ChevronLeft}
@@ -51,7 +58,7 @@ export function WeekHeader({ monday, onChange }) {
 }
 
 const createStyles = ({ sizes, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing[8] },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing[6] },
   // The negative margins leave the title its width, while the touch target keeps its size.
   backButton: {
     width: sizes.minTouchTarget,

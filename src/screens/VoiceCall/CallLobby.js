@@ -15,9 +15,8 @@ import {
   StackHeader,
   StatusBanner,
 } from '../../components';
-import { NO_BREAK_SPACE } from '../../components/coach/preventUnitBreaks';
 import { useIsOnline } from '../../data/connectivity';
-import { formatDate, formatSpokenDuration } from '../../format';
+import { formatDate, formatSpokenDuration, NO_BREAK_SPACE } from '../../format';
 import { useServices } from '../../ServicesContext';
 import { useStyles } from '../../theme';
 import { CallDial } from './CallDial';

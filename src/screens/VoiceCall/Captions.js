@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Text, useIsNarrowScreen } from '../../components';
-import { preventUnitBreaks } from '../../components/coach/preventUnitBreaks';
+import { preventUnitBreaks } from '../../format';
 import { useStyles } from '../../theme';
 
 const MAX_LARGE_CAPTION_LENGTH = 100;

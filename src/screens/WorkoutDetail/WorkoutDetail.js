@@ -26,14 +26,18 @@ export function WorkoutDetail({ workout }) {
   const [openSheet, setOpenSheet] = useState(null);
   const { fontScale, width } = useWindowDimensions();
 
-  const fitsTwoButtons = width / fontScale >= MIN_TWO_BUTTON_WIDTH;
+  const isWide = width / fontScale >= MIN_TWO_BUTTON_WIDTH;
   const sendButton = workout.type !== 'strength' && !workout.rideId && (
     <SendToDeviceButton onPress={() => setOpenSheet('send')} />
   );
 
   return (
     <HeroScreen
-      title={formatRelativeDate(workout.date, today)}
+      title={formatRelativeDate(
+        workout.date,
+        today,
+        isWide ? 'weekdayDayMonth' : 'weekdayDayMonthShort',
+      )}
       actions={
         isPending(workout) && (
           <IconButton
@@ -45,9 +49,7 @@ export function WorkoutDetail({ workout }) {
         )
       }
       hero={<WorkoutHero workout={workout} />}
-      footer={
-        <WorkoutFooter workout={workout} today={today} sendButton={fitsTwoButtons && sendButton} />
-      }
+      footer={<WorkoutFooter workout={workout} today={today} sendButton={isWide && sendButton} />}
     >
       <WorkoutStatusBanner workout={workout} onMovePress={() => setOpenSheet('move')} />
       {workout.type === 'strength' ? (
@@ -64,7 +66,7 @@ export function WorkoutDetail({ workout }) {
           })}
         </Text>
       </TintedCard>
-      {!fitsTwoButtons && sendButton}
+      {!isWide && sendButton}
       <SendToDeviceSheet
         workout={workout}
         isOpen={openSheet === 'send'}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Headline, IntervalChart, StatRow, useIsNarrowScreen } from '../../components';
-import { formatWorkoutName } from '../../components/plan/formatWorkoutName';
 import { buildWorkoutStats } from '../../components/plan/workoutStats';
-import { formatNumber } from '../../format';
+import { formatNumber, preventUnitBreaks } from '../../format';
 
 function RideSummary({ workout }) {
   const { t } = useTranslation('plan');
@@ -44,7 +43,7 @@ export function WorkoutHero({ workout }) {
 
   return (
     <>
-      <Headline>{formatWorkoutName(workout)}</Headline>
+      <Headline>{preventUnitBreaks(workout.name)}</Headline>
       <Summary workout={workout} />
     </>
   );

@@ -40,7 +40,11 @@ export function ZonesCard() {
       label: t('common:units.wattsPerKg'),
       value: formatNumber(rider.wattsPerKg, 1),
     },
-    { label: t('fields.thrHr'), value: formatNumber(rider.thrHr), unit: bpm },
+    zoneSet?.mode !== 'hr' && {
+      label: t('fields.thrHr'),
+      value: formatNumber(rider.thrHr),
+      unit: bpm,
+    },
     { label: t('fields.maxHr'), value: formatNumber(rider.maxHr), unit: bpm },
   ].filter(Boolean);
   const visibleStats = stats.slice(0, Math.floor(width / MIN_WINDOW_WIDTH_PER_STAT));

@@ -4,7 +4,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { DatedRow, Icon, IconTile, LockedCard, Text, Touchable } from '../..';
+import { AnimatedRow, DatedRow, Icon, IconTile, LockedCard, Text, Touchable } from '../..';
 import { countDaysBetween, formatDate, formatNearbyDate } from '../../../format';
 import { useStyles } from '../../../theme';
 import { formatTimeAndLoad } from '../formatTimeAndLoad';
@@ -43,15 +43,14 @@ function getDateTone(day, today) {
   return day.date < today || day.unlocksOn ? 'muted' : 'default';
 }
 
-/** Lists everything on `day`. `onAddPress` receives the date of a rest day that is pressed. */
-export function DayRow({ day, today, onAddPress, onLayout }) {
+function DayEntries({ day, today, onAddPress }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
 
   const { date, unavailableReason, unlocksOn } = day;
 
   return (
-    <DatedRow date={date} tone={getDateTone(day, today)} onLayout={onLayout}>
+    <DatedRow date={date} tone={getDateTone(day, today)}>
       {unavailableReason && (
         <CalendarCard
           variant="outlined"
@@ -97,6 +96,19 @@ export function DayRow({ day, today, onAddPress, onLayout }) {
         <RestDay date={date} onAddPress={date >= today ? onAddPress : null} />
       )}
     </DatedRow>
+  );
+}
+
+/** Lists everything on `day`. `onAddPress` receives the date of a rest day that is pressed. */
+export function DayRow({ day, today, onAddPress, onLayout }) {
+  const contentKey = day.workouts
+    .map(({ name, durationS, status }) => [name, durationS, status])
+    .join();
+
+  return (
+    <AnimatedRow contentKey={contentKey} onLayout={onLayout}>
+      <DayEntries day={day} today={today} onAddPress={onAddPress} />
+    </AnimatedRow>
   );
 }
 

@@ -3,9 +3,8 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 
 import { StatusLabel } from '../..';
-import { formatNearbyDate } from '../../../format';
+import { formatNearbyDate, preventUnitBreaks } from '../../../format';
 import { formatTimeAndLoad } from '../formatTimeAndLoad';
-import { formatWorkoutName } from '../formatWorkoutName';
 import { WorkoutStatusLabel } from '../WorkoutStatusLabel';
 import { isPending } from '../workoutTraits';
 import { CalendarCard } from './CalendarCard';
@@ -16,7 +15,7 @@ function WorkoutCard({ workout, isMuted, ...cardProps }) {
 
   return (
     <CalendarCard
-      title={formatWorkoutName(workout)}
+      title={preventUnitBreaks(workout.name)}
       trailing={<WorkoutThumbnail type={workout.type} steps={workout.steps} isMuted={isMuted} />}
       isMuted={isMuted}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}

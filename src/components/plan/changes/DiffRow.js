@@ -10,10 +10,9 @@ import { View } from 'react-native';
 
 import { Badge, computeSharedScale, Divider, Icon, IntervalChart, Text } from '../..';
 import { useToday } from '../../../data/useToday';
-import { formatNearbyDate, formatRelativeDate } from '../../../format';
+import { formatNearbyDate, formatRelativeDate, preventUnitBreaks } from '../../../format';
 import { useStyles } from '../../../theme';
 import { formatTimeAndLoad } from '../formatTimeAndLoad';
-import { formatWorkoutName } from '../formatWorkoutName';
 
 const CHART_HEIGHT = 36;
 
@@ -28,7 +27,7 @@ const BADGES_BY_KIND = {
   changed: { icon: Repeat },
 };
 
-function WorkoutVersion({ workout, scale, isReplaced }) {
+function WorkoutVersion({ workout, scale, isReplaced, isNameKept }) {
   const { t } = useTranslation('planChanges');
   const styles = useStyles(createStyles);
 
@@ -54,11 +53,11 @@ function WorkoutVersion({ workout, scale, isReplaced }) {
             variant="headline"
             weight={isReplaced ? 'medium' : 'bold'}
             tone={isReplaced ? 'muted' : 'default'}
-            style={isReplaced && styles.replacedName}
+            style={isReplaced && !isNameKept && styles.replaced}
           >
-            {formatWorkoutName(workout)}
+            {preventUnitBreaks(workout.name)}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" style={isNameKept && styles.replaced}>
             {formatTimeAndLoad(workout)}
           </Text>
         </View>
@@ -77,10 +76,11 @@ export function WorkoutVersions({ row }) {
 
   const profiles = [row.before?.profile, row.after?.profile].filter(steps => steps?.length > 0);
   const scale = profiles.length > 0 ? computeSharedScale(...profiles) : null;
+  const isNameKept = row.before?.name === row.after?.name;
 
   return (
     <View style={styles.versions}>
-      <WorkoutVersion workout={row.before} scale={scale} isReplaced />
+      <WorkoutVersion workout={row.before} scale={scale} isReplaced isNameKept={isNameKept} />
       <View style={scale && styles.arrowBesideCharts}>
         <Icon icon={ArrowRight} size={16} tone="muted" />
       </View>
@@ -107,7 +107,7 @@ export function DiffRow({ row }) {
       </View>
       <WorkoutVersions row={row} />
       <Divider />
-      <Text>{row.reason}</Text>
+      <Text>{preventUnitBreaks(row.reason)}</Text>
     </View>
   );
 }
@@ -131,5 +131,5 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderColor: colors.chartNeutral,
     borderRadius: radii.chart,
   },
-  replacedName: { textDecorationLine: 'line-through' },
+  replaced: { textDecorationLine: 'line-through' },
 });

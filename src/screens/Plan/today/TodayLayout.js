@@ -29,7 +29,9 @@ export function TodayLayout({
             </Overline>
             {status}
           </View>
-          <Text variant={titleVariant}>{title}</Text>
+          <Text variant={titleVariant} numberOfLines={3}>
+            {title}
+          </Text>
         </View>
         {children}
       </Summary>
@@ -54,6 +56,6 @@ const createStyles = ({ spacing }) => ({
   overline: { flex: 1 },
   bottomRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing[12] },
   // The stats take the spare width, so the action only stretches once it wraps onto its own line.
-  stats: { flexGrow: 100, flexDirection: 'row', gap: spacing[16] },
+  stats: { flexGrow: 100, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing[16] },
   action: { flexGrow: 1 },
 });

@@ -3,7 +3,6 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, IntervalChart, Text, useIsNarrowScreen } from '../../../components';
-import { formatWorkoutName } from '../../../components/plan/formatWorkoutName';
 import {
   buildLoadStat,
   buildTimeStat,
@@ -11,7 +10,7 @@ import {
 } from '../../../components/plan/workoutStats';
 import { WorkoutStatusLabel } from '../../../components/plan/WorkoutStatusLabel';
 import { getWorkoutColor, isPending } from '../../../components/plan/workoutTraits';
-import { joinDetails } from '../../../format';
+import { joinDetails, preventUnitBreaks } from '../../../format';
 import { useTheme } from '../../../theme';
 import { TodayLayout } from './TodayLayout';
 import { ViewRideButton } from './TodayRide';
@@ -42,7 +41,7 @@ export function TodayWorkout({ workout, ride }) {
       overline={joinDetails([t('common:date.today'), category])}
       dotColor={getWorkoutColor(workout, theme)}
       status={<WorkoutStatusLabel workout={workout} />}
-      title={formatWorkoutName(workout)}
+      title={preventUnitBreaks(workout.name)}
       stats={
         ride
           ? [buildTimeStat(ride.durationS), buildLoadStat(ride.load)]

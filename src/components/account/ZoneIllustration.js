@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
-import { useMeasuredSize, useSvgId, VerticalGradient } from '../../components';
+import { useMeasuredSize, useSvgId, VerticalGradient } from '..';
 import { useTheme } from '../../theme';
 
 // One bar per zone, as fractions of the baseline's width and of the illustration's height.
