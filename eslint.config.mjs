@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
 import i18next from 'eslint-plugin-i18next';
 import react from 'eslint-plugin-react';
@@ -16,6 +18,10 @@ const LAYERS = [
   'format',
   'i18n',
 ];
+
+const SCREEN_NAMES = readdirSync(new URL('src/screens', import.meta.url))
+  .filter(fileName => fileName.endsWith('Screen.js'))
+  .map(fileName => fileName.replace('Screen.js', ''));
 
 const TEXT_PROPS = [
   '.*[lL]abel',
@@ -44,9 +50,9 @@ function createDirectoryPattern(directories, message) {
   return { regex: `^(\\.\\./)+(${directories.join('|')})(/|$)`, message };
 }
 
-function restrictImports(directory, patterns) {
+function restrictImports(files, patterns) {
   return {
-    files: [`src/${directory}/**`],
+    files,
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [
@@ -57,11 +63,27 @@ function restrictImports(directory, patterns) {
   };
 }
 
-function restrictLayerImports(layer, index) {
-  const higherLayerPatterns = LAYERS.slice(0, index).map(higherLayer =>
+function listLayerPatterns(layer) {
+  const higherLayerPatterns = LAYERS.slice(0, LAYERS.indexOf(layer)).map(higherLayer =>
     createDirectoryPattern([higherLayer], `src/${layer} is a lower layer than src/${higherLayer}.`),
   );
-  return restrictImports(layer, [NATIVE_ADAPTER_PATTERN, ...higherLayerPatterns]);
+  return [NATIVE_ADAPTER_PATTERN, ...higherLayerPatterns];
+}
+
+function restrictLayerImports(layer) {
+  return restrictImports([`src/${layer}/**`], listLayerPatterns(layer));
+}
+
+function restrictScreenImports(name) {
+  const otherScreenPattern = {
+    regex: `^(\\.\\.?/)+(?!${name}/)[A-Z]\\w*/`,
+    caseSensitive: true,
+    message: 'A part that two screens use belongs in src/components.',
+  };
+  return restrictImports(
+    [`src/screens/${name}Screen.js`, `src/screens/${name}/**`],
+    [...listLayerPatterns('screens'), otherScreenPattern],
+  );
 }
 
 export default [
@@ -110,7 +132,8 @@ export default [
     },
   },
   ...LAYERS.map(restrictLayerImports),
-  restrictImports('services', []),
+  ...SCREEN_NAMES.map(restrictScreenImports),
+  restrictImports(['src/services/**'], []),
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   { files: ['dev/preview/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
   {

@@ -1,8 +1,8 @@
 import axios from 'axios';
 
 import { api, TAGS } from '../src/data/api';
-import { signIn } from '../src/data/auth';
 import { enqueueWrite } from '../src/data/outbox/commands';
+import { signIn } from '../src/data/session/auth';
 import { createStore } from '../src/data/store';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { createFakes } from './fakes';
@@ -36,7 +36,7 @@ export async function createDevApp(platformServices) {
   const clock = await createFakeClock({ devServer, storage });
   const services = {
     ...platformServices,
-    ...createFakes({ clock, devServer, storage }),
+    ...createFakes({ devServer, storage }),
     clock,
     crashReporter: { recordError: error => console.error(error), setUserId() {} },
     network: await createDevNetwork({ clock, storage }),

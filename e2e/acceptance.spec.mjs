@@ -1,9 +1,9 @@
 // The product's twelve acceptance checks: `npm run test:browser -- -g "acceptance"`.
-import { spendMessageQuota, spendVoiceTime } from './createCoachDriver.mjs';
+import { spendMessageQuota, spendVoiceTime } from './drivers/createCoachDriver.mjs';
+import { submitAge } from './drivers/onboardingSteps.mjs';
+import { connectPlatform, createPlatformControls } from './drivers/platforms.mjs';
+import { buildSteadyHour, getStat, importFile } from './drivers/rideFiles.mjs';
 import { expect, test } from './fixtures.mjs';
-import { submitAge } from './onboardingSteps.mjs';
-import { connectPlatform, createPlatformControls } from './platforms.mjs';
-import { buildSteadyHour, getStat, importFile } from './rideFiles.mjs';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, SATURDAY] = [0, 1, 2, 3, 5];
 const THREE_ONE_HOUR_DAYS = [TUESDAY, THURSDAY, SATURDAY].map(weekday => ({

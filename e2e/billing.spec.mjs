@@ -1,4 +1,4 @@
-import { createBillingDriver } from './createBillingDriver.mjs';
+import { createBillingDriver } from './drivers/createBillingDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
 // Google Play reports a refunded subscription as expired.

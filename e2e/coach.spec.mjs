@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns';
 
 import { START_TIME } from './clock.mjs';
-import { postMessage, spendMessageQuota, spendVoiceTime } from './createCoachDriver.mjs';
+import { postMessage, spendMessageQuota, spendVoiceTime } from './drivers/createCoachDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
 const EXCHANGES_PER_PAGE = 15;

@@ -1,10 +1,10 @@
-import { expect, test } from './fixtures.mjs';
 import {
   connectPlatform,
   createPlatformControls,
   getPlatformCard,
   openConsentPage,
-} from './platforms.mjs';
+} from './drivers/platforms.mjs';
+import { expect, test } from './fixtures.mjs';
 
 const HISTORY_RIDE_COUNT = 12;
 

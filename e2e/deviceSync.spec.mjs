@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { connectPlatform, createPlatformControls, getPlatformCard } from './drivers/platforms.mjs';
 import { expect, test } from './fixtures.mjs';
-import { connectPlatform, createPlatformControls, getPlatformCard } from './platforms.mjs';
 
 let rider;
 let workout;

@@ -1,13 +1,13 @@
-import { createPlanDriver } from './createPlanDriver.mjs';
-import { expect, test } from './fixtures.mjs';
-import { buildGpxFile, importFile } from './rideFiles.mjs';
+import { createPlanDriver } from './drivers/createPlanDriver.mjs';
+import { buildGpxFile, importFile } from './drivers/rideFiles.mjs';
 import {
   buildRouteFile,
   chooseRouteFile,
   NO_ELEVATION_POINTS,
   openRouteStrategy,
   TWO_CLIMB_POINTS,
-} from './routeFiles.mjs';
+} from './drivers/routeFiles.mjs';
+import { expect, test } from './fixtures.mjs';
 
 test('dragging across the chart reads other days until release', async ({ page, app, server }) => {
   await app.open(await server.getDemoRider('premium'), '/fitness');

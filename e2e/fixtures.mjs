@@ -1,11 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { START_TIME } from './clock.mjs';
-import { createAppDriver } from './createAppDriver.mjs';
-import { createCoachDriver } from './createCoachDriver.mjs';
-import { createPlanDriver } from './createPlanDriver.mjs';
-import { createPlayerDriver } from './createPlayerDriver.mjs';
-import { createServerDriver } from './createServerDriver.mjs';
+import { createAppDriver } from './drivers/createAppDriver.mjs';
+import { createCoachDriver } from './drivers/createCoachDriver.mjs';
+import { createPlanDriver } from './drivers/createPlanDriver.mjs';
+import { createPlayerDriver } from './drivers/createPlayerDriver.mjs';
+import { createServerDriver } from './drivers/createServerDriver.mjs';
 
 export const test = baseTest.extend({
   /** An uncaught error in the app fails the test. */

@@ -1,8 +1,8 @@
 import { daysInWeek, secondsInWeek } from 'date-fns/constants';
 
+import { signInWithCode } from './drivers/onboardingSteps.mjs';
+import { buildGpxFile, importFile } from './drivers/rideFiles.mjs';
 import { expect, test } from './fixtures.mjs';
-import { signInWithCode } from './onboardingSteps.mjs';
-import { buildGpxFile, importFile } from './rideFiles.mjs';
 
 const SATURDAY = 5;
 const NEXT_SATURDAY = 12;

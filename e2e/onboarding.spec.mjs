@@ -1,8 +1,13 @@
 import { addWeeks } from 'date-fns';
 
 import { START_TIME } from './clock.mjs';
+import {
+  chooseDate,
+  pressContinue,
+  signInWithCode,
+  submitAge,
+} from './drivers/onboardingSteps.mjs';
 import { expect, test } from './fixtures.mjs';
-import { chooseDate, pressContinue, signInWithCode, submitAge } from './onboardingSteps.mjs';
 
 test('a new rider signs in with an emailed code and gets a plan for their event', async ({
   page,

@@ -1,5 +1,5 @@
+import { requestCode } from './drivers/onboardingSteps.mjs';
 import { expect, test } from './fixtures.mjs';
-import { requestCode } from './onboardingSteps.mjs';
 
 test.use({ viewport: { width: 1280, height: 940 } });
 

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 
+import { buildSteadyHour, getRealRidePath, getStat, importFile } from './drivers/rideFiles.mjs';
 import { expect, test } from './fixtures.mjs';
-import { buildSteadyHour, getRealRidePath, getStat, importFile } from './rideFiles.mjs';
 
 const EDGE_810_PATH = getRealRidePath('edge810_power_1hz.fit');
 

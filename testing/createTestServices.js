@@ -36,7 +36,7 @@ export function createTestServices({ transport, isOnline, storage = createMemory
   const clock = { now: () => Date.now(), getTimeZone: () => 'UTC' };
   const devServer = axios.create({ adapter: transport.httpAdapter });
   return {
-    ...createFakes({ clock, devServer, storage }),
+    ...createFakes({ devServer, storage }),
     clock,
     config: { apiUrl: 'https://api.leadout.test' },
     crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },

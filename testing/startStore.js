@@ -1,5 +1,5 @@
 import { valueStored } from '../src/data/persistedState';
-import { startSession } from '../src/data/session';
+import { startSession } from '../src/data/session/session';
 import { createStore } from '../src/data/store';
 import { buildRider } from './builders/account';
 import { createTestServices } from './createTestServices';

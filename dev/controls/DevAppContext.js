@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import { useRider } from '../../src/data/rider';
-import { useSessionStage } from '../../src/data/useSessionStage';
+import { useSessionStage } from '../../src/data/session/useSessionStage';
 
 export const DevAppContext = createContext(null);
 

@@ -1,17 +1,14 @@
-import { createBillingFakes } from './billing';
-import { createCoachFakes } from './coach';
+import { createFakeBilling } from './billing';
 import { createPlayerFakes } from './player';
 import { createFakePush } from './push';
+import { createFakeSpeechRecognition } from './speechRecognition';
 
-/**
- * Returns the fakes that the dev entry points and Jest share.
- * `dependencies` is `{ clock, storage, devServer }`.
- */
-export function createFakes(dependencies) {
+/** Returns the fakes that the dev entry points and Jest share. */
+export function createFakes({ devServer, storage }) {
   return {
+    billing: createFakeBilling({ devServer, storage }),
     push: createFakePush(),
-    ...createBillingFakes(dependencies),
-    ...createCoachFakes(dependencies),
-    ...createPlayerFakes(dependencies),
+    speechRecognition: createFakeSpeechRecognition(),
+    ...createPlayerFakes(),
   };
 }

@@ -1,5 +1,5 @@
 import { App } from '../../src/App';
-import { selectIsRestored } from '../../src/data/sessionState';
+import { selectIsRestored } from '../../src/data/session/sessionState';
 import { createDevApp } from '../createDevApp';
 import { browserServices } from './services';
 

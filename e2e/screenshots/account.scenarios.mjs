@@ -1,7 +1,7 @@
 import { addWeeks, subYears } from 'date-fns';
 
 import { START_TIME } from '../clock.mjs';
-import { chooseDate, pressContinue, requestCode } from '../onboardingSteps.mjs';
+import { chooseDate, pressContinue, requestCode } from '../drivers/onboardingSteps.mjs';
 import { test } from './fixtures.mjs';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();

@@ -1,7 +1,7 @@
 import { addWeeks, formatISO } from 'date-fns';
 
 import { START_TIME } from '../clock.mjs';
-import { createBillingDriver } from '../createBillingDriver.mjs';
+import { createBillingDriver } from '../drivers/createBillingDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
 const REASONS = [

@@ -1,7 +1,7 @@
 import { addWeeks, format } from 'date-fns';
 
 import { START_TIME } from '../clock.mjs';
-import { postMessage, spendMessageQuota, spendVoiceTime } from '../createCoachDriver.mjs';
+import { postMessage, spendMessageQuota, spendVoiceTime } from '../drivers/createCoachDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
 // The thread scrolls to a new reply on a timer, which must fire before the viewport changes.

@@ -3,7 +3,7 @@ import {
   createPlatformControls,
   getPlatformCard,
   openConsentPage,
-} from '../platforms.mjs';
+} from '../drivers/platforms.mjs';
 import { expect, test } from './fixtures.mjs';
 
 test('connections', async ({ page, app, server, capture }) => {

@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 
-import { getRealRidePath } from '../rideFiles.mjs';
+import { getRealRidePath } from '../drivers/rideFiles.mjs';
 import {
   buildRouteFile,
   chooseRouteFile,
   NO_ELEVATION_POINTS,
   openRouteStrategy,
-} from '../routeFiles.mjs';
+} from '../drivers/routeFiles.mjs';
 import { expect, test } from './fixtures.mjs';
 
 const buildViewports = height => ({ viewports: [320, 390].map(width => ({ width, height })) });

@@ -1,4 +1,4 @@
-import { connectPlatform, createPlatformControls } from '../platforms.mjs';
+import { connectPlatform, createPlatformControls } from '../drivers/platforms.mjs';
 import { expect, test } from './fixtures.mjs';
 
 async function applyEdit(rider, url, body) {

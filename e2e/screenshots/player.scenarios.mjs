@@ -1,4 +1,4 @@
-import { TRAINER, WATCH } from '../createPlayerDriver.mjs';
+import { TRAINER, WATCH } from '../drivers/createPlayerDriver.mjs';
 import { test } from './fixtures.mjs';
 
 const WITH_LANDSCAPE = {

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import { START_TIME } from '../clock.mjs';
-import { buildGpxFile, getRealRidePath, importFile } from '../rideFiles.mjs';
+import { buildGpxFile, getRealRidePath, importFile } from '../drivers/rideFiles.mjs';
 import { expect, test } from './fixtures.mjs';
 
 const DAY_MS = 86_400_000;

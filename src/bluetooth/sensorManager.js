@@ -1,6 +1,6 @@
 import { omit, some } from 'lodash-es';
 
-import { createObservableState } from './observableState';
+import { createObservableState } from '../observableState';
 import { getSensorKind, SENSOR_SERVICE_UUIDS } from './sensorKinds';
 import { SensorLink } from './sensorLink';
 

@@ -13,7 +13,12 @@ export { PremiumCard } from './cards/PremiumCard';
 export { TintedCard } from './cards/TintedCard';
 
 export { ChartCanvas } from './charts/ChartCanvas';
-export { buildAreaPath, buildLinePath, computeGridValues } from './charts/chartGeometry';
+export {
+  buildAreaPath,
+  buildLinePath,
+  computeGridValues,
+  getScrubIndex,
+} from './charts/chartGeometry';
 export { ChartLabel } from './charts/ChartLabel';
 export { GridLines } from './charts/GridLines';
 export { IntervalChart } from './charts/IntervalChart';
@@ -78,6 +83,7 @@ export { AnimatedRow } from './lists/AnimatedRow';
 export { DatedRow } from './lists/DatedRow';
 export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';
+export { PagedList } from './lists/PagedList';
 export { SwitchRow } from './lists/SwitchRow';
 
 export { ConfirmSheet } from './sheets/ConfirmSheet';

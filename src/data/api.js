@@ -1,8 +1,8 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { HttpStatusCode } from 'axios';
 
-import { createApiError } from './apiError';
-import { sendRequest } from './httpClient';
+import { createApiError } from './network/apiError';
+import { sendRequest } from './network/httpClient';
 
 // Unused results stay in the cache, because they are what an offline screen shows.
 const CACHE_LIFETIME_S = 14 * 24 * 60 * 60;

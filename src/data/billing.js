@@ -1,7 +1,7 @@
 import { i18n } from '../i18n';
 import { api } from './api';
-import { NO_RESPONSE_STATUS } from './apiError';
 import { zEntitlementResponse, zTiersResponse } from './generated/schemas';
+import { NO_RESPONSE_STATUS } from './network/apiError';
 import { completePurchase, purchaseUpdated } from './purchases';
 import { selectRider } from './rider';
 

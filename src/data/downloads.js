@@ -1,9 +1,9 @@
 import { HttpStatusCode } from 'axios';
 
 import { api } from './api';
-import { createApiError } from './apiError';
-import { createAuthorizationHeader, handleErrorResponse } from './httpClient';
-import { selectToken } from './sessionState';
+import { createApiError } from './network/apiError';
+import { createAuthorizationHeader, handleErrorResponse } from './network/httpClient';
+import { selectToken } from './session/sessionState';
 
 // The files service streams to disk. With axios, the whole response would be held in memory.
 async function saveDownload({ url, fileName }, { dispatch, getState, extra: { config, files } }) {

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { accountCleared } from './sessionState';
+import { accountCleared } from './session/sessionState';
 
 export const persistedValuesSlice = createSlice({
   name: 'persistedValues',

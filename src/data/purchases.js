@@ -2,11 +2,11 @@ import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { HttpStatusCode } from 'axios';
 
 import { api, TAGS } from './api';
-import { computeBackoffMs } from './backoff';
 import { appForegrounded, networkRestored, selectIsOnline } from './connectivity';
 import { zEntitlementResponse } from './generated/schemas';
+import { computeBackoffMs } from './network/backoff';
 import { selectRider } from './rider';
-import { selectIsSignedIn, sessionStarted } from './sessionState';
+import { selectIsSignedIn, sessionStarted } from './session/sessionState';
 
 /**
  * @typedef {object} PurchaseOutcome

@@ -4,7 +4,7 @@ import { buildRideUpload, isStrengthSession } from '../player/recording';
 import { createRecordingStorage } from '../player/recordingStorage';
 import { useServices } from '../ServicesContext';
 import { useOutbox } from './outbox';
-import { RIDER_KEY_PREFIX } from './riderStorage';
+import { RIDER_KEY_PREFIX } from './storage/riderStorage';
 
 const RECORDING_KEY_PREFIX = `${RIDER_KEY_PREFIX}recordings/`;
 

@@ -7,7 +7,7 @@ import { api } from './api';
 import { zItemListThresholdEntryResponse, zUserResponse } from './generated/schemas';
 import { enqueueWrite } from './outbox/commands';
 import { itemSent, selectOutboxItems } from './outbox/outboxState';
-import { accountCleared, tokenRenewed } from './sessionState';
+import { accountCleared, tokenRenewed } from './session/sessionState';
 
 const RIDER_UPDATE_TAGS = ['me', 'plan', 'rides', 'fitness'];
 

@@ -4,20 +4,20 @@ import { persistStore } from 'redux-persist';
 
 import { api } from './api';
 import { appForegrounded, connectivitySlice, reportNetworkStatus } from './connectivity';
-import { liveUpdatesListener, reconnectListener } from './liveUpdates';
+import { liveUpdatesListener, reconnectListener } from './network/liveUpdates';
 import { outboxDeliveryListener } from './outbox/delivery';
 import { outboxSlice } from './outbox/outboxState';
 import { persistedValuesSlice } from './persistedState';
-import { persistCache, persistState, rehydrationErrorListener } from './persistence';
 import { purchaseRecoveryListener, purchaseUpdated } from './purchases';
 import { accountSlice } from './rider';
-import { restoreSession } from './session';
-import { sessionSlice } from './sessionState';
+import { restoreSession } from './session/session';
 import {
   crashReportUserListener,
   timeZoneListener,
   tokenRenewalListener,
-} from './sessionListeners';
+} from './session/sessionListeners';
+import { sessionSlice } from './session/sessionState';
+import { persistCache, persistState, rehydrationErrorListener } from './storage/persistence';
 
 const SLICES = [accountSlice, connectivitySlice, outboxSlice, persistedValuesSlice, sessionSlice];
 const LISTENERS = [

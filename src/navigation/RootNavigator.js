@@ -2,7 +2,7 @@ import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ErrorBoundary, OverlayProvider } from '../components';
-import { useSessionStage } from '../data/useSessionStage';
+import { useSessionStage } from '../data/session/useSessionStage';
 import { AgeBlockScreen } from '../screens/AgeBlockScreen';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
 import { OnboardingConnectionsScreen } from '../screens/OnboardingConnectionsScreen';

@@ -1,4 +1,4 @@
-import { tierLimitReached } from '../data/httpClient';
+import { tierLimitReached } from '../data/network/httpClient';
 import { useActionListener } from '../data/useActionListener';
 import { canInterruptRider, navigationRef } from './navigationRef';
 

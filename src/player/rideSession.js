@@ -1,8 +1,8 @@
 import { clamp, findLastIndex, inRange, isEqual } from 'lodash-es';
 
-import { createObservableState } from '../bluetooth/observableState';
 import { selectHasErgTrainer, selectIsUnavailable } from '../bluetooth/sensorManager';
 import { EASY_POWER_W } from '../bluetooth/trainerControl';
+import { createObservableState } from '../observableState';
 import { createAutosave } from './autosave';
 import { createCollapseDetector } from './cadenceCollapse';
 import { listCues } from './cues';

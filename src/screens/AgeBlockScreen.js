@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { ActionButton, Glow, Screen, ScreenPlaceholder, Wordmark } from '../components';
 import { GapIllustration } from '../components/feedback/illustrations';
-import { ageBlockChanged } from '../data/sessionState';
+import { ageBlockChanged } from '../data/session/sessionState';
 
 export function AgeBlockScreen() {
   const { t } = useTranslation('account');

@@ -5,11 +5,11 @@ import { useDispatch } from 'react-redux';
 
 import { Badge, Wordmark } from '../components';
 import { ReminderSettings } from '../components/account/ReminderSettings';
+import { StepLayout } from '../components/account/StepLayout';
 import { PlatformList } from '../components/connections/PlatformList';
 import { useConnectedCount } from '../data/connections';
 import { deleteOnboardingDraft, useOnboardingDraft } from '../data/onboardingDraft';
 import { useStyles } from '../theme';
-import { StepLayout } from './Onboarding/StepLayout';
 
 export function OnboardingConnectionsScreen() {
   const { t } = useTranslation('account');

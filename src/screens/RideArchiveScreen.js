@@ -2,8 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent, Screen, StackHeader, Text } from '../components';
-import { PagedList } from '../components/rides/PagedList';
+import { PagedList, QueryContent, Screen, StackHeader, Text } from '../components';
 import { useListArchiveFilesInfiniteQuery, useListRideArchivesQuery } from '../data/rideArchives';
 import { listPageItems } from '../data/rides';
 import { ArchiveFileRow } from './RideArchive/ArchiveFileRow';

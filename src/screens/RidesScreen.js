@@ -9,16 +9,16 @@ import {
   EmptyPlaceholder,
   IconButton,
   OfflineBanner,
+  PagedList,
   QueryContent,
   Screen,
   StackHeader,
 } from '../components';
-import { PagedList } from '../components/rides/PagedList';
+import { AddRideSheet } from '../components/rides/imports/AddRideSheet';
+import { ImportStatus } from '../components/rides/imports/ImportStatus';
+import { useFileImport } from '../components/rides/imports/useFileImport';
 import { dropLaterRidePages, listPageItems, useListRidesInfiniteQuery } from '../data/rides';
-import { AddRideSheet } from './Rides/AddRideSheet';
-import { ImportStatus } from './Rides/ImportStatus';
 import { RideRow } from './Rides/RideRow';
-import { useFileImport } from './Rides/useFileImport';
 
 export function RidesScreen() {
   const { t } = useTranslation('rides');

@@ -2,12 +2,12 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingPlaceholder, QueryContent, Screen, StackHeader } from '../components';
+import { useRoutePicker } from '../components/route/useRoutePicker';
+import { useRouteUpload } from '../components/route/useRouteUpload';
 import { useGetEventRouteQuery } from '../data/eventRoutes';
 import { useRider } from '../data/rider';
 import { RoutePlaceholder } from './RouteStrategy/RoutePlaceholder';
 import { Strategy } from './RouteStrategy/Strategy';
-import { useRoutePicker } from './RouteStrategy/useRoutePicker';
-import { useRouteUpload } from './RouteStrategy/useRouteUpload';
 
 export function RouteStrategyScreen() {
   const { t } = useTranslation('fitness');

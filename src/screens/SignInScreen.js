@@ -17,8 +17,8 @@ import {
   Wordmark,
 } from '../components';
 import { ZoneIllustration } from '../components/account/ZoneIllustration';
-import { useRequestCodeMutation } from '../data/auth';
 import { useRider } from '../data/rider';
+import { useRequestCodeMutation } from '../data/session/auth';
 import { i18n } from '../i18n';
 import { useStyles } from '../theme';
 import { ExpiredSessionBanner } from './SignIn/ExpiredSessionBanner';

@@ -14,11 +14,11 @@ import {
   Text,
 } from '../components';
 import { ZoneIllustration } from '../components/account/ZoneIllustration';
+import { TestResultActions } from '../components/player/TestResultActions';
 import { useRider } from '../data/rider';
 import { formatNumber, formatSigned } from '../format';
 import { THRESHOLDS_BY_TEST_KIND } from '../player/thresholdTests';
 import { DarkScope, useStyles } from '../theme';
-import { TestResultActions } from './TestResult/TestResultActions';
 
 export function TestResultScreen() {
   const navigation = useNavigation();

@@ -10,7 +10,7 @@ import {
 import { buildNewRider, buildRideWrite } from '../../testing/builders/account';
 import { startRide, waitSeconds } from '../../testing/player';
 import { enqueueWrite } from '../data/outbox/commands';
-import { useSessionStage } from '../data/useSessionStage';
+import { useSessionStage } from '../data/session/useSessionStage';
 import { YouScreen } from './YouScreen';
 
 // The root navigator unmounts the screen at sign-out.

@@ -1,6 +1,6 @@
 import { mapValues, once } from 'lodash-es';
 
-import { createObservableState } from '../../../src/bluetooth/observableState';
+import { createObservableState } from '../../../src/observableState';
 import { createFakeConnection } from './connection';
 import { createPeripherals } from './peripherals';
 import { createSimulatedRider } from './simulatedRider';

@@ -1,4 +1,4 @@
-import { createObservableState } from '../../../src/bluetooth/observableState';
+import { createObservableState } from '../../../src/observableState';
 import { createFakeBluetooth } from './bluetooth';
 import { createFakeRideClock } from './rideClock';
 

@@ -1,6 +1,6 @@
 import localStore, { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-import { CHUNK_KEY_PREFIX } from '../../../src/data/cacheStorage';
+import { CHUNK_KEY_PREFIX } from '../../../src/data/storage/cacheStorage';
 
 // localStorage completes a write before a reload, but is too small for the response cache.
 const indexedStore = createAsyncStorage('cache');

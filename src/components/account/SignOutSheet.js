@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { signOut } from '../../data/session/auth';
 import { ConfirmSheet, StatusBanner } from '..';
-import { signOut } from '../../data/auth';
 import { useOutboxItems } from '../../data/outbox';
 import { useStoredRecordings } from '../../data/recordings';
 

@@ -28,3 +28,8 @@ export function computeGridValues(scale, maxCount = MAX_GRID_LINE_COUNT) {
   }
   return scale.ticks(countHint);
 }
+
+/** Returns which of `count` equal columns holds `x`, or null once the finger has lifted. */
+export function getScrubIndex(x, width, count) {
+  return x === null ? null : Math.min(Math.floor((x / width) * count), count - 1);
+}

@@ -1,7 +1,7 @@
 import { addListener, nanoid } from '@reduxjs/toolkit';
 
 import { selectIsOnline } from '../connectivity';
-import { selectIsSignedIn } from '../sessionState';
+import { selectIsSignedIn } from '../session/sessionState';
 import {
   itemDiscarded,
   itemEnqueued,

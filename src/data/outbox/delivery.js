@@ -2,8 +2,6 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { HttpStatusCode } from 'axios';
 
 import { api } from '../api';
-import { createApiError, NO_RESPONSE_STATUS } from '../apiError';
-import { computeBackoffMs } from '../backoff';
 import {
   appForegrounded,
   networkRestored,
@@ -11,8 +9,10 @@ import {
   selectIsOnline,
   socketOpened,
 } from '../connectivity';
-import { sendRequest } from '../httpClient';
-import { selectIsSignedIn, sessionEnded, sessionStarted } from '../sessionState';
+import { createApiError, NO_RESPONSE_STATUS } from '../network/apiError';
+import { computeBackoffMs } from '../network/backoff';
+import { sendRequest } from '../network/httpClient';
+import { selectIsSignedIn, sessionEnded, sessionStarted } from '../session/sessionState';
 import {
   itemDeferred,
   itemDiscarded,

@@ -5,8 +5,8 @@ import {
   NO_RESPONSE,
   startStore,
 } from '../../../testing';
-import { signOut } from '../auth';
-import { startSession } from '../session';
+import { signOut } from '../session/auth';
+import { startSession } from '../session/session';
 import { discardItem, enqueueWrite, waitForAttempt } from './commands';
 import { itemRetried, selectOutboxItem, selectOutboxItems, selectUnsentItems } from './outboxState';
 

@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { HttpStatusCode } from 'axios';
 
-import { accountCleared } from '../sessionState';
+import { accountCleared } from '../session/sessionState';
 
 // Sent items are kept for a while, so that a screen can read the response of its write.
 const RETAINED_SENT_ITEM_COUNT = 10;

@@ -1,6 +1,6 @@
 // A ride's samples take hundreds of kilobytes. In the redux state they would be serialised again
 // on every change, so each request body has its own storage key.
-import { RIDER_KEY_PREFIX } from '../riderStorage';
+import { RIDER_KEY_PREFIX } from '../storage/riderStorage';
 
 const getBodyKey = itemId => `${RIDER_KEY_PREFIX}outbox/${itemId}`;
 

@@ -1,6 +1,6 @@
 import { noop } from 'lodash-es';
 
-import { PagedList } from '../../components/rides/PagedList';
+import { PagedList } from '../../components';
 import { listPageItems } from '../../data/rides';
 import { useStyles } from '../../theme';
 import { MessageRow } from './MessageRow';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, useToast } from '../../components';
-import { useRequestCodeMutation } from '../../data/auth';
+import { useRequestCodeMutation } from '../../data/session/auth';
 import { formatTimer } from '../../format';
 import { useServices } from '../../ServicesContext';
 

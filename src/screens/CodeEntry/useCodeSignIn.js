@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { signIn, useVerifyCodeMutation } from '../../data/auth';
+import { signIn, useVerifyCodeMutation } from '../../data/session/auth';
 
 /** `signInWithCode(code)` rejects with an ApiError. */
 export function useCodeSignIn(email) {

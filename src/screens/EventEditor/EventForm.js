@@ -16,10 +16,10 @@ import {
 } from '../../components';
 import { PlanChangeSheet } from '../../components/plan/changes/PlanChangeSheet';
 import { useProposal } from '../../components/plan/changes/useProposal';
+import { useRouteUpload } from '../../components/route/useRouteUpload';
 import { useTargetEventIds } from '../../data/planCalendar';
 import { planEdits } from '../../data/planEdits';
 import { useToday } from '../../data/useToday';
-import { useRouteUpload } from '../RouteStrategy/useRouteUpload';
 import { EventEditorHeader } from './EventEditorHeader';
 import { EventFields } from './EventFields';
 import { createEventSchema, toEventRequest } from './eventValues';

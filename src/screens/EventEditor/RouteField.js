@@ -7,8 +7,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Field, IconButton, ListGroup, ListRow } from '../../components';
+import { useRoutePicker } from '../../components/route/useRoutePicker';
 import { useRider } from '../../data/rider';
-import { useRoutePicker } from '../RouteStrategy/useRoutePicker';
 
 /** Chooses the GPX file of a new event. A club ride has none. */
 export function RouteField({ control, file, onChange }) {

@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components';
 import { EmptyCard } from '../../components/fitness/EmptyCard';
 import { SectionContent } from '../../components/fitness/SectionContent';
+import { AddRideSheet } from '../../components/rides/imports/AddRideSheet';
+import { ImportStatus } from '../../components/rides/imports/ImportStatus';
+import { useFileImport } from '../../components/rides/imports/useFileImport';
 import { RideListItem } from '../../components/rides/RideListItem';
 import { listPageItems, useListRidesInfiniteQuery } from '../../data/rides';
-import { AddRideSheet } from '../Rides/AddRideSheet';
-import { ImportStatus } from '../Rides/ImportStatus';
-import { useFileImport } from '../Rides/useFileImport';
 import { FitnessSection } from './FitnessSection';
 
 const RIDE_COUNT = 3;

@@ -3,10 +3,10 @@ import { useDispatch } from 'react-redux';
 
 import { IdentityFields } from '../../components/account/IdentityFields';
 import { IDENTITY_SCHEMA } from '../../components/account/profileSchemas';
+import { StepLayout } from '../../components/account/StepLayout';
 import { useUpdateRiderMutation } from '../../data/rider';
-import { endSession } from '../../data/session';
-import { ageBlockChanged } from '../../data/sessionState';
-import { StepLayout } from './StepLayout';
+import { endSession } from '../../data/session/session';
+import { ageBlockChanged } from '../../data/session/sessionState';
 import { useDraftForm } from './useDraftForm';
 
 export function AboutStep({ header, onComplete }) {

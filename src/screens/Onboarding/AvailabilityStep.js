@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { AvailabilityEditor } from '../../components';
+import { StepLayout } from '../../components/account/StepLayout';
 import { zAvailability } from '../../data/generated/schemas';
 import { i18n } from '../../i18n';
-import { StepLayout } from './StepLayout';
 import { useDraftForm } from './useDraftForm';
 
 const hasRidingDay = days => days.some(day => day.maxMinutes > 0);

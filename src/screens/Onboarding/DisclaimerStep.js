@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Checkbox } from '../../components';
 import { DisclaimerList } from '../../components/account/DisclaimerList';
-import { StepLayout } from './StepLayout';
+import { StepLayout } from '../../components/account/StepLayout';
 import { useDraftSubmission } from './useDraftSubmission';
 
 export function DisclaimerStep({ header }) {

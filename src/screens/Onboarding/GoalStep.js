@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { ChoiceCards, FormField } from '../../components';
+import { StepLayout } from '../../components/account/StepLayout';
 import { GOAL_EVENT_SCHEMA, GoalEventFields } from '../../components/plan/GoalEventFields';
 import { i18n } from '../../i18n';
-import { StepLayout } from './StepLayout';
 import { useDraftForm } from './useDraftForm';
 
 const ICONS_BY_CHOICE = { event: Flag, fitness: TrendingUp, later: Clock };

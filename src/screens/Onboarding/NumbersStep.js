@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField, ListGroup, ListRow, SegmentedControl, Stepper, Text } from '../../components';
 import { createThresholdSchema, MAX_WEEKLY_HOURS } from '../../components/account/profileSchemas';
+import { StepLayout } from '../../components/account/StepLayout';
 import { ThresholdFields } from '../../components/account/ThresholdFields';
 import { zUnits } from '../../data/generated/schemas';
 import { useOnboardingDraft } from '../../data/onboardingDraft';
-import { StepLayout } from './StepLayout';
 import { useDraftForm } from './useDraftForm';
 
 function WeeklyHoursField({ value, onChange }) {

@@ -7,8 +7,8 @@ import { useRecordingStorage, useStoredRecordings } from '../../data/recordings'
 import { formatDate, formatTimer } from '../../format';
 import { canResume } from '../../player/recording';
 import { useServices } from '../../ServicesContext';
-import { PendingResultSheet } from '../TestResult/PendingResultSheet';
 import { DiscardSheet } from './DiscardSheet';
+import { PendingResultSheet } from './PendingResultSheet';
 import { useSaveRecording } from './useSaveRecording';
 
 const CHART_HEIGHT = 72;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { ActionButton, Chip, ConfirmSheet, Text } from '../../components';
-import { ArchiveProgress } from '../../components/rides/ArchiveProgress';
+import { ArchiveProgress } from '../../components/rides/imports/ArchiveProgress';
 import { useDeleteRideArchiveMutation } from '../../data/rideArchives';
 import { useStyles } from '../../theme';
 

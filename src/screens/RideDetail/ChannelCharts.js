@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Line } from 'react-native-svg';
 
-import { Card, ChartCanvas, Overline, Text } from '../../components';
+import { Card, ChartCanvas, getScrubIndex, Overline, Text } from '../../components';
 import { useRider } from '../../data/rider';
 import { formatSpokenDuration, formatTimer } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 import { ChannelPlot } from './ChannelPlot';
-import { getScrubIndex } from './effortLayout';
 import { Section } from './Section';
 import { formatChannelValue } from './statValues';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';

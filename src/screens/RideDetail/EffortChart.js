@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { ChartCanvas, Icon, Text, useMeasuredSize } from '../../components';
+import { ChartCanvas, getScrubIndex, Icon, Text, useMeasuredSize } from '../../components';
 import { formatSpokenDuration, formatTimer, joinDetails } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 import { EffortBars } from './EffortBars';
-import { getScrubIndex, selectMarkedEffort } from './effortLayout';
+import { selectMarkedEffort } from './effortLayout';
 import { formatChannelValue } from './statValues';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RpeSelector, StatusLabel } from '../../components';
+import { useUploadState } from '../../components/rides/imports/useUploadState';
 import { getRideTitle } from '../../components/rides/rideText';
-import { useUploadState } from '../../components/rides/useUploadState';
 import { useOutbox, useOutboxItems } from '../../data/outbox';
 import { RIDE_CHANGE_TAGS } from '../../data/rides';
 import { useStyles } from '../../theme';

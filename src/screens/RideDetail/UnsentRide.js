@@ -13,8 +13,8 @@ import {
   StatusBanner,
   Text,
 } from '../../components';
+import { useUploadState } from '../../components/rides/imports/useUploadState';
 import { formatRideStart } from '../../components/rides/rideText';
-import { useUploadState } from '../../components/rides/useUploadState';
 import { useOutbox, useOutboxBody } from '../../data/outbox';
 import { useRider } from '../../data/rider';
 import { useToday } from '../../data/useToday';

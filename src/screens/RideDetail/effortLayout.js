@@ -49,8 +49,3 @@ export function selectThresholdAnchor({ bars, threshold }) {
     ? 'end'
     : 'start';
 }
-
-/** Returns which of `count` equal columns holds `x`, or null once the finger has lifted. */
-export function getScrubIndex(x, width, count) {
-  return x === null ? null : Math.min(Math.floor((x / width) * count), count - 1);
-}

@@ -1,4 +1,5 @@
-import { computeTimeTicks, getScrubIndex, selectMarkedEffort } from './effortLayout';
+import { getScrubIndex } from '../../components';
+import { computeTimeTicks, selectMarkedEffort } from './effortLayout';
 
 const BEST_EFFORTS = [{ durationS: 60 }, { durationS: 1200 }, { durationS: 3600 }];
 

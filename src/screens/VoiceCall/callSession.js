@@ -1,4 +1,4 @@
-import { createObservableState } from '../../bluetooth/observableState';
+import { createObservableState } from '../../observableState';
 import { startCallMeter } from './callMeter';
 import { startConversation } from './conversation';
 

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { ConfirmSheet, StatusBanner, useToast } from '../../components';
 import { useDeleteRiderMutation, useRider } from '../../data/rider';
-import { endSession } from '../../data/session';
+import { endSession } from '../../data/session/session';
 
 export function DeleteAccountSheet({ isOpen, onClose }) {
   const { t } = useTranslation('account');

@@ -3,10 +3,9 @@ import { sum } from 'lodash-es';
 import { useTranslation } from 'react-i18next';
 import { G, Rect } from 'react-native-svg';
 
-import { ChartCanvas, ChartLabel, ThresholdLine } from '../../../components';
+import { ChartCanvas, ChartLabel, getScrubIndex, ThresholdLine } from '../../../components';
 import { formatDate } from '../../../format';
 import { useTheme } from '../../../theme';
-import { getScrubIndex } from '../../RideDetail/effortLayout';
 import { computeWeekTotal, TREND_METRICS } from './trendMetrics';
 
 const PLOT_HEIGHT = 120;

@@ -1,5 +1,0 @@
-import { createFakeBilling } from './billing';
-
-export function createBillingFakes(dependencies) {
-  return { billing: createFakeBilling(dependencies) };
-}

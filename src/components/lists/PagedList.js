@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../buttons/ActionButton';
+import { ScreenList } from '../layout/ScreenList';
+
+/** A ScreenList that loads the next page of the infinite `query` near its end. */
+export function PagedList({ query, ...listProps }) {
+  const { t } = useTranslation('rides');
+
+  const { hasNextPage, isError, isFetching, isFetchingNextPage, fetchNextPage, refetch } = query;
+
+  const handleEndReached = () => {
+    if (hasNextPage && !isFetching && !isError) {
+      fetchNextPage();
+    }
+  };
+
+  return (
+    <ScreenList
+      onRefresh={refetch}
+      onEndReached={handleEndReached}
+      ListFooterComponent={
+        hasNextPage ? (
+          <ActionButton
+            variant="text"
+            label={t('list.showMore')}
+            isLoading={isFetchingNextPage}
+            onPress={() => fetchNextPage()}
+          />
+        ) : null
+      }
+      {...listProps}
+    />
+  );
+}

@@ -1,3 +1,0 @@
-import { createBilling } from './billing';
-
-export const billingServices = { billing: createBilling() };

@@ -1,3 +1,0 @@
-import { speechRecognition } from './speechRecognition';
-
-export const coachServices = { speechRecognition };

@@ -1,3 +1,0 @@
-import { createLinks } from './links';
-
-export const connectionsServices = { links: createLinks() };
