@@ -92,6 +92,14 @@ describe('sending', () => {
     expect(listSentTexts(server)).toEqual(['How fresh am I?']);
   });
 
+  test('says not to wait for a reply in an emergency while offline', async () => {
+    const { user } = await renderCoach({ isOnline: false });
+
+    await sendText(user, 'I have chest pain');
+
+    expect(screen.getByText(/see a doctor or call emergency services/)).toBeOnTheScreen();
+  });
+
   test('queues a message offline and sends it on reconnection', async () => {
     const { user, services } = await renderCoach({ isOnline: false });
     await sendText(user, 'Am I tired?');

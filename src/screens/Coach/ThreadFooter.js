@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip, SkeletonGroup, Text } from '../../components';
 import { useListSuggestionsQuery } from '../../data/coach';
 import { useIsOnline } from '../../data/connectivity';
+import { useOutboxItems } from '../../data/outbox';
 import { useToday } from '../../data/useToday';
 import { toIsoDate } from '../../format';
 import { useStyles } from '../../theme';
@@ -23,6 +24,24 @@ function ReplyIndicator() {
         </Text>
       </SkeletonGroup>
     </View>
+  );
+}
+
+/** Only the server recognises a warning symptom, so a delayed message comes with a caution. */
+function PendingReply({ item }) {
+  const { t } = useTranslation('coach');
+  const isOnline = useIsOnline();
+  const outboxItems = useOutboxItems();
+
+  const isNext = outboxItems.find(({ status }) => status === 'queued')?.id === item.id;
+
+  if (isOnline && isNext && !item.error) {
+    return <ReplyIndicator />;
+  }
+  return (
+    <Text variant="caption" tone="muted">
+      {t('thread.delayed')}
+    </Text>
   );
 }
 
@@ -48,13 +67,12 @@ function Suggestions({ onSend }) {
 /** Follows the newest message: the pending reply, the Coach's options, or suggestions when idle. */
 export function ThreadFooter({ newestMessage, unsentItems, onSend }) {
   const styles = useStyles(createStyles);
-  const isOnline = useIsOnline();
   const today = useToday();
 
   const queuedItem = unsentItems.find(item => item.status === 'queued');
 
   if (queuedItem) {
-    return isOnline && !queuedItem.error ? <ReplyIndicator /> : null;
+    return <PendingReply item={queuedItem} />;
   }
   if (newestMessage?.options.length > 0) {
     return (
