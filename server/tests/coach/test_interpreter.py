@@ -90,6 +90,12 @@ def test_question_or_fact_about_someone_else_is_not_a_memory(text):
     assert MEMORY_INTENTS.isdisjoint(list_intents(text))
 
 
+def test_days_off_with_an_illness_are_a_period_of_illness():
+    assert list_intents("I have had the flu since yesterday, I need until Friday off") == [
+        Intent.ILL
+    ]
+
+
 def test_forgetting_a_workout_is_a_skip():
     assert list_intents("Let's forget about Saturday's workout") == [Intent.SKIP]
 

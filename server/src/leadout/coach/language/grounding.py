@@ -5,6 +5,7 @@ from datetime import date
 
 from leadout.coach.language.features import mask_text
 from leadout.coach.language.lexicon import build_concept_pattern, find_concepts
+from leadout.coach.language.mood import list_excluded_intents
 from leadout.coach.language.moves import find_move_dates, score_dates
 from leadout.coach.language.requests import Intent, Request
 
@@ -34,6 +35,8 @@ def ground_request(
         and not SEVERAL_DAYS.search(masked)
     ):
         return request.model_copy(update={"intent": Intent.REDUCE})
+    if request.intent in {Intent.SKIP, Intent.AWAY} and is_sick_leave(request, message):
+        return request.model_copy(update={"intent": Intent.ILL})
     # "No long ride this week" names one workout, not a week away.
     is_travel = "travel" in find_concepts(message)
     if request.intent is Intent.AWAY and request.workout_kind in {"long", "hard"} and not is_travel:
@@ -42,6 +45,14 @@ def ground_request(
     if request.intent in {Intent.SKIP, Intent.AWAY} and not is_explicit_skip:
         return find_implied_move(request, message, today, workout_dates) or request
     return request
+
+
+def is_sick_leave(request: Request, message: str) -> bool:
+    """Several days off with an illness need a gradual return, which skips do not give."""
+    is_ill = "illness" in find_concepts(message) and Intent.ILL not in list_excluded_intents(
+        message
+    )
+    return is_ill and len(request.dates) > 2
 
 
 def ground_move(request: Request, workout_dates: set[date]) -> Request:

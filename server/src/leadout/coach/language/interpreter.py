@@ -84,7 +84,9 @@ def is_reason(request: Request, other: Request) -> bool:
     if other.intent not in CHANGE_INTENTS or request.intent is Intent.RECOVERED:
         return False
     if request.intent is Intent.ILL:
-        return other.intent in WORKOUT_EDIT_INTENTS and bool(other.dates) and len(request.dates) < 2
+        is_dated_edit = other.intent in WORKOUT_EDIT_INTENTS and bool(other.dates)
+        is_period = other.intent is Intent.ILL and len(other.dates) > 1
+        return (is_dated_edit or is_period) and len(request.dates) < 2
     if request.intent in {Intent.SKIP, Intent.AWAY}:
         is_same_workout = request.dates == other.dates and "skip" not in find_concepts(request.text)
         return is_same_workout and other.intent in {Intent.MOVE, Intent.REDUCE}
