@@ -54,6 +54,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'e2e', testMatch: '*.spec.mjs' },
+    { name: 'benchmarks', testDir: 'e2e', testMatch: '*.benchmark.mjs', timeout: 900_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
