@@ -1,9 +1,11 @@
+from collections.abc import Callable
 from uuid import UUID
 
 from sqlalchemy import delete, select
 
 from leadout.accounts.models import User
-from leadout.core.context import Context
+from leadout.core.context import Context, open_context
+from leadout.core.services import Services
 
 
 def find_user_by_email(context: Context, email: str) -> User | None:
@@ -27,6 +29,15 @@ def lock_user(context: Context, user_id: UUID | str) -> User | None:
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
+
+
+def run_with_user_lock(
+    services: Services, user_id: UUID | str, operation: Callable[[Context, User], None]
+) -> None:
+    """Run operation in a transaction of its own, unless the account was deleted."""
+    with open_context(services) as context:
+        if user := lock_user(context, user_id):
+            operation(context, user)
 
 
 def delete_user(context: Context, user: User) -> None:

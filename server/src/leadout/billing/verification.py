@@ -1,5 +1,7 @@
 """Asks the stores about a purchase: when a rider presents it, on a notification, and regularly."""
 
+from contextlib import suppress
+
 from leadout.accounts.tokens import authenticate_token
 from leadout.billing.app_store import AppStoreClient
 from leadout.billing.google_play import GooglePlayClient
@@ -11,11 +13,17 @@ from leadout.billing.store_client import (
     StoreStatus,
     StoreUnavailableError,
 )
-from leadout.billing.subscriptions import expire_subscription, record_status
+from leadout.billing.subscriptions import (
+    claim_due_subscriptions,
+    expire_subscription,
+    record_status,
+)
 from leadout.core.context import open_context
 from leadout.core.rate_limits import enforce_rate_limit
 from leadout.core.services import Services
 
+CHECK_JOB_NAME = "billing.check_due_subscriptions"
+CHECK_BATCH_SIZE = 20
 MAX_VERIFICATIONS_PER_HOUR = 30
 GOOGLE_PLAY_WEBHOOK_PATH = "/webhooks/google-play"
 
@@ -44,6 +52,17 @@ def receive_play_notification(
     _create_google_play_client(services).verify_push_token(push_token, audience)
     if event := notification.subscription_notification or notification.voided_purchase_notification:
         refresh_subscription(services, Store.GOOGLE_PLAY, event.purchase_token)
+
+
+def check_due_subscriptions(services: Services) -> None:
+    with open_context(services) as context:
+        subscriptions = claim_due_subscriptions(context, CHECK_BATCH_SIZE)
+        if len(subscriptions) == CHECK_BATCH_SIZE:
+            context.enqueue_job(CHECK_JOB_NAME)
+    for subscription in subscriptions:
+        # The failure is logged, and the subscription is soon due again.
+        with suppress(StoreUnavailableError):
+            refresh_subscription(services, subscription.store, subscription.purchase_id)
 
 
 def refresh_subscription(services: Services, store: Store, purchase_id: str) -> None:

@@ -7,7 +7,7 @@ from leadout.accounts.models import User
 from leadout.core.context import Context
 from leadout.plans.models import PENDING_STATUSES, DeviceSyncRequest, DeviceSyncState, Workout
 
-SYNC_JOB_NAME = "sync_device_calendars"
+SYNC_JOB_NAME = "connections.sync_device_calendars"
 
 
 def get_unsent_state(user: User) -> DeviceSyncState:

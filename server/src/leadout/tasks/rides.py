@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from leadout.accounts.users import lock_user
+from leadout.accounts.users import run_with_user_lock
 from leadout.core.context import open_context
 from leadout.core.jobs import Job
 from leadout.core.services import Services
@@ -14,9 +14,7 @@ def run_archive_import(services: Services, archive_id: str) -> None:
 
 
 def run_rescoring(services: Services, user_id: str) -> None:
-    with open_context(services) as context:
-        if user := lock_user(context, user_id):
-            rescore_next_batch(context, user)
+    run_with_user_lock(services, user_id, rescore_next_batch)
 
 
 def enqueue_pending_work(services: Services) -> None:

@@ -3,7 +3,7 @@
 import logging
 
 from leadout.accounts.models import User
-from leadout.accounts.users import lock_user
+from leadout.accounts.users import lock_user, run_with_user_lock
 from leadout.coach.insights.delivery import react_to_closed_day
 from leadout.core.context import Context, open_context
 from leadout.core.services import Services
@@ -58,9 +58,7 @@ def close_due_days(services: Services) -> None:
             context.enqueue_job(JOB_NAME)
     for user_id in user_ids:
         try:
-            with open_context(services) as context:
-                if user := lock_user(context, user_id):
-                    close_day(context, user)
+            run_with_user_lock(services, user_id, close_day)
         except Exception:
             # The claim expires, so this rider is retried without holding up the others.
             logger.exception("close_day failed for user_id %s", user_id)

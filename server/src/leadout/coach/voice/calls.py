@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from leadout.accounts.models import User
+from leadout.accounts.users import run_with_user_lock
 from leadout.billing.limits import PremiumFeature, require_premium
 from leadout.coach.dialogue import ModelDraft, Turn, complete_turn
 from leadout.coach.language.requests import Intent, Request
@@ -23,9 +24,10 @@ from leadout.coach.tools.small_talk import greet_rider
 from leadout.coach.voice.metering import HEARTBEAT_INTERVAL_S, get_voice_allowance, meter_call
 from leadout.coach.voice.recap import list_call_changes, write_recap
 from leadout.coach.voice.speech import build_utterance
-from leadout.core.context import Context
+from leadout.core.context import Context, open_context
 from leadout.core.errors import ConflictError, TierLimitError
 from leadout.core.queries import get_owned_row
+from leadout.core.services import Services
 from leadout.plans.change_responses import build_change_response
 
 RESUME_TIMEOUT = timedelta(minutes=30)
@@ -134,6 +136,13 @@ def list_abandoned_calls(context: Context, user: User | None = None) -> Sequence
         VoiceCall.ended_at.is_(None), VoiceCall.metered_at < context.now - RESUME_TIMEOUT
     )
     return context.session.scalars(query.filter_by(user_id=user.id) if user else query).all()
+
+
+def close_abandoned_calls(services: Services) -> None:
+    with open_context(services) as context:
+        user_ids = [call.user_id for call in list_abandoned_calls(context)]
+    for user_id in user_ids:
+        run_with_user_lock(services, user_id, close_abandoned_call)
 
 
 def close_abandoned_call(context: Context, user: User) -> None:
