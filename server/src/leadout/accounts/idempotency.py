@@ -10,7 +10,7 @@ from leadout.accounts.models import IdempotencyRecord, User
 from leadout.core.context import Context
 from leadout.core.encryption import compute_digest, create_cipher
 from leadout.core.errors import ConflictError
-from leadout.core.queries import acquire_advisory_lock
+from leadout.core.locks import acquire_advisory_lock
 
 RIDER_RETENTION = timedelta(days=30)
 # A sign-in response holds a token, so it lives no longer than a code.

@@ -10,7 +10,7 @@ from leadout.accounts.users import get_or_create_user
 from leadout.core.context import Context
 from leadout.core.encryption import compute_digest
 from leadout.core.errors import RateLimitError, UnauthorizedError
-from leadout.core.queries import acquire_advisory_lock
+from leadout.core.locks import acquire_advisory_lock
 
 CODE_DIGIT_COUNT = 6
 CODE_LIFETIME_MINUTES = 10

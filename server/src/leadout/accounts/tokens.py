@@ -8,8 +8,9 @@ from sqlalchemy import delete, select, update
 
 from leadout.accounts.models import AuthSession, User
 from leadout.accounts.schemas import TokenResponse
-from leadout.core.context import Context
+from leadout.core.context import Context, open_context
 from leadout.core.errors import UnauthorizedError
+from leadout.core.services import Services
 
 TOKEN_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
@@ -53,6 +54,12 @@ def authenticate_token(context: Context, token: str, *, should_lock: bool = Fals
     if user is None:
         raise InvalidTokenError
     return user
+
+
+def fetch_token_user_id(services: Services, token: str) -> UUID:
+    """Authenticate token in a transaction of its own, for a caller that holds none."""
+    with open_context(services) as context:
+        return authenticate_token(context, token).id
 
 
 def delete_expired_sessions(context: Context) -> None:

@@ -5,12 +5,13 @@ from itertools import islice
 
 import numpy as np
 
+from leadout.core.byte_sizes import MEGABYTE
 from leadout.rides.errors import RideFileError
 from leadout.rides.files.gpx import read_gpx_points
 from leadout.rides.files.points import Points
 from leadout.rides.files.reader import unpack_file
 from leadout.rides.files.xml_elements import iterate_elements, parse_number
-from leadout.rides.limits import MAX_NAME_LENGTH, MEGABYTE
+from leadout.rides.limits import MAX_NAME_LENGTH
 from leadout.training.ride_streams import Series
 from leadout.training.route.profile import RouteProfile, build_profile
 from leadout.training.track import EARTH_RADIUS_M, compute_elevation_gain, compute_track_distances

@@ -12,7 +12,7 @@ from leadout.billing.schemas import EntitlementResponse, SubscriptionResponse
 from leadout.billing.store_client import StoreStatus
 from leadout.core.context import Context
 from leadout.core.errors import ConflictError
-from leadout.core.queries import acquire_advisory_lock
+from leadout.core.locks import acquire_advisory_lock
 from leadout.notifications.updates import publish_update
 
 DEVICE_SYNC_JOB_NAME = "billing.sync_visible_workouts"

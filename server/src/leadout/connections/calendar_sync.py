@@ -20,9 +20,9 @@ from leadout.connections.calendar_writer import (
 from leadout.connections.models import CalendarEntry, PlatformGrant
 from leadout.connections.platforms.errors import PlatformError, RejectedError
 from leadout.connections.queries import list_device_connections
-from leadout.connections.scheduling import try_job_lock
 from leadout.connections.sync_states import record_sync_results
 from leadout.core.context import open_context
+from leadout.core.locks import try_job_lock
 from leadout.core.services import Services
 from leadout.plans.device_sync import SYNC_JOB_NAME
 from leadout.plans.models import DeviceSyncRequest

@@ -18,7 +18,7 @@ from leadout.connections.platforms.errors import ResourceMissingError
 from leadout.connections.platforms.interfaces import CalendarClient
 from leadout.connections.platforms.registry import CALENDAR_CLASSES
 from leadout.core.context import Context, open_context
-from leadout.core.queries import acquire_advisory_lock
+from leadout.core.locks import acquire_advisory_lock
 from leadout.core.services import Services
 
 

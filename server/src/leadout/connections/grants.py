@@ -15,7 +15,7 @@ from leadout.connections.scheduling import IMPORT_JOB_NAME, REVOKE_JOB_NAME
 from leadout.connections.tokens import encrypt_tokens
 from leadout.core.context import Context
 from leadout.core.errors import ConflictError
-from leadout.core.queries import acquire_advisory_lock
+from leadout.core.locks import acquire_advisory_lock
 from leadout.notifications.updates import publish_update
 from leadout.plans.device_sync import request_device_sync, reset_device_sync
 

@@ -16,8 +16,9 @@ from leadout.connections.platforms.errors import (
     UnauthorizedError,
 )
 from leadout.connections.platforms.registry import CLIENT_CLASSES
-from leadout.connections.scheduling import compute_retry_at, try_job_lock
+from leadout.connections.scheduling import compute_retry_at
 from leadout.core.context import Context, open_context
+from leadout.core.locks import try_job_lock
 from leadout.core.services import Services
 
 # About two days of retries. The tokens are then deleted without the platform's confirmation.

@@ -11,7 +11,7 @@ from leadout.connections.platforms.oauth import Tokens
 from leadout.connections.platforms.registry import create_oauth_client
 from leadout.core.context import Context, open_context
 from leadout.core.encryption import create_cipher
-from leadout.core.queries import acquire_advisory_lock
+from leadout.core.locks import acquire_advisory_lock
 from leadout.core.services import Services
 
 EXPIRY_MARGIN = timedelta(minutes=2)

@@ -3,8 +3,6 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
-
 from leadout.core.context import Context
 from leadout.core.database import UserOwned
 from leadout.core.errors import NotFoundError
@@ -18,8 +16,3 @@ def get_owned_row(context: Context, model: type[RowT], row_id: UUID, user_id: UU
     if row is None or row.user_id != user_id:
         raise NotFoundError("not_found", "We couldn’t find that. It may have been removed.")
     return row
-
-
-def acquire_advisory_lock(context: Context, key: str) -> None:
-    """Serialise the transactions that share key, where there is no row to lock."""
-    context.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))

@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 1900
@@ -52,3 +52,5 @@ def validate_year(value: date) -> date:
 
 InputText = Annotated[str, StringConstraints(strip_whitespace=True), AfterValidator(validate_text)]
 InputDate = Annotated[date, AfterValidator(validate_year)]
+InputTime = Annotated[AwareDatetime, AfterValidator(validate_year)]
+Rounded = Annotated[float, AfterValidator(lambda value: round(value, 3))]

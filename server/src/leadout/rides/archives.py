@@ -9,13 +9,13 @@ from uuid import UUID
 from sqlalchemy import delete, func, insert, select, update
 
 from leadout.accounts.models import User
+from leadout.core.byte_sizes import MEGABYTE
 from leadout.core.context import Context
 from leadout.core.errors import ConflictError
 from leadout.core.queries import get_owned_row
 from leadout.core.schemas import Page
 from leadout.notifications.updates import publish_update
 from leadout.rides.files.archive import check_archive
-from leadout.rides.limits import MEGABYTE
 from leadout.rides.models import ArchiveChunk, ArchiveFile, ArchiveStatus, FileOutcome, RideArchive
 from leadout.rides.recordings import clean_name
 from leadout.rides.schemas import ArchiveFileResponse, OutcomeCounts, RideArchiveResponse

@@ -2,9 +2,9 @@ import datetime as dt
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import AfterValidator, Field
 
-from leadout.core.schemas import ApiModel, InputText, validate_year
+from leadout.core.schemas import ApiModel, InputText, InputTime, Rounded
 from leadout.rides.limits import (
     MAX_DISTANCE_M,
     MAX_ELEVATION_GAIN_M,
@@ -14,10 +14,8 @@ from leadout.rides.limits import (
 from leadout.rides.models import ArchiveStatus, FileOutcome, RideSource
 from leadout.training.thresholds import TargetMode
 
-Rounded = Annotated[float, AfterValidator(lambda value: round(value, 3))]
 ChartValue = Annotated[float, AfterValidator(lambda value: round(value, 1))]
 IntervalOutcome = Literal["below", "on_target", "above", "not_ridden"]
-InputTime = Annotated[AwareDatetime, AfterValidator(validate_year)]
 Rpe = Annotated[int, Field(ge=1, le=10)]
 DurationS = Annotated[int, Field(ge=1, le=MAX_RECORDED_S)]
 RideName = Annotated[InputText, Field(max_length=MAX_NAME_LENGTH)]

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Query
+from fastapi import Depends
 
 from leadout.coach import chat, memory, ride_reviews, thread
 from leadout.coach.dialogue import ModelDraft
@@ -17,6 +17,7 @@ from leadout.coach.schemas import (
 from leadout.core.schemas import ItemList, Page
 from leadout.routes.http import AppServices, CurrentUser, RequestContext, create_router
 from leadout.routes.http.authentication import BearerToken
+from leadout.routes.http.pagination import DEFAULT_PAGE_SIZE, PageSize, SequenceCursor
 from leadout.routes.http.plan_user import PlanUser
 
 router = create_router("coach")
@@ -43,8 +44,8 @@ def send_coach_message(
 def list_coach_messages(
     context: RequestContext,
     user: CurrentUser,
-    cursor: Annotated[int | None, Query(ge=0, le=2**53 - 1)] = None,
-    limit: Annotated[int, Query(ge=1, le=100)] = 30,
+    cursor: SequenceCursor = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[CoachMessageResponse]:
     """Newest first."""
     return thread.build_message_page(context, user, cursor, limit)

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Query
+from fastapi import Depends
 
 from leadout.core.schemas import Page
 from leadout.plans import changes, decisions, history
@@ -9,6 +9,7 @@ from leadout.plans.change_responses import build_change_response
 from leadout.plans.models import ChangeState, PlanChange
 from leadout.plans.schemas.changes import ChangeConflictResponse, PlanChangeResponse
 from leadout.routes.http import RequestContext, create_router
+from leadout.routes.http.pagination import DEFAULT_PAGE_SIZE, PageSize, SequenceCursor
 from leadout.routes.http.plan_user import PlanUser
 
 router = create_router("plan changes")
@@ -26,8 +27,8 @@ def list_plan_changes(
     context: RequestContext,
     user: PlanUser,
     state: ChangeState | None = None,
-    cursor: Annotated[int | None, Query(ge=0, lt=2**53)] = None,
-    limit: Annotated[int, Query(ge=1, le=100)] = 30,
+    cursor: SequenceCursor = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[PlanChangeResponse]:
     return history.build_history_page(context, user, state, cursor, limit)
 

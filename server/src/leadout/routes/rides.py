@@ -4,14 +4,13 @@ from uuid import UUID
 from fastapi import Depends, Query
 from starlette.datastructures import UploadFile
 
-from leadout.core.schemas import ItemList, Page
+from leadout.core.schemas import InputTime, ItemList, Page
 from leadout.rides import ftp_prompt, queries
 from leadout.rides.files.decoder_pool import DECODER_PROCESS_COUNT, read_activity_in_pool
 from leadout.rides.inputs import build_file_input, build_player_input
 from leadout.rides.limits import MAX_FILE_BYTES, MAX_PLAYER_RIDE_BYTES
 from leadout.rides.personal_bests import list_current_bests
 from leadout.rides.schemas import (
-    InputTime,
     ManualRideInput,
     PersonalBestResponse,
     PlayerRideInput,

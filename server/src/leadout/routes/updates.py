@@ -1,7 +1,6 @@
 """The live-update WebSocket. The client sends {"token": ...}, then receives Update messages."""
 
 from contextlib import aclosing
-from uuid import UUID
 
 import anyio
 from fastapi import WebSocket, WebSocketDisconnect, status
@@ -10,8 +9,7 @@ from pydantic import ValidationError
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
 
-from leadout.accounts.tokens import InvalidTokenError, authenticate_token
-from leadout.core.context import open_context
+from leadout.accounts.tokens import InvalidTokenError, fetch_token_user_id
 from leadout.core.schemas import ApiModel
 from leadout.core.services import Services
 from leadout.notifications.updates import subscribe_to_updates
@@ -57,14 +55,9 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 
 
 async def forward_updates(websocket: WebSocket, services: Services, token: str) -> None:
-    user_id = await run_in_threadpool(get_user_id, services, token)
+    user_id = await run_in_threadpool(fetch_token_user_id, services, token)
     async with aclosing(subscribe_to_updates(services.settings, user_id)) as updates:
         async for payload in updates:
             # Raises once the rider has signed out.
-            await run_in_threadpool(get_user_id, services, token)
+            await run_in_threadpool(fetch_token_user_id, services, token)
             await websocket.send_text(payload)
-
-
-def get_user_id(services: Services, token: str) -> UUID:
-    with open_context(services) as context:
-        return authenticate_token(context, token).id

@@ -16,6 +16,7 @@ from leadout.analytics.models import EventRoute
 from leadout.analytics.route_storage import load_profile
 from leadout.billing.limits import get_last_visible_date
 from leadout.connections.models import Connection
+from leadout.core.byte_sizes import KILOBYTE
 from leadout.core.context import Context
 from leadout.core.database import Base, UserOwned
 from leadout.core.rate_limits import enforce_rate_limit
@@ -25,7 +26,7 @@ from leadout.rides.models import RecordingSamples
 from leadout.rides.samples import decompress_streams
 
 MAX_EXPORTS_PER_HOUR = 5
-CHUNK_SIZE_BYTES = 256 * 1024
+CHUNK_SIZE_BYTES = 256 * KILOBYTE
 SAMPLE_BATCH_SIZE = 50
 # Sessions are credentials. The other two tables have writers of their own.
 EXCLUDED_MODELS = (AuthSession, PlanChange, RecordingSamples)

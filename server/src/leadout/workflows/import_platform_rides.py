@@ -23,8 +23,9 @@ from leadout.connections.ride_imports import (
     record_import_failure,
     record_import_success,
 )
-from leadout.connections.scheduling import IMPORT_JOB_NAME, try_job_lock
+from leadout.connections.scheduling import IMPORT_JOB_NAME
 from leadout.core.context import open_context
+from leadout.core.locks import try_job_lock
 from leadout.core.services import Services
 from leadout.rides.activity import Activity, RecordingInput
 from leadout.rides.errors import NotCyclingError, RideFileError

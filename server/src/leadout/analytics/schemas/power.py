@@ -3,8 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from leadout.core.schemas import ApiModel
-from leadout.rides.schemas import Rounded
+from leadout.core.schemas import ApiModel, Rounded
 from leadout.training.analytics.rider_profile import RiderType
 
 

@@ -1,8 +1,7 @@
 from pydantic import Field
 
-from leadout.core.schemas import ApiModel
+from leadout.core.schemas import ApiModel, Rounded
 from leadout.plans.schemas.events import EventResponse
-from leadout.rides.schemas import Rounded
 from leadout.training.thresholds import TargetMode
 
 

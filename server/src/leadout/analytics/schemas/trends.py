@@ -2,8 +2,7 @@ import datetime as dt
 
 from pydantic import Field
 
-from leadout.core.schemas import ApiModel
-from leadout.rides.schemas import Rounded
+from leadout.core.schemas import ApiModel, Rounded
 
 
 class WeeklyTotals(ApiModel):

@@ -19,8 +19,9 @@ from leadout.connections.platforms.errors import (
     ResourceMissingError,
     UnauthorizedError,
 )
+from leadout.core.byte_sizes import MEGABYTE
 
-MAX_RESPONSE_BYTES = 32 * 1024 * 1024
+MAX_RESPONSE_BYTES = 32 * MEGABYTE
 DEFAULT_RETRY_AFTER_S = 60
 ERROR_BY_STATUS: dict[int, type[PlatformError]] = {
     HTTPStatus.UNAUTHORIZED: UnauthorizedError,

@@ -11,6 +11,7 @@ from tempfile import TemporaryFile
 from typing import IO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 
+from leadout.core.byte_sizes import GIGABYTE, MEGABYTE
 from leadout.rides.errors import (
     ArchiveLimitError,
     ArchiveMethodError,
@@ -22,7 +23,6 @@ from leadout.rides.errors import (
     UnsupportedFileError,
 )
 from leadout.rides.limits import (
-    GIGABYTE,
     MAX_ARCHIVE_BYTES,
     MAX_ARCHIVE_CONTENT_BYTES,
     MAX_ARCHIVE_DEPTH,
@@ -30,7 +30,6 @@ from leadout.rides.limits import (
     MAX_COMPRESSION_RATIO,
     MAX_FILE_BYTES,
     MAX_FILE_MB,
-    MEGABYTE,
 )
 
 ZIP_SIGNATURES = (b"PK\x03\x04", b"PK\x05\x06")

@@ -6,6 +6,7 @@ from dataclasses import replace
 
 import numpy as np
 
+from leadout.core.byte_sizes import MEGABYTE
 from leadout.rides.activity import Activity
 from leadout.rides.errors import (
     FileTooLargeError,
@@ -22,7 +23,7 @@ from leadout.rides.files.fit_messages import (
     read_file_id,
 )
 from leadout.rides.files.points import Points, build_activity
-from leadout.rides.limits import MAX_FIT_MB, MEGABYTE
+from leadout.rides.limits import MAX_FIT_MB
 
 GENERIC = "generic"
 

@@ -9,12 +9,13 @@ from typing import Literal, cast
 
 from lxml import etree
 
+from leadout.core.byte_sizes import KILOBYTE
 from leadout.rides.errors import MalformedXmlError, RideTooLongError, XmlEntityError
 from leadout.rides.limits import MAX_XML_TAG_COUNT
 
 Element = etree._Element
 
-CHUNK_BYTES = 64 * 1024
+CHUNK_BYTES = 64 * KILOBYTE
 
 
 def read_root_name(content: bytes) -> str:

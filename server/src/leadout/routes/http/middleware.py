@@ -6,10 +6,9 @@ from starlette.datastructures import MutableHeaders
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from leadout.core.byte_sizes import MEGABYTE
 from leadout.core.logs import current_request_id
 from leadout.routes.http.error_handlers import build_error_response
-
-BYTES_PER_MEGABYTE = 1024 * 1024
 
 logger = logging.getLogger("leadout.access")
 
@@ -62,7 +61,7 @@ class BodyLimitErrorMiddleware:
             nonlocal is_replaced
             if message["type"] == "http.response.start" and message["status"] == 413:
                 is_replaced = True
-                limit_mb = scope[MAX_BODY_SIZE_SCOPE_KEY] / BYTES_PER_MEGABYTE
+                limit_mb = scope[MAX_BODY_SIZE_SCOPE_KEY] / MEGABYTE
                 text = f"That’s too large to upload. The limit is {limit_mb:.0f} MB."
                 await build_error_response(413, "too_large", text)(scope, receive, send)
             elif not is_replaced:

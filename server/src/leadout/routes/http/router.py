@@ -8,11 +8,11 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from fastapi.routing import APIRoute
 
+from leadout.core.byte_sizes import MEGABYTE
 from leadout.core.context import Context
 from leadout.core.schemas import ErrorResponse
 from leadout.core.services import Services
 from leadout.routes.http.idempotency import ReplayedRequestError, record_response
-from leadout.routes.http.middleware import BYTES_PER_MEGABYTE
 
 
 async def get_services(connection: HTTPConnection) -> Services:
@@ -61,12 +61,12 @@ class TransactionalRoute(APIRoute):
         return handle_and_commit
 
 
-def create_router(tag: str, *, max_body_size: int = BYTES_PER_MEGABYTE) -> APIRouter:
-    """Return a router that refuses request bodies above max_body_size bytes."""
+def create_router(tag: str) -> APIRouter:
+    """Return a router that refuses a body above 1 MB, unless its route sets max_body_size."""
     return APIRouter(
         tags=[tag],
         route_class=TransactionalRoute,
-        max_body_size=max_body_size,
+        max_body_size=MEGABYTE,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )

@@ -7,10 +7,8 @@ from fastapi import Request
 from fastapi.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
 
-from leadout.accounts.tokens import authenticate_token
-from leadout.core.context import open_context
+from leadout.accounts.tokens import fetch_token_user_id
 from leadout.core.errors import InvalidInputError
-from leadout.core.services import Services
 from leadout.routes.http.authentication import BearerToken
 from leadout.routes.http.router import AppServices
 
@@ -37,15 +35,10 @@ class UploadReceiver:
     async def __call__(
         self, request: Request, token: BearerToken, services: AppServices
     ) -> AsyncIterator[UploadFile]:
-        await run_in_threadpool(_verify_token, services, token)
+        await run_in_threadpool(fetch_token_user_id, services, token)
         async with request.form(max_files=1) as form:
             upload = form.get(FIELD_NAME)
             if not isinstance(upload, UploadFile):
                 raise InvalidInputError("invalid_input", f"{FIELD_NAME}: a file is required")
             async with self._semaphore:
                 yield upload
-
-
-def _verify_token(services: Services, token: str) -> None:
-    with open_context(services) as context:
-        authenticate_token(context, token)
