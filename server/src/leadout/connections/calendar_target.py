@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from leadout.accounts.models import User
-from leadout.connections.device_workouts import build_device_workout, is_ride
+from leadout.connections.device_workouts import build_device_workout
 from leadout.connections.exports.device_workout import DeviceWorkout
 from leadout.core.context import Context
 from leadout.plans.models import DeviceSyncRequest, Workout
@@ -33,7 +33,7 @@ def build_calendar_target(context: Context, user: User) -> CalendarTarget:
         workouts={
             workout.id: build_device_workout(workout, user)
             for workout in list_upcoming_workouts(context, user)
-            if is_ride(workout) and not user.external_plan
+            if workout.content.is_ride and not user.external_plan
         },
     )
 

@@ -5,15 +5,11 @@ from leadout.connections.exports.device_workout import DeviceStep, DeviceWorkout
 from leadout.core.errors import ConflictError
 from leadout.plans.models import Workout
 from leadout.plans.workout_responses import resolve_targets
-from leadout.training.workouts import Step, StepRole, ThresholdTestKind, WorkoutType
-
-
-def is_ride(workout: Workout) -> bool:
-    return workout.content.type is not WorkoutType.STRENGTH
+from leadout.training.workouts import Step, StepRole, ThresholdTestKind
 
 
 def require_ride(workout: Workout) -> None:
-    if not is_ride(workout):
+    if not workout.content.is_ride:
         raise ConflictError(
             "not_a_ride", "Strength sessions stay in the app. They have no targets."
         )

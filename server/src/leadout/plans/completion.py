@@ -14,7 +14,6 @@ from leadout.plans.ride_links import LINK_WINDOW, link_ride, reopen_workout, unl
 from leadout.plans.workouts import get_visible_workout
 from leadout.rides.models import Ride
 from leadout.training.planner import WorkoutStatus
-from leadout.training.workouts import WorkoutType
 
 
 def link_ride_manually(context: Context, user: User, ride: Ride, workout_id: UUID) -> Workout:
@@ -59,6 +58,6 @@ def reopen_strength_session(context: Context, user: User, workout_id: UUID) -> W
 
 def _get_strength_session(context: Context, user: User, workout_id: UUID) -> Workout:
     workout = get_visible_workout(context, user, workout_id)
-    if workout.content.type is not WorkoutType.STRENGTH:
+    if workout.content.is_ride:
         raise InvalidInputError("ride_required", "Add or link a ride to complete this workout.")
     return workout

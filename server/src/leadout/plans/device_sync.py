@@ -5,7 +5,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from leadout.accounts.models import User
 from leadout.core.context import Context
-from leadout.plans.models import PENDING_STATUSES, DeviceSyncRequest, DeviceSyncState, Workout
+from leadout.plans.models import DeviceSyncRequest, DeviceSyncState, Workout
+from leadout.training.planner.state import PENDING_STATUSES
 
 SYNC_JOB_NAME = "connections.sync_device_calendars"
 

@@ -26,10 +26,9 @@ from leadout.training.planner import (
     UnavailableReason,
     WorkoutStatus,
 )
+from leadout.training.planner.state import PENDING_STATUSES
 from leadout.training.workouts import Prescription, build_workout
 from leadout.training.workouts import Workout as WorkoutContent
-
-PENDING_STATUSES = (WorkoutStatus.PLANNED, WorkoutStatus.MOVED)
 
 
 class PlanStatus(StrEnum):

@@ -10,12 +10,13 @@ from leadout.core.context import Context
 from leadout.plans.adjustments import has_effect, list_proposed_adjustments, submit_adjustment
 from leadout.plans.changes import revert_plan_change
 from leadout.plans.edits import RepairWeek
-from leadout.plans.models import PENDING_STATUSES, ChangeKind, PlanChange, Workout
+from leadout.plans.models import ChangeKind, PlanChange, Workout
 from leadout.plans.patches import is_applicable, read_patch
 from leadout.plans.planner_state import load_planner_state
 from leadout.plans.queries import list_workouts_between
 from leadout.training.dates import ONE_DAY
 from leadout.training.planner import WorkoutStatus
+from leadout.training.planner.state import PENDING_STATUSES
 
 
 def mark_missed_workouts(context: Context, user: User) -> Sequence[UUID]:

@@ -13,7 +13,7 @@ from leadout.notifications.updates import publish_update
 from leadout.plans.adjustments import REVERSAL_WINDOW, list_recent_changes, submit_adjustment
 from leadout.plans.changes import revert_plan_change
 from leadout.plans.edits import AutoEaseWeek
-from leadout.plans.models import PENDING_STATUSES, PlanChange, Workout
+from leadout.plans.models import PlanChange, Workout
 from leadout.plans.planner_state import convert_ride, convert_workout
 from leadout.plans.progression import adjust_progression
 from leadout.plans.race_week import size_race_week
@@ -27,6 +27,7 @@ from leadout.plans.ride_links import (
 from leadout.rides.models import Ride
 from leadout.training.dates import get_monday
 from leadout.training.planner import WorkoutStatus, match_ride
+from leadout.training.planner.state import PENDING_STATUSES
 
 
 def adapt_to_ride(context: Context, user: User, ride: Ride, workout_id: UUID | None = None) -> None:

@@ -66,9 +66,9 @@ def _build_content(
 ) -> WorkoutContentResponse:
     content = workouts.build_workout(prescription)
     if content.test_kind is ThresholdTestKind.RAMP:
-        thresholds = replace(thresholds, ftp_w=workouts.estimate_ftp(thresholds))
+        thresholds = replace(thresholds, ftp_w=workouts.estimate_ramp_ftp(thresholds))
         mode = TargetMode.POWER
-    elif content.type is workouts.WorkoutType.STRENGTH:
+    elif not content.is_ride:
         thresholds, mode = Thresholds(), TargetMode.RPE
     return WorkoutContentResponse(
         type=content.type,

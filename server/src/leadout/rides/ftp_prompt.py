@@ -14,10 +14,9 @@ from leadout.core.context import Context
 from leadout.notifications.updates import publish_update
 from leadout.rides.models import Ride
 from leadout.training.power_curve import CURVE_DURATIONS_S
+from leadout.training.thresholds import FTP_PERCENT_OF_TEST_POWER, FTP_TEST_DURATION_S
 
 RECENT_PERIOD = timedelta(days=42)
-TEST_DURATION_S = 1200
-FTP_PERCENT_OF_TEST_POWER = 95
 MIN_PERCENT_OF_CURRENT_FTP = 103
 # Outside this range the meter is faulty, and the profile would refuse the suggested FTP.
 PLAUSIBLE_TEST_POWER_W = (60, 600)
@@ -33,7 +32,7 @@ class FtpPrompt:
 
 def find_ftp_prompt(context: Context, user: User) -> FtpPrompt | None:
     # PostgreSQL arrays count from 1.
-    test_power = Ride.power_curve[CURVE_DURATIONS_S.index(TEST_DURATION_S) + 1]
+    test_power = Ride.power_curve[CURVE_DURATIONS_S.index(FTP_TEST_DURATION_S) + 1]
     best = context.session.execute(
         select(Ride.id, Ride.ftp_w, Ride.is_ftp_prompt_dismissed, test_power.label("watts"))
         .where(_is_recent_ride(context, user), test_power.between(*PLAUSIBLE_TEST_POWER_W))

@@ -3,6 +3,11 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
+# FTP is this percentage of the best power over FTP_TEST_DURATION_S.
+FTP_PERCENT_OF_TEST_POWER = 95
+FTP_TEST_DURATION_S = 1200
+TYPICAL_WEIGHT_KG = 75
+
 
 class TargetMode(StrEnum):
     """The quantity that a workout prescribes, or that a Load was computed from."""

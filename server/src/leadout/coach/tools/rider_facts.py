@@ -24,10 +24,9 @@ from leadout.coach.wording import (
     format_workout_size,
 )
 from leadout.training.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
+from leadout.training.route.fuel import get_carbohydrate_rate
 from leadout.training.route.pacing import get_sustainable_intensity
 
-# Grams of carbohydrate an hour, for a ride longer than the hours (Jeukendrup 2014).
-CARBOHYDRATE_RATES = [(3, 90), (2, 60), (1, 30)]
 ZONE_INDEXES = {f"zone_{index + 1}": index for index in range(6)}
 DAILY_PROTEIN_G_PER_KG = 1.6
 MAX_FLUID_LOSS_FRACTION = 0.02
@@ -95,7 +94,7 @@ def format_fuel(rider: RiderData, request: Request) -> str | None:
     else:
         return None
     hours = duration_s / SECONDS_PER_HOUR
-    rate = next((rate for min_hours, rate in CARBOHYDRATE_RATES if hours > min_hours), 0)
+    rate = get_carbohydrate_rate(hours)
     amount = f"take up to {rate * hours:.0f} g in all" if rate else "water is enough"
     return f"For {subject} ({format_minutes(duration_s)}), {amount}."
 

@@ -18,8 +18,7 @@ from leadout.plans.edits import EaseWorkout, ShortenWorkout, SkipWorkout
 from leadout.training.durations import SECONDS_PER_MINUTE
 from leadout.training.planner import ScheduledWorkout
 from leadout.training.workouts import MIN_DURATION_S
-
-DURATION_STEP_S = 300
+from leadout.training.workouts.variants import DURATION_STEP_S
 
 
 def draft_skip(rider: RiderData, request: Request) -> Reply:

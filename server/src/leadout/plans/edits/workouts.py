@@ -18,9 +18,8 @@ class WorkoutEdit(BaseEdit):
     workout_id: UUID
 
     def get_workout(self, state: PlannerState) -> planner.ScheduledWorkout:
-        for workout in state.workouts:
-            if workout.id == self.workout_id:
-                return workout
+        if workout := state.find_workout(self.workout_id):
+            return workout
         raise PlanningError("workout_not_editable", "That workout can no longer be changed.")
 
     def format_subject(self, state: PlannerState) -> str:

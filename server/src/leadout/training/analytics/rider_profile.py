@@ -7,8 +7,8 @@ from statistics import fmean
 import numpy as np
 
 from leadout.training.analytics.power_history import BestPowers
+from leadout.training.thresholds import FTP_PERCENT_OF_TEST_POWER, FTP_TEST_DURATION_S
 
-THRESHOLD_DURATION_S = 1200
 # The lead, in points over the mean of the other scores, that makes a specialist.
 SPECIALIST_MARGIN = 15
 
@@ -46,12 +46,12 @@ COLUMNS = (
     ProfileColumn(60, RiderType.PUNCHEUR, (5.64, 11.50), (4.67, 9.29), min_ratio=1.3),
     ProfileColumn(300, RiderType.CLIMBER, (2.33, 7.60), (1.89, 6.61), min_ratio=1.05),
     ProfileColumn(
-        THRESHOLD_DURATION_S,
+        FTP_TEST_DURATION_S,
         RiderType.TIME_TRIALIST,
         (1.86, 6.40),
         (1.50, 5.69),
         min_ratio=1,
-        table_factor=0.95,
+        table_factor=FTP_PERCENT_OF_TEST_POWER / 100,
     ),
 )
 
@@ -71,7 +71,7 @@ class RiderProfile:
 
 def list_missing_efforts(bests: BestPowers) -> list[int]:
     """Return the durations, in seconds, that have no maximal effort."""
-    threshold_w = bests[THRESHOLD_DURATION_S]
+    threshold_w = bests[FTP_TEST_DURATION_S]
     return [
         column.duration_s
         for column in COLUMNS

@@ -98,9 +98,8 @@ def list_alternatives(state: PlannerState, workout_id: UUID) -> list[Prescriptio
 
 
 def _get_workout(state: PlannerState, workout_id: UUID) -> ScheduledWorkout:
-    for workout in state.workouts:
-        if workout.id == workout_id:
-            return workout
+    if workout := state.find_workout(workout_id):
+        return workout
     raise PlanningError("workout_not_editable", "That workout is no longer in your plan.")
 
 

@@ -60,7 +60,7 @@ def adjust_levels(state: PlannerState, workout_id: UUID) -> Candidate:
     Generation assumes one level gained a week, so a ride as prescribed changes nothing.
     """
     draft = Draft(state)
-    done = next((workout for workout in state.workouts if workout.id == workout_id), None)
+    done = state.find_workout(workout_id)
     if done is None or not _has_level(done):
         return draft.to_candidate()
     level = state.rider.get_level(done.type)

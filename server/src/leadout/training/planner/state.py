@@ -31,6 +31,9 @@ class WorkoutStatus(StrEnum):
     MOVED = "moved"
 
 
+PENDING_STATUSES = (WorkoutStatus.PLANNED, WorkoutStatus.MOVED)
+
+
 @dataclass(frozen=True)
 class Rider:
     """weekly_minutes starts on Monday. levels holds the level of each type's next workout."""
@@ -85,7 +88,7 @@ class ScheduledWorkout:
 
     @property
     def is_pending(self) -> bool:
-        return self.status in (WorkoutStatus.PLANNED, WorkoutStatus.MOVED)
+        return self.status in PENDING_STATUSES
 
     @property
     def is_done(self) -> bool:
@@ -97,7 +100,7 @@ class ScheduledWorkout:
 
     @property
     def is_ride(self) -> bool:
-        return self.type is not WorkoutType.STRENGTH
+        return self.content.is_ride
 
     @property
     def is_test(self) -> bool:
@@ -135,3 +138,6 @@ class PlannerState:
     def form(self) -> float:
         """This morning's Form."""
         return self.fitness.fitness - self.fitness.fatigue
+
+    def find_workout(self, workout_id: UUID) -> ScheduledWorkout | None:
+        return next((workout for workout in self.workouts if workout.id == workout_id), None)

@@ -7,9 +7,9 @@ import numpy as np
 from leadout.training.analytics.critical_power import PowerModel
 from leadout.training.planner import Discipline
 from leadout.training.route.power_speed import Resistance
+from leadout.training.thresholds import TYPICAL_WEIGHT_KG
 
 BIKE_AND_KIT_KG = 10
-REFERENCE_WEIGHT_KG = 75
 # 15 kJ at an FTP of 250 W, a little below the mean of trained riders.
 DEFAULT_W_PRIME_J_PER_W = 60
 WEEKLY_HOURS = (2, 6, 12)
@@ -49,7 +49,7 @@ def build_paced_rider(
     conditions = CONDITIONS_BY_DISCIPLINE.get(discipline, Conditions())
     resistance = Resistance(
         mass_kg=weight_kg + BIKE_AND_KIT_KG,
-        drag_area_m2=conditions.drag_area_m2 * (weight_kg / REFERENCE_WEIGHT_KG) ** 0.5,
+        drag_area_m2=conditions.drag_area_m2 * (weight_kg / TYPICAL_WEIGHT_KG) ** 0.5,
         rolling_coefficient=conditions.rolling_coefficient,
     )
     power_model = power_model or PowerModel(ftp_w, ftp_w * DEFAULT_W_PRIME_J_PER_W)

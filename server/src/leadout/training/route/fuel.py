@@ -7,7 +7,7 @@ import numpy as np
 from leadout.training.durations import SECONDS_PER_HOUR
 
 # Each rate applies to events longer than its hours.
-CARBOHYDRATE_G_PER_HOUR_BY_HOURS = {3: 90, 2: 60, 1: 30, 0: 0}
+CARBOHYDRATE_G_PER_HOUR_BY_HOURS = {3: 90, 2: 60, 1: 30}
 # Sweat rate follows heat production, and so power.
 FLUID_POWER_RANGE_W = (100, 280)
 FLUID_RANGE_ML_PER_HOUR = (400, 800)
@@ -22,11 +22,15 @@ class Fuel:
     total_fluid_ml: int
 
 
+def get_carbohydrate_rate(hours: float) -> int:
+    """Return the grams an hour for a ride that lasts hours."""
+    rates = CARBOHYDRATE_G_PER_HOUR_BY_HOURS.items()
+    return next((grams for min_hours, grams in rates if hours > min_hours), 0)
+
+
 def plan_fuel(duration_s: int, weighted_power_w: float) -> Fuel:
     hours = duration_s / SECONDS_PER_HOUR
-    carbohydrate_g = next(
-        grams for min_hours, grams in CARBOHYDRATE_G_PER_HOUR_BY_HOURS.items() if hours > min_hours
-    )
+    carbohydrate_g = get_carbohydrate_rate(hours)
     exact_fluid_ml = np.interp(weighted_power_w, FLUID_POWER_RANGE_W, FLUID_RANGE_ML_PER_HOUR)
     fluid_ml = round(exact_fluid_ml / FLUID_STEP_ML) * FLUID_STEP_ML
     return Fuel(

@@ -15,7 +15,7 @@ from leadout.training.workouts.structure import (
 from leadout.training.workouts.threshold_tests import (
     TEST_PRESCRIPTIONS,
     ThresholdTestKind,
-    estimate_ftp,
+    estimate_ramp_ftp,
 )
 from leadout.training.workouts.workout import Workout, build_workout, get_min_duration
 
@@ -36,6 +36,6 @@ __all__ = [
     "Workout",
     "WorkoutType",
     "build_workout",
-    "estimate_ftp",
+    "estimate_ramp_ftp",
     "get_min_duration",
 ]

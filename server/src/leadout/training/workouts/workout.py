@@ -95,9 +95,13 @@ class Workout:
     def intensity(self) -> float:
         return self.effort.intensity
 
+    @property
+    def is_ride(self) -> bool:
+        return self.type is not WorkoutType.STRENGTH
+
     def get_load(self, mode: TargetMode) -> float:
         """Return the Load by the formula of mode. Only rides count towards Fitness."""
-        if self.type is WorkoutType.STRENGTH:
+        if not self.is_ride:
             return 0.0
         return self.effort.compute_load(self.duration_s, mode)
 
