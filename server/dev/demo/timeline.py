@@ -8,6 +8,7 @@ from datetime import UTC, date, datetime, time
 import numpy as np
 
 from dev.clock import FixedClock
+from dev.demo.ride_history import ingest_history
 from dev.demo.ride_simulation import RideSimulator
 from dev.job_queue import InProcessJobQueue
 from leadout.accounts.models import User
@@ -19,7 +20,7 @@ from leadout.plans.queries import list_workouts_between
 from leadout.rides.activity import RecordingInput
 from leadout.rides.models import RideSource
 from leadout.workflows.close_day import close_day_if_due
-from leadout.workflows.ingest_ride import ingest_history, ingest_ride
+from leadout.workflows.ingest_ride import ingest_ride
 from leadout.workflows.update_profile import update_profile
 
 NOMINAL_FTP_W = 200

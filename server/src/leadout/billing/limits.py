@@ -47,7 +47,6 @@ class PremiumFeature(StrEnum):
     MULTIPLE_PLANS = "plan_limit"
     FULL_PLAN = "workout_locked"
     UNLIMITED_MESSAGES = "message_limit"
-    LONG_HISTORY = "history_locked"
     RIDE_REVIEWS = "review_locked"
     VOICE_CALL = "voice_locked"
     ROUTE_STRATEGY = "route_strategy_locked"
@@ -58,7 +57,6 @@ REFUSAL_MESSAGES = {
     PremiumFeature.MULTIPLE_PLANS: "Free includes one active plan. Premium has no limit.",
     PremiumFeature.FULL_PLAN: "Free shows the next 14 days. Premium shows your whole plan.",
     PremiumFeature.UNLIMITED_MESSAGES: "You’ve used this week’s 5 Coach messages.",
-    PremiumFeature.LONG_HISTORY: "Premium shows a year of history and a 90-day forecast.",
     PremiumFeature.RIDE_REVIEWS: "A Coach review of every ride is part of Premium.",
     PremiumFeature.VOICE_CALL: "The monthly voice call is part of Premium.",
     PremiumFeature.ROUTE_STRATEGY: "Route strategy is part of Premium.",

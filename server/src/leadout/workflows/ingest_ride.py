@@ -25,14 +25,6 @@ def ingest_ride(
     return stored.ride
 
 
-def ingest_history(
-    context: Context, user: User, recording_inputs: list[RecordingInput]
-) -> list[Ride]:
-    """Store earlier rides, which get no Coach review."""
-    stored_rides = [store_ride(context, user, recording) for recording in recording_inputs]
-    return apply_history(context, user, stored_rides)
-
-
 def store_ride(context: Context, user: User, recording_input: RecordingInput) -> StoredRide:
     stored = store_recording(context, user, recording_input)
     delete_rides(context, user, stored.merged_rides)

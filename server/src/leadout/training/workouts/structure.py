@@ -7,7 +7,6 @@ from leadout.training.workouts.steps import Effort, Range
 
 MIN_LEVEL = 1
 MAX_LEVEL = 10
-MAX_STEP_COUNT = 100
 MIN_DURATION_S = 600
 MIN_HARD_DURATION_S = 900
 
