@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
-import httpx
+import httpx2
 from fastapi import FastAPI
 from fastapi.responses import FileResponse
 
@@ -41,7 +41,7 @@ def create_platforms_app(stand_ins: dict[str, PlatformStandIn]) -> FastAPI:
 
 def create_webhook_sender(api_url: str) -> WebhookSender:
     """Return a sender that posts to Leadout's API from a background thread."""
-    client = httpx.Client(base_url=api_url)
+    client = httpx2.Client(base_url=api_url)
     executor = ThreadPoolExecutor(max_workers=1)
 
     def send_webhook(path: str, body: Json) -> None:

@@ -2,12 +2,12 @@
 
 from datetime import date, timedelta
 
-import httpx
+import httpx2
 
 from dev.platforms.stand_in import CalendarItem, Json
 
 
-def list_upcoming_rides(rider: httpx.Client) -> list[Json]:
+def list_upcoming_rides(rider: httpx2.Client) -> list[Json]:
     today = date.fromisoformat(rider.get("/plan-overview").json()["today"])
     period = {"from": str(today), "to": str(today + timedelta(days=365))}
     return [
@@ -17,7 +17,7 @@ def list_upcoming_rides(rider: httpx.Client) -> list[Json]:
     ]
 
 
-def build_expected_calendar(rider: httpx.Client) -> list[CalendarItem]:
+def build_expected_calendar(rider: httpx2.Client) -> list[CalendarItem]:
     """The rider must train by power."""
     return sorted(
         CalendarItem(workout["date"], workout["name"], list(map(describe_step, workout["steps"])))

@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-import httpx
+import httpx2
 
 from dev.platforms.stand_in import Json
 from leadout.accounts.schemas import Email
@@ -49,10 +49,10 @@ def get_rider_connection(context: Context, provider: Provider, email: str) -> Co
 
 def call_control(
     context: Context, connection: Connection, method: str, control: str, body: Json | None = None
-) -> httpx.Response:
+) -> httpx2.Response:
     api_url = find_provider_settings(context.settings, connection.provider).api_url
     url = f"{api_url}/controls/{connection.grant.account_id}/{control}"
-    response = httpx.request(method, url, json=body)
+    response = httpx2.request(method, url, json=body)
     if response.is_error:
         raise ConflictError("stand_in_error", response.text)
     return response

@@ -1,6 +1,6 @@
 """Development routes through which the app's fake Billing acts as the phone's store."""
 
-import httpx
+import httpx2
 
 from dev.stores.app import create_stand_in
 from dev.stores.ledger import Ledger, PurchaseOrder
@@ -32,5 +32,5 @@ def change_purchase_state(services: AppServices, purchase_id: str, body: StateUp
     """Change the purchase at the store, which then notifies the API."""
     purchase = Ledger(services).change_state(purchase_id, body.state)
     notification = create_stand_in(services, purchase.store).build_notification(purchase)
-    with httpx.Client(base_url=services.settings.public_url) as client:
+    with httpx2.Client(base_url=services.settings.public_url) as client:
         client.post(**notification).raise_for_status()

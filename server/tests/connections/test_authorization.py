@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 import pytest
 
 from dev.platforms.consent import (
@@ -37,13 +37,13 @@ def test_a_platform_without_credentials_is_not_offered(rider, settings):
 
 
 def test_device_platforms_receive_a_pkce_challenge(rider, device):
-    params = httpx.URL(start_authorization(rider, device.provider)).params
+    params = httpx2.URL(start_authorization(rider, device.provider)).params
 
     assert params["code_challenge_method"] == "S256"
 
 
 def test_strava_is_asked_to_show_its_consent_page_every_time(rider, strava):
-    assert httpx.URL(start_authorization(rider, "strava")).params["approval_prompt"] == "force"
+    assert httpx2.URL(start_authorization(rider, "strava")).params["approval_prompt"] == "force"
 
 
 def test_consent_in_another_browser_connects_nothing(rider, client, strava, callback_url):
@@ -66,7 +66,7 @@ def test_another_rider_cannot_redeem_the_ticket(rider, create_rider, client, str
 def test_the_state_does_not_work_as_a_ticket(rider, client, callback_url):
     open_callback(client, callback_url)
 
-    assert redeem_ticket(rider, httpx.URL(callback_url).params["state"]).status_code == 404
+    assert redeem_ticket(rider, httpx2.URL(callback_url).params["state"]).status_code == 404
 
 
 def test_a_state_works_once(client, callback_url):

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 
-import httpx
+import httpx2
 import pytest
 
 from dev.platforms import strava as strava_stand_in
@@ -17,7 +17,7 @@ def override_activity_fields(monkeypatch, fields):
 
 @pytest.mark.parametrize(("usage", "expected_s"), [("101,400", 600), ("12,1000", 6900)])
 def test_a_pause_lasts_until_the_exhausted_limit_resets(usage, expected_s):
-    headers = httpx.Headers({"X-ReadRateLimit-Limit": "100,1000", "X-ReadRateLimit-Usage": usage})
+    headers = httpx2.Headers({"X-ReadRateLimit-Limit": "100,1000", "X-ReadRateLimit-Usage": usage})
     now = datetime(2027, 4, 12, 22, 5, tzinfo=UTC)
 
     assert StravaClient.read_retry_after_s(headers, now) == expected_s

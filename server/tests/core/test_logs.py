@@ -1,7 +1,7 @@
 import logging
 import traceback
 
-import httpx
+import httpx2
 import pytest
 from sqlalchemy.exc import IntegrityError
 
@@ -54,7 +54,7 @@ def test_oauth_callback_logs_no_code(client, caplog):
 
 
 def test_calendar_feed_logs_no_address(rider, caplog):
-    path = httpx.URL(rider.post("/calendar-feed").json()["url"]).path
+    path = httpx2.URL(rider.post("/calendar-feed").json()["url"]).path
 
     rider.get(path)
 

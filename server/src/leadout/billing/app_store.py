@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
-import httpx
+import httpx2
 import jwt
 
 from leadout.billing.app_store_signatures import ALGORITHM, decode_signed_data
@@ -74,7 +74,7 @@ class AppStoreClient:
                     return dict(item)
         raise InvalidPurchaseError
 
-    def _fetch_statuses(self, purchase_id: str) -> httpx.Response:
+    def _fetch_statuses(self, purchase_id: str) -> httpx2.Response:
         try:
             return self._request_statuses(self.settings.api_url, purchase_id)
         except (InvalidPurchaseError, StoreUnavailableError):
@@ -85,7 +85,7 @@ class AppStoreClient:
                     return self._request_statuses(self.settings.sandbox_api_url, purchase_id)
             raise
 
-    def _request_statuses(self, api_url: str, purchase_id: str) -> httpx.Response:
+    def _request_statuses(self, api_url: str, purchase_id: str) -> httpx2.Response:
         claims = {
             "iss": self.settings.issuer_id,
             "iat": self.now,
@@ -96,7 +96,7 @@ class AppStoreClient:
         key = jwt.Key.load(self.settings.private_key.get_secret_value(), ALGORITHM)
         token = jwt.encode(claims, key, ALGORITHM, headers={"kid": self.settings.key_id})
         url = f"{api_url}/inApps/v1/subscriptions/{purchase_id}"
-        request = httpx.Request("GET", url, headers={"Authorization": f"Bearer {token}"})
+        request = httpx2.Request("GET", url, headers={"Authorization": f"Bearer {token}"})
         return send_store_request(request, is_purchase_lookup=True)
 
     def _decode_transaction(self, signed_transaction: str) -> dict[str, Any]:

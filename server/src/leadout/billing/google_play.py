@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from functools import cache
 from urllib.parse import quote
 
-import httpx
+import httpx2
 import jwt
 
 from leadout.billing.models import Store, SubscriptionState
@@ -54,7 +54,7 @@ class GooglePlayClient:
         headers = {"Authorization": f"Bearer {self._fetch_access_token()}"}
         base_url = f"{self.settings.api_url}/applications/{self.stores.app_id}/purchases"
         token_path = f"tokens/{quote(purchase_id, safe='')}"
-        lookup = httpx.Request("GET", f"{base_url}/subscriptionsv2/{token_path}", headers=headers)
+        lookup = httpx2.Request("GET", f"{base_url}/subscriptionsv2/{token_path}", headers=headers)
         purchase = send_store_request(lookup, is_purchase_lookup=True).json()
 
         items = {item["productId"]: item for item in purchase["lineItems"]}
@@ -66,7 +66,7 @@ class GooglePlayClient:
         is_paid = state in {SubscriptionState.ACTIVE, SubscriptionState.CANCELLED}
         if is_paid and purchase["acknowledgementState"] == "ACKNOWLEDGEMENT_STATE_PENDING":
             url = f"{base_url}/subscriptions/{self.stores.product_id}/{token_path}:acknowledge"
-            send_store_request(httpx.Request("POST", url, headers=headers, json={}))
+            send_store_request(httpx2.Request("POST", url, headers=headers, json={}))
 
         account = purchase.get("externalAccountIdentifiers", {})
         return StoreStatus(
@@ -92,5 +92,5 @@ class GooglePlayClient:
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
             "assertion": jwt.encode(claims, key, ALGORITHM),
         }
-        response = send_store_request(httpx.Request("POST", self.settings.token_url, data=form))
+        response = send_store_request(httpx2.Request("POST", self.settings.token_url, data=form))
         return str(response.json()["access_token"])

@@ -6,7 +6,7 @@ from datetime import datetime
 from http import HTTPStatus
 from typing import Protocol
 
-import httpx
+import httpx2
 
 from leadout.billing.models import Store, SubscriptionState
 from leadout.core.errors import InvalidInputError, UnavailableError
@@ -49,12 +49,12 @@ class StoreClient(Protocol):
 
 
 def send_store_request(
-    request: httpx.Request, *, is_purchase_lookup: bool = False
-) -> httpx.Response:
+    request: httpx2.Request, *, is_purchase_lookup: bool = False
+) -> httpx2.Response:
     try:
-        with httpx.Client(timeout=REQUEST_TIMEOUT_S) as client:
+        with httpx2.Client(timeout=REQUEST_TIMEOUT_S) as client:
             response = client.send(request)
-    except httpx.HTTPError as error:
+    except httpx2.HTTPError as error:
         logger.warning("Store request failed: %s", type(error).__name__)
         raise StoreUnavailableError from None
     if is_purchase_lookup and response.status_code in UNKNOWN_PURCHASE_STATUSES:

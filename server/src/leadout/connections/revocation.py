@@ -10,10 +10,10 @@ from leadout.connections.calendar_writer import lock_calendar, open_calendar_wri
 from leadout.connections.models import CalendarEntry, PlatformGrant
 from leadout.connections.platform_access import open_platform_session
 from leadout.connections.platforms.errors import (
+    AuthenticationError,
     ForbiddenError,
     PlatformError,
     RejectedError,
-    UnauthorizedError,
 )
 from leadout.connections.platforms.registry import CLIENT_CLASSES
 from leadout.connections.scheduling import compute_retry_at
@@ -31,8 +31,8 @@ def revoke_grant(services: Services, grant_id: str) -> None:
         if grant is None:
             return
         try:
-            # An UnauthorizedError shows that access has already ended.
-            with suppress(UnauthorizedError), lock_calendar(services, grant.id) as entries:
+            # An AuthenticationError shows that access has already ended.
+            with suppress(AuthenticationError), lock_calendar(services, grant.id) as entries:
                 _clear_calendar(services, grant, entries.values())
                 _revoke_tokens(services, grant)
         except PlatformError:

@@ -6,7 +6,7 @@ from cryptography.fernet import InvalidToken
 from sqlalchemy import select, update
 
 from leadout.connections.models import PlatformGrant
-from leadout.connections.platforms.errors import UnauthorizedError
+from leadout.connections.platforms.errors import AuthenticationError
 from leadout.connections.platforms.oauth import Tokens
 from leadout.connections.platforms.registry import create_oauth_client
 from leadout.core.context import Context, open_context
@@ -36,13 +36,13 @@ def is_grant_expired(context: Context, grant: PlatformGrant) -> bool:
 
 
 def get_access_token(services: Services, grant: PlatformGrant, rejected_token: str | None) -> str:
-    """Return a usable access token, or raise UnauthorizedError if the grant has expired."""
+    """Return a usable access token, or raise AuthenticationError if the grant has expired."""
     with open_context(services) as context:
         # A refresh token works once, so concurrent jobs must not both present it.
         acquire_advisory_lock(context, f"tokens:{grant.id}")
         tokens = _load_current_tokens(context, grant, rejected_token)
     if tokens is None:
-        raise UnauthorizedError(f"grant id={grant.id} has expired")
+        raise AuthenticationError(f"grant id={grant.id} has expired")
     return tokens.access_token
 
 
@@ -61,7 +61,7 @@ def _load_current_tokens(
     oauth_client = create_oauth_client(context.services, grant.provider)
     try:
         new_tokens = oauth_client.refresh_tokens(tokens, context.now)
-    except UnauthorizedError:
+    except AuthenticationError:
         new_tokens = None
     # Comparing the ciphertext keeps the tokens of a rider who reconnected during the refresh.
     context.session.execute(

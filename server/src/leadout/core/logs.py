@@ -4,7 +4,7 @@ from contextvars import ContextVar
 current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
 
 # These log whole URLs, which can hold OAuth codes and calendar-feed tokens.
-URL_LOGGER_NAMES = ("httpx", "httpx2", "uvicorn.access")
+URL_LOGGER_NAMES = ("httpx2", "uvicorn.access")
 
 
 def add_request_id(record: logging.LogRecord) -> bool:

@@ -3,7 +3,7 @@
 import asyncio
 from typing import Any
 
-import httpx
+import httpx2
 from pydantic import BaseModel, Field
 
 from leadout.settings.language_model import LanguageModelSettings
@@ -45,7 +45,7 @@ def request_completion(
     tools: list[dict[str, Any]],
     timeout_s: float,
 ) -> Choice:
-    """Raise TimeoutError, httpx.HTTPError or pydantic.ValidationError on a failure."""
+    """Raise TimeoutError, httpx2.HTTPError or pydantic.ValidationError on a failure."""
     body = {
         "model": settings.name,
         "messages": [message.model_dump(exclude_none=True) for message in messages],
@@ -53,7 +53,7 @@ def request_completion(
         "max_tokens": MAX_COMPLETION_TOKENS,
         "temperature": TEMPERATURE,
     }
-    # httpx limits each read, not the whole response, so asyncio enforces the deadline.
+    # httpx2 limits each read, not the whole response, so asyncio enforces the deadline.
     content = asyncio.run(asyncio.wait_for(post_completion(settings, body), timeout_s))
     return Completion.model_validate_json(content).choices[0]
 
@@ -61,6 +61,6 @@ def request_completion(
 async def post_completion(settings: LanguageModelSettings, body: dict[str, Any]) -> bytes:
     key = settings.api_key
     headers = {"Authorization": f"Bearer {key.get_secret_value()}"} if key else {}
-    async with httpx.AsyncClient(base_url=settings.url or "", timeout=None) as client:
+    async with httpx2.AsyncClient(base_url=settings.url or "", timeout=None) as client:
         response = await client.post("chat/completions", json=body, headers=headers)
     return response.raise_for_status().content

@@ -13,7 +13,7 @@ from threading import Semaphore
 from time import monotonic
 from uuid import UUID
 
-import httpx
+import httpx2
 
 from leadout.accounts.tokens import authenticate_token
 from leadout.coach.dialogue import ModelDraft, Turn
@@ -48,7 +48,7 @@ def draft_reply(
     try:
         messages = prepare_prompt(services, token, text, call_id)
         return run_tool_loop(services, token, messages) if messages else None
-    except (TimeoutError, httpx.HTTPError, ValueError) as error:
+    except (TimeoutError, httpx2.HTTPError, ValueError) as error:
         # The error's text can hold the rider's data.
         logger.warning("The language model failed with %s", type(error).__name__)
         return None

@@ -11,7 +11,7 @@ class RateLimitedError(PlatformError):
         self.retry_after_s = retry_after_s
 
 
-class UnauthorizedError(PlatformError):
+class AuthenticationError(PlatformError):
     """The platform no longer accepts the token or the authorization code."""
 
 

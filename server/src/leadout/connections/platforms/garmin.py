@@ -4,7 +4,7 @@ from contextlib import suppress
 from dataclasses import replace
 from datetime import datetime, timedelta
 
-import httpx
+import httpx2
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, RootModel
 from pydantic.alias_generators import to_camel
 
@@ -80,7 +80,7 @@ class GarminClient(PlatformClient):
     catch_up_overlap = timedelta(days=3)
 
     @staticmethod
-    def read_retry_after_s(headers: httpx.Headers, now: datetime) -> float:
+    def read_retry_after_s(headers: httpx2.Headers, now: datetime) -> float:
         return read_seconds_header(headers, "Retry-After")
 
     def fetch_account_id(self) -> str:

@@ -6,7 +6,7 @@ from datetime import date, datetime, timedelta
 from typing import ClassVar
 from uuid import UUID
 
-import httpx
+import httpx2
 
 from leadout.connections.exports.device_workout import DeviceWorkout
 from leadout.connections.platforms.oauth import OAuthOptions
@@ -59,7 +59,7 @@ class PlatformClient(ABC):
 
     @staticmethod
     @abstractmethod
-    def read_retry_after_s(headers: httpx.Headers, now: datetime) -> float:
+    def read_retry_after_s(headers: httpx2.Headers, now: datetime) -> float:
         """Return how long to pause after a 429 response with these headers."""
 
     @abstractmethod

@@ -11,7 +11,7 @@ from authlib.integrations.base_client import OAuthError
 from authlib.integrations.httpx_client import OAuth2Client
 from pydantic import BaseModel, Field
 
-from leadout.connections.platforms.errors import PlatformError, UnauthorizedError
+from leadout.connections.platforms.errors import AuthenticationError, PlatformError
 from leadout.settings.platforms import ProviderSettings
 
 # The error code of RFC 6749, and the resource that Strava names in its place.
@@ -61,7 +61,7 @@ class OAuthClient:
             return _build_tokens(response, code_verifier, now)
 
     def refresh_tokens(self, tokens: Tokens, now: datetime) -> Tokens:
-        """Raise UnauthorizedError only if the platform names the refresh token as invalid."""
+        """Raise AuthenticationError only if the platform names the refresh token as invalid."""
         code_verifier = tokens.code_verifier if self.options.needs_verifier_to_refresh else None
         with self._open_client() as client:
             response = client.refresh_token(
@@ -96,7 +96,7 @@ def _check_token_response(response: httpx2.Response) -> httpx2.Response:
     if response.is_success:
         return response
     if response.is_client_error and any(code in response.text for code in INVALID_GRANT_CODES):
-        raise UnauthorizedError("token endpoint refused the grant")
+        raise AuthenticationError("token endpoint refused the grant")
     raise PlatformError(f"token endpoint returned {response.status_code}")
 
 

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Protocol, Unpack
 
-from leadout.connections.platforms.errors import UnauthorizedError
+from leadout.connections.platforms.errors import AuthenticationError
 from leadout.connections.platforms.transport import (
     ModelT,
     RequestPayload,
@@ -29,7 +29,7 @@ class PlatformSession:
         access_token = self.get_access_token(rejected_token=None)
         try:
             return self._send_with_token(access_token, method, path, payload)
-        except UnauthorizedError:
+        except AuthenticationError:
             access_token = self.get_access_token(rejected_token=access_token)
             return self._send_with_token(access_token, method, path, payload)
 

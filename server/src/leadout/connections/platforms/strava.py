@@ -4,7 +4,7 @@ from datetime import datetime
 from itertools import count
 from typing import Any
 
-import httpx
+import httpx2
 from pydantic import AwareDatetime, BaseModel, RootModel
 
 from leadout.connections.platforms.errors import ResourceMissingError
@@ -74,7 +74,7 @@ class StravaClient(PlatformClient):
     )
 
     @staticmethod
-    def read_retry_after_s(headers: httpx.Headers, now: datetime) -> float:
+    def read_retry_after_s(headers: httpx2.Headers, now: datetime) -> float:
         """Limits reset on the quarter hour and at midnight UTC."""
         is_daily = any(
             _is_daily_limit_reached(headers, prefix)
@@ -143,7 +143,7 @@ class StravaClient(PlatformClient):
         settings = self.session.settings
         self.session.transport.send_request(
             "POST",
-            str(httpx.URL(settings.token_url).join("revoke")),
+            str(httpx2.URL(settings.token_url).join("revoke")),
             auth=(settings.client_id, settings.client_secret.get_secret_value()),
             data={"token": self.session.get_access_token(rejected_token=None)},
         )
@@ -162,7 +162,7 @@ class StravaClient(PlatformClient):
         return {key: stream.data for key, stream in streams.root.items()}
 
 
-def _is_daily_limit_reached(headers: httpx.Headers, prefix: str) -> bool:
+def _is_daily_limit_reached(headers: httpx2.Headers, prefix: str) -> bool:
     """Both headers hold "short,daily" request counts."""
     limit = headers.get(f"{prefix}-Limit", "").rpartition(",")[2].strip()
     usage = headers.get(f"{prefix}-Usage", "").rpartition(",")[2].strip()

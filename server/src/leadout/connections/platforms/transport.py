@@ -8,23 +8,23 @@ from http import HTTPStatus
 from http.cookiejar import CookieJar, DefaultCookiePolicy
 from typing import TypedDict, TypeVar, Unpack
 
-import httpx
+import httpx2
 from pydantic import BaseModel, ValidationError
 
 from leadout.connections.platforms.errors import (
+    AuthenticationError,
     ForbiddenError,
     PlatformError,
     RateLimitedError,
     RejectedError,
     ResourceMissingError,
-    UnauthorizedError,
 )
 from leadout.core.byte_sizes import MEGABYTE
 
 MAX_RESPONSE_BYTES = 32 * MEGABYTE
 DEFAULT_RETRY_AFTER_S = 60
 ERROR_BY_STATUS: dict[int, type[PlatformError]] = {
-    HTTPStatus.UNAUTHORIZED: UnauthorizedError,
+    HTTPStatus.UNAUTHORIZED: AuthenticationError,
     HTTPStatus.FORBIDDEN: ForbiddenError,
     HTTPStatus.NOT_FOUND: ResourceMissingError,
     HTTPStatus.REQUEST_TIMEOUT: PlatformError,
@@ -50,7 +50,7 @@ class RequestOptions(RequestPayload, total=False):
 @dataclass(frozen=True)
 class Transport:
     timeout_s: float
-    read_retry_after_s: Callable[[httpx.Headers], float]
+    read_retry_after_s: Callable[[httpx2.Headers], float]
 
     def send_request(self, method: str, url: str, **options: Unpack[RequestOptions]) -> bytes:
         """Return the response body. Redirects are not followed."""
@@ -61,7 +61,7 @@ class Transport:
             self._check_status(response)
             return _read_body(response)
 
-    def _check_status(self, response: httpx.Response) -> None:
+    def _check_status(self, response: httpx2.Response) -> None:
         if response.is_success:
             return
         if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
@@ -80,7 +80,7 @@ def parse_response(model: type[ModelT], body: bytes) -> ModelT:
         raise PlatformError(f"response body is not a valid {model.__name__}") from None
 
 
-def read_seconds_header(headers: httpx.Headers, name: str) -> float:
+def read_seconds_header(headers: httpx2.Headers, name: str) -> float:
     value = headers.get(name, "")
     return int(value) if value.isdecimal() else DEFAULT_RETRY_AFTER_S
 
@@ -92,22 +92,22 @@ def check_file_url(file_url: str, allowed_prefix: str) -> None:
 
 
 @cache
-def _get_http_client() -> httpx.Client:
+def _get_http_client() -> httpx2.Client:
     # Calls for all riders share the connection pool, so it must keep no cookies.
-    return httpx.Client(cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])))
+    return httpx2.Client(cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])))
 
 
 @contextmanager
 def _map_network_errors() -> Iterator[None]:
     try:
         yield
-    except httpx.InvalidURL:
+    except httpx2.InvalidURL:
         raise RejectedError("request URL is invalid") from None
-    except httpx.HTTPError as error:
+    except httpx2.HTTPError as error:
         raise PlatformError(f"request failed with {type(error).__name__}") from None
 
 
-def _read_body(response: httpx.Response) -> bytes:
+def _read_body(response: httpx2.Response) -> bytes:
     body = bytearray()
     for chunk in response.iter_bytes():
         body += chunk

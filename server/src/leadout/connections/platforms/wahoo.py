@@ -5,7 +5,7 @@ from dataclasses import replace
 from datetime import datetime
 from itertools import count
 
-import httpx
+import httpx2
 from pydantic import AwareDatetime, BaseModel
 
 from leadout.connections.platforms.errors import ForbiddenError, RejectedError, ResourceMissingError
@@ -94,7 +94,7 @@ class WahooClient(PlatformClient):
     )
 
     @staticmethod
-    def read_retry_after_s(headers: httpx.Headers, now: datetime) -> float:
+    def read_retry_after_s(headers: httpx2.Headers, now: datetime) -> float:
         return read_seconds_header(headers, "X-RateLimit-Reset")
 
     def fetch_account_id(self) -> str:
