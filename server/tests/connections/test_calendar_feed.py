@@ -3,7 +3,7 @@ import vobject
 from pydantic import SecretStr
 
 from dev.platforms.expected_calendar import list_upcoming_rides
-from tests.support.platforms import apply_edit
+from tests.support.plans import apply_workout_edit
 
 
 @pytest.fixture
@@ -38,14 +38,14 @@ def test_the_feed_holds_the_visible_plan_and_no_more(rider, client, feed_url):
 def test_a_moved_workout_keeps_its_uid(rider, client, workout, feed_url):
     uid = read_events(client, feed_url)[0].uid.value
 
-    apply_edit(rider, workout, "move", date="2027-04-14")
+    apply_workout_edit(rider, workout, "move", date="2027-04-14")
 
     event = read_events(client, feed_url)[0]
     assert (event.uid.value, str(event.dtstart.value)) == (uid, "2027-04-14")
 
 
 def test_a_skipped_workout_leaves_the_feed(rider, client, workout, feed_url):
-    apply_edit(rider, workout, "skip")
+    apply_workout_edit(rider, workout, "skip")
 
     assert workout["id"] not in client.get(feed_url).text
 

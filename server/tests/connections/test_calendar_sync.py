@@ -2,7 +2,7 @@ import pytest
 
 from dev.platforms.expected_calendar import build_expected_calendar, list_upcoming_rides
 from dev.platforms.stand_in import Fault
-from tests.support.platforms import apply_edit
+from tests.support.plans import apply_workout_edit
 
 WEDNESDAY = "2027-04-14"
 LAST_FREE_DATE = "2027-04-25"
@@ -43,7 +43,7 @@ def test_an_applied_change_reaches_the_calendar(
     connect(device)
     original_calendar = device.list_calendar()
 
-    apply_edit(rider, workout, action, **body)
+    apply_workout_edit(rider, workout, action, **body)
     run_until_idle()
 
     assert device.list_calendar() == build_expected_calendar(rider) != original_calendar
@@ -52,7 +52,7 @@ def test_an_applied_change_reaches_the_calendar(
 def test_undo_restores_the_calendar(rider, workout, device, connect, run_until_idle):
     connect(device)
     original_calendar = device.list_calendar()
-    change = apply_edit(rider, workout, "skip")
+    change = apply_workout_edit(rider, workout, "skip")
     run_until_idle()
 
     rider.post(f"/plan-changes/{change['id']}/undo").raise_for_status()
@@ -128,7 +128,7 @@ def test_a_wahoo_workout_that_holds_a_ride_is_never_deleted(
     schedule = next(iter(wahoo.account.schedules.values()))
     schedule["workout_summary"] = {"file": None}
 
-    apply_edit(rider, workout, "skip")
+    apply_workout_edit(rider, workout, "skip")
     run_until_idle()
 
     assert schedule["id"] in wahoo.account.schedules
@@ -156,7 +156,7 @@ def test_an_edit_after_a_lost_response_leaves_no_stale_copy(
     device.fail_once(Fault.LOST_RESPONSE, "POST", path)
     connect(device)
 
-    apply_edit(rider, workout, action, **body)
+    apply_workout_edit(rider, workout, action, **body)
     run_until_idle()
 
     assert device.list_calendar() == build_expected_calendar(rider)
@@ -193,7 +193,7 @@ def test_one_failing_platform_does_not_hold_up_the_other(
     connect(wahoo)
     garmin.set_fault(Fault.SERVER_ERROR)
 
-    apply_edit(rider, workout, "skip")
+    apply_workout_edit(rider, workout, "skip")
     run_until_idle()
 
     assert wahoo.list_calendar() == build_expected_calendar(rider)
@@ -203,7 +203,7 @@ def test_a_change_during_a_sync_reaches_the_calendar(rider, workout, garmin, con
     def skip_during_first_upload(method, path):
         if "/workoutportal/" in path:
             garmin.set_fault(None)
-            apply_edit(rider, workout, "skip")
+            apply_workout_edit(rider, workout, "skip")
 
     garmin.stand_in.choose_fault = skip_during_first_upload
 
@@ -226,7 +226,7 @@ def test_a_change_survives_the_loss_of_its_job(
     rider, services, workout, garmin, connect, advance_time
 ):
     connect(garmin)
-    apply_edit(rider, workout, "skip")
+    apply_workout_edit(rider, workout, "skip")
 
     services.job_queue.pending_jobs.clear()
     advance_time(seconds=30)

@@ -4,7 +4,8 @@ from dev.platforms.expected_calendar import build_expected_calendar
 from dev.platforms.stand_in import Fault
 from leadout.connections.models import PlatformGrant
 from leadout.core.context import open_context
-from tests.support.platforms import get_connection, list_rides
+from tests.support.platforms import get_connection
+from tests.support.rides import list_rides
 
 
 def count_grants(services):

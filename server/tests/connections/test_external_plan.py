@@ -1,7 +1,8 @@
 import pytest
 
 from dev.platforms.expected_calendar import build_expected_calendar
-from tests.support.platforms import apply_edit, list_rides
+from tests.support.plans import apply_workout_edit
+from tests.support.rides import list_rides
 
 
 @pytest.fixture(autouse=True)
@@ -11,12 +12,12 @@ def enable_external_plan(rider, workout, device, connect, run_until_idle):
     run_until_idle()
 
 
-def test_acceptance_11_an_edited_workout_is_not_pushed_and_its_state_is_off(
+def test_an_edited_workout_is_not_pushed_and_its_state_is_off(
     rider, workout, device, run_until_idle
 ):
     device.stand_in.request_count = 0
 
-    apply_edit(rider, workout, "shorten", durationS=2400)
+    apply_workout_edit(rider, workout, "shorten", durationS=2400)
     run_until_idle()
 
     assert device.stand_in.request_count == 0

@@ -5,7 +5,8 @@ import pytest
 
 from dev.platforms.consent import connect_platform
 from dev.platforms.stand_in import Fault
-from tests.support.platforms import get_connection, list_rides
+from tests.support.platforms import get_connection
+from tests.support.rides import list_rides
 
 
 def test_a_new_ride_is_imported(rider, platform, connect, run_until_idle):

@@ -5,7 +5,7 @@ import pytest
 
 from dev.platforms import strava as strava_stand_in
 from leadout.connections.platforms.strava import StravaClient
-from tests.support.platforms import list_rides
+from tests.support.rides import list_rides
 
 
 def override_activity_fields(monkeypatch, fields):

@@ -10,7 +10,8 @@ from leadout.accounts.models import User
 from leadout.connections.models import PlatformGrant
 from leadout.connections.tokens import get_access_token
 from leadout.core.context import open_context
-from tests.support.platforms import get_connection, list_rides
+from tests.support.platforms import get_connection
+from tests.support.rides import list_rides
 
 
 def load_grant(services):

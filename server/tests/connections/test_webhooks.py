@@ -1,7 +1,8 @@
 import pytest
 
 from dev.platforms.settings import WEBHOOK_SECRET
-from tests.support.platforms import get_connection, list_rides
+from tests.support.platforms import get_connection
+from tests.support.rides import list_rides
 
 
 def test_strava_receives_its_challenge_back(client):

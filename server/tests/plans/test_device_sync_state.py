@@ -6,6 +6,7 @@ from leadout.plans.device_sync import SYNC_JOB_NAME
 from tests.support.plans import (
     TUESDAY,
     apply_change,
+    apply_workout_edit,
     create_plan,
     get_workout_on,
     list_workouts,
@@ -39,7 +40,7 @@ def test_new_workouts_are_pending_with_a_device(connected_rider):
 def test_applied_change_enqueues_a_sync(connected_rider, services):
     workout = get_workout_on(connected_rider, TUESDAY)
 
-    apply_change(connected_rider, propose_workout_edit(connected_rider, workout, "skip"))
+    apply_workout_edit(connected_rider, workout, "skip")
 
     assert (SYNC_JOB_NAME, (str(connected_rider.user_id),)) in services.job_queue.pending_jobs
 

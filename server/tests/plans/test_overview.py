@@ -5,14 +5,13 @@ from tests.support.plans import (
     MONDAY,
     THURSDAY,
     TUESDAY,
-    apply_change,
+    apply_workout_edit,
     create_plan,
     format_day,
     get_overview,
     get_workout_on,
     list_items,
     list_workouts,
-    propose_workout_edit,
     read_json,
     upload_power,
 )
@@ -73,7 +72,7 @@ def test_day_lists_an_unplanned_ride(rider):
 def test_day_lists_the_workout_that_moved_away_from_it(rider):
     create_plan(rider)
     workout = get_workout_on(rider, THURSDAY)
-    apply_change(rider, propose_workout_edit(rider, workout, "move", date=format_day(FRIDAY)))
+    apply_workout_edit(rider, workout, "move", date=format_day(FRIDAY))
 
     days = get_overview(rider)["days"]
 

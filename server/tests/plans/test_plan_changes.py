@@ -17,6 +17,7 @@ from tests.support.plans import (
     THURSDAY,
     WEDNESDAY,
     apply_change,
+    apply_workout_edit,
     build_availability,
     build_event,
     create_plan,
@@ -44,7 +45,7 @@ def workout(rider):
 @pytest.fixture
 def stale_move(rider, workout):
     move = propose_workout_edit(rider, workout, "move", date=format_day(FRIDAY))
-    apply_change(rider, propose_workout_edit(rider, workout, "shorten", durationS=1800))
+    apply_workout_edit(rider, workout, "shorten", durationS=1800)
     return move
 
 
@@ -55,7 +56,7 @@ def test_proposal_changes_nothing(rider, workout):
 
 
 def test_applied_move_keeps_the_workout_and_marks_it_moved(rider, workout):
-    apply_change(rider, propose_workout_edit(rider, workout, "move", date=format_day(FRIDAY)))
+    apply_workout_edit(rider, workout, "move", date=format_day(FRIDAY))
 
     moved = {"date": format_day(FRIDAY), "status": "moved", "movedFrom": workout["date"]}
     assert reload_workout(rider, workout) == workout | moved
@@ -74,7 +75,7 @@ def test_move_to_the_past_is_refused(rider, workout):
 
 
 def test_shortened_workout_has_steps_of_the_new_duration(rider, workout):
-    apply_change(rider, propose_workout_edit(rider, workout, "shorten", durationS=1800))
+    apply_workout_edit(rider, workout, "shorten", durationS=1800)
 
     assert sum(step["durationS"] for step in reload_workout(rider, workout)["steps"]) == 1800
 
@@ -163,7 +164,7 @@ def test_proposal_whose_day_has_passed_has_no_replacement(rider, workout, clock)
 
 def test_event_proposal_is_stale_once_a_workout_moves_onto_its_day(rider, workout):
     event_change = propose_event(rider, WEDNESDAY, priority="C", kind="club")
-    apply_change(rider, propose_workout_edit(rider, workout, "move", date=format_day(WEDNESDAY)))
+    apply_workout_edit(rider, workout, "move", date=format_day(WEDNESDAY))
 
     assert read_error(post_decision(rider, event_change, "apply")) == (409, "plan_change_stale")
 
@@ -198,8 +199,8 @@ def test_undo_restores_the_calendar_exactly(premium_rider, method, path, body):
 
 
 def test_undo_is_refused_after_a_later_change_to_the_workout(rider, workout):
-    change = apply_change(rider, propose_workout_edit(rider, workout, "shorten", durationS=1800))
-    apply_change(rider, propose_workout_edit(rider, workout, "skip"))
+    change = apply_workout_edit(rider, workout, "shorten", durationS=1800)
+    apply_workout_edit(rider, workout, "skip")
 
     assert read_error(post_decision(rider, change, "undo")) == (409, "undo_unavailable")
 
@@ -207,7 +208,7 @@ def test_undo_is_refused_after_a_later_change_to_the_workout(rider, workout):
 def test_changes_can_be_undone_in_reverse_order(rider, workout):
     move = propose_workout_edit(rider, workout, "move", date=format_day(FRIDAY))
     apply_change(rider, move)
-    skip = apply_change(rider, propose_workout_edit(rider, workout, "skip"))
+    skip = apply_workout_edit(rider, workout, "skip")
 
     undo_change(rider, skip)
     undo_change(rider, move)

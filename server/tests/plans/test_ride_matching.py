@@ -7,13 +7,13 @@ from tests.support.plans import (
     THURSDAY,
     TUESDAY,
     apply_change,
+    apply_workout_edit,
     create_plan,
     format_day,
     get_workout_on,
     list_items,
     list_workouts,
     post_workout_edit,
-    propose_workout_edit,
     read_error,
     read_json,
     reload_workout,
@@ -108,7 +108,7 @@ def test_ride_completes_a_workout_that_is_moved_to_its_day_afterwards(rider, clo
     create_plan(rider)
     workout = get_workout_on(rider, TUESDAY)
     ride_workout(rider, workout | {"date": format_day(MONDAY)})
-    apply_change(rider, propose_workout_edit(rider, workout, "move", date=format_day(MONDAY)))
+    apply_workout_edit(rider, workout, "move", date=format_day(MONDAY))
 
     clock.advance_time(days=1)
 

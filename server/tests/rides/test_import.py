@@ -38,13 +38,13 @@ REFUSED_FILES = {
 }
 
 
-def test_check_5_one_hour_at_ftp_has_intensity_1_and_load_100(create_rider):
+def test_one_hour_at_ftp_has_intensity_1_and_load_100(create_rider):
     ride = upload_file(create_rider(ftpW=250), build_fit(3600, power=250)).json()
 
     assert (ride["intensity"], ride["load"], ride["loadSource"]) == (1, 100, "power")
 
 
-def test_check_6_one_hour_at_90_percent_of_threshold_hr_has_load_81(create_rider):
+def test_one_hour_at_90_percent_of_threshold_hr_has_load_81(create_rider):
     ride = upload_file(create_rider(thrHr=160), build_fit(3600, heart_rate=144)).json()
 
     assert (ride["load"], ride["loadSource"]) == (81, "hr")

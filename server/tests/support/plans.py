@@ -1,9 +1,9 @@
 """Steps that a rider takes through the plan routes. Day 0 is the Monday on which tests start."""
 
 from datetime import date, timedelta
-from uuid import uuid4
 
 from tests.support.riders import DEFAULT_PROFILE
+from tests.support.rides import post_ride
 
 FIRST_MONDAY = date(2027, 4, 12)
 MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY = range(7)
@@ -83,19 +83,16 @@ def apply_change(rider, change):
     return read_json(post_decision(rider, change, "apply"))
 
 
+def apply_workout_edit(rider, workout, action, **body):
+    return apply_change(rider, propose_workout_edit(rider, workout, action, **body))
+
+
 def undo_change(rider, change):
     return read_json(post_decision(rider, change, "undo"))
 
 
 def upload_power(rider, day, power_w, **fields):
-    body = {
-        "source": "player",
-        "externalId": str(uuid4()),
-        "startAt": f"{day}T03:00:00Z",
-        "durationS": len(power_w),
-        "samples": {"power": power_w},
-    }
-    return read_json(rider.post("/rides", json=body | fields))
+    return post_ride(rider, f"{day}T03:00:00Z", len(power_w), power=power_w, **fields)
 
 
 def ride_workout(rider, workout, power_scale=1.0):

@@ -35,12 +35,3 @@ class Platform:
 def get_connection(rider, platform):
     connections = rider.get("/connections").json()["items"]
     return next(item for item in connections if item["provider"] == platform.provider)
-
-
-def list_rides(rider):
-    return rider.get("/rides").json()["items"]
-
-
-def apply_edit(rider, workout, action, **body):
-    change = rider.post(f"/workouts/{workout['id']}/{action}", json=body).raise_for_status().json()
-    return rider.post(f"/plan-changes/{change['id']}/apply").raise_for_status().json()
