@@ -12,6 +12,13 @@ export function auditScreen() {
   const listAncestors = element =>
     element.parentElement ? [...listAncestors(element.parentElement), element.parentElement] : [];
 
+  // A sheet's background is an absolutely positioned first child, not an ancestor of its text.
+  function listBackgroundLayers(element) {
+    const child = element.firstElementChild;
+    const style = child && getComputedStyle(child);
+    return style?.position === 'absolute' && style.inset === '0px' ? [element, child] : [element];
+  }
+
   const hasOwnText = element =>
     [...element.childNodes].some(node => node.nodeName === '#text' && node.textContent.trim());
 
@@ -56,6 +63,7 @@ export function auditScreen() {
       return false;
     }
     const background = [...listAncestors(element), element]
+      .flatMap(listBackgroundLayers)
       .map(layer => getComputedStyle(layer).backgroundColor)
       .reduce(blendColor, [255, 255, 255]);
     const { color, fill } = getComputedStyle(element);

@@ -9,7 +9,7 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ['dark', 'light'];
 // maxFontSize equals MAX_SCALED_FONT_SIZE in src/components/text/Text.js.
-const LARGE_TEXT = { fontScale: 1.5, maxFontSize: 48 };
+const LARGE_TEXT = { fontScale: 1.5, maxFontSize: 36 };
 
 // Longer than the sheet and chart animations, which run in JavaScript and emit no event.
 const ANIMATION_WAIT_MS = 600;

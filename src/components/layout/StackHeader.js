@@ -8,6 +8,8 @@ import { useStyles } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 /** A back or close button, then `title` or `children`, then `actions`. */
 export function StackHeader({ title, actions, onBack, isModal, buttonVariant, children }) {
   const { t } = useTranslation();
@@ -24,7 +26,13 @@ export function StackHeader({ title, actions, onBack, isModal, buttonVariant, ch
       />
       <View style={styles.center}>
         {title ? (
-          <Text role="heading" variant="headline" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="headline"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : (

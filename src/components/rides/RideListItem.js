@@ -73,6 +73,6 @@ const createStyles = ({ sizes, spacing }) => ({
   },
   labels: { flex: 1, gap: spacing[2] },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing[6] },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   load: { alignItems: 'flex-end' },
 });

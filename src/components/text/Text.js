@@ -5,7 +5,7 @@ import { useTheme } from '../../theme';
 
 const MAX_FONT_SCALE = 2;
 // Large headings and numbers are already legible, and overflow the screen beyond this size.
-const MAX_SCALED_FONT_SIZE = 48;
+const MAX_SCALED_FONT_SIZE = 36;
 
 const IsNestedContext = createContext(false);
 

@@ -32,7 +32,7 @@ function GoalLink({ event }) {
       <Text variant="caption" weight="bold" numberOfLines={1} style={styles.goalName}>
         {event ? event.name : t('generalFitness.name')}
       </Text>
-      <Text variant="caption" tone={event ? 'muted' : 'brand'}>
+      <Text variant="caption" tone={event ? 'muted' : 'brand'} style={styles.goalDetail}>
         {event ? formatDate(event.date) : t('generalFitness.setTarget')}
       </Text>
     </Touchable>
@@ -90,4 +90,5 @@ const createStyles = ({ sizes, spacing }) => ({
     gap: spacing[6],
   },
   goalName: { flexShrink: 1 },
+  goalDetail: { flexShrink: 0 },
 });

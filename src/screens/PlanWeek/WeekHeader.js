@@ -38,7 +38,7 @@ export function WeekHeader({ monday, onChange }) {
         role="heading"
         variant={titleVariant}
         numberOfLines={1}
-        adjustsFontSizeToFit
+        allowFontScaling={false}
         style={styles.title}
       >
         {formatTitle(monday)}
