@@ -120,3 +120,15 @@ def test_weekly_hours_corrected_on_the_sign_up_date_change_the_seed(rider):
     rider.put("/me", json={"recentWeeklyHours": 14})
 
     assert get_history(rider)[-1]["fitness"] == 100
+
+
+@pytest.mark.parametrize(("day_count", "expected_seed"), [(14, 60), (15, 90)])
+def test_first_threshold_rescales_the_seed_for_14_days(
+    create_rider, clock, day_count, expected_seed
+):
+    rider = create_rider(tier="premium", recentWeeklyHours=7, ftpW=None, thrHr=None)
+    clock.advance_time(days=day_count)
+
+    rider.put("/me", json={"thrHr": 160}).raise_for_status()
+
+    assert get_history(rider)[-1 - day_count]["fitness"] == expected_seed
