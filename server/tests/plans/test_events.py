@@ -141,3 +141,18 @@ def test_another_riders_event_is_not_found(rider, premium_rider):
     plan = create_plan(rider, goal_day_index=55)
 
     assert premium_rider.delete(f"/events/{plan['goalEventId']}").status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("day_index", "priority", "expected_kinds"),
+    [(SATURDAY, "C", ["event"]), (SUNDAY, "A", []), (SUNDAY, "B", ["club"])],
+    ids=["same day", "day before an A event", "day before a B event"],
+)
+def test_event_replaces_a_conflicting_weekly_club_ride(rider, day_index, priority, expected_kinds):
+    create_plan(rider)
+    apply_change(rider, propose_event(rider, SATURDAY, **CLUB_RIDE))
+
+    apply_change(rider, propose_event(rider, day_index + 7, priority=priority))
+
+    events = get_overview(rider)["days"][SATURDAY + 7]["events"]
+    assert [event["kind"] for event in events] == expected_kinds

@@ -6,7 +6,7 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from leadout.training.planner.events import Event
+from leadout.training.planner.events import Event, Priority
 
 
 class UnavailableReason(StrEnum):
@@ -64,4 +64,16 @@ class Calendar:
         )
 
     def list_events(self, day: date) -> tuple[Event, ...]:
-        return tuple(event for event in self.events if event.occurs_on(day))
+        """Return the events on day, without a weekly club ride that a race replaces."""
+        events = tuple(event for event in self.events if event.occurs_on(day))
+        if events and any(_replaces_weekly_rides(event, day) for event in self.events):
+            return tuple(event for event in events if not event.repeats_weekly)
+        return events
+
+
+def _replaces_weekly_rides(event: Event, day: date) -> bool:
+    """A race replaces the weekly rides of its date, and an A event also those of adjacent dates."""
+    distance_days = abs((event.date - day).days)
+    return (distance_days == 0 and event.has_priority(*Priority)) or (
+        distance_days == 1 and event.has_priority(Priority.A)
+    )
