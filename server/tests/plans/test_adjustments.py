@@ -45,6 +45,19 @@ def test_riding_well_over_the_plan_eases_a_premium_week(premium_rider, start_on_
     assert get_workout_on(premium_rider, SUNDAY)["type"] == "recovery"
 
 
+def test_unseen_notice_expires_after_its_last_workout(premium_rider, start_on_tuesday, clock):
+    ride_workout(premium_rider, start_on_tuesday(premium_rider), power_scale=1.15)
+    for day_index in range(WEDNESDAY, SUNDAY + 1):
+        clock.advance_time(days=1)
+        for workout in list_workouts(premium_rider, day_index, day_index):
+            ride_workout(premium_rider, workout)
+    assert get_overview(premium_rider)["pendingChange"]["kind"] == "auto_ease"
+
+    clock.advance_time(days=1)
+
+    assert get_overview(premium_rider)["pendingChange"] is None
+
+
 def test_free_week_is_not_eased(rider, start_on_tuesday):
     ride_workout(rider, start_on_tuesday(rider), power_scale=1.15)
 

@@ -1,5 +1,6 @@
 """Reads a rider's PlanChanges, and tracks which notices the rider has seen."""
 
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -10,7 +11,8 @@ from leadout.core.queries import get_owned_row
 from leadout.core.schemas import Page
 from leadout.notifications.updates import publish_update
 from leadout.plans.change_responses import build_change_response
-from leadout.plans.models import ChangeKind, ChangeState, PlanChange
+from leadout.plans.models import ChangeKind, ChangeOrigin, ChangeState, PlanChange
+from leadout.plans.patches import list_versions, read_patch
 from leadout.plans.schemas.changes import PlanChangeResponse
 
 
@@ -38,12 +40,19 @@ def build_history_page(
 
 
 def find_pending_change(context: Context, user: User) -> PlanChange | None:
-    return context.session.scalar(
+    change = context.session.scalar(
         select(PlanChange)
         .where(PlanChange.user_id == user.id, PlanChange.needs_attention)
         .order_by(PlanChange.sequence_number.desc())
         .limit(1)
     )
+    return None if change and _is_expired(change, user.get_local_date(context.now)) else change
+
+
+def _is_expired(change: PlanChange, today: date) -> bool:
+    """A repair never expires, because its notice also reports the missed workouts."""
+    workouts = list_versions(read_patch(change).items)
+    return change.origin is ChangeOrigin.AUTO and all(workout.date < today for workout in workouts)
 
 
 def acknowledge_change(context: Context, user: User, change: PlanChange) -> None:
