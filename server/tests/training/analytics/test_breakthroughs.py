@@ -31,3 +31,9 @@ def test_ride_with_no_new_best_is_no_breakthrough():
     uneven_bests = BESTS | {120: 460, 1200: 280}
 
     assert detect_breakthrough(uneven_bests, uneven_bests, ftp_w=250) is None
+
+
+def test_effort_below_ftp_is_no_breakthrough():
+    workout_bests = build_bests(critical_power_w=217, w_prime_j=6_000)
+
+    assert detect_breakthrough(workout_bests, workout_bests | {720: 230}, ftp_w=250) is None

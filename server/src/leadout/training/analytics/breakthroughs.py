@@ -35,7 +35,9 @@ def detect_breakthrough(
         ((bests_after[duration_s] - before.critical_power_w) * duration_s, duration_s)
         for duration_s in (*SHORT_DURATIONS_S, *LONG_DURATIONS_S)
     )
-    if spent_j <= MIN_SPENT_FRACTION * before.w_prime_j:
+    # A model fitted to submaximal workouts can predict less than the rider's known FTP.
+    is_above_ftp = bests_after[duration_s] > (ftp_w or 0)
+    if spent_j <= MIN_SPENT_FRACTION * before.w_prime_j or not is_above_ftp:
         return None
     predicted_watts = before.predict_power(duration_s)
     return Breakthrough(duration_s, bests_after[duration_s], predicted_watts, before, after)
