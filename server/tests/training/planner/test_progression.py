@@ -19,11 +19,15 @@ STATE = build_planned_state()
 KEY = get_workout(STATE, 1)
 
 
-def list_level_changes(ride):
+def list_adjustments(ride):
     state = replace(
         set_status(STATE, [KEY], WorkoutStatus.DONE), rider=update_levels(STATE.rider, KEY, ride)
     )
-    items = compute_diff(state, adjust_levels(state, KEY.id))
+    return compute_diff(state, adjust_levels(state, KEY.id))
+
+
+def list_level_changes(ride):
+    items = list_adjustments(ride)
     return [item.after.prescription.level - item.before.prescription.level for item in items]
 
 
@@ -47,6 +51,12 @@ def test_success_leaves_the_plan_unchanged():
 
 def test_failure_lowers_the_next_workouts_of_the_type():
     assert list_level_changes(ride_workout(KEY, load_factor=0.7)) == [-1, -1]
+
+
+def test_reason_says_which_way_the_workout_changes():
+    first_item, _ = list_adjustments(ride_workout(KEY, load_factor=0.7))
+
+    assert first_item.reason == "Easier, to follow on from your last Sweet Spot ride."
 
 
 def test_easy_taper_workout_does_not_lower_a_high_level():

@@ -64,7 +64,6 @@ def adjust_levels(state: PlannerState, workout_id: UUID) -> Candidate:
     if done is None or not _has_level(done):
         return draft.to_candidate()
     level = state.rider.get_level(done.type)
-    reason = f"because your last {TYPE_NAMES[done.type]} ride puts you at level {level}"
     for index, workout in enumerate(_list_next_workouts(draft, done)):
         min_level = level - 1 if get_monday(workout.date) == get_monday(done.date) else level
         adjusted = replace(
@@ -72,6 +71,8 @@ def adjust_levels(state: PlannerState, workout_id: UUID) -> Candidate:
             level=min(max(workout.prescription.level, min_level), level + index),
         )
         if build_workout(adjusted) != workout.content:
+            direction = "Harder" if adjusted.level > workout.prescription.level else "Easier"
+            reason = f"{direction}, to follow on from your last {TYPE_NAMES[done.type]} ride."
             draft.prescribe(workout, adjusted, reason)
     return draft.to_candidate()
 

@@ -9,7 +9,7 @@ from leadout.training.planner.draft import Draft
 from leadout.training.planner.generation.layout import MIN_LONG_RIDE_S
 from leadout.training.planner.outline import list_recovery_mondays
 from leadout.training.planner.state import ScheduledWorkout
-from leadout.training.workouts import WorkoutType, get_min_duration
+from leadout.training.workouts import WorkoutType, build_workout, get_min_duration
 from leadout.training.workouts.variants import prescribe_type, resize_prescription
 
 # A workout is still worth riding at this fraction of its duration.
@@ -91,12 +91,12 @@ def _list_open_dates(draft: Draft, workout: ScheduledWorkout, dates: list[date])
 def _apply_relocation(
     draft: Draft, workout: ScheduledWorkout, option: Relocation, reason: str
 ) -> ScheduledWorkout:
+    resized = resize_prescription(workout.prescription, option.duration_s)
     for other in option.dropped:
-        draft.remove(other, f"Makes room for {workout.name}.")
+        draft.remove(other, f"Makes room for {build_workout(resized).name}.")
     for other in option.eased:
         endurance = prescribe_type(WorkoutType.ENDURANCE, other.duration_s)
         draft.prescribe(other, endurance, SPACING_REASON)
-    resized = resize_prescription(workout.prescription, option.duration_s)
     return draft.prescribe(draft.move(workout, option.date, reason), resized, reason)
 
 
