@@ -42,12 +42,18 @@ test('shows today’s Fitness with its change over four weeks', async () => {
   expect(await screen.findByLabelText('Fitness 50, +3 in 4 weeks')).toBeOnTheScreen();
 });
 
+test('says in words that Fitness has not changed', async () => {
+  await renderFitness({ 'GET /fitness': buildFitness({ fitness: 50 }) });
+
+  expect(await screen.findByLabelText('Fitness 50, Holding steady')).toBeOnTheScreen();
+});
+
 test.each([
   [-35, 'Put recovery first'],
   [-10.4, 'It’s a good day to train'],
   [12, 'You’re ready for a hard effort'],
 ])('reads Form %d as “%s”', async (form, advice) => {
-  await renderFitness({ 'GET /fitness': buildFitness({ form }) });
+  await renderFitness({ 'GET /fitness': buildFitness({ form, load: 0 }) });
 
   expect(await screen.findByText(advice)).toBeOnTheScreen();
 });

@@ -46,9 +46,13 @@ export function FitnessNumbers({ day, timeline }) {
   const describeChange = metric => {
     const earlierDay = timeline.find(({ offset }) => offset >= -CHANGE_DAYS[metric]);
     const dayCount = -earlierDay.offset;
-    const change = formatSigned(day[metric] - earlierDay[metric]);
+    const difference = Math.round(day[metric]) - Math.round(earlierDay[metric]);
+    const change = formatSigned(difference);
     if (dayCount === 0) {
       return t('numbers.firstDay');
+    }
+    if (difference === 0) {
+      return t('numbers.noChange');
     }
     return dayCount % daysInWeek === 0
       ? t('numbers.weekChange', { change, count: dayCount / daysInWeek })

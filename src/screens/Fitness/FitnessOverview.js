@@ -45,7 +45,7 @@ export function FitnessOverview({ fitness }) {
       />
       {goalDay && <GoalReading day={goalDay} />}
       {!hasPlannedLoad && <NoPlanReading />}
-      <FormReading form={today.form} />
+      <FormReading today={today} />
     </>
   );
 }

@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, IconTile, Text, Touchable } from '../../components';
+import { useCachedOverview } from '../../data/planCalendar';
 import { formatNumber, formatSigned } from '../../format';
 import { useStyles } from '../../theme';
 import { getFormBand } from './formBands';
+import { getAdviceKey } from './getAdviceKey';
 
 function Reading({ icon, tone, caption, title, ...pressProps }) {
   const styles = useStyles(createStyles);
@@ -59,17 +61,18 @@ export function NoPlanReading() {
   );
 }
 
-export function FormReading({ form }) {
+export function FormReading({ today }) {
   const { t } = useTranslation('fitness');
+  const overview = useCachedOverview();
 
-  const { key, tone } = getFormBand(form);
+  const { key, tone } = getFormBand(today.form);
 
   return (
     <Reading
       icon={BatteryMedium}
       tone={tone}
       caption={t(`form.${key}.reading`)}
-      title={t(`form.${key}.advice`)}
+      title={t(getAdviceKey(today, overview))}
     />
   );
 }
