@@ -13,18 +13,28 @@ import {
 import { useRideQuery } from '../data/rides';
 import { useServices } from '../ServicesContext';
 import { ManualRideFields } from './ManualRide/ManualRideFields';
-import { buildFormValues, buildRideInput, createFormSchema } from './ManualRide/manualRideForm';
+import {
+  buildFormValues,
+  buildRideInput,
+  buildWorkoutFormValues,
+  createFormSchema,
+} from './ManualRide/manualRideForm';
 import { useSaveManualRide } from './ManualRide/useSaveManualRide';
 
-/** Adds a ride that no device recorded. Ride Detail opens it with `rideId` to edit one. */
+/**
+ * Adds a ride that no device recorded. Ride Detail opens it with `rideId` to edit one, and Workout
+ * Detail with `workout` to fill it in.
+ */
 export function ManualRideScreen() {
   const { t } = useTranslation('rides');
   const { clock } = useServices();
-  const rideId = useRoute().params?.rideId;
+  const { rideId, workout } = useRoute().params ?? {};
   const { data: ride } = useRideQuery(rideId);
   const saveRide = useSaveManualRide(rideId);
   const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: buildFormValues(ride, clock.now()),
+    defaultValues: workout
+      ? buildWorkoutFormValues(workout, clock.now())
+      : buildFormValues(ride, clock.now()),
     resolver: zodResolver(createFormSchema(t, clock)),
   });
 

@@ -64,3 +64,16 @@ test('opens the queued ride while offline', async () => {
     }),
   );
 });
+
+test('starts from the name, date and duration of a workout', async () => {
+  const workout = { name: 'Long Ride', date: '2027-04-14', durationS: 7200 };
+  const { server, user } = await renderForm({ params: { workout } });
+
+  await pressSave(user);
+
+  await waitFor(() =>
+    expect(server.getRequests(ROUTE)).toMatchObject([
+      { body: { name: 'Long Ride', startAt: '2027-04-14T07:00:00.000Z', durationS: 7200 } },
+    ]),
+  );
+});

@@ -194,3 +194,21 @@ describe('Repair sheet', () => {
     expect(getButton('Apply change')).toBeEnabled();
   });
 });
+
+test('an unrated ride of this week asks for its rating', async () => {
+  const ride = buildCalendarRide({ load: 0, needsRating: true });
+  const { user, getCurrentRoute } = await renderPlan({ days: { '2027-04-13': { rides: [ride] } } });
+  expect(screen.getByText('How hard was Tuesday’s ride?')).toBeOnTheScreen();
+
+  await user.press(getButton('Rate it'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'RideDetail', params: { rideId: ride.id } });
+});
+
+test('a recovery week is named as one', async () => {
+  const [currentWeek, ...laterWeeks] = buildOverview().weeks;
+
+  await renderPlan({ weeks: [{ ...currentWeek, isRecovery: true }, ...laterWeeks] });
+
+  expect(screen.getByText(/^Recovery week/)).toBeOnTheScreen();
+});

@@ -164,3 +164,24 @@ test('a workout outside the cached calendar is loaded by its id', async () => {
 
   expect(await screen.findByText('Tue 2 March')).toBeOnTheScreen();
 });
+
+describe('a ride without a recording', () => {
+  const ROW_NAME = /I rode this without recording/;
+
+  test('can be entered for a missed workout', async () => {
+    const { user, getCurrentRoute } = await renderWorkout({ date: '2027-04-15', status: 'missed' });
+
+    await pressButtons(user, ROW_NAME);
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'ManualRide',
+      params: { workout: { date: '2027-04-15' } },
+    });
+  });
+
+  test('cannot be entered for a future workout', async () => {
+    await renderWorkout({ date: '2027-04-17' });
+
+    expect(screen.queryByRole('button', { name: ROW_NAME })).not.toBeOnTheScreen();
+  });
+});

@@ -75,6 +75,7 @@ export function buildCalendarRide(overrides) {
     name: null,
     durationS: 4620,
     load: 106,
+    needsRating: false,
     workoutId: null,
     ...overrides,
   };

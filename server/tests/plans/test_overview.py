@@ -1,3 +1,5 @@
+from datetime import datetime
+
 import pytest
 
 from tests.support.plans import (
@@ -13,8 +15,10 @@ from tests.support.plans import (
     list_items,
     list_workouts,
     read_json,
+    reload_workout,
     upload_power,
 )
+from tests.support.rides import get_ride, post_ride
 
 
 def test_rider_without_a_plan_gets_the_empty_state(rider):
@@ -131,3 +135,23 @@ def test_planned_workouts_raise_the_forecast(rider):
     create_plan(rider)
 
     assert read_json(rider.get("/fitness"))["forecast"][-1]["fitness"] > forecast[-1]["fitness"]
+
+
+@pytest.mark.parametrize(("power", "expected"), [(None, True), (200, False)])
+def test_ride_of_a_day_says_whether_it_needs_a_rating(rider, power, expected):
+    post_ride(rider, power=power)
+
+    assert get_overview(rider)["days"][MONDAY]["rides"][0]["needsRating"] is expected
+
+
+def test_threshold_test_result_rescores_the_planned_load_of_the_test(create_rider, clock):
+    rider = create_rider(ftpW=None, thrHr=None)
+    create_plan(rider)
+    workout = next(workout for workout in list_workouts(rider) if workout["testKind"])
+    clock.set_time(datetime.fromisoformat(f"{workout['date']}T12:00:00Z"))
+    ride = post_ride(rider, f"{workout['date']}T06:00:00Z", workout["durationS"], heart_rate=142)
+
+    rider.put("/me", json={"thrHr": 160}).raise_for_status()
+
+    expected_load = pytest.approx(get_ride(rider, ride)["load"], rel=0.1)
+    assert reload_workout(rider, workout)["plannedLoad"] == expected_load

@@ -1,4 +1,4 @@
-import { startOfHour, subHours } from 'date-fns';
+import { max, startOfDay, startOfHour, subHours, subSeconds } from 'date-fns';
 import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
@@ -28,6 +28,12 @@ export function buildFormValues(ride, nowMs) {
     isIndoor: ride?.isIndoor ?? false,
     rpe: ride?.rpe ?? null,
   };
+}
+
+/** Returns the form's values for an unrated ride of `workout`, on the workout's date. */
+export function buildWorkoutFormValues({ name, date, durationS }, nowMs) {
+  const startAt = max([startOfHour(subSeconds(nowMs, durationS)), startOfDay(nowMs)]);
+  return { ...buildFormValues({ name, durationS, startAt }, nowMs), date };
 }
 
 /** Returns the request body for valid form values. */

@@ -13,6 +13,7 @@ import { SeasonChart } from './SeasonChart';
 import { selectSeasonWeeks } from './seasonLayout';
 import { SeasonSheet } from './SeasonSheet';
 import { TodayCard } from './today/TodayCard';
+import { UnratedRideBanner } from './UnratedRideBanner';
 import { UpcomingWeeks } from './UpcomingWeeks';
 import { useExternalPlan } from './useExternalPlan';
 
@@ -44,6 +45,7 @@ export function ActivePlan({ overview }) {
           onActionPress={() => setIsExternal(false)}
         />
       )}
+      <UnratedRideBanner days={calendar.days} today={today} />
       {overview.nextGoalPrompt && <NextGoalCard prompt={overview.nextGoalPrompt} />}
       {currentDay && (
         <TodayCard day={currentDay} laterDays={calendar.days.filter(day => day.date > today)} />

@@ -25,6 +25,7 @@ function selectListedDays(week, today) {
 }
 
 function WeekSection({ title, week, today, emptyMessage }) {
+  const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
 
@@ -46,6 +47,11 @@ function WeekSection({ title, week, today, emptyMessage }) {
         />
         <Icon icon={ChevronRight} size={16} tone="muted" />
       </Touchable>
+      {week.isRecovery && (
+        <Text variant="caption" tone="muted">
+          {t('week.recoveryNote')}
+        </Text>
+      )}
       {isCurrent && <WeekdaySelector days={week.days} selectedDate={today} onSelect={openWeek} />}
       {days.map(day => (
         <DayRow key={day.date} day={day} today={today} />

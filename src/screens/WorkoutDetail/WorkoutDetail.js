@@ -10,6 +10,7 @@ import { SendToDeviceSheet } from '../../components/connections/SendToDeviceShee
 import { isPending } from '../../components/plan/workoutTraits';
 import { useToday } from '../../data/useToday';
 import { formatRelativeDate } from '../../format';
+import { EnterRideRow } from './EnterRideRow';
 import { ExerciseList } from './ExerciseList';
 import { WorkoutEditSheets } from './WorkoutEditSheets';
 import { WorkoutFooter } from './WorkoutFooter';
@@ -66,6 +67,7 @@ export function WorkoutDetail({ workout }) {
           })}
         </Text>
       </TintedCard>
+      <EnterRideRow workout={workout} today={today} />
       {!isWide && sendButton}
       <SendToDeviceSheet
         workout={workout}

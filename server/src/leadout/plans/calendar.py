@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import date
 
 from sqlalchemy import select
+from sqlalchemy.orm import defer
 
 from leadout.accounts.models import User
 from leadout.billing.limits import get_last_visible_date
@@ -76,8 +77,9 @@ def build_days(
             days[workout.date].workout_ids.append(workout.id)
         if workout.moved_from in days and workout.moved_from != workout.date:
             days[workout.moved_from].moved_workout_ids.append(workout.id)
-    rides = context.session.execute(
-        select(Ride.date, Ride.id, Ride.name, Ride.duration_s, Ride.load, Ride.workout_id)
+    rides = context.session.scalars(
+        select(Ride)
+        .options(defer(Ride.power_curve), defer(Ride.fatigued_power_curve))
         .where(Ride.user_id == user.id, Ride.date.between(dates[0], dates[-1]))
         .order_by(Ride.start_at)
     )

@@ -19,8 +19,8 @@ from leadout.plans.proposals import draft_change, store_change
 from leadout.plans.queries import list_active_plans
 from leadout.plans.repairs import refresh_proposed_adjustments
 from leadout.rides.models import Ride
+from leadout.training.dates import get_monday
 from leadout.training.planner import Rider
-from leadout.training.planner.dates import get_monday
 
 DEVICE_FIELDS = {"ftp_w", "thr_hr", "preferred_target_mode", "external_plan"}
 

@@ -50,6 +50,7 @@ class CalendarRide(ApiModel):
     name: str | None
     duration_s: int
     load: float
+    needs_rating: bool
     workout_id: UUID | None
 
 

@@ -24,11 +24,14 @@ TEST_NAMES = {
     ThresholdTestKind.RAMP: "FTP Ramp Test",
 }
 TEST_PURPOSES = {
-    ThresholdTestKind.THRESHOLD_HR: "Your heart rate over the last 20 minutes sets your zones.",
+    ThresholdTestKind.THRESHOLD_HR: (
+        "Your heart rate over the last 20 minutes sets your zones. No heart rate monitor, or new "
+        "to hard exercise? Swap this for another workout and keep training by feel."
+    ),
     ThresholdTestKind.RAMP: "Sets your FTP at 75% of the best minute that you reach.",
 }
 
-TIME_TRIAL = Effort("Test", (96, 104), (97, 103), (8, 9))
+TIME_TRIAL = Effort("Test", (96, 104), (97, 103), (7, 9))
 RAMP_STEP_S = 60
 RAMP_POWER_PCT = range(58, 203, 6)
 # A rider fails near 133% of FTP. MIN_LEVEL ends at 148%, and each level adds a step.
