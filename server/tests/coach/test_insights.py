@@ -108,3 +108,11 @@ def test_weekday_missed_three_times_comes_with_a_proposal(premium_rider, clock, 
 
     assert "last 3 Thursday workouts" in message["text"]
     assert message["proposedChange"]["kind"] == "availability"
+
+
+def test_marginal_personal_best_starts_no_conversation(rider):
+    post_ride(rider, "2027-04-01T06:00Z", power=200)
+
+    post_ride(rider, power=201)
+
+    assert list_messages(rider) == []

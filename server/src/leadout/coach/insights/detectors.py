@@ -22,6 +22,7 @@ from leadout.training.planner import ScheduledWorkout, WorkoutStatus
 
 PATTERN_LENGTH = 3
 MIN_COMPARED_RIDE_COUNT = 5
+MIN_NOTABLE_BEST_RATIO = 1.02
 MIN_NOTABLE_LOAD_RATIO = 1.2
 MIN_MEAN_RPE_EXCESS = 1.5
 RECOVERY_PERIOD = timedelta(days=2)
@@ -38,12 +39,16 @@ class Insight:
 
 
 def detect_personal_best(rider: RiderData, ride: Ride) -> Insight | None:
-    if (best := describe_personal_best(ride)) is None:
+    is_notable = any(
+        best.previous_watts and best.watts >= MIN_NOTABLE_BEST_RATIO * best.previous_watts
+        for best in ride.personal_bests
+    )
+    if not is_notable:
         return None
     prompt = find_ftp_prompt(rider.context, rider.user)
     text = join_sentences(
         f"Great riding {format_on_day(ride.date, rider.today)}!",
-        best,
+        describe_personal_best(ride),
         f"It suggests an FTP of {prompt.suggested_ftp_w} W, which you can confirm on the ride."
         if prompt and prompt.ride_id == ride.id
         else "How did it feel?",
