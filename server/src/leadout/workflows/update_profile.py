@@ -13,6 +13,6 @@ def update_profile(context: Context, user: User, update: ProfileUpdate) -> None:
     changed_fields = save_profile(context, user, update)
     if not changed_fields:
         return
+    publish_update(context, user.id, "me")
     apply_profile_change(context, user, changed_fields)
     adapt_to_profile(context, user, previous_rider, changed_fields)
-    publish_update(context, user.id, "me")
