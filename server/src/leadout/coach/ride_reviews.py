@@ -16,7 +16,7 @@ from leadout.rides.interval_results import compare_intervals
 from leadout.rides.models import Ride
 from leadout.rides.queries import get_ride
 from leadout.rides.samples import load_streams
-from leadout.rides.schemas import IntervalResult
+from leadout.rides.schemas.analysis import IntervalResult
 from leadout.training.fitness import LOAD_PER_HOUR
 from leadout.training.ride_metrics import ScoredChannel, select_scored_channel
 from leadout.training.ride_streams import drop_missing

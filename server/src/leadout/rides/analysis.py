@@ -7,7 +7,7 @@ import numpy as np
 from leadout.rides.interval_results import compare_intervals
 from leadout.rides.models import Ride
 from leadout.rides.samples import load_streams
-from leadout.rides.schemas import (
+from leadout.rides.schemas.analysis import (
     BestEffort,
     ChannelChart,
     EffortBar,

@@ -18,7 +18,7 @@ from leadout.notifications.updates import publish_update
 from leadout.rides.files.archive import check_archive
 from leadout.rides.models import ArchiveChunk, ArchiveFile, ArchiveStatus, FileOutcome, RideArchive
 from leadout.rides.recordings import clean_name
-from leadout.rides.schemas import ArchiveFileResponse, OutcomeCounts, RideArchiveResponse
+from leadout.rides.schemas.archives import ArchiveFileResponse, OutcomeCounts, RideArchiveResponse
 
 IMPORT_JOB_NAME = "rides.import_archive"
 CHUNK_BYTES = 4 * MEGABYTE

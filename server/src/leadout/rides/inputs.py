@@ -6,7 +6,7 @@ import numpy as np
 
 from leadout.rides.activity import Activity, RecordingInput
 from leadout.rides.models import RideSource
-from leadout.rides.schemas import ManualRideInput, PlayerRideInput
+from leadout.rides.schemas.rides import ManualRideInput, PlayerRideInput
 
 
 def build_file_input(content: bytes, activity: Activity) -> RecordingInput:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from itertools import accumulate
 
-from leadout.rides.schemas import IntervalOutcome, IntervalResult
+from leadout.rides.schemas.analysis import IntervalOutcome, IntervalResult
 from leadout.training.interval_alignment import PlannedInterval, align_intervals
 from leadout.training.ride_metrics import ScoredChannel
 from leadout.training.ride_streams import drop_missing

@@ -1,4 +1,4 @@
-from leadout.rides.schemas import FitnessResponse
+from leadout.rides.schemas.fitness import FitnessResponse
 from leadout.routes.http import CurrentUser, RequestContext, create_router
 from leadout.workflows.describe_fitness import describe_fitness
 

@@ -9,7 +9,7 @@ from leadout.core.schemas import ItemList, Page
 from leadout.rides import archives
 from leadout.rides.limits import MAX_ARCHIVE_BYTES, MAX_ARCHIVE_FILE_COUNT
 from leadout.rides.models import FileOutcome, RideArchive
-from leadout.rides.schemas import ArchiveFileResponse, RideArchiveResponse
+from leadout.rides.schemas.archives import ArchiveFileResponse, RideArchiveResponse
 from leadout.routes.http import CurrentUser, RequestContext, create_router
 from leadout.routes.http.uploads import UPLOAD_OPENAPI, UploadReceiver
 

@@ -10,11 +10,11 @@ from leadout.rides.files.decoder_pool import DECODER_PROCESS_COUNT, read_activit
 from leadout.rides.inputs import build_file_input, build_player_input
 from leadout.rides.limits import MAX_FILE_BYTES, MAX_PLAYER_RIDE_BYTES
 from leadout.rides.personal_bests import list_current_bests
-from leadout.rides.schemas import (
+from leadout.rides.schemas.analysis import RideAnalysis
+from leadout.rides.schemas.rides import (
     ManualRideInput,
     PersonalBestResponse,
     PlayerRideInput,
-    RideAnalysis,
     RideResponse,
     RideUpdate,
 )

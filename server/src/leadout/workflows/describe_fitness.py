@@ -5,7 +5,7 @@ from leadout.billing.limits import get_last_visible_date, get_limits
 from leadout.core.context import Context
 from leadout.plans.planner_state import get_planned_loads
 from leadout.rides.daily_fitness import list_fitness_days
-from leadout.rides.schemas import FitnessResponse
+from leadout.rides.schemas.fitness import FitnessResponse
 from leadout.training.fitness_history import forecast_fitness
 
 

@@ -13,7 +13,8 @@ from leadout.rides.analysis import analyze_ride
 from leadout.rides.ftp_prompt import find_ftp_prompt
 from leadout.rides.models import Ride
 from leadout.rides.queries import get_ride, list_recent_rides
-from leadout.rides.schemas import FtpPromptResponse, RideAnalysis, RideResponse
+from leadout.rides.schemas.analysis import RideAnalysis
+from leadout.rides.schemas.rides import FtpPromptResponse, RideResponse
 
 # "Z" needs no escaping in a query string, unlike the "+" of an offset.
 CURSOR_FORMAT = "%Y-%m-%dT%H:%M:%S.%fZ"

@@ -12,7 +12,7 @@ from leadout.rides.inputs import build_manual_input
 from leadout.rides.models import Ride, RideSource
 from leadout.rides.queries import get_ride
 from leadout.rides.recordings import list_rides_starting_near
-from leadout.rides.schemas import ManualRideInput, RideUpdate
+from leadout.rides.schemas.rides import ManualRideInput, RideUpdate
 from leadout.rides.scoring import refresh_ride
 from leadout.workflows.ingest_ride import ingest_ride
 

@@ -1,0 +1,1 @@
+"""Response bodies of the analytics routes."""

@@ -2,7 +2,7 @@ import datetime as dt
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from leadout.core.schemas import ApiModel, InputText, InputTime, Rounded
 from leadout.rides.limits import (
@@ -11,11 +11,9 @@ from leadout.rides.limits import (
     MAX_NAME_LENGTH,
     MAX_RECORDED_S,
 )
-from leadout.rides.models import ArchiveStatus, FileOutcome, RideSource
+from leadout.rides.models import RideSource
 from leadout.training.thresholds import TargetMode
 
-ChartValue = Annotated[float, AfterValidator(lambda value: round(value, 1))]
-IntervalOutcome = Literal["below", "on_target", "above", "not_ridden"]
 Rpe = Annotated[int, Field(ge=1, le=10)]
 DurationS = Annotated[int, Field(ge=1, le=MAX_RECORDED_S)]
 RideName = Annotated[InputText, Field(max_length=MAX_NAME_LENGTH)]
@@ -113,93 +111,3 @@ class RideResponse(ApiModel):
     recordings: list[RecordingResponse]
     personal_bests: list[PersonalBestResponse]
     ftp_prompt: FtpPromptResponse | None = None
-
-
-class EffortBar(ApiModel):
-    value: ChartValue | None
-    zone_index: int | None
-
-
-class EffortChart(ApiModel):
-    """Mean watts or bpm per bucketS. Without a threshold the bars have no zone."""
-
-    mode: TargetMode
-    threshold: float | None
-    bucket_s: int
-    bars: list[EffortBar]
-
-
-class ChannelChart(ApiModel):
-    channel: Literal["power", "hr", "cadence", "altitude"]
-    bucket_s: int
-    means: list[ChartValue | None]
-    peaks: list[ChartValue | None]
-
-
-class BestEffort(ApiModel):
-    duration_s: int
-    watts: float
-    start_s: int
-    end_s: int
-
-
-class IntervalResult(ApiModel):
-    """Targets and actual are in watts or bpm, as the analysis's zoneMode says."""
-
-    label: str
-    duration_s: int
-    zone_index: int
-    target_low: int
-    target_high: int
-    actual: int | None
-    outcome: IntervalOutcome
-
-
-class RideAnalysis(ApiModel):
-    """Times count recorded seconds, without pauses."""
-
-    recorded_s: int
-    effort_chart: EffortChart | None
-    channel_charts: list[ChannelChart]
-    best_efforts: list[BestEffort]
-    zone_mode: TargetMode | None
-    zone_times_s: list[int]
-    intervals: list[IntervalResult]
-
-
-class DailyFitnessResponse(ApiModel):
-    date: dt.date
-    fitness: Rounded
-    fatigue: Rounded
-    form: Rounded
-    load: Rounded | None = Field(description="Null on a day whose workouts are locked.")
-
-
-class FitnessResponse(ApiModel):
-    history: list[DailyFitnessResponse]
-    forecast: list[DailyFitnessResponse]
-
-
-class OutcomeCounts(ApiModel):
-    imported: int = 0
-    duplicate: int = 0
-    skipped: int = 0
-    failed: int = 0
-
-
-class RideArchiveResponse(ApiModel):
-    id: UUID
-    name: str
-    status: ArchiveStatus
-    file_count: int | None
-    processed_count: int
-    error_message: str | None
-    outcome_counts: OutcomeCounts = Field(default_factory=OutcomeCounts)
-
-
-class ArchiveFileResponse(ApiModel):
-    index: int
-    name: str
-    outcome: FileOutcome
-    message: str | None
-    ride_id: UUID | None
