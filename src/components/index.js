@@ -39,6 +39,7 @@ export {
 export { Skeleton, SkeletonGroup } from './feedback/Skeleton';
 export { StatusBanner } from './feedback/StatusBanner';
 export { useToast } from './feedback/ToastProvider';
+export { useResultToast } from './feedback/useResultToast';
 
 export { Dot } from './icons/Dot';
 export { Icon } from './icons/Icon';
@@ -100,4 +101,5 @@ export { Text } from './text/Text';
 export { ErrorBoundary } from './ErrorBoundary';
 export { OfflineBanner } from './OfflineBanner';
 export { QueryContent } from './QueryContent';
+export { useFileDownload } from './useFileDownload';
 export { useFilePicker } from './useFilePicker';

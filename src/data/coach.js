@@ -6,6 +6,7 @@ import {
   zPageCoachMessageResponse,
   zRideReview,
 } from './generated/schemas';
+import { CURSOR_PAGINATION, dropLaterPages } from './pagination';
 
 const coachApi = api.injectEndpoints({
   endpoints: build => ({
@@ -16,7 +17,7 @@ const coachApi = api.injectEndpoints({
     }),
     listMessages: build.infiniteQuery({
       query: ({ pageParam }) => ({ url: '/coach/messages', params: { cursor: pageParam } }),
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       responseSchema: zPageCoachMessageResponse,
       // A message carries its proposal, whose state also changes with the plan.
       providesTags: ['coach', 'plan'],
@@ -57,15 +58,12 @@ export const {
   useMarkThreadReadMutation,
 } = coachApi;
 
-/**
- * Adds a sent message and its reply to the cached thread, ahead of the refetch. Older pages are
- * dropped, because every cached page would be refetched.
- */
+/** Adds a sent message and its reply to the cached thread, ahead of the refetch. */
 export const insertExchange = ({ message, reply }) =>
-  coachApi.util.updateQueryData('listMessages', undefined, ({ pages, pageParams }) => {
-    pages.splice(1);
-    pageParams.splice(1);
-    if (!pages[0].items.some(item => item.id === reply.id)) {
-      pages[0].items.unshift(reply, message);
+  coachApi.util.updateQueryData('listMessages', undefined, thread => {
+    dropLaterPages(thread);
+    const [{ items }] = thread.pages;
+    if (!items.some(item => item.id === reply.id)) {
+      items.unshift(reply, message);
     }
   });

@@ -72,28 +72,21 @@ export function useConnectedCount() {
   return useConnections().filter(connection => connection.status !== 'disconnected').length;
 }
 
-/** `sendWorkout` resolves to the server's refusal, or to undefined once it is sent or queued. */
+/** `sendWorkout` resolves once the workout is sent or queued, with an `error` if it is refused. */
 export function useSendWorkout(workout) {
-  const { discardItem, enqueueWrite, waitForAttempt } = useOutbox();
+  const { submitWrite } = useOutbox();
   const url = `/workouts/${workout.id}/send`;
   const isQueued = useOutboxItems(SEND_KIND).some(
     item => item.request.url === url && item.status === 'queued',
   );
 
-  async function sendWorkout() {
-    const id = await enqueueWrite({
+  const sendWorkout = () =>
+    submitWrite({
       kind: SEND_KIND,
       title: workout.name,
       request: { method: 'POST', url },
       invalidates: ['plan'],
     });
-    const item = await waitForAttempt(id);
-    if (item?.status !== 'rejected') {
-      return undefined;
-    }
-    await discardItem(id);
-    return item.error;
-  }
 
   return { sendWorkout, isQueued };
 }

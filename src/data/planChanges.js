@@ -1,5 +1,6 @@
 import { api } from './api';
 import { zPagePlanChangeResponse, zPlanChangeResponse } from './generated/schemas';
+import { CURSOR_PAGINATION } from './pagination';
 
 const HISTORY_PAGE_SIZE = 15;
 
@@ -11,7 +12,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     listPlanChanges: build.infiniteQuery({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ pageParam }) => ({
         url: '/plan-changes',
         params: { cursor: pageParam, limit: HISTORY_PAGE_SIZE },

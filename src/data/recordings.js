@@ -4,6 +4,7 @@ import { buildRideUpload, isStrengthSession } from '../player/recording';
 import { createRecordingStorage } from '../player/recordingStorage';
 import { useServices } from '../ServicesContext';
 import { useOutbox } from './outbox';
+import { RIDE_CHANGE_TAGS } from './rides';
 import { RIDER_KEY_PREFIX } from './storage/riderStorage';
 
 const RECORDING_KEY_PREFIX = `${RIDER_KEY_PREFIX}recordings/`;
@@ -41,7 +42,7 @@ function buildWrite(recording) {
   return {
     kind: 'ride',
     request: { method: 'POST', url: '/rides', body: buildRideUpload(recording) },
-    invalidates: ['rides', 'fitness', 'plan'],
+    invalidates: RIDE_CHANGE_TAGS,
   };
 }
 

@@ -1,5 +1,6 @@
 import { api } from './api';
 import { zItemListRideArchiveResponse, zPageArchiveFileResponse } from './generated/schemas';
+import { CURSOR_PAGINATION } from './pagination';
 
 export const {
   useDeleteRideArchiveMutation,
@@ -17,7 +18,7 @@ export const {
         url: `/ride-archives/${archiveId}/files`,
         params: { outcome, cursor: pageParam },
       }),
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       responseSchema: zPageArchiveFileResponse,
       providesTags: ['rides'],
       keepUnusedDataFor: 0,

@@ -9,7 +9,7 @@ import { enqueueWrite } from './outbox/commands';
 import { itemSent, selectOutboxItems } from './outbox/outboxState';
 import { accountCleared, tokenRenewed } from './session/sessionState';
 
-const RIDER_UPDATE_TAGS = ['me', 'plan', 'rides', 'fitness'];
+export const RIDER_UPDATE_TAGS = ['me', 'plan', 'rides', 'fitness'];
 
 export const riderApi = api.injectEndpoints({
   endpoints: build => ({

@@ -4,9 +4,14 @@ import {
   zPageRideResponse,
   zRideAnalysis,
   zRideResponse,
+  zRideUpdate,
 } from './generated/schemas';
+import { CURSOR_PAGINATION, dropLaterPages, listPageItems } from './pagination';
 
-export const MAX_RIDE_NAME_LENGTH = 120;
+export const MAX_RIDE_NAME_LENGTH = zRideUpdate.shape.name.unwrap().unwrap().maxLength;
+
+/** The kinds of outbox item that hold a ride. */
+export const RIDE_ITEM_KINDS = ['ride', 'import'];
 
 /** The cache tags that a new, changed or deleted ride makes stale. */
 export const RIDE_CHANGE_TAGS = ['rides', 'fitness', 'plan'];
@@ -15,7 +20,7 @@ const ridesApi = api.injectEndpoints({
   endpoints: build => ({
     listRides: build.infiniteQuery({
       query: ({ pageParam }) => ({ url: '/rides', params: { cursor: pageParam } }),
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGINATION,
       responseSchema: zPageRideResponse,
       providesTags: ['rides'],
     }),
@@ -75,14 +80,8 @@ export const {
   useUpdateRideMutation,
 } = ridesApi;
 
-export const listPageItems = data => data?.pages.flatMap(page => page.items) ?? [];
-
-/** Every cached page is refetched on a change, so only the first is kept once the list closes. */
 export const dropLaterRidePages = () =>
-  ridesApi.util.updateQueryData('listRides', undefined, ({ pages, pageParams }) => {
-    pages.splice(1);
-    pageParams.splice(1);
-  });
+  ridesApi.util.updateQueryData('listRides', undefined, dropLaterPages);
 
 /** The query of one ride. Until it answers, as offline, it has the list's copy or `knownRide`. */
 export function useRideQuery(rideId, knownRide) {

@@ -1,7 +1,7 @@
-import { formatISO } from 'date-fns';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { toIsoDate } from '../format';
 import { useServices } from '../ServicesContext';
 
 // Polling also notices a change of time zone, which a timer set for midnight would miss.
@@ -20,7 +20,5 @@ function subscribeToTime(onChange) {
 export function useToday() {
   const { clock } = useServices();
 
-  return useSyncExternalStore(subscribeToTime, () =>
-    formatISO(clock.now(), { representation: 'date' }),
-  );
+  return useSyncExternalStore(subscribeToTime, () => toIsoDate(clock.now()));
 }

@@ -10,18 +10,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  ActionButton,
   Card,
   EmptyPlaceholder,
   Overline,
+  PagedList,
   QueryContent,
   Screen,
-  ScreenList,
   StackHeader,
   Text,
 } from '../components';
 import { ChangeStateBadge } from '../components/plan/changes/ChangeStateBadge';
 import { PlanChangeSheet } from '../components/plan/changes/PlanChangeSheet';
+import { listPageItems } from '../data/pagination';
 import { useListPlanChangesInfiniteQuery } from '../data/planChanges';
 import { formatDate, joinDetails } from '../format';
 import { useStyles } from '../theme';
@@ -64,35 +64,23 @@ export function PlanHistoryScreen() {
   const query = useListPlanChangesInfiniteQuery();
   const [openChange, setOpenChange] = useState(null);
 
-  const loadNextPage = () => query.hasNextPage && query.fetchNextPage();
-
   return (
     <Screen isScrollable={false} header={<StackHeader title={t('history.title')} />}>
       <QueryContent query={query} errorTitle={t('history.errorTitle')}>
-        {({ pages }) => (
-          <ScreenList
-            data={pages.flatMap(page => page.items)}
+        {data => (
+          <PagedList
+            query={query}
+            data={listPageItems(data)}
             renderItem={({ item }) => (
               <ChangeCard change={item} onPress={() => setOpenChange(item)} />
             )}
-            onRefresh={query.refetch}
-            onEndReached={loadNextPage}
+            nextPageLabel={t('history.loadMore')}
             ListEmptyComponent={
               <EmptyPlaceholder
                 icon={Undo2}
                 title={t('history.emptyTitle')}
                 message={t('history.emptyMessage')}
               />
-            }
-            ListFooterComponent={
-              query.hasNextPage && (
-                <ActionButton
-                  variant="text"
-                  label={t('history.loadMore')}
-                  isLoading={query.isFetchingNextPage}
-                  onPress={loadNextPage}
-                />
-              )
             }
           />
         )}

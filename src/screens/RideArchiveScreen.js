@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList, QueryContent, Screen, StackHeader, Text } from '../components';
+import { listPageItems } from '../data/pagination';
 import { useListArchiveFilesInfiniteQuery, useListRideArchivesQuery } from '../data/rideArchives';
-import { listPageItems } from '../data/rides';
 import { ArchiveFileRow } from './RideArchive/ArchiveFileRow';
 import { ArchiveHeader } from './RideArchive/ArchiveHeader';
 

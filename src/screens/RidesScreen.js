@@ -17,7 +17,8 @@ import {
 import { AddRideSheet } from '../components/rides/imports/AddRideSheet';
 import { ImportStatus } from '../components/rides/imports/ImportStatus';
 import { useFileImport } from '../components/rides/imports/useFileImport';
-import { dropLaterRidePages, listPageItems, useListRidesInfiniteQuery } from '../data/rides';
+import { listPageItems } from '../data/pagination';
+import { dropLaterRidePages, useListRidesInfiniteQuery } from '../data/rides';
 import { RideRow } from './Rides/RideRow';
 
 export function RidesScreen() {

@@ -2,12 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { RIDE_ITEM_KINDS } from '../../data/rides';
 import { signOut } from '../../data/session/auth';
 import { ConfirmSheet, StatusBanner } from '..';
 import { useOutboxItems } from '../../data/outbox';
 import { useStoredRecordings } from '../../data/recordings';
-
-const RIDE_KINDS = ['ride', 'import'];
 
 export function SignOutSheet({ isOpen, onClose }) {
   const { t } = useTranslation('account');
@@ -23,7 +22,7 @@ export function SignOutSheet({ isOpen, onClose }) {
 
   const hasUnsentItems = unsentItems.length + recordings.length > 0;
   const rideCount =
-    recordings.length + unsentItems.filter(item => RIDE_KINDS.includes(item.kind)).length;
+    recordings.length + unsentItems.filter(item => RIDE_ITEM_KINDS.includes(item.kind)).length;
   const warningTitle =
     rideCount > 0
       ? t('signOut.unsentRides', { count: rideCount })

@@ -1,4 +1,4 @@
-import { useToast } from '..';
+import { useResultToast } from '..';
 import { useRider, useUpdateRiderMutation } from '../../data/rider';
 
 /**
@@ -7,17 +7,10 @@ import { useRider, useUpdateRiderMutation } from '../../data/rider';
  */
 export function useRiderSettings({ successMessage } = {}) {
   const rider = useRider();
-  const showToast = useToast();
+  const reportResult = useResultToast();
   const [updateRider, { isLoading, originalArgs }] = useUpdateRiderMutation();
 
-  const saveSettings = async fields => {
-    const { error } = await updateRider(fields);
-    if (error) {
-      showToast({ tone: 'error', message: error.message });
-    } else if (successMessage) {
-      showToast({ message: successMessage });
-    }
-  };
+  const saveSettings = fields => reportResult(updateRider(fields), successMessage);
 
   return [isLoading ? { ...rider, ...originalArgs } : rider, saveSettings];
 }

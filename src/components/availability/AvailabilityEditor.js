@@ -1,9 +1,9 @@
-import { daysInWeek, minutesInHour, secondsInMinute } from 'date-fns/constants';
+import { daysInWeek, minutesInHour } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { formatDuration, formatWeekday } from '../../format';
+import { formatWeekday } from '../../format';
 import { useStyles } from '../../theme';
 import { Card } from '../cards/Card';
 import { Badge } from '../indicators/Badge';
@@ -12,6 +12,7 @@ import { Stepper } from '../inputs/Stepper';
 import { Text } from '../text/Text';
 import { computeScaleMinutes, MAX_DAY_MINUTES, STEP_MINUTES } from './availabilityScale';
 import { AvailabilitySlider } from './AvailabilitySlider';
+import { formatAvailableMinutes } from './formatAvailableMinutes';
 
 const SLIDER_TO_WINDOW_RATIO = 0.355;
 const SLIDER_GAP = 7;
@@ -74,8 +75,6 @@ export function AvailabilityEditor({ value, onChange, error, style }) {
   const minutesByWeekday = toMinutesByWeekday(value);
   const scaleMinutes = dragScaleMinutes ?? computeScaleMinutes(minutesByWeekday);
 
-  const formatMinutes = minutes =>
-    minutes === 0 ? t('availability.rest') : formatDuration(minutes * secondsInMinute);
   const handleChange = (changedWeekday, changedMinutes) =>
     onChange(
       minutesByWeekday.map((minutes, weekday) => ({
@@ -120,7 +119,7 @@ export function AvailabilityEditor({ value, onChange, error, style }) {
             value={minutesByWeekday[selectedWeekday]}
             max={MAX_DAY_MINUTES}
             step={STEP_MINUTES}
-            formatValue={formatMinutes}
+            formatValue={formatAvailableMinutes}
             onChange={nextMinutes => handleChange(selectedWeekday, nextMinutes)}
           />
         </Card>

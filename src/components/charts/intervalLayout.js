@@ -1,3 +1,4 @@
+import { sum, sumBy } from 'lodash-es';
 import clamp from 'lodash-es/clamp';
 
 // Easy workouts keep low bars, because the vertical scale always reaches above threshold.
@@ -10,9 +11,7 @@ const MIN_SLOT_TO_MEAN_RATIO = 0.25;
 const MAX_WIDENED_SLOT_WIDTH = 6;
 const MAX_GAP_FRACTION = 0.3;
 
-const sumValues = values => values.reduce((total, value) => total + value, 0);
-
-export const sumDurations = steps => sumValues(steps.map(step => step.durationS));
+export const sumDurations = steps => sumBy(steps, 'durationS');
 
 /** Returns the `scale` under which every one of `stepLists` fits an IntervalChart. */
 export function computeSharedScale(...stepLists) {
@@ -51,7 +50,7 @@ function computeSlotWidths(steps, totalWidth) {
     MAX_WIDENED_SLOT_WIDTH,
   );
   const widths = steps.map(step => Math.max(minWidth, step.durationS * widthPerSecond));
-  const fitRatio = totalWidth / sumValues(widths);
+  const fitRatio = totalWidth / sum(widths);
   return widths.map(width => width * fitRatio);
 }
 

@@ -8,7 +8,11 @@ import { View } from 'react-native';
 
 import { ActionButton, ButtonRow, IconTile, Overline, StatusBanner, Text, TintedCard } from '..';
 import { useStyles } from '../../theme';
-import { isStaleError, usePlanChangeDecision } from '../plan/changes/usePlanChangeDecision';
+import {
+  getPendingProps,
+  isStaleError,
+  usePlanChangeDecision,
+} from '../plan/changes/usePlanChangeDecision';
 import { ActionDiff } from './ActionDiff';
 import { ActionEffects } from './ActionEffects';
 import { ActionOutcome } from './ActionOutcome';
@@ -29,8 +33,7 @@ export function ActionCard({ change: sourceChange, formEffect }) {
 
   const getActionProps = action => ({
     size: 'medium',
-    isLoading: pendingAction === action,
-    isDisabled: pendingAction !== null && pendingAction !== action,
+    ...getPendingProps(action, pendingAction),
     onPress: () => resolveChange(action),
   });
   const errorBanner = error && (

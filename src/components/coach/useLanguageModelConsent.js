@@ -1,20 +1,18 @@
-import { useToast } from '..';
+import { useResultToast } from '..';
 import { useGetCoachStatusQuery } from '../../data/coach';
 import { usePersistedState } from '../../data/persistedState';
 import { useRider, useUpdateRiderMutation } from '../../data/rider';
 
 export function useLanguageModelConsent() {
-  const showToast = useToast();
+  const reportResult = useResultToast();
   const { languageModelConsent } = useRider();
   const { data: status } = useGetCoachStatusQuery();
   const [updateRider, { isLoading }] = useUpdateRiderMutation();
   const [hasAnswered, setHasAnswered] = usePersistedState('coach.hasAnsweredConsent', false);
 
   const setConsent = async isGranted => {
-    const { error } = await updateRider({ languageModelConsent: isGranted });
-    if (error) {
-      showToast({ tone: 'error', message: error.message });
-    } else {
+    const { error } = await reportResult(updateRider({ languageModelConsent: isGranted }));
+    if (!error) {
       setHasAnswered(true);
     }
   };

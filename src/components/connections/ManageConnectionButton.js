@@ -8,12 +8,12 @@ import {
   useLazyGetConnectionRemovalQuery,
   useSyncConnectionMutation,
 } from '../../data/connections';
-import { IconButton, MenuSheet, useToast } from '..';
+import { IconButton, MenuSheet, useResultToast } from '..';
 import { DisconnectSheet } from './DisconnectSheet';
 
 export function ManageConnectionButton({ connection }) {
   const { t } = useTranslation('connections');
-  const showToast = useToast();
+  const reportResult = useResultToast();
   const [syncConnection] = useSyncConnectionMutation();
   const [fetchRemoval, removalQuery] = useLazyGetConnectionRemovalQuery();
   const [openSheet, setOpenSheet] = useState(null);
@@ -22,18 +22,17 @@ export function ManageConnectionButton({ connection }) {
   const name = t(`names.${provider}`);
 
   const closeSheet = () => setOpenSheet(null);
-  const showError = error => showToast({ tone: 'error', message: error.message });
 
   const handleSync = () =>
-    syncConnection(provider)
-      .unwrap()
-      .then(() => showToast({ message: t('manage.syncStarted', { name }) }), showError);
+    reportResult(syncConnection(provider), t('manage.syncStarted', { name }));
 
   // The confirmation opens only with a current ride count.
-  const handleDisconnect = () =>
-    fetchRemoval(provider)
-      .unwrap()
-      .then(() => setOpenSheet('disconnect'), showError);
+  const handleDisconnect = async () => {
+    const { error } = await reportResult(fetchRemoval(provider));
+    if (!error) {
+      setOpenSheet('disconnect');
+    }
+  };
 
   return (
     <>

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useConnections, useSendWorkout } from '../../data/connections';
 import { useRider } from '../../data/rider';
 import { useToday } from '../../data/useToday';
-import { ActionButton, Sheet, StatusBanner, useToast } from '..';
+import { ActionButton, Sheet, StatusBanner, useResultToast } from '..';
 import { getSendState } from './getSendState';
 import { STATUS_APPEARANCES } from './statusAppearance';
 import { WorkoutFileRows } from './WorkoutFileRows';
@@ -27,7 +27,7 @@ const STATE_OPTIONS = {
 export function SendToDeviceSheet({ workout, isOpen, onClose }) {
   const { t } = useTranslation('connections');
   const navigation = useNavigation();
-  const showToast = useToast();
+  const reportResult = useResultToast();
   const today = useToday();
   const hasExternalPlan = useRider().externalPlan;
   const connections = useConnections();
@@ -50,11 +50,8 @@ export function SendToDeviceSheet({ workout, isOpen, onClose }) {
 
   async function handleSend() {
     setIsSending(true);
-    const error = await sendWorkout();
+    await reportResult(sendWorkout());
     setIsSending(false);
-    if (error) {
-      showToast({ tone: 'error', message: error.message });
-    }
   }
 
   return (

@@ -4,27 +4,17 @@ import MonitorPlay from 'lucide-react-native/icons/monitor-play';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useSaveDownloadMutation } from '../../data/downloads';
 import { useTheme } from '../../theme';
-import { Icon, ListGroup, ListRow, useToast } from '..';
+import { Icon, ListGroup, ListRow, useFileDownload } from '..';
 
 function WorkoutFileRow({ workout, format, icon }) {
   const { t } = useTranslation('connections');
   const { colors } = useTheme();
-  const showToast = useToast();
-  const [saveDownload, { isLoading }] = useSaveDownloadMutation();
-
-  async function handlePress() {
-    const { data, error } = await saveDownload({
-      url: `/workouts/${workout.id}/export?format=${format}`,
-      fileName: `leadout-${workout.date}-${workout.type}.${format}`,
-    });
-    if (error) {
-      showToast({ tone: 'error', message: error.message });
-    } else if (data.isSaved) {
-      showToast({ message: t('files.saved') });
-    }
-  }
+  const { downloadFile, isLoading } = useFileDownload({
+    url: `/workouts/${workout.id}/export?format=${format}`,
+    fileName: `leadout-${workout.date}-${workout.type}.${format}`,
+    savedMessage: t('files.saved'),
+  });
 
   return (
     <ListRow
@@ -40,7 +30,7 @@ function WorkoutFileRow({ workout, format, icon }) {
       }
       hasChevron={false}
       isDisabled={isLoading}
-      onPress={handlePress}
+      onPress={downloadFile}
     />
   );
 }

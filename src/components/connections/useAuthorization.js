@@ -7,17 +7,16 @@ import {
 } from '../../data/connections';
 import { zProvider } from '../../data/generated/schemas';
 import { useServices } from '../../ServicesContext';
-import { useToast } from '..';
+import { useResultToast, useToast } from '..';
 
 /** Opens a platform's consent page, and finishes the connection when the browser links back. */
 export function useAuthorization() {
   const { t } = useTranslation('connections');
   const { haptics, links } = useServices();
   const showToast = useToast();
+  const reportResult = useResultToast();
   const [startAuthorization, startRequest] = useStartAuthorizationMutation();
   const [finishAuthorization, finishRequest] = useFinishAuthorizationMutation();
-
-  const showError = message => showToast({ tone: 'error', message });
 
   const handleReturn = useEffectEvent(async query => {
     const params = new URLSearchParams(query);
@@ -31,10 +30,10 @@ export function useAuthorization() {
       showToast({ tone: 'warning', message: t(key, { name }) });
       return;
     }
-    const { data, error } = await finishAuthorization({ provider, ticket: params.get('ticket') });
-    if (error) {
-      showError(error.message);
-    } else if (data.status === 'connected') {
+    const { data } = await reportResult(
+      finishAuthorization({ provider, ticket: params.get('ticket') }),
+    );
+    if (data?.status === 'connected') {
       haptics.trigger('success');
       showToast({ message: t('connect.success', { name }) });
     }
@@ -43,11 +42,11 @@ export function useAuthorization() {
   useEffect(() => links.onAuthorizationReturn(query => handleReturn(query)), [links]);
 
   async function connectPlatform(provider) {
-    const { data, error } = await startAuthorization(provider);
-    if (error) {
-      showError(error.message);
-    } else {
-      await links.openUrl(data.url).catch(() => showError(t('connect.noBrowser')));
+    const { data } = await reportResult(startAuthorization(provider));
+    if (data) {
+      await links
+        .openUrl(data.url)
+        .catch(() => showToast({ tone: 'error', message: t('connect.noBrowser') }));
     }
   }
 

@@ -4,8 +4,8 @@ import { ActionButton } from '../buttons/ActionButton';
 import { ScreenList } from '../layout/ScreenList';
 
 /** A ScreenList that loads the next page of the infinite `query` near its end. */
-export function PagedList({ query, ...listProps }) {
-  const { t } = useTranslation('rides');
+export function PagedList({ query, nextPageLabel, ...listProps }) {
+  const { t } = useTranslation();
 
   const { hasNextPage, isError, isFetching, isFetchingNextPage, fetchNextPage, refetch } = query;
 
@@ -23,7 +23,7 @@ export function PagedList({ query, ...listProps }) {
         hasNextPage ? (
           <ActionButton
             variant="text"
-            label={t('list.showMore')}
+            label={nextPageLabel ?? t('actions.showMore')}
             isLoading={isFetchingNextPage}
             onPress={() => fetchNextPage()}
           />

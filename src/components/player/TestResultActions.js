@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOutbox } from '../../data/outbox';
 import { usePendingTestResult } from '../../data/player';
-import { useRider } from '../../data/rider';
+import { RIDER_UPDATE_TAGS, useRider } from '../../data/rider';
 import { THRESHOLDS_BY_TEST_KIND } from '../../player/thresholdTests';
 import { ActionButton, Text, useToast } from '..';
 
@@ -29,7 +29,7 @@ export function TestResultActions({ testKind, result, peakHeartRate, onDone }) {
       kind: 'threshold',
       title: t(`tests.${testKind}.outboxTitle`, { value: result }),
       request: { method: 'PUT', url: '/me', body },
-      invalidates: ['me', 'plan', 'rides', 'fitness'],
+      invalidates: RIDER_UPDATE_TAGS,
     }).then(closeResult, () => showToast({ tone: 'error', message: t('end.saveFailedMessage') }));
 
   return (

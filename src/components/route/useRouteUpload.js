@@ -1,17 +1,12 @@
 import { useUploadEventRouteMutation } from '../../data/eventRoutes';
-import { useToast } from '..';
+import { useResultToast } from '..';
 
 /** A refusal is a toast, which outlives the Event editor. */
 export function useRouteUpload() {
-  const showToast = useToast();
+  const reportResult = useResultToast();
   const [uploadEventRoute, { isLoading }] = useUploadEventRouteMutation();
 
-  async function uploadRoute(eventId, file) {
-    const { error } = await uploadEventRoute({ eventId, file });
-    if (error) {
-      showToast({ tone: 'error', message: error.message });
-    }
-  }
+  const uploadRoute = (eventId, file) => reportResult(uploadEventRoute({ eventId, file }));
 
   return { uploadRoute, isUploading: isLoading };
 }

@@ -68,3 +68,17 @@ export const waitForAttempt = id => async (dispatch, getState) => {
   }
   return selectOutboxItem(getState(), id);
 };
+
+/**
+ * Queues `write` and waits for its first attempt. Resolves to `{id}`, or to the `{error}` of a
+ * rejected write, which is discarded because the caller can submit it again.
+ */
+export const submitWrite = write => async dispatch => {
+  const id = await dispatch(enqueueWrite(write));
+  const item = await dispatch(waitForAttempt(id));
+  if (item?.status !== 'rejected') {
+    return { id };
+  }
+  await dispatch(discardItem(id));
+  return { error: item.error };
+};

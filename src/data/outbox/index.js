@@ -3,11 +3,11 @@ import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useServices } from '../../ServicesContext';
-import { discardItem, enqueueWrite, waitForAttempt } from './commands';
+import { discardItem, enqueueWrite, submitWrite, waitForAttempt } from './commands';
 import { itemRetried, selectOutboxItem, selectUnsentItems } from './outboxState';
 import { readBody } from './payloadStorage';
 
-const COMMANDS = { discardItem, enqueueWrite, retryItem: itemRetried, waitForAttempt };
+const COMMANDS = { discardItem, enqueueWrite, retryItem: itemRetried, submitWrite, waitForAttempt };
 
 export function useOutbox() {
   const dispatch = useDispatch();

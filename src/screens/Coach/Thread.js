@@ -1,7 +1,7 @@
 import { noop } from 'lodash-es';
 
 import { PagedList } from '../../components';
-import { listPageItems } from '../../data/rides';
+import { listPageItems } from '../../data/pagination';
 import { useStyles } from '../../theme';
 import { MessageRow } from './MessageRow';
 import { ThreadFooter } from './ThreadFooter';

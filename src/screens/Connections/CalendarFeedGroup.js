@@ -4,7 +4,14 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, ListGroup, ListRow, SwitchRow, useToast } from '../../components';
+import {
+  ConfirmSheet,
+  ListGroup,
+  ListRow,
+  SwitchRow,
+  useResultToast,
+  useToast,
+} from '../../components';
 import {
   useEnableCalendarFeedMutation,
   useGetCalendarFeedQuery,
@@ -16,6 +23,7 @@ export function CalendarFeedGroup() {
   const { t } = useTranslation('connections');
   const { links } = useServices();
   const showToast = useToast();
+  const reportResult = useResultToast();
   const feed = useGetCalendarFeedQuery().data;
   const [enableFeed] = useEnableCalendarFeedMutation();
   const [revokeFeed, revokeRequest] = useRevokeCalendarFeedMutation();
@@ -25,12 +33,7 @@ export function CalendarFeedGroup() {
 
   const showError = message => showToast({ tone: 'error', message });
 
-  async function handleEnable() {
-    const { error } = await enableFeed();
-    if (error) {
-      showError(error.message);
-    }
-  }
+  const handleEnable = () => reportResult(enableFeed());
 
   async function handleRevoke() {
     const { error } = await revokeFeed();

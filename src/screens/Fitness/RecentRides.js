@@ -11,7 +11,8 @@ import { AddRideSheet } from '../../components/rides/imports/AddRideSheet';
 import { ImportStatus } from '../../components/rides/imports/ImportStatus';
 import { useFileImport } from '../../components/rides/imports/useFileImport';
 import { RideListItem } from '../../components/rides/RideListItem';
-import { listPageItems, useListRidesInfiniteQuery } from '../../data/rides';
+import { listPageItems } from '../../data/pagination';
+import { useListRidesInfiniteQuery } from '../../data/rides';
 import { FitnessSection } from './FitnessSection';
 
 const RIDE_COUNT = 3;

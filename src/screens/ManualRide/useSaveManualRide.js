@@ -7,24 +7,20 @@ import { RIDE_CHANGE_TAGS, useReplaceManualRideMutation } from '../../data/rides
 /** Returns a function that saves a request body and leaves the form, or resolves to the error. */
 export function useSaveManualRide(rideId) {
   const navigation = useNavigation();
-  const { discardItem, enqueueWrite, waitForAttempt } = useOutbox();
+  const { submitWrite } = useOutbox();
   const [replaceManualRide] = useReplaceManualRideMutation();
 
   async function addRide(body) {
-    const outboxId = await enqueueWrite({
+    const { id: outboxId, error } = await submitWrite({
       kind: 'ride',
       title: getRideTitle(body),
       request: { method: 'POST', url: '/rides/manual', body },
       invalidates: RIDE_CHANGE_TAGS,
     });
-    const item = await waitForAttempt(outboxId);
-    if (item?.status === 'rejected') {
-      // The form still holds the values, so the rider corrects them there.
-      await discardItem(outboxId);
-      return item.error;
+    if (!error) {
+      navigation.replace('RideDetail', { outboxId });
     }
-    navigation.replace('RideDetail', { outboxId });
-    return undefined;
+    return error;
   }
 
   async function editRide(body) {

@@ -1,9 +1,8 @@
 import { parse } from 'date-fns';
 
+import { isPending } from '../../components/plan/workoutTraits';
 import { formatDuration, formatNumber, parseLocalDate } from '../../format';
 import { i18n } from '../../i18n';
-
-const PENDING_STATUSES = ['planned', 'moved'];
 
 // notifee allows 50 scheduled notifications on Android, and iOS allows 64.
 const MAX_REMINDER_COUNT = 40;
@@ -27,7 +26,7 @@ function buildReminder({ id, date, name, durationS, plannedLoad }, time) {
 /** Returns a reminder at the local `time`, 'HH:mm', for each pending workout after `now`. */
 export function buildReminders(workouts, time, now) {
   return workouts
-    .filter(workout => PENDING_STATUSES.includes(workout.status))
+    .filter(isPending)
     .map(workout => buildReminder(workout, time))
     .filter(reminder => reminder.timestamp > now)
     .sort((first, second) => first.timestamp - second.timestamp)

@@ -59,12 +59,12 @@ export function layOutPhases(bars, today) {
 export function layOutLabels(labels, width) {
   const getExtent = label => label.text.length * LABEL_CHARACTER_WIDTH + LABEL_GAP;
   const endX = width + LABEL_GAP;
-  const keptLabels =
+  const visibleLabels =
     sumBy(labels, getExtent) <= endX ? labels : labels.filter(label => label.isCurrent);
 
   let minX = 0;
-  return keptLabels.map((label, index) => {
-    const maxX = endX - sumBy(keptLabels.slice(index), getExtent);
+  return visibleLabels.map((label, index) => {
+    const maxX = endX - sumBy(visibleLabels.slice(index), getExtent);
     const x = Math.max(minX, Math.min(label.x, maxX));
     minX = x + getExtent(label);
     return { ...label, x };

@@ -17,8 +17,8 @@ export function RideEnding({ session, isDiscarded }) {
   const leavePlayer = async () => {
     await session.close();
     const { recording } = session;
-    const isKept = !isDiscarded && recording.samples.length > 0;
-    const nextRoute = await (isKept ? saveRecording(recording) : deleteRecording(recording.id));
+    const shouldSave = !isDiscarded && recording.samples.length > 0;
+    const nextRoute = await (shouldSave ? saveRecording(recording) : deleteRecording(recording.id));
     if (nextRoute) {
       navigation.replace(nextRoute.name, nextRoute.params);
     } else {

@@ -1,13 +1,12 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, ButtonRow, RichText, TintedCard } from '../../components';
+import { ActionButton, ButtonRow, RichText, TintedCard, useResultToast } from '../../components';
 import { useUpdateRiderMutation } from '../../data/rider';
 import { useDismissFtpPromptMutation } from '../../data/rides';
 import { formatNumber } from '../../format';
 import { useStyles } from '../../theme';
 import { FTP_TEST_DURATION_S } from './effortLayout';
-import { useResultToast } from './useResultToast';
 
 export function FtpPromptCard({ ride }) {
   const { t } = useTranslation('rides');

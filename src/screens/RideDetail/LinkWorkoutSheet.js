@@ -9,11 +9,11 @@ import {
   SkeletonGroup,
   StatusBanner,
   Text,
+  useResultToast,
 } from '../../components';
 import { useLinkWorkoutMutation, useListWorkoutCandidatesQuery } from '../../data/rides';
 import { formatDate, formatDuration, joinDetails } from '../../format';
 import { useTheme } from '../../theme';
-import { useResultToast } from './useResultToast';
 
 const PROFILE_WIDTH = 76;
 

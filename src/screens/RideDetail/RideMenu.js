@@ -9,14 +9,13 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, MenuSheet } from '../../components';
+import { IconButton, MenuSheet, useResultToast } from '../../components';
 import { getRideTitle } from '../../components/rides/rideText';
 import { useUnlinkWorkoutMutation, useUpdateRideMutation } from '../../data/rides';
 import { formatDate } from '../../format';
 import { DeleteRideSheet } from './DeleteRideSheet';
 import { LinkWorkoutSheet } from './LinkWorkoutSheet';
 import { RenameRideSheet } from './RenameRideSheet';
-import { useResultToast } from './useResultToast';
 
 export function RideMenu({ ride }) {
   const { t } = useTranslation('rides');

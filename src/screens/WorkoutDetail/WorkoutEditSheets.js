@@ -4,7 +4,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 
-import { MenuSheet, useToast } from '../../components';
+import { MenuSheet, useResultToast } from '../../components';
 import { PlanChangeSheet } from '../../components/plan/changes/PlanChangeSheet';
 import { PlanEditSheet } from '../../components/plan/changes/PlanEditSheet';
 import { useProposal } from '../../components/plan/changes/useProposal';
@@ -18,16 +18,12 @@ const FORMS = { move: MoveForm, shorten: ShortenForm, swap: SwapForm };
 /** `openSheet` is 'menu', 'move', 'shorten', 'swap' or null. */
 export function WorkoutEditSheets({ workout, openSheet, onOpenSheetChange }) {
   const { t } = useTranslation('plan');
-  const showToast = useToast();
+  const reportResult = useResultToast();
   const skipProposal = useProposal();
 
   const closeSheet = () => onOpenSheetChange(null);
-  const proposeSkip = async () => {
-    const { error } = await skipProposal.proposeEdit(planEdits.skipWorkout(workout.id));
-    if (error) {
-      showToast({ tone: 'error', message: error.message });
-    }
-  };
+  const proposeSkip = () =>
+    reportResult(skipProposal.proposeEdit(planEdits.skipWorkout(workout.id)));
   const buildItem = (name, icon, onPress = () => onOpenSheetChange(name)) => ({
     label: t(`edit.${name}.label`),
     description: t(`edit.${name}.description`),

@@ -5,22 +5,18 @@ import Play from 'lucide-react-native/icons/play';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, ButtonRow, useToast } from '../../components';
+import { ActionButton, ButtonRow, useResultToast } from '../../components';
 import { useSetCompletionMutation } from '../../data/plan';
 
 function CompletionButton({ workout }) {
   const { t } = useTranslation('plan');
-  const showToast = useToast();
+  const reportResult = useResultToast();
   const [setCompletion, { isLoading }] = useSetCompletionMutation();
 
   const isDone = workout.status === 'done';
 
-  const toggleCompletion = async () => {
-    const { error } = await setCompletion({ workoutId: workout.id, isDone: !isDone });
-    if (error) {
-      showToast({ tone: 'error', message: error.message });
-    }
-  };
+  const toggleCompletion = () =>
+    reportResult(setCompletion({ workoutId: workout.id, isDone: !isDone }));
 
   return (
     <ActionButton

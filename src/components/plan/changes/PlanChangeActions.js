@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../..';
 import { buildDiffRows } from './diffRows';
+import { getPendingProps } from './usePlanChangeDecision';
 
 /** The footer of PlanChangeSheet. `onAction` receives 'apply', 'decline' or 'undo'. */
 export function PlanChangeActions({ change, pendingAction, onAction, onClose }) {
   const { t } = useTranslation('planChanges');
 
   const getActionProps = action => ({
-    isLoading: pendingAction === action,
-    isDisabled: pendingAction !== null && pendingAction !== action,
+    ...getPendingProps(action, pendingAction),
     onPress: () => onAction(action),
   });
 

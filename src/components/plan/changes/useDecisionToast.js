@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../..';
+import { useResultToast, useToast } from '../..';
 import { useResolvePlanChangeMutation } from '../../../data/planChanges';
 
 /** Returns a function that confirms an applied or undone change. An applied one offers Undo. */
 export function useDecisionToast() {
   const { t } = useTranslation('planChanges');
   const showToast = useToast();
+  const reportResult = useResultToast();
   const [resolvePlanChange] = useResolvePlanChangeMutation();
 
-  const undoChange = async id => {
-    const { error } = await resolvePlanChange({ id, action: 'undo' });
-    showToast(error ? { tone: 'error', message: error.message } : { message: t('toasts.undone') });
-  };
+  const undoChange = id =>
+    reportResult(resolvePlanChange({ id, action: 'undo' }), t('toasts.undone'));
 
   return ({ id, state }) => {
     if (state === 'applied') {

@@ -7,6 +7,14 @@ export function isStaleError(error) {
   return error?.code === 'plan_change_stale';
 }
 
+/** Returns the props of the button for `action` while `pendingAction`, or null, is in flight. */
+export function getPendingProps(action, pendingAction) {
+  return {
+    isLoading: pendingAction === action,
+    isDisabled: pendingAction !== null && pendingAction !== action,
+  };
+}
+
 /**
  * Applies, declines or undoes `sourceChange`. The returned `change` is its latest known version,
  * or the fresh proposal after a stale apply. `resolveChange(action)` resolves to `{data, error}`.

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 
 import { useDeleteRideArchiveMutation } from '../../../data/rideArchives';
-import { useToast } from '../..';
+import { useResultToast } from '../..';
 import { ArchiveProgress } from './ArchiveProgress';
 import { ImportCard } from './ImportCard';
 
@@ -10,15 +10,10 @@ const STATUS_TONES = { importing: 'brand', done: 'success', failed: 'error' };
 
 export function ArchiveCard({ archive }) {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const reportResult = useResultToast();
   const [deleteArchive] = useDeleteRideArchiveMutation();
 
-  const handleRemove = async () => {
-    const { error } = await deleteArchive(archive.id);
-    if (error) {
-      showToast({ tone: 'error', message: error.message });
-    }
-  };
+  const handleRemove = () => reportResult(deleteArchive(archive.id));
 
   return (
     <ImportCard

@@ -2,11 +2,10 @@ import { View } from 'react-native';
 
 import { useOutboxItems } from '../../../data/outbox';
 import { useListRideArchivesQuery } from '../../../data/rideArchives';
+import { RIDE_ITEM_KINDS } from '../../../data/rides';
 import { useStyles } from '../../../theme';
 import { ArchiveCard } from './ArchiveCard';
 import { UnsentRideCard } from './UnsentRideCard';
-
-const RIDE_KINDS = ['import', 'ride'];
 
 /** Everything that is on its way into the ride list, or was refused. */
 export function ImportStatus({ banner }) {
@@ -18,7 +17,7 @@ export function ImportStatus({ banner }) {
     <View style={styles.container}>
       {banner}
       {outboxItems
-        .filter(item => RIDE_KINDS.includes(item.kind))
+        .filter(item => RIDE_ITEM_KINDS.includes(item.kind))
         .map(item => (
           <UnsentRideCard key={item.id} item={item} />
         ))}
