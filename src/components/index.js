@@ -12,21 +12,17 @@ export { LockedCard } from './cards/LockedCard';
 export { PremiumCard } from './cards/PremiumCard';
 export { TintedCard } from './cards/TintedCard';
 
+export { ChartArea } from './charts/ChartArea';
 export { ChartCanvas } from './charts/ChartCanvas';
-export {
-  buildAreaPath,
-  buildLinePath,
-  computeGridValues,
-  getScrubIndex,
-} from './charts/chartGeometry';
+export { computeGridValues, getScrubIndex } from './charts/chartGeometry';
 export { ChartLabel } from './charts/ChartLabel';
+export { ChartLine } from './charts/ChartLine';
 export { GridLines } from './charts/GridLines';
 export { IntervalChart } from './charts/IntervalChart';
 export { computeSharedScale } from './charts/intervalLayout';
 export { Sparkline } from './charts/Sparkline';
 export { ThresholdLine } from './charts/ThresholdLine';
 export { TimeInZoneBar } from './charts/TimeInZoneBar';
-export { useScrubGesture } from './charts/useScrubGesture';
 export { useSvgId } from './charts/useSvgId';
 export { VerticalGradient } from './charts/VerticalGradient';
 
@@ -59,13 +55,10 @@ export { ChoiceCards } from './inputs/ChoiceCards';
 export { DateField, TimeField } from './inputs/DateField';
 export { Field } from './inputs/Field';
 export { FormDateField, FormField, FormNumberField, FormTextField } from './inputs/FormField';
-export { NumberField } from './inputs/NumberField';
 export { RpeSelector } from './inputs/RpeSelector';
 export { SegmentedControl } from './inputs/SegmentedControl';
 export { Stepper } from './inputs/Stepper';
-export { TextField } from './inputs/TextField';
 export { Toggle } from './inputs/Toggle';
-export { useSelectionHandler } from './inputs/useSelectionHandler';
 
 export { BottomTabBar } from './layout/BottomTabBar';
 export { Divider } from './layout/Divider';
@@ -94,6 +87,7 @@ export { MenuSheet } from './sheets/MenuSheet';
 export { OverlayProvider } from './sheets/OverlayProvider';
 export { Sheet } from './sheets/Sheet';
 
+export { Introduction } from './text/Introduction';
 export { Overline } from './text/Overline';
 export { Headline, RichText } from './text/RichText';
 export { Text } from './text/Text';

@@ -18,7 +18,7 @@ const CACHE_OPTIONS = { refetchOnMountOrArgChange: false };
  * Combines Calendar responses, of which the earlier takes precedence, and gives each day its
  * `workouts` and `movedWorkouts`.
  */
-export function mergeCalendars(calendars) {
+function mergeCalendars(calendars) {
   const mergeLists = (name, key) =>
     uniqBy(
       calendars.flatMap(calendar => calendar?.[name] ?? []),

@@ -1,5 +1,5 @@
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
-import findLast from 'lodash-es/findLast';
+import { findLast } from 'lodash-es';
 import { useSelector } from 'react-redux';
 
 import { i18n } from '../i18n';

@@ -1,5 +1,5 @@
 import { secondsInHour } from 'date-fns/constants';
-import round from 'lodash-es/round';
+import { round } from 'lodash-es';
 
 import { i18n } from '../i18n';
 import { formatNumber } from './numbers';

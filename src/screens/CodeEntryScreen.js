@@ -2,17 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { HttpStatusCode } from 'axios';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  ActionButton,
-  Glow,
-  Headline,
-  RichText,
-  Screen,
-  StackHeader,
-  StatusBanner,
-} from '../components';
+import { ActionButton, Glow, Introduction, Screen, StackHeader, StatusBanner } from '../components';
 import { useStyles } from '../theme';
 import { CODE_LENGTH, CodeField } from './CodeEntry/CodeField';
 import { ResendButton } from './CodeEntry/ResendButton';
@@ -61,10 +52,11 @@ export function CodeEntryScreen() {
         />
       }
     >
-      <View style={styles.introduction}>
-        <Headline>{t('codeEntry.title')}</Headline>
-        <RichText tone="muted">{t('codeEntry.message', { email })}</RichText>
-      </View>
+      <Introduction
+        title={t('codeEntry.title')}
+        message={t('codeEntry.message', { email })}
+        style={styles.introduction}
+      />
       {Boolean(warning) && <StatusBanner title={warning} />}
       <CodeField value={code} onChange={handleCodeChange} error={errorMessage} />
       <ResendButton email={email} onSent={() => handleCodeChange('')} onError={setErrorMessage} />
@@ -73,5 +65,5 @@ export function CodeEntryScreen() {
 }
 
 const createStyles = ({ spacing }) => ({
-  introduction: { gap: spacing[8], marginVertical: spacing[8] },
+  introduction: { marginVertical: spacing[8] },
 });

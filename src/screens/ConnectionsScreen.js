@@ -1,26 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Headline, OfflineBanner, Screen, StackHeader, StatusBanner, Text } from '../components';
+import { Introduction, OfflineBanner, Screen, StackHeader, StatusBanner } from '../components';
 import { PlatformList } from '../components/connections/PlatformList';
 import { useListConnectionsQuery } from '../data/connections';
 import { useRider } from '../data/rider';
-import { useStyles } from '../theme';
 import { CalendarFeedGroup } from './Connections/CalendarFeedGroup';
 
 export function ConnectionsScreen() {
   const { t } = useTranslation('connections');
-  const styles = useStyles(createStyles);
   const rider = useRider();
   const { refetch } = useListConnectionsQuery();
 
   return (
     <Screen header={<StackHeader title={t('title')} />} onRefresh={refetch}>
       <OfflineBanner message={t('offline')} />
-      <View style={styles.introduction}>
-        <Headline>{t('headline')}</Headline>
-        <Text tone="muted">{t('introduction')}</Text>
-      </View>
+      <Introduction title={t('headline')} message={t('introduction')} />
       {rider.externalPlan && (
         <StatusBanner
           tone="brand"
@@ -33,7 +27,3 @@ export function ConnectionsScreen() {
     </Screen>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  introduction: { gap: spacing[8] },
-});

@@ -5,7 +5,6 @@ import { sumBy } from 'lodash-es';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   ActionButton,
@@ -13,20 +12,18 @@ import {
   DiscardChangesGuard,
   FormField,
   Glow,
-  Headline,
+  Introduction,
   ListGroup,
   ListRow,
   Screen,
   StackHeader,
   StatusBanner,
-  Text,
 } from '../components';
 import { GoalEventFields } from '../components/plan/GoalEventFields';
 import { useCreatePlanMutation } from '../data/plan';
 import { useRider } from '../data/rider';
 import { formatDuration, joinDetails } from '../format';
 import { useServices } from '../ServicesContext';
-import { useStyles } from '../theme';
 import {
   DEFAULT_VALUES,
   NEW_EVENT_GOAL,
@@ -62,7 +59,6 @@ export function CreatePlanScreen() {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const styles = useStyles(createStyles);
   const goalOptions = useGoalOptions();
   const [createPlan, { error }] = useCreatePlanMutation();
   const { control, handleSubmit, formState } = useForm({
@@ -92,10 +88,7 @@ export function CreatePlanScreen() {
         </>
       }
     >
-      <View style={styles.heading}>
-        <Headline>{t('create.headline')}</Headline>
-        <Text tone="muted">{t('create.message')}</Text>
-      </View>
+      <Introduction title={t('create.headline')} message={t('create.message')} />
       <FormField
         as={ChoiceCards}
         control={control}
@@ -109,7 +102,3 @@ export function CreatePlanScreen() {
     </Screen>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  heading: { gap: spacing[6] },
-});

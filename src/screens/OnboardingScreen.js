@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
-import range from 'lodash-es/range';
+import { range } from 'lodash-es';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useOnboardingDraft } from '../data/onboardingDraft';

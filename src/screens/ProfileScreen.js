@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import pick from 'lodash-es/pick';
+import { pick } from 'lodash-es';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 

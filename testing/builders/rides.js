@@ -1,5 +1,5 @@
 export const RIDE_ID = '7d1c2f0e-5a4b-4c3d-8e2f-1a0b9c8d7e6f';
-export const ARCHIVE_ID = '3b9a8c7d-6e5f-4a1b-9c2d-0e1f2a3b4c5d';
+const ARCHIVE_ID = '3b9a8c7d-6e5f-4a1b-9c2d-0e1f2a3b4c5d';
 
 export function buildRide(overrides) {
   return {

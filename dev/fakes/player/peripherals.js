@@ -3,8 +3,8 @@ import { CHARACTERISTICS, SERVICES } from '../../../src/bluetooth/uuids';
 import { FRAME_MS } from './rideClock';
 
 // The sensors disagree slightly, as real ones do, which shows the source that is in use.
-export const TRAINER_HEART_RATE_OFFSET = -3;
-export const POWER_METER_OFFSET_W = 4;
+const TRAINER_HEART_RATE_OFFSET = -3;
+const POWER_METER_OFFSET_W = 4;
 
 const encodeUint16 = value => [value & 0xff, (value >> 8) & 0xff];
 

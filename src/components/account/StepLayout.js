@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
-import { ActionButton, Glow, Headline, Screen, StatusBanner, Text } from '..';
+import { ActionButton, Glow, Introduction, Screen, StatusBanner } from '..';
 
 /** `action` holds the props of the pinned button, and `error` is the ApiError of its request. */
 export function StepLayout({ title, message, footer, action, error, children, ...screenProps }) {
@@ -21,15 +20,12 @@ export function StepLayout({ title, message, footer, action, error, children, ..
       }
       {...screenProps}
     >
-      <View style={styles.introduction}>
-        <Headline>{title}</Headline>
-        <Text tone="muted">{message}</Text>
-      </View>
+      <Introduction title={title} message={message} style={styles.introduction} />
       {children}
     </Screen>
   );
 }
 
 const createStyles = ({ spacing }) => ({
-  introduction: { gap: spacing[8], marginTop: spacing[8], marginBottom: spacing[4] },
+  introduction: { marginTop: spacing[8], marginBottom: spacing[4] },
 });

@@ -1,4 +1,4 @@
-import clamp from 'lodash-es/clamp';
+import { clamp } from 'lodash-es';
 
 export const STEP_MINUTES = 15;
 export const MAX_DAY_MINUTES = 720;

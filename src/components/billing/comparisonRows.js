@@ -1,5 +1,5 @@
 import { daysInWeek, secondsInMinute } from 'date-fns/constants';
-import sortBy from 'lodash-es/sortBy';
+import { sortBy } from 'lodash-es';
 
 import { i18n } from '../../i18n';
 

@@ -1,11 +1,9 @@
 import { scaleLinear } from 'd3-scale';
-import { Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
+import { ChartArea } from './ChartArea';
 import { ChartCanvas } from './ChartCanvas';
-import { buildAreaPath, buildLinePath } from './chartGeometry';
-import { useSvgId } from './useSvgId';
-import { VerticalGradient } from './VerticalGradient';
+import { ChartLine } from './ChartLine';
 
 const STROKE_WIDTH = 2;
 const MIN_AREA_HEIGHT = 8;
@@ -22,7 +20,6 @@ function computePoints(values, width, height) {
 
 export function Sparkline({ values, height = 40, color, accessibilityLabel, style }) {
   const { colors } = useTheme();
-  const gradientId = useSvgId();
   const lineColor = color ?? colors.chartFitness;
 
   return (
@@ -31,23 +28,13 @@ export function Sparkline({ values, height = 40, color, accessibilityLabel, styl
         const points = computePoints(values, width, height);
         return (
           <>
-            <VerticalGradient
-              id={gradientId}
-              color={lineColor}
-              topOpacity={0.35}
-              bottomOpacity={0}
-            />
-            <Path
-              d={buildAreaPath(points, height, { isSmooth: true })}
-              fill={`url(#${gradientId})`}
-            />
-            <Path
-              d={buildLinePath(points, { isSmooth: true })}
-              fill="none"
+            <ChartArea points={points} baselineY={height} isSmooth color={lineColor} />
+            <ChartLine
+              points={points}
+              isSmooth
               stroke={lineColor}
               strokeWidth={STROKE_WIDTH}
               strokeLinecap="round"
-              strokeLinejoin="round"
             />
           </>
         );

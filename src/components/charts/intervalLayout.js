@@ -1,5 +1,4 @@
-import { sum, sumBy } from 'lodash-es';
-import clamp from 'lodash-es/clamp';
+import { clamp, sum, sumBy } from 'lodash-es';
 
 // Easy workouts keep low bars, because the vertical scale always reaches above threshold.
 const MIN_SCALE_HEIGHT = 1.15;

@@ -1,4 +1,4 @@
-import clamp from 'lodash-es/clamp';
+import { clamp } from 'lodash-es';
 import { View } from 'react-native';
 
 import { useStyles } from '../../theme';

@@ -1,4 +1,4 @@
-import round from 'lodash-es/round';
+import { round } from 'lodash-es';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,7 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import difference from 'lodash-es/difference';
-import omit from 'lodash-es/omit';
-import times from 'lodash-es/times';
+import { difference, omit, times } from 'lodash-es';
 
 // The calendar of a 52-week plan with a ride every day has about 3 million characters.
 export const MAX_CACHE_LENGTH = 6_000_000;

@@ -1,4 +1,4 @@
-import orderBy from 'lodash-es/orderBy';
+import { orderBy } from 'lodash-es';
 import { createMigrate, createTransform, persistReducer, REHYDRATE } from 'redux-persist';
 
 import { createCacheStorage } from './cacheStorage';

@@ -1,4 +1,4 @@
-import range from 'lodash-es/range';
+import { range } from 'lodash-es';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 

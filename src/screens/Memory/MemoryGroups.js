@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Headline, IconButton, IconTile, ListGroup, ListRow, Text } from '../../components';
+import { IconButton, IconTile, Introduction, ListGroup, ListRow } from '../../components';
 import { formatDate } from '../../format';
 import { useStyles } from '../../theme';
 
@@ -27,10 +27,7 @@ export function MemoryGroups({ items, onDelete }) {
 
   return (
     <View style={styles.groups}>
-      <View style={styles.introduction}>
-        <Headline>{t('memory.headline')}</Headline>
-        <Text tone="muted">{t('memory.message')}</Text>
-      </View>
+      <Introduction title={t('memory.headline')} message={t('memory.message')} />
       {categories.map(category => (
         <ListGroup key={category} title={t(`memory.categories.${category}`)}>
           {itemsByCategory[category].map(item => (
@@ -58,6 +55,5 @@ export function MemoryGroups({ items, onDelete }) {
 
 const createStyles = ({ spacing }) => ({
   groups: { gap: spacing[20] },
-  introduction: { gap: spacing[8] },
   row: { paddingRight: spacing[4] },
 });

@@ -1,4 +1,4 @@
-import times from 'lodash-es/times';
+import { times } from 'lodash-es';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Zap from 'lucide-react-native/icons/zap';

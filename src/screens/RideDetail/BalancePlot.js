@@ -1,14 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
-import { Line, Path } from 'react-native-svg';
+import { Line } from 'react-native-svg';
 
-import {
-  buildAreaPath,
-  buildLinePath,
-  ThresholdLine,
-  useSvgId,
-  VerticalGradient,
-} from '../../components';
+import { ChartArea, ChartLine, ThresholdLine } from '../../components';
 import { formatKilojoules } from '../../components/fitness/powerText';
 import { useTheme } from '../../theme';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
@@ -20,7 +14,6 @@ export const BALANCE_PLOT_HEIGHT = EMPTY_Y + TIME_AXIS_HEIGHT;
 export function BalancePlot({ balance: { balancesJ, powerModel, recordedS }, scrubIndex, width }) {
   const { t } = useTranslation('fitness');
   const { colors } = useTheme();
-  const gradientId = useSvgId();
 
   const scaleX = scaleLinear([0, balancesJ.length - 1], [0, width]);
   const scaleY = scaleLinear([0, powerModel.wPrimeJ], [EMPTY_Y, FULL_Y]).clamp(true);
@@ -28,26 +21,14 @@ export function BalancePlot({ balance: { balancesJ, powerModel, recordedS }, scr
 
   return (
     <>
-      <VerticalGradient
-        id={gradientId}
-        color={colors.chartFitness}
-        topOpacity={0.35}
-        bottomOpacity={0}
-      />
-      <Path d={buildAreaPath(points, EMPTY_Y)} fill={`url(#${gradientId})`} />
+      <ChartArea points={points} baselineY={EMPTY_Y} color={colors.chartFitness} />
       <ThresholdLine
         y={FULL_Y}
         width={width}
         label={t('balance.full', { kilojoules: formatKilojoules(powerModel.wPrimeJ) })}
       />
       <ThresholdLine y={EMPTY_Y} width={width} label={t('balance.emptyLine')} labelAnchor="end" />
-      <Path
-        d={buildLinePath(points)}
-        fill="none"
-        stroke={colors.chartFitness}
-        strokeWidth={2}
-        strokeLinejoin="round"
-      />
+      <ChartLine points={points} stroke={colors.chartFitness} strokeWidth={2} />
       {scrubIndex !== null && (
         <Line
           x1={scaleX(scrubIndex)}

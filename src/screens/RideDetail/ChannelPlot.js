@@ -1,9 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 import { max, min } from 'lodash-es';
 import { memo } from 'react';
-import { Path } from 'react-native-svg';
 
-import { buildAreaPath, buildLinePath, useSvgId, VerticalGradient } from '../../components';
+import { ChartArea, ChartLine } from '../../components';
 
 const STROKE_WIDTH = 1.5;
 // Leaves some fill below the lowest value, as a fraction of the range.
@@ -11,8 +10,6 @@ const FLOOR_MARGIN = 0.15;
 
 /** The line follows each bucket's mean, and the fill reaches its peak. */
 export const ChannelPlot = memo(function ChannelPlot({ chart, color, width, height }) {
-  const gradientId = useSvgId();
-
   const lowest = min(chart.means);
   const highest = max(chart.peaks);
   const scaleY = scaleLinear(
@@ -27,15 +24,14 @@ export const ChannelPlot = memo(function ChannelPlot({ chart, color, width, heig
 
   return (
     <>
-      <VerticalGradient id={gradientId} color={color} topOpacity={0.45} bottomOpacity={0.05} />
-      <Path d={buildAreaPath(buildPoints(chart.peaks), height)} fill={`url(#${gradientId})`} />
-      <Path
-        d={buildLinePath(buildPoints(chart.means))}
-        fill="none"
-        stroke={color}
-        strokeWidth={STROKE_WIDTH}
-        strokeLinejoin="round"
+      <ChartArea
+        points={buildPoints(chart.peaks)}
+        baselineY={height}
+        color={color}
+        topOpacity={0.45}
+        bottomOpacity={0.05}
       />
+      <ChartLine points={buildPoints(chart.means)} stroke={color} strokeWidth={STROKE_WIDTH} />
     </>
   );
 });

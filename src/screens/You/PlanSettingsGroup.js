@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { secondsInMinute } from 'date-fns/constants';
-import difference from 'lodash-es/difference';
-import sumBy from 'lodash-es/sumBy';
+import { difference, sumBy } from 'lodash-es';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Flame from 'lucide-react-native/icons/flame';

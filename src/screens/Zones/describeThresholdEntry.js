@@ -1,4 +1,4 @@
-import round from 'lodash-es/round';
+import { round } from 'lodash-es';
 
 import { formatDate, formatNumber, formatSigned, getUnitLabel, toDisplayValue } from '../../format';
 import { i18n } from '../../i18n';

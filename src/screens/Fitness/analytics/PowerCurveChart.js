@@ -1,17 +1,15 @@
 import { scaleLinear, scaleLog } from 'd3-scale';
 import { minBy } from 'lodash-es';
 import { useTranslation } from 'react-i18next';
-import { Circle, Line, Path } from 'react-native-svg';
+import { Circle, Line } from 'react-native-svg';
 
 import {
-  buildAreaPath,
-  buildLinePath,
+  ChartArea,
   ChartCanvas,
   ChartLabel,
+  ChartLine,
   GridLines,
   ThresholdLine,
-  useSvgId,
-  VerticalGradient,
 } from '../../../components';
 import { formatDuration, formatNumber, formatSpokenDuration } from '../../../format';
 import { useTheme } from '../../../theme';
@@ -22,7 +20,6 @@ const PLOT_LEFT = 36;
 const RIGHT_INSET = 8;
 const AXIS_HEIGHT = 20;
 const TICK_DURATIONS_S = [1, 10, 60, 600, 3600];
-const SMOOTH = { isSmooth: true };
 
 function createDurationScale(points, width) {
   return scaleLog([points[0].durationS, points.at(-1).durationS], [PLOT_LEFT, width - RIGHT_INSET]);
@@ -31,7 +28,6 @@ function createDurationScale(points, width) {
 function CurvePlot({ points, model, selectedPoint, width }) {
   const { t } = useTranslation('fitness');
   const { colors, spacing } = useTheme();
-  const gradientId = useSvgId();
 
   const scaleX = createDurationScale(points, width);
   const scaleY = scaleLinear([0, points[0].yearWatts], [PLOT_HEIGHT, PLOT_TOP]);
@@ -43,15 +39,11 @@ function CurvePlot({ points, model, selectedPoint, width }) {
   return (
     <>
       <GridLines scale={scaleY} startX={PLOT_LEFT} width={width} maxCount={3} />
-      <VerticalGradient
-        id={gradientId}
+      <ChartArea
+        points={buildPoints('recentWatts')}
+        baselineY={PLOT_HEIGHT}
+        isSmooth
         color={colors.chartFitness}
-        topOpacity={0.35}
-        bottomOpacity={0}
-      />
-      <Path
-        d={buildAreaPath(buildPoints('recentWatts'), PLOT_HEIGHT, SMOOTH)}
-        fill={`url(#${gradientId})`}
       />
       {model && (
         <>
@@ -61,15 +53,15 @@ function CurvePlot({ points, model, selectedPoint, width }) {
           </ChartLabel>
         </>
       )}
-      <Path
-        d={buildLinePath(buildPoints('yearWatts'), SMOOTH)}
-        fill="none"
+      <ChartLine
+        points={buildPoints('yearWatts')}
+        isSmooth
         stroke={colors.foregroundMuted}
         strokeWidth={1.5}
       />
-      <Path
-        d={buildLinePath(buildPoints('recentWatts'), SMOOTH)}
-        fill="none"
+      <ChartLine
+        points={buildPoints('recentWatts')}
+        isSmooth
         stroke={colors.chartFitness}
         strokeWidth={2.5}
         strokeLinecap="round"

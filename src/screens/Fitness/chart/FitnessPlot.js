@@ -1,15 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Line, Path, Rect } from 'react-native-svg';
+import { Line, Rect } from 'react-native-svg';
 
-import {
-  buildAreaPath,
-  buildLinePath,
-  ChartLabel,
-  GridLines,
-  useSvgId,
-  VerticalGradient,
-} from '../../../components';
+import { ChartArea, ChartLabel, ChartLine, GridLines } from '../../../components';
 import { useTheme } from '../../../theme';
 import {
   CHART_HEIGHT,
@@ -19,39 +12,34 @@ import {
   PLOT_LEFT,
 } from './chartLayout';
 
-const SMOOTH = { isSmooth: true };
 const MIN_BAR_HEIGHT = 2;
 
 function Curves({ days, layout: { scaleX, scaleY }, isForecast }) {
   const { colors } = useTheme();
-  const gradientId = useSvgId();
 
   const buildPoints = metric =>
     days.map(day => ({ x: scaleX(day.offset), y: scaleY(day[metric]) }));
 
   return (
     <>
-      <VerticalGradient
-        id={gradientId}
+      <ChartArea
+        points={buildPoints('fitness')}
+        baselineY={PLOT_BOTTOM}
+        isSmooth
         color={colors.chartFitness}
         topOpacity={isForecast ? 0.18 : 0.45}
-        bottomOpacity={0}
       />
-      <Path
-        d={buildAreaPath(buildPoints('fitness'), PLOT_BOTTOM, SMOOTH)}
-        fill={`url(#${gradientId})`}
-      />
-      <Path
-        d={buildLinePath(buildPoints('fatigue'), SMOOTH)}
-        fill="none"
+      <ChartLine
+        points={buildPoints('fatigue')}
+        isSmooth
         stroke={colors.chartFatigue}
         strokeWidth={1.5}
         strokeLinecap="round"
         strokeDasharray={isForecast ? [2, 4] : undefined}
       />
-      <Path
-        d={buildLinePath(buildPoints('fitness'), SMOOTH)}
-        fill="none"
+      <ChartLine
+        points={buildPoints('fitness')}
+        isSmooth
         stroke={colors.chartFitness}
         strokeWidth={3.5}
         strokeLinecap="round"
