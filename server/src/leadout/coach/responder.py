@@ -41,17 +41,17 @@ def run_tool(rider: RiderData, request: Request) -> Reply:
 
 def drop_redundant_replies(rider: RiderData, replies: list[Reply]) -> list[Reply]:
     """Keep one edit per workout: time off wins, then the later, as in "can't do it, move it"."""
-    kept: list[Reply] = []
+    retained: list[Reply] = []
     edited_ids: set[UUID] = set()
     has_edits = any(reply.edits for reply in replies)
     for reply in sorted(replies, key=count_days_off)[::-1]:
         workout_ids = {item for edit in reply.edits for item in list_workout_ids(rider, edit)}
         is_needless_question = has_edits and reply.kind is MessageKind.QUESTION
-        is_repeated = reply.edits and any(reply.edits == other.edits for other in kept)
+        is_repeated = reply.edits and any(reply.edits == other.edits for other in retained)
         if edited_ids.isdisjoint(workout_ids) and not (is_needless_question or is_repeated):
-            kept.append(reply)
+            retained.append(reply)
             edited_ids |= workout_ids
-    return sorted(kept, key=replies.index)
+    return sorted(retained, key=replies.index)
 
 
 def count_days_off(reply: Reply) -> int:

@@ -3,7 +3,7 @@
 import re
 
 from leadout.coach.language.dates import WEEKDAY_NAMES, find_weekdays
-from leadout.coach.language.lexicon import build_concept_pattern
+from leadout.coach.language.lexicon import build_concept_pattern, list_matching_keys
 from leadout.coach.language.normalization import list_content_stems, normalize_text, stem_word
 
 LEAD_IN = re.compile(
@@ -69,10 +69,7 @@ def find_preference_subject(text: str) -> set[str]:
 
 
 def match_subject(patterns_by_subject: dict[str, str], text: str) -> set[str]:
-    for subject, pattern in patterns_by_subject.items():
-        if re.search(rf"\b(?:{pattern})\b", text):
-            return {subject}
-    return set()
+    return set(list_matching_keys(patterns_by_subject, text)[:1])
 
 
 def find_busy_weekdays(fact: str) -> set[int]:

@@ -1,5 +1,6 @@
 """The word lists of lexicon.toml."""
 
+import re
 import tomllib
 from pathlib import Path
 
@@ -26,3 +27,10 @@ def build_concept_pattern(*concepts: str) -> str:
 
 def find_concepts(text: str) -> set[str]:
     return {CONCEPTS_BY_WORD[word] for word in text.split() if word in CONCEPTS_BY_WORD}
+
+
+def list_matching_keys(patterns_by_key: dict[str, str], text: str) -> list[str]:
+    """Return, in order, each key whose pattern matches whole words of text."""
+    return [
+        key for key, pattern in patterns_by_key.items() if re.search(rf"\b(?:{pattern})\b", text)
+    ]

@@ -2,7 +2,7 @@
 
 import re
 
-from leadout.coach.language.lexicon import build_concept_pattern
+from leadout.coach.language.lexicon import build_concept_pattern, list_matching_keys
 from leadout.coach.language.normalization import normalize_text
 
 # The topics from "vo2" on are values of Request.workout_kind.
@@ -38,8 +38,4 @@ def parse_preference(fact: str) -> dict[str, bool]:
 
 
 def find_topics(text: str) -> list[str]:
-    return [
-        topic
-        for topic, pattern in PATTERNS_BY_TOPIC.items()
-        if re.search(rf"\b(?:{pattern})\b", text)
-    ]
+    return list_matching_keys(PATTERNS_BY_TOPIC, text)

@@ -6,7 +6,7 @@ from datetime import date
 
 from leadout.coach.language.dates import find_date_mentions
 from leadout.coach.language.durations import DURATION, parse_minutes
-from leadout.coach.language.lexicon import find_concepts
+from leadout.coach.language.lexicon import find_concepts, list_matching_keys
 from leadout.coach.language.moves import SWAP, find_move_dates, find_offset_days
 from leadout.coach.language.periods import find_dates, find_period
 from leadout.coach.language.requests import (
@@ -105,10 +105,7 @@ def find_segment_dates(segment: Segment, today: date) -> tuple[date, ...]:
 
 
 def find_workout_kind(text: str) -> str | None:
-    for kind, pattern in PATTERNS_BY_WORKOUT_KIND.items():
-        if re.search(rf"\b(?:{pattern})\b", text):
-            return kind
-    return None
+    return next(iter(list_matching_keys(PATTERNS_BY_WORKOUT_KIND, text)), None)
 
 
 def find_reduction(text: str) -> Reduction:

@@ -65,7 +65,7 @@ def get_semaphore(max_count: int) -> Semaphore:
 def open_dry_run(services: Services, token: str) -> Iterator[RiderData]:
     context = Context(services)
     with context.session:
-        user = authenticate_token(context, token, should_lock=False)
+        user = authenticate_token(context, token)
         yield RiderData(context, user, hidden_source=RideSource.STRAVA)
 
 

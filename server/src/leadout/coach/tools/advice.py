@@ -62,12 +62,12 @@ def format_importance(rider: RiderData, workout: ScheduledWorkout) -> str:
 
 def format_skip_cost(rider: RiderData, workouts: list[ScheduledWorkout]) -> str:
     last_date = workouts[-1].date
-    kept = rider.project_day(last_date)
+    planned = rider.project_day(last_date)
     skipped = rider.project_day(last_date, removed=workouts)
     days = join_list(dict.fromkeys(f"{workout.date:%A}" for workout in workouts))
     return (
         f"Skipping {days} would leave your Fitness at {skipped.fitness:.1f} instead of "
-        f"{kept.fitness:.1f}, while moving by a day costs almost nothing."
+        f"{planned.fitness:.1f}, while moving by a day costs almost nothing."
     )
 
 
