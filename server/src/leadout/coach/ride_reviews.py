@@ -20,6 +20,7 @@ from leadout.rides.schemas.analysis import IntervalResult
 from leadout.training.fitness import LOAD_PER_HOUR
 from leadout.training.ride_metrics import ScoredChannel, select_scored_channel
 from leadout.training.ride_streams import drop_missing
+from leadout.training.rounding import round_half_up
 from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import HARD_TYPES, Workout
 
@@ -63,9 +64,11 @@ def write_review(context: Context, ride: Ride) -> str:
 def describe_personal_best(ride: Ride) -> str | None:
     """Describe the longest effort that beat an earlier one. A first ride beats nothing."""
     for best in reversed(ride.personal_bests):
-        if best.previous_watts and (gain_w := round(best.watts) - round(best.previous_watts)):
+        if best.previous_watts and (
+            gain_w := round_half_up(best.watts) - round_half_up(best.previous_watts)
+        ):
             length = f"{best.duration_s // 60}-minute" if best.duration_s >= 60 else "5-second"
-            return f"A new {length} best: {best.watts:.0f} W, up {gain_w} W."
+            return f"A new {length} best: {round_half_up(best.watts)} W, up {gain_w} W."
     return None
 
 
@@ -113,17 +116,17 @@ def describe_intervals(results: Sequence[IntervalResult], unit: str) -> str | No
     values = [effort.actual for effort in efforts if effort.actual is not None]
     if not values:
         return None
+    average = round_half_up(fmean(values))
     if len(values) < len(efforts):
         return (
-            f"You rode {len(values)} of {len(efforts)} efforts, averaging {fmean(values):.0f} "
-            f"{unit}. Start at the bottom of the range next time, and aim to finish the set."
+            f"You rode {len(values)} of {len(efforts)} efforts, averaging {average} {unit}. "
+            "Start at the bottom of the range next time, and aim to finish the set."
         )
     if (fade := values[0] - values[-1]) >= MIN_INTERVAL_FADE * values[0] > 0:
         return (
             f"A first effort of {values[0]} {unit}, then a {fade} {unit} fade. Start lower next "
             "time and finish them level."
         )
-    average = round(fmean(values))
     target = f"{top_target}–{efforts[0].target_high} {unit}"
     summary = f"Your efforts averaged {average} {unit} against {target}"
     if all(effort.outcome == "on_target" for effort in efforts):
@@ -139,7 +142,7 @@ def describe_pacing(channel: ScoredChannel) -> str | None:
     values = drop_missing(channel.values)
     if len(values) < MIN_PACING_SAMPLE_COUNT:
         return None
-    first, second = (round(half.mean()) for half in np.array_split(values, 2))
+    first, second = (round_half_up(half.mean()) for half in np.array_split(values, 2))
     unit = UNITS_BY_MODE[channel.mode]
     halves = f"{first} {unit} in the first half and {second} {unit} in the second"
     if abs(second - first) <= MIN_HALF_DIFFERENCE * first:
@@ -152,15 +155,17 @@ def describe_pacing(channel: ScoredChannel) -> str | None:
 
 
 def describe_load(ride: Ride, workout: Workout | None) -> str:
+    load = round_half_up(ride.load)
     if workout is None:
         duration = format_minutes(ride.duration_s)
-        return f"It added a Load of {ride.load:.0f} in {duration}. {get_recovery_advice(ride)}"
+        return f"It added a Load of {load} in {duration}. {get_recovery_advice(ride)}"
     planned = workout.get_load(ride.load_source)
+    target = f"the {round_half_up(planned)} planned"
     if abs(ride.load - planned) <= LOAD_TOLERANCE * planned:
-        return f"Load {ride.load:.0f} is close to the {planned:.0f} planned."
+        return f"Load {load} is close to {target}."
     if ride.load > planned:
-        return f"Load {ride.load:.0f} is well over the {planned:.0f} planned, so go gently next."
-    return f"Load {ride.load:.0f} is under the {planned:.0f} planned, with no need to make it up."
+        return f"Load {load} is well over {target}, so go gently next."
+    return f"Load {load} is under {target}, with no need to make it up."
 
 
 def get_recovery_advice(ride: Ride) -> str:
@@ -170,7 +175,7 @@ def get_recovery_advice(ride: Ride) -> str:
 
 
 def describe_rating(ride: Ride, workout: Workout) -> str | None:
-    expected = round(workout.expected_rpe)
+    expected = workout.expected_rpe
     if ride.rpe is None or abs(ride.rpe - expected) < MIN_NOTABLE_RPE_DIFFERENCE:
         return None
     reading = "which can mean fatigue" if ride.rpe > expected else "a good sign"

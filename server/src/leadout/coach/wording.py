@@ -7,6 +7,7 @@ from leadout.accounts.models import Units
 from leadout.training.dates import DAYS_PER_WEEK, format_date
 from leadout.training.durations import SECONDS_PER_MINUTE, format_duration
 from leadout.training.planner import ScheduledWorkout
+from leadout.training.rounding import round_half_up
 from leadout.training.thresholds import TargetMode
 
 METRES_PER_MILE = 1609.344
@@ -29,12 +30,9 @@ def format_count(count: int, noun: str) -> str:
     return f"{count} {noun}{'' if count == 1 else 's'}"
 
 
-def format_signed(value: float) -> str:
-    return f"{round(value):+}".replace("-", "−") if round(value) else "0"
-
-
 def format_minutes(duration_s: float) -> str:
-    return format_duration(max(round(duration_s / SECONDS_PER_MINUTE), 1) * SECONDS_PER_MINUTE)
+    minutes = max(round_half_up(duration_s / SECONDS_PER_MINUTE), 1)
+    return format_duration(minutes * SECONDS_PER_MINUTE)
 
 
 def format_day(day: date, today: date) -> str:
@@ -58,7 +56,9 @@ def format_workout_name(workout: ScheduledWorkout, today: date) -> str:
 
 def format_workout_size(workout: ScheduledWorkout) -> str:
     duration = format_minutes(workout.duration_s)
-    return f"{duration}, Load {workout.planned_load:.0f}" if workout.is_ride else duration
+    return (
+        f"{duration}, Load {round_half_up(workout.planned_load)}" if workout.is_ride else duration
+    )
 
 
 def format_distance(distance_m: float, units: Units) -> str:
@@ -75,5 +75,5 @@ def format_elevation(elevation_m: float, units: Units) -> str:
 
 def format_weight(weight_kg: float, units: Units) -> str:
     if units is Units.IMPERIAL:
-        return f"{weight_kg / KILOGRAMS_PER_POUND:.0f} lb"
+        return f"{round_half_up(weight_kg / KILOGRAMS_PER_POUND)} lb"
     return f"{round(weight_kg, 1):g} kg"

@@ -19,6 +19,7 @@ from leadout.coach.wording import format_minutes, format_on_day, join_list, join
 from leadout.rides.ftp_prompt import find_ftp_prompt
 from leadout.rides.models import Ride
 from leadout.training.planner import ScheduledWorkout, WorkoutStatus
+from leadout.training.rounding import round_half_up
 
 PATTERN_LENGTH = 3
 MIN_COMPARED_RIDE_COUNT = 5
@@ -66,7 +67,8 @@ def detect_notable_ride(rider: RiderData, ride: Ride) -> Insight | None:
         return None
     text = (
         f"That was your biggest ride in two months: {format_minutes(ride.duration_s)} and a Load "
-        f"of {ride.load:.0f}, against {max(loads):.0f} before. {get_recovery_advice(ride)}"
+        f"of {round_half_up(ride.load)}, against {round_half_up(max(loads))} before. "
+        f"{get_recovery_advice(ride)}"
     )
     request = None
     for workout in rider.find_workouts((), "hard"):
@@ -98,7 +100,7 @@ def detect_rising_rpe(rider: RiderData, ride: Ride) -> Insight | None:
     if min(excesses) <= 0 or fmean(excesses) < MIN_MEAN_RPE_EXCESS:
         return None
     ratings = join_list(str(item.rpe) for item, _ in pairs)
-    expected = join_list(f"{workout.content.expected_rpe:.0f}" for _, workout in pairs)
+    expected = join_list(str(workout.content.expected_rpe) for _, workout in pairs)
     text = (
         f"You rated your last {PATTERN_LENGTH} workouts {ratings}, where I expected {expected}. "
         "Rising effort is often the first sign of fatigue."

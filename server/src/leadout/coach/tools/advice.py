@@ -9,9 +9,10 @@ from leadout.coach.tools.memories import describe_injury_caution
 from leadout.coach.tools.options import LIGHTER_WEEK_OPTION, list_edit_options
 from leadout.coach.tools.schedule import format_next_up, format_totals
 from leadout.coach.tools.workouts import describe_day_without_workout
-from leadout.coach.wording import format_signed, format_workout_name, join_list, join_sentences
+from leadout.coach.wording import format_workout_name, join_list, join_sentences
 from leadout.training.dates import list_week_dates
 from leadout.training.planner import ScheduledWorkout
+from leadout.training.rounding import format_signed, round_half_up
 
 GENERAL_QUESTION_WORDS = {"off", "break", "lose", "missing", "skipping", "workouts", "sessions"}
 
@@ -116,7 +117,7 @@ def advise_on_missed_workout(rider: RiderData, _request: Request) -> Reply:
         join_sentences(
             "Don’t worry about it, and don’t cram it in: consistency over weeks counts for far "
             "more than any one workout. If a key one can be saved, Plan offers you a repair.",
-            f"Your Fitness is {rider.fitness.fitness:.0f}.",
+            f"Your Fitness is {round_half_up(rider.fitness.fitness)}.",
             format_next_up(rider),
         )
     )

@@ -7,10 +7,11 @@ from leadout.coach.language.requests import Request
 from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.schedule import format_countdown, format_goal
-from leadout.coach.wording import format_on_day, format_signed, join_sentences
+from leadout.coach.wording import format_on_day, join_sentences
 from leadout.rides.daily_fitness import get_fitness_day
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.forecast import project_race_morning
+from leadout.training.rounding import format_signed, round_half_up
 
 TREND_DAYS = 28
 MIN_ON_TRACK_COMPLETION = 0.75
@@ -28,8 +29,8 @@ FORM_READINGS = [
 def format_fitness(rider: RiderData) -> str:
     day = rider.fitness
     return (
-        f"Today your Fitness is {day.fitness:.0f}, your Fatigue is {day.fatigue:.0f} and your "
-        f"Form is {format_signed(day.form)}."
+        f"Today your Fitness is {round_half_up(day.fitness)}, your Fatigue is "
+        f"{round_half_up(day.fatigue)} and your Form is {format_signed(day.form)}."
     )
 
 
@@ -41,7 +42,7 @@ def describe_fitness(rider: RiderData, request: Request) -> Reply:
         day = rider.project_day(request.dates[-1])
         outlook = (
             f"If you follow the plan, your Form {format_on_day(day.date, rider.today)} will be "
-            f"{format_signed(day.form)} and your Fitness {day.fitness:.0f}."
+            f"{format_signed(day.form)} and your Fitness {round_half_up(day.fitness)}."
         )
     return Reply(join_sentences(format_fitness(rider), reading, outlook))
 
@@ -56,7 +57,7 @@ def format_trend(rider: RiderData) -> str | None:
     if day_count <= 1:
         return None
     earlier = get_fitness_day(rider.context, rider.user, rider.today - timedelta(days=day_count))
-    change = round(rider.fitness.fitness) - round(earlier.fitness)
+    change = round_half_up(rider.fitness.fitness) - round_half_up(earlier.fitness)
     movement = (
         f"{'risen' if change > 0 else 'fallen'} by {abs(change)}" if change else "held steady"
     )
@@ -67,7 +68,7 @@ def describe_progress(rider: RiderData, _request: Request) -> Reply:
     return Reply(
         join_sentences(
             format_completion(rider),
-            f"Your Fitness is {rider.fitness.fitness:.0f}.",
+            f"Your Fitness is {round_half_up(rider.fitness.fitness)}.",
             format_trend(rider),
             format_countdown(rider),
             format_race_day(rider),
@@ -99,6 +100,6 @@ def format_race_day(rider: RiderData) -> str | None:
         return None
     morning = project_race_morning(Draft(rider.state), rider.target_event)
     return (
-        f"Ride the plan from here and you’ll start it with Fitness {morning.fitness:.0f} and "
-        f"Form {format_signed(morning.form)}."
+        "Ride the plan from here and you’ll start it with "
+        f"Fitness {round_half_up(morning.fitness)} and Form {format_signed(morning.form)}."
     )

@@ -17,6 +17,7 @@ from leadout.coach.tools.preferences import find_advice, find_disliked_workout
 from leadout.coach.tools.schedule import format_countdown
 from leadout.coach.tools.thresholds import format_ftp
 from leadout.coach.wording import format_workout_name, join_sentences
+from leadout.training.rounding import round_half_up
 
 ADVICE_BY_BODY_PART = {
     "knee": "Use easier gears at a higher cadence, and check your saddle height and cleats.",
@@ -34,7 +35,8 @@ def remember_goal(rider: RiderData, request: Request) -> Reply:
     text = join_sentences(
         "That’s a good goal, and I’ve saved it.",
         format_ftp(rider) if item.subject in {"power", "weight"} else format_countdown(rider),
-        f"Your Fitness is {rider.fitness.fitness:.0f} today, and steady weeks are what move it.",
+        f"Your Fitness is {round_half_up(rider.fitness.fitness)} today, and steady weeks are what "
+        "move it.",
     )
     option = Option(label="Am I on track?", request=Request(intent=Intent.ASK_PROGRESS))
     return Reply(text, memories=[item], options=[option])

@@ -11,9 +11,10 @@ from leadout.coach.replies import Option, Reply
 from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.options import ask_which_workout
 from leadout.coach.tools.workout_edits import draft_reduction, draft_skip
-from leadout.coach.wording import format_count, format_day, format_signed
+from leadout.coach.wording import format_count, format_day
 from leadout.plans.edits import LightenWeek, SaveUnavailablePeriod, SetAvailability
 from leadout.training.planner import UnavailablePeriod, UnavailableReason
+from leadout.training.rounding import format_signed
 
 DEFAULT_DAY_COUNTS = {UnavailableReason.ILL: 3, UnavailableReason.INJURED: 7}
 WEEKEND_DAY_COUNT = 2

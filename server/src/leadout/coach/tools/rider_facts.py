@@ -24,6 +24,7 @@ from leadout.coach.wording import (
     format_workout_size,
 )
 from leadout.training.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
+from leadout.training.rounding import round_half_up
 from leadout.training.route.fuel import get_carbohydrate_rate
 from leadout.training.route.pacing import get_sustainable_intensity
 
@@ -36,7 +37,8 @@ def format_protein(rider: RiderData) -> str | None:
     if (weight_kg := rider.user.weight_kg) is None:
         return None
     weight = format_weight(weight_kg, rider.user.units)
-    return f"At {weight}, aim for {weight_kg * DAILY_PROTEIN_G_PER_KG:.0f} g of protein a day."
+    protein_g = round_half_up(weight_kg * DAILY_PROTEIN_G_PER_KG)
+    return f"At {weight}, aim for {protein_g} g of protein a day."
 
 
 def format_fluid_loss(rider: RiderData) -> str | None:
@@ -53,7 +55,7 @@ def format_event_pace(rider: RiderData) -> str | None:
     power_w = ftp_w * get_sustainable_intensity(event.expected_duration_s)
     return (
         f"For {event.name} ({format_minutes(event.expected_duration_s)}), aim for a Weighted "
-        f"Power near {power_w:.0f} W."
+        f"Power near {round_half_up(power_w)} W."
     )
 
 
@@ -95,7 +97,7 @@ def format_fuel(rider: RiderData, request: Request) -> str | None:
         return None
     hours = duration_s / SECONDS_PER_HOUR
     rate = get_carbohydrate_rate(hours)
-    amount = f"take up to {rate * hours:.0f} g in all" if rate else "water is enough"
+    amount = f"take up to {round_half_up(rate * hours)} g in all" if rate else "water is enough"
     return f"For {subject} ({format_minutes(duration_s)}), {amount}."
 
 

@@ -16,7 +16,6 @@ from leadout.coach.wording import (
     format_elevation,
     format_minutes,
     format_on_day,
-    format_signed,
     join_list,
     join_sentences,
 )
@@ -25,6 +24,7 @@ from leadout.rides.personal_bests import list_current_bests
 from leadout.rides.queries import get_ride
 from leadout.training.dates import ONE_DAY, format_date, get_monday
 from leadout.training.durations import format_duration
+from leadout.training.rounding import format_signed, round_half_up
 
 REACTIONS_BY_CONCEPT = {
     "good": "Well ridden! Refuel now, and keep your next easy day easy.",
@@ -73,14 +73,15 @@ def format_last_ride(rider: RiderData) -> str | None:
 
 
 def format_ride(rider: RiderData, ride: Ride) -> str:
-    optional_measures = [
-        (ride.avg_power, "an average of {:.0f} W"),
-        (ride.weighted_power, "Weighted Power {:.0f} W"),
-        (ride.intensity, "Intensity {:.2f}"),
-        (ride.avg_hr, "{:.0f} bpm"),
-    ]
     measures = list_totals(rider, [ride])
-    measures += [template.format(value) for value, template in optional_measures if value]
+    if ride.avg_power:
+        measures.append(f"an average of {round_half_up(ride.avg_power)} W")
+    if ride.weighted_power:
+        measures.append(f"Weighted Power {round_half_up(ride.weighted_power)} W")
+    if ride.intensity:
+        measures.append(f"Intensity {ride.intensity:.2f}")
+    if ride.avg_hr:
+        measures.append(f"{round_half_up(ride.avg_hr)} bpm")
     return f"Your ride {format_on_day(ride.date, rider.today)}: {join_list(measures)}."
 
 
@@ -90,7 +91,7 @@ def list_totals(rider: RiderData, rides: Sequence[Ride]) -> list[str]:
         totals.append(format_distance(distance_m, rider.user.units))
     if elevation_m := sum(ride.elevation_gain_m or 0 for ride in rides):
         totals.append(f"{format_elevation(elevation_m, rider.user.units)} of climbing")
-    return [*totals, f"Load {sum(ride.load for ride in rides):.0f}"]
+    return [*totals, f"Load {round_half_up(sum(ride.load for ride in rides))}"]
 
 
 def describe_volume(rider: RiderData, request: Request) -> Reply:
@@ -119,7 +120,7 @@ def select_volume_period(today: date, request: Request) -> tuple[date, date]:
 
 def format_bests(rider: RiderData) -> str | None:
     bests = [
-        f"{best.watts:.0f} W for {format_duration(best.duration_s)}"
+        f"{round_half_up(best.watts)} W for {format_duration(best.duration_s)}"
         for best in list_current_bests(rider.context, rider.user)
         if get_ride(rider.context, rider.user, best.ride_id).source is not rider.hidden_source
     ]

@@ -21,6 +21,7 @@ from leadout.training.dates import DAYS_PER_WEEK, format_date, list_week_dates
 from leadout.training.durations import SECONDS_PER_MINUTE
 from leadout.training.planner import EventKind, Phase, ScheduledWorkout
 from leadout.training.planner.days import TAPER_DAYS
+from leadout.training.rounding import round_half_up
 
 MAX_LISTED_EVENT_COUNT = 3
 REST_WORDS = {"rest", "off", "free", "not"}
@@ -85,7 +86,7 @@ def format_totals(rider: RiderData, dates: tuple[date, ...] = ()) -> str | None:
         f"{'That makes' if dates else 'This week you have'} "
         f"{format_count(len(workouts), 'workout')}: "
         f"{format_minutes(sum(workout.duration_s for workout in workouts))} and a Load of "
-        f"{sum(workout.planned_load for workout in workouts):.0f}."
+        f"{round_half_up(sum(workout.planned_load for workout in workouts))}."
     )
 
 

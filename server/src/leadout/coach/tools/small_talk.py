@@ -6,7 +6,8 @@ from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.options import STARTER_OPTIONS
 from leadout.coach.tools.schedule import format_next_up
-from leadout.coach.wording import format_signed, format_workout_name, join_list
+from leadout.coach.wording import format_workout_name, join_list
+from leadout.training.rounding import format_signed
 
 
 def greet_rider(rider: RiderData, _request: Request) -> Reply:

@@ -6,6 +6,7 @@ from leadout.coach.language.requests import Request
 from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
 from leadout.coach.wording import UNITS_BY_MODE, format_weight, join_sentences
+from leadout.training.rounding import round_half_up
 from leadout.training.thresholds import TargetMode
 from leadout.training.zones import compute_zone_ranges
 
@@ -20,10 +21,10 @@ def format_ftp(rider: RiderData) -> str:
     if user.ftp_w is None:
         return "You haven’t set an FTP. A ramp test finds it, or you can enter one under You."
     if user.weight_kg is None:
-        return f"Your FTP is {user.ftp_w:.0f} W."
+        return f"Your FTP is {round_half_up(user.ftp_w)} W."
     return (
-        f"Your FTP is {user.ftp_w:.0f} W, which is {user.ftp_w / user.weight_kg:.2f} W/kg "
-        f"at {format_weight(user.weight_kg, user.units)}."
+        f"Your FTP is {round_half_up(user.ftp_w)} W, which is "
+        f"{user.ftp_w / user.weight_kg:.2f} W/kg at {format_weight(user.weight_kg, user.units)}."
     )
 
 
@@ -72,7 +73,7 @@ def format_sweet_spot(rider: RiderData) -> str | None:
     if (ftp_w := rider.user.ftp_w) is None:
         return None
     low, high = (round(ftp_w * fraction) for fraction in SWEET_SPOT_FTP_FRACTIONS)
-    return f"With your FTP of {ftp_w:.0f} W, Sweet Spot is {low}–{high} W."
+    return f"With your FTP of {round_half_up(ftp_w)} W, Sweet Spot is {low}–{high} W."
 
 
 def describe_zones(rider: RiderData, request: Request) -> Reply:

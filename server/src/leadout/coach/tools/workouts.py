@@ -103,5 +103,5 @@ def format_main_set(rider: RiderData, workout: ScheduledWorkout) -> str | None:
     mode = rider.user.target_mode
     measured = {TargetMode.POWER: targets.power, TargetMode.HR: targets.hr}.get(mode)
     target, unit = (measured, UNITS_BY_MODE[mode]) if measured else (targets.rpe, "out of 10")
-    values = "–".join(dict.fromkeys(f"{value:.0f}" for value in (target.low, target.high)))
+    values = "–".join(dict.fromkeys(str(value) for value in (target.low, target.high)))
     return f"The main set is {group.title} at {values} {unit}."

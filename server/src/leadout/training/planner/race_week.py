@@ -7,6 +7,7 @@ from leadout.training.planner.events import Event, Priority
 from leadout.training.planner.forecast import project_race_morning
 from leadout.training.planner.generation.taper_solver import MAX_FORM, MIN_FORM_FRACTION
 from leadout.training.planner.state import PlannerState
+from leadout.training.rounding import format_signed
 from leadout.training.workouts.variants import scale_prescription
 
 CUT_BELOW_FORM = -10
@@ -29,12 +30,12 @@ def resize_race_week(state: PlannerState) -> Candidate:
     """Cut the volume 30% if Form is below -10, or else steer an A event's Form into range."""
     event, unchanged = find_race_week_event(state), Draft(state)
     if event and needs_race_week_cut(state):
-        reason = f"Your Form is −{-state.form:.0f}, so race week is cut by 30%."
+        reason = f"Your Form is {format_signed(state.form)}, so race week is cut by 30%."
         return _scale_rides(state, event, CUT_DURATION_FRACTION, reason).to_candidate()
     if event is None or not event.has_priority(Priority.A):
         return unchanged.to_candidate()
     form = project_race_morning(unchanged, event).form
-    reason = f"Your race-day Form was heading for {form:+.0f}.".replace("-", "−")
+    reason = f"Your race-day Form was heading for {format_signed(form)}."
     options = [_scale_rides(state, event, factor, reason) for factor in RESIZE_FACTORS]
     best = min(options, key=lambda draft: _measure_form_error(draft, event))
     improvement = _measure_form_error(unchanged, event) - _measure_form_error(best, event)
