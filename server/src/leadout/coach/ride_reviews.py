@@ -28,7 +28,7 @@ MIN_INTERVAL_FADE = 0.04
 MIN_HALF_DIFFERENCE = 0.07
 MIN_PACING_SAMPLE_COUNT = 1200
 EASY_ZONE_COUNT = 2
-MAX_EXCESS_SHARE = 0.3
+MAX_EXCESS_FRACTION = 0.3
 LOAD_TOLERANCE = 0.15
 MIN_NOTABLE_RPE_DIFFERENCE = 2
 # Each applies to a Load below its limit.
@@ -85,26 +85,26 @@ def describe_execution(ride: Ride, workout: Workout | None) -> str | None:
     return describe_pacing(channel)
 
 
-def compute_easy_share(ride: Ride) -> float | None:
+def compute_easy_fraction(ride: Ride) -> float | None:
     """Return the fraction of the ride spent in the recovery and endurance zones."""
     times_s = ride.zone_times_s
     return sum(times_s[:EASY_ZONE_COUNT]) / sum(times_s) if times_s and any(times_s) else None
 
 
-def compute_excess_share(ride: Ride, workout: Workout) -> float:
+def compute_excess_fraction(ride: Ride, workout: Workout) -> float:
     """Return the fraction of the ride spent above the endurance zone beyond the planned time."""
-    if ride.zone_mode is None or (easy_share := compute_easy_share(ride)) is None:
+    if ride.zone_mode is None or (easy_fraction := compute_easy_fraction(ride)) is None:
         return 0
     planned_s = workout.compute_time_in_zones(ride.zone_mode)
-    return sum(planned_s[:EASY_ZONE_COUNT]) / sum(planned_s) - easy_share
+    return sum(planned_s[:EASY_ZONE_COUNT]) / sum(planned_s) - easy_fraction
 
 
 def describe_easy_ride(ride: Ride, workout: Workout) -> str:
-    share = f"{compute_easy_share(ride) or 0:.0%}"
-    if compute_excess_share(ride, workout) < MAX_EXCESS_SHARE:
-        return f"Well controlled: {share} of the ride in zones 1 and 2, in line with the plan."
+    percent = f"{compute_easy_fraction(ride) or 0:.0%}"
+    if compute_excess_fraction(ride, workout) < MAX_EXCESS_FRACTION:
+        return f"Well controlled: {percent} of the ride in zones 1 and 2, in line with the plan."
     return (
-        f"Only {share} of this easy ride was in zones 1 and 2. Hold back next time, and save it "
+        f"Only {percent} of this easy ride was in zones 1 and 2. Hold back next time, and save it "
         "for the hard days."
     )
 

@@ -8,8 +8,8 @@ from statistics import fmean
 from leadout.coach.language.requests import Intent, Request
 from leadout.coach.models import InsightKind
 from leadout.coach.ride_reviews import (
-    MAX_EXCESS_SHARE,
-    compute_excess_share,
+    MAX_EXCESS_FRACTION,
+    compute_excess_fraction,
     describe_personal_best,
     get_recovery_advice,
 )
@@ -81,11 +81,11 @@ def detect_hard_easy_days(rider: RiderData, ride: Ride) -> Insight | None:
     pairs = [pair for pair in list_matched_rides(rider) if not pair[1].is_hard][-PATTERN_LENGTH:]
     if not is_completed_by(pairs, ride):
         return None
-    shares = [compute_excess_share(item, workout.content) for item, workout in pairs]
-    if min(shares) < MAX_EXCESS_SHARE:
+    fractions = [compute_excess_fraction(item, workout.content) for item, workout in pairs]
+    if min(fractions) < MAX_EXCESS_FRACTION:
         return None
     text = (
-        f"Your last {PATTERN_LENGTH} easy rides weren’t easy: about {fmean(shares):.0%} of each "
+        f"Your last {PATTERN_LENGTH} easy rides weren’t easy: about {fmean(fractions):.0%} of each "
         "was above the endurance zone when it shouldn’t have been. That adds fatigue and blunts "
         "your hard days. Next time, keep to a pace at which you can chat."
     )
