@@ -1,4 +1,4 @@
-import { createBillingDriver } from './drivers/createBillingDriver.mjs';
+import { spendMessageQuota } from './drivers/createCoachDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
 // Google Play reports a refunded subscription as expired.
@@ -8,9 +8,9 @@ for (const [store, refundTitle] of Object.entries(REFUND_TITLES)) {
   test(`a purchase from ${store} grants Premium until it is refunded`, async ({
     page,
     app,
+    billing,
     server,
   }) => {
-    const billing = createBillingDriver(page, app);
     const rider = await server.createRider();
     await app.open(rider, '/subscription');
 
@@ -29,11 +29,10 @@ for (const [store, refundTitle] of Object.entries(REFUND_TITLES)) {
 test('a purchase returns the rider to the screen that was limited', async ({
   page,
   app,
+  billing,
   server,
 }) => {
-  const billing = createBillingDriver(page, app);
-  const rider = await server.createRider();
-  await rider.post('/plans', {});
+  const rider = await server.createRiderWithPlan();
   await app.open(rider, '/plan');
   const premiumButton = page.getByRole('button', { name: /Premium/ });
 
@@ -67,9 +66,7 @@ async function openAsLimitedRider({ app, plan }, screenName) {
     durationS: 1800,
     samples: { power: Array(1800).fill(200) },
   });
-  for (let index = 0; index < 5; index += 1) {
-    await rider.post('/coach/messages', { text: 'What is my FTP?' });
-  }
+  await spendMessageQuota(rider);
   const [{ id: eventId }] = (await rider.get('/events')).items;
   await app.open(rider);
   if (['Coach', 'Fitness'].includes(screenName)) {
@@ -80,23 +77,28 @@ async function openAsLimitedRider({ app, plan }, screenName) {
 }
 
 for (const { screenName, role = 'button', controlName, heading } of LIMITS) {
-  test(`the Paywall for "${heading}" returns to ${screenName}`, async ({ page, app, plan }) => {
+  test(`the Paywall for "${heading}" returns to ${screenName}`, async ({
+    page,
+    app,
+    billing,
+    plan,
+  }) => {
     await openAsLimitedRider({ app, plan }, screenName);
     await page.getByRole(role, { name: controlName }).click();
     await page.getByRole('heading', { name: heading }).waitFor();
 
-    await createBillingDriver(page, app).startPurchase();
+    await billing.startPurchase();
     await page.getByRole('button', { name: 'Continue' }).click();
 
     await expect.poll(app.getScreenName).toBe(screenName);
   });
 }
 
-test('a purchase survives an outage and a restart', async ({ page, app, server }) => {
+test('a purchase survives an outage and a restart', async ({ page, app, billing, server }) => {
   const rider = await server.createRider();
   await app.open(rider, '/premium');
   await page.route('**/api/purchases', route => route.abort());
-  await createBillingDriver(page, app).startPurchase();
+  await billing.startPurchase();
   await expect(page.getByText('Your purchase is safe')).toBeVisible();
 
   await page.goto('about:blank');
@@ -109,9 +111,9 @@ test('a purchase survives an outage and a restart', async ({ page, app, server }
 test('a pending purchase grants Premium once the store approves it', async ({
   page,
   app,
+  billing,
   server,
 }) => {
-  const billing = createBillingDriver(page, app);
   await app.open(await server.createRider(), '/premium');
   await billing.startPurchase({ outcome: 'pend' });
   await expect(page.getByText('Waiting for your payment')).toBeVisible();
@@ -121,9 +123,14 @@ test('a pending purchase grants Premium once the store approves it', async ({
   await expect(billing.welcomeHeading).toBeVisible();
 });
 
-test('another account on the phone cannot restore the purchase', async ({ page, app, server }) => {
+test('another account on the phone cannot restore the purchase', async ({
+  page,
+  app,
+  billing,
+  server,
+}) => {
   await app.open(await server.createRider(), '/subscription');
-  await createBillingDriver(page, app).subscribeToPremium();
+  await billing.subscribeToPremium();
 
   await app.open(await server.createRider(), '/premium');
   await page.getByRole('button', { name: 'Restore purchase' }).click();

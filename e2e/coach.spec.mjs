@@ -20,8 +20,13 @@ test('an emergency is answered with the quota spent', async ({ page, app, server
   await expect(page.getByText(/see a doctor or call emergency services/)).toBeVisible();
 });
 
-test('an accepted skip changes the plan until it is undone', async ({ page, app, coach }) => {
-  const rider = await coach.createRiderWithPlan({ availability: THURSDAY_AVAILABILITY });
+test('an accepted skip changes the plan until it is undone', async ({
+  page,
+  app,
+  server,
+  coach,
+}) => {
+  const rider = await server.createRiderWithPlan({ availability: THURSDAY_AVAILABILITY });
   const { reply } = await postMessage(rider, 'Skip Thursday');
   const workoutUrl = `/workouts/${reply.proposedChange.diff.items[0].before.id}`;
   await app.open(rider, '/coach');
@@ -99,8 +104,8 @@ test('a live message marks the Coach tab until it is opened', async ({ page, app
   await expect(page.getByRole('tab', { name: 'Coach', exact: true })).toBeVisible();
 });
 
-test('a change proposed in a call is confirmed in its recap', async ({ page, coach }) => {
-  const rider = await coach.createRiderWithPlan({
+test('a change proposed in a call is confirmed in its recap', async ({ page, server, coach }) => {
+  const rider = await server.createRiderWithPlan({
     tier: 'premium',
     availability: THURSDAY_AVAILABILITY,
   });

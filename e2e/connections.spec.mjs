@@ -1,3 +1,4 @@
+import { listRides } from './drivers/createServerDriver.mjs';
 import {
   connectPlatform,
   createPlatformControls,
@@ -10,11 +11,8 @@ const HISTORY_RIDE_COUNT = 12;
 
 let rider;
 
-const listRides = async () => (await rider.get('/rides')).items;
-
 test.beforeEach(async ({ app, server }) => {
-  rider = await server.createRider();
-  await rider.post('/plans', {});
+  rider = await server.createRiderWithPlan();
   await app.open(rider, '/connections');
 });
 
@@ -49,14 +47,14 @@ test('an expired connection can be reconnected', async ({ page, server }) => {
 
 test('disconnecting deletes the rides that the confirmation counts', async ({ page }) => {
   await connectPlatform(page, 'Strava', { hasHistory: true });
-  await expect.poll(listRides).toHaveLength(HISTORY_RIDE_COUNT);
+  await expect.poll(() => listRides(rider)).toHaveLength(HISTORY_RIDE_COUNT);
 
   await page.getByRole('button', { name: 'Manage Strava' }).click();
   await page.getByRole('button', { name: 'Disconnect' }).click();
   await page.getByRole('button', { name: `delete ${HISTORY_RIDE_COUNT} rides` }).click();
 
   await expect(page.getByRole('button', { name: 'Connect Strava' })).toBeVisible();
-  expect(await listRides()).toEqual([]);
+  expect(await listRides(rider)).toEqual([]);
 });
 
 test('the calendar feed works until it is turned off', async ({ page, request }) => {

@@ -1,4 +1,3 @@
-import { createPlanDriver } from './drivers/createPlanDriver.mjs';
 import { buildGpxFile, importFile } from './drivers/rideFiles.mjs';
 import {
   buildRouteFile,
@@ -49,9 +48,8 @@ test('a Breakthrough opens its ride, with the W′ balance', async ({ page, app,
 test('the GPX file of a new event sets its duration through a proposal', async ({
   page,
   app,
-  server,
+  plan,
 }) => {
-  const plan = createPlanDriver(page, server);
   const rider = await plan.createRider({ tier: 'premium' });
   await app.open(rider);
   await app.navigate('EventEditor', { kind: 'race', date: plan.getDate(40) });

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { START_TIME } from './clock.mjs';
 import { createAppDriver } from './drivers/createAppDriver.mjs';
+import { createBillingDriver } from './drivers/createBillingDriver.mjs';
 import { createCoachDriver } from './drivers/createCoachDriver.mjs';
 import { createPlanDriver } from './drivers/createPlanDriver.mjs';
 import { createPlayerDriver } from './drivers/createPlayerDriver.mjs';
@@ -18,8 +19,9 @@ export const test = baseTest.extend({
     expect(uncaughtErrors).toEqual([]);
   },
 
-  coach: ({ page, app, server }, use) => use(createCoachDriver({ page, app, server })),
-  plan: ({ page, server }, use) => use(createPlanDriver(page, server)),
+  billing: ({ page, app }, use) => use(createBillingDriver({ page, app })),
+  coach: ({ page, app }, use) => use(createCoachDriver({ page, app })),
+  plan: ({ page, server }, use) => use(createPlanDriver({ page, server })),
   player: ({ page, app, server }, use) => use(createPlayerDriver({ page, app, server })),
 
   async server({ request }, use) {

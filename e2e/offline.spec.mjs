@@ -1,5 +1,6 @@
 import { daysInWeek, secondsInWeek } from 'date-fns/constants';
 
+import { listRides } from './drivers/createServerDriver.mjs';
 import { signInWithCode } from './drivers/onboardingSteps.mjs';
 import { buildGpxFile, importFile } from './drivers/rideFiles.mjs';
 import { expect, test } from './fixtures.mjs';
@@ -32,8 +33,6 @@ async function queueRideFile({ page, app, server }) {
   await page.getByText('Queued').waitFor();
   return rider;
 }
-
-const listRides = async rider => (await rider.get('/rides')).items;
 
 test('a cold start offline a week later opens that day’s workout', async ({ page, app, plan }) => {
   const { workout } = await startOfflineNextWeek({ page, app, plan });

@@ -1,6 +1,5 @@
+import { listRides } from './drivers/createServerDriver.mjs';
 import { expect, test } from './fixtures.mjs';
-
-const listRides = async rider => (await rider.get('/rides')).items;
 
 test('a workout ridden to its end opens its ride and is done', async ({ page, player }) => {
   const { rider, workout } = await player.openWorkout({

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useDevApp } from './DevAppContext';
-import { ControlButton, ControlRow, ControlValue, Panel } from './parts';
+import { ChoiceRow, ControlButton, ControlRow, ControlValue, Panel } from './Panel';
 
 const RETRY_INTERVAL_MS = 1500;
-const TIER_LABELS = { free: 'Free', premium: 'Premium' };
+const TIERS = { Free: 'free', Premium: 'premium' };
 
 /** Returns the response of a dev route. It retries until the route answers. */
 function useDevResource(url) {
@@ -82,16 +82,12 @@ function TierRow() {
   const { devServer, rider } = useDevApp();
 
   return (
-    <ControlRow label="Tier">
-      {Object.entries(TIER_LABELS).map(([tier, label]) => (
-        <ControlButton
-          key={tier}
-          label={label}
-          isSelected={tier === rider.tier}
-          onPress={() => devServer.put('/dev/tier', { email: rider.email, tier })}
-        />
-      ))}
-    </ControlRow>
+    <ChoiceRow
+      label="Tier"
+      options={TIERS}
+      value={rider.tier}
+      onChange={tier => devServer.put('/dev/tier', { email: rider.email, tier })}
+    />
   );
 }
 

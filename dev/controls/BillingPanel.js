@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { useServices } from '../../src/ServicesContext';
-import { ControlButton, ControlRow, Panel } from './parts';
+import { ChoiceButtons, ChoiceRow, ControlButton, ControlRow, Panel } from './Panel';
 
-const STORE_LABELS = { app_store: 'App Store', google_play: 'Google Play' };
-const OUTCOME_LABELS = { grant: 'Grant', pend: 'Pend', cancel: 'Cancel', fail: 'Fail' };
+const STORES = { 'App Store': 'app_store', 'Google Play': 'google_play' };
+const OUTCOMES = { Grant: 'grant', Pend: 'pend', Cancel: 'cancel', Fail: 'fail' };
 const STATE_LABELS = {
   active: 'Approve or renew',
   cancelled: 'Cancel',
@@ -23,28 +23,26 @@ export function BillingPanel() {
     setOptions(billing.getOptions());
   }
 
-  function renderChoices(optionName, labels) {
-    return Object.entries(labels).map(([value, label]) => (
-      <ControlButton
-        key={value}
-        label={label}
-        isSelected={value === options[optionName]}
-        onPress={() => changeOptions({ [optionName]: value })}
-      />
-    ));
-  }
-
   return (
     <Panel title="Billing">
       <ControlRow label="Store">
-        {renderChoices('store', STORE_LABELS)}
+        <ChoiceButtons
+          options={STORES}
+          value={options.store}
+          onChange={store => changeOptions({ store })}
+        />
         <ControlButton
           label="Unavailable"
           isSelected={!options.isAvailable}
           onPress={() => changeOptions({ isAvailable: !options.isAvailable })}
         />
       </ControlRow>
-      <ControlRow label="Next purchase">{renderChoices('outcome', OUTCOME_LABELS)}</ControlRow>
+      <ChoiceRow
+        label="Next purchase"
+        options={OUTCOMES}
+        value={options.outcome}
+        onChange={outcome => changeOptions({ outcome })}
+      />
       <ControlRow label="Last purchase">
         {Object.entries(STATE_LABELS).map(([state, label]) => (
           <ControlButton

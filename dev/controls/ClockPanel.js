@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 
 import { useServices } from '../../src/ServicesContext';
 import { useDevApp } from './DevAppContext';
-import { ControlButton, ControlRow, ControlValue, Panel } from './parts';
+import { ControlButton, ControlRow, ControlValue, Panel } from './Panel';
 
 const STEPS_S = { '+1 h': secondsInHour, '+1 day': secondsInDay, '+1 week': secondsInWeek };
 

@@ -4,9 +4,9 @@ import { TextInput } from 'react-native';
 import { useServices } from '../../src/ServicesContext';
 import { useStyles, useTheme } from '../../src/theme';
 import { useDevApp } from './DevAppContext';
-import { ControlButton, ControlRow, Panel } from './parts';
+import { ChoiceRow, ControlButton, ControlRow, Panel } from './Panel';
 
-const ACCESS_LABELS = { granted: 'Allowed', denied: 'Denied', unavailable: 'Unavailable' };
+const ACCESS_STATES = { Allowed: 'granted', Denied: 'denied', Unavailable: 'unavailable' };
 const SAMPLE_PHRASES = ['How fresh am I?', 'Make my next workout easier', 'I’m away next Thursday'];
 
 export function CoachPanel() {
@@ -53,16 +53,12 @@ export function CoachPanel() {
           ))}
         </ControlRow>
       )}
-      <ControlRow label="Microphone">
-        {Object.entries(ACCESS_LABELS).map(([value, label]) => (
-          <ControlButton
-            key={value}
-            label={label}
-            isSelected={value === access}
-            onPress={() => speechRecognition.setAccess(value)}
-          />
-        ))}
-      </ControlRow>
+      <ChoiceRow
+        label="Microphone"
+        options={ACCESS_STATES}
+        value={access}
+        onChange={speechRecognition.setAccess}
+      />
     </Panel>
   );
 }

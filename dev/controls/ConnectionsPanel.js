@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { useDevApp } from './DevAppContext';
-import { ControlButton, ControlRow, ControlValue, Panel } from './parts';
+import { ChoiceRow, ControlButton, ControlRow, ControlValue, Panel } from './Panel';
 
-const PLATFORM_NAMES = { strava: 'Strava', garmin: 'Garmin', wahoo: 'Wahoo' };
+const PROVIDERS = { Strava: 'strava', Garmin: 'garmin', Wahoo: 'wahoo' };
 const FAULTS = { Works: null, 'Fails (500)': 'server_error', 'Limits (429)': 'rate_limit' };
 
 function PlatformControls({ provider }) {
@@ -51,16 +51,12 @@ export function ConnectionsPanel() {
   }
   return (
     <Panel title="Platforms">
-      <ControlRow label="Platform">
-        {Object.entries(PLATFORM_NAMES).map(([provider, name]) => (
-          <ControlButton
-            key={provider}
-            label={name}
-            isSelected={provider === selectedProvider}
-            onPress={() => setSelectedProvider(provider)}
-          />
-        ))}
-      </ControlRow>
+      <ChoiceRow
+        label="Platform"
+        options={PROVIDERS}
+        value={selectedProvider}
+        onChange={setSelectedProvider}
+      />
       <PlatformControls key={`${rider.email}/${selectedProvider}`} provider={selectedProvider} />
     </Panel>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useIsOnline } from '../../src/data/connectivity';
 import { useServices } from '../../src/ServicesContext';
-import { ControlButton, ControlRow, Panel } from './parts';
+import { ControlButton, ControlRow, Panel } from './Panel';
 
 const TEST_MESSAGE = { title: 'Coach', body: 'This is a test message.', link: 'leadout://coach' };
 

@@ -1,7 +1,7 @@
 import { useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '../../src/ServicesContext';
-import { ControlButton, ControlRow, ControlValue, Panel } from './parts';
+import { ChoiceRow, ControlRow, ControlValue, Panel } from './Panel';
 
 const AVAILABILITIES = { On: 'on', Off: 'off', Denied: 'denied' };
 const DEVICE_MODES = { Sending: 'sending', Silent: 'silent', Dropped: 'dropped' };
@@ -14,22 +14,6 @@ const DEVICE_IDS = {
 const CADENCES = { Auto: null, '30 rpm': 30, '78 rpm': 78, '90 rpm': 90, '110 rpm': 110 };
 const POWERS = { Auto: null, '80 W': 80, '350 W': 350 };
 const SPEEDS = { '1×': 1, '10×': 10, '60×': 60 };
-
-/** `options` maps each button's label to its value. */
-function ChoiceRow({ label, options, value, onChange }) {
-  return (
-    <ControlRow label={label}>
-      {Object.entries(options).map(([optionLabel, optionValue]) => (
-        <ControlButton
-          key={optionLabel}
-          label={optionLabel}
-          isSelected={optionValue === value}
-          onPress={() => onChange(optionValue)}
-        />
-      ))}
-    </ControlRow>
-  );
-}
 
 export function PlayerPanel() {
   const { bluetooth, rideClock, speech } = useServices();

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 /** Returns the operations that drive the Paywall and the fake store. */
-export function createBillingDriver(page, app) {
+export function createBillingDriver({ page, app }) {
   const welcomeHeading = page.getByRole('heading', { name: 'Welcome to Premium.' });
   const setOptions = options =>
     app.control(({ billing }, value) => billing.setOptions(value), options);

@@ -17,19 +17,13 @@ export async function spendVoiceTime(rider, secondsUsed = MONTHLY_VOICE_S) {
 }
 
 /** Returns the operations of the Coach's screens. */
-export function createCoachDriver({ page, app, server }) {
+export function createCoachDriver({ page, app }) {
   const composer = page.getByRole('textbox', { name: 'Message your Coach' });
   const getButton = name => page.getByRole('button', { name, exact: true });
 
   return {
     composer,
     getButton,
-
-    async createRiderWithPlan(profile, plan = {}) {
-      const rider = await server.createRider(profile);
-      await rider.post('/plans', plan);
-      return rider;
-    },
 
     async sendMessage(text) {
       await composer.fill(text);

@@ -4,7 +4,7 @@ const DAYS_TO_MONDAY = 3;
 const DEFAULT_GOAL_DAY = 110;
 
 /** Returns the operations that set up and use a plan. `day` 0 is the Monday after START_TIME. */
-export function createPlanDriver(page, server) {
+export function createPlanDriver({ page, server }) {
   const getDate = day => getDateAfterStart(DAYS_TO_MONDAY + day);
   const getButton = name => page.getByRole('button', { name, exact: true }).first();
   const setDay = day => server.setTime(`${getDate(day)}T12:00:00Z`);

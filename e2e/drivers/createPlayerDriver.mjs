@@ -19,8 +19,7 @@ export function createPlayerDriver({ page, app, server }) {
 
     /** Opens the player on a new rider's first planned workout that `isMatch` accepts. */
     async openWorkout({ profile, isMatch = () => true } = {}) {
-      const rider = await server.createRider(profile);
-      await rider.post('/plans', {});
+      const rider = await server.createRiderWithPlan(profile);
       const workout = (await rider.get('/calendar')).workouts.find(isMatch);
       await app.open(rider);
       await app.navigate('Player', { workoutId: workout.id });

@@ -58,6 +58,8 @@ function createApiClient(request, token) {
   };
 }
 
+export const listRides = async rider => (await rider.get('/rides')).items;
+
 /** Returns the operations that set up and inspect the real server. */
 export function createServerDriver(request) {
   const client = createApiClient(request);
@@ -70,19 +72,26 @@ export function createServerDriver(request) {
     return { email, token, ...createApiClient(request, token) };
   }
 
+  async function createRider({ email, tier = 'free', ...profile } = {}) {
+    const rider = await signIn(email);
+    await rider.put('/me', { ...DEFAULT_PROFILE, ...profile });
+    await setTier(rider.email, tier);
+    return rider;
+  }
+
   return {
     ...client,
     createEmail,
+    createRider,
     setTier,
     signIn,
     runJobs: () => client.post('/dev/jobs/run'),
     setTime: time =>
       client.put('/dev/clock', { offsetS: Math.ceil((new Date(time) - Date.now()) / 1000) }),
 
-    async createRider({ email, tier = 'free', ...profile } = {}) {
-      const rider = await signIn(email);
-      await rider.put('/me', { ...DEFAULT_PROFILE, ...profile });
-      await setTier(rider.email, tier);
+    async createRiderWithPlan(profile, plan = {}) {
+      const rider = await createRider(profile);
+      await rider.post('/plans', plan);
       return rider;
     },
 

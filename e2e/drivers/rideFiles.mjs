@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 import { START_TIME } from '../clock.mjs';
+import { chooseFile } from './chooseFile.mjs';
 
 /** Real recordings hold GPS tracks, so they are kept beside the repository and can be absent. */
 export const getRealRidePath = name =>
@@ -34,9 +35,7 @@ export const buildSteadyHour = (sample, options) => buildGpxFile(Array(3600).fil
 /** Imports a path or a built file from the Rides screen. */
 export async function importFile(page, file) {
   await page.getByRole('button', { name: 'Add rides' }).click();
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'zip export' }).click();
-  await (await chooser).setFiles(file);
+  await chooseFile(page, 'zip export', file);
 }
 
 /** Returns the Ride Detail figure that has `label`. */

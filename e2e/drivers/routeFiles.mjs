@@ -1,4 +1,5 @@
 import { getDateAfterStart } from '../clock.mjs';
+import { chooseFile } from './chooseFile.mjs';
 
 const DEGREES_PER_KILOMETRE = 0.008993;
 
@@ -28,9 +29,7 @@ export function buildRouteFile(points) {
 }
 
 export async function chooseRouteFile(page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'GPX file' }).click();
-  await (await chooser).setFiles(file);
+  await chooseFile(page, 'GPX file', file);
 }
 
 /** Opens the Route strategy screen of a new rider's goal event. */

@@ -101,8 +101,7 @@ test('riders without power', async ({ app, server, capture }) => {
 });
 
 test('notifications', async ({ page, app, server, capture }) => {
-  const rider = await server.createRider();
-  await rider.post('/plans', {});
+  const rider = await server.createRiderWithPlan();
   await app.open(rider, '/notifications');
   await app.control(({ push }) => push.setPermitted(false));
   await page.getByRole('switch', { name: 'Workout reminders' }).click();

@@ -1,7 +1,6 @@
 import { addWeeks, formatISO } from 'date-fns';
 
 import { START_TIME } from '../clock.mjs';
-import { createBillingDriver } from '../drivers/createBillingDriver.mjs';
 import { expect, test } from './fixtures.mjs';
 
 const REASONS = [
@@ -43,8 +42,7 @@ test('paywall reasons', async ({ page, app, server, capture }) => {
   }
 });
 
-test('paywall states', async ({ page, app, server, capture }) => {
-  const billing = createBillingDriver(page, app);
+test('paywall states', async ({ page, app, billing, server, capture }) => {
   await app.open(await server.createRider(), '/you');
   await billing.setOptions({ isAvailable: false });
   await app.navigate('Paywall');
@@ -67,8 +65,7 @@ test('paywall states', async ({ page, app, server, capture }) => {
   await capture('paywall-welcome');
 });
 
-test('subscription', async ({ page, app, server, capture }) => {
-  const billing = createBillingDriver(page, app);
+test('subscription', async ({ page, app, billing, server, capture }) => {
   await app.open(await server.createRider(), '/subscription');
   await expect(page.getByText('Workouts ahead')).toBeVisible();
   await capture('subscription-free');

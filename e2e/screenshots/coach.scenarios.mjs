@@ -19,8 +19,8 @@ const EVENT_PLAN = {
 const scrollToCenter = locator =>
   locator.evaluate(element => element.scrollIntoView({ block: 'center' }));
 
-test('coach chat', async ({ page, app, coach, capture }) => {
-  await app.open(await coach.createRiderWithPlan({}, EVENT_PLAN), '/coach');
+test('coach chat', async ({ page, app, server, coach, capture }) => {
+  await app.open(await server.createRiderWithPlan({}, EVENT_PLAN), '/coach');
   await expect(page.getByText('Try asking')).toBeVisible();
   await capture('coach-empty');
 
@@ -81,8 +81,8 @@ test('coach loading, error and consent', async ({ page, app, server, coach, capt
   await capture('memory-empty');
 });
 
-test('coach recap in the thread', async ({ page, app, coach, capture }) => {
-  const rider = await coach.createRiderWithPlan({ tier: 'premium' }, EVENT_PLAN);
+test('coach recap in the thread', async ({ page, app, server, capture }) => {
+  const rider = await server.createRiderWithPlan({ tier: 'premium' }, EVENT_PLAN);
   const { id } = await rider.post('/voice/start');
   await rider.post('/voice/turns', { id, text: 'Make next week lighter' });
   await rider.post('/voice/end', { id, secondsUsed: 240 });
@@ -117,8 +117,8 @@ test('coach demo rider', async ({ page, app, server, coach, capture }) => {
   await capture('coach-review');
 });
 
-test('voice call', async ({ page, app, coach, capture }) => {
-  const rider = await coach.createRiderWithPlan({ tier: 'premium' }, EVENT_PLAN);
+test('voice call', async ({ page, app, server, coach, capture }) => {
+  const rider = await server.createRiderWithPlan({ tier: 'premium' }, EVENT_PLAN);
   await app.open(rider, '/voice-call');
   await expect(coach.getButton('Start call')).toBeVisible();
   await capture('voice-ready');

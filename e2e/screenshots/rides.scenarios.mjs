@@ -1,10 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { existsSync } from 'node:fs';
 
 import { START_TIME } from '../clock.mjs';
 import { buildGpxFile, getRealRidePath, importFile } from '../drivers/rideFiles.mjs';
 import { expect, test } from './fixtures.mjs';
 
-const DAY_MS = 86_400_000;
 const FULL_PAGE = {
   viewports: [
     { width: 320, height: 2500 },
@@ -45,7 +45,7 @@ async function addEarlierRides(rider) {
     },
   ];
   for (const [index, ride] of rides.entries()) {
-    const startAt = new Date(START_TIME.getTime() - (index + 1) * 4 * DAY_MS);
+    const startAt = new Date(START_TIME.getTime() - (index + 1) * 4 * millisecondsInDay);
     await rider.post('/rides', { source: 'player', externalId: ride.name, startAt, ...ride });
   }
 }
@@ -66,8 +66,7 @@ test('ride detail', async ({ page, app, server, capture }) => {
 });
 
 test('ride with a workout', async ({ page, app, server, capture }) => {
-  const rider = await server.createRider({ availability: EVERY_DAY });
-  await rider.post('/plans', {});
+  const rider = await server.createRiderWithPlan({ availability: EVERY_DAY });
   const { workouts } = await rider.get('/plan-overview');
   const workout = workouts.find(({ steps }) => steps.some(step => step.repeatCount > 1));
   await server.setTime(`${workout.date}T18:00Z`);

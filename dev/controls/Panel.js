@@ -73,6 +73,26 @@ export function ControlButton({ label, isSelected, onPress }) {
   );
 }
 
+/** A button for each of `options`, which maps a label to its value. */
+export function ChoiceButtons({ options, value, onChange }) {
+  return Object.entries(options).map(([label, optionValue]) => (
+    <ControlButton
+      key={label}
+      label={label}
+      isSelected={optionValue === value}
+      onPress={() => onChange(optionValue)}
+    />
+  ));
+}
+
+export function ChoiceRow({ label, ...choiceProps }) {
+  return (
+    <ControlRow label={label}>
+      <ChoiceButtons {...choiceProps} />
+    </ControlRow>
+  );
+}
+
 const createStyles = ({ colors, radii, spacing, typography }) => ({
   panel: {
     gap: spacing[8],
