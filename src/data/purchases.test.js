@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import {
   advanceTime,
   buildErrorResponse,
@@ -8,8 +10,6 @@ import {
 import { buildBillingRoutes, RECEIPT } from '../../testing/builders/billing';
 import { appForegrounded } from './connectivity';
 import { purchaseUpdated } from './purchases';
-
-const ONE_HOUR_MS = 3_600_000;
 
 async function startWithPaidPurchase(routes, rider) {
   const context = await startStore({ rider, routes: buildBillingRoutes(routes) });
@@ -34,7 +34,7 @@ test('finishes a purchase only after the server has verified it', async () => {
   expect(await checkIsFinished(context)).toBe(false);
 
   context.server.setRoutes(buildBillingRoutes());
-  await advanceTime(ONE_HOUR_MS);
+  await advanceTime(millisecondsInHour);
 
   expect(await checkIsFinished(context)).toBe(true);
 });
@@ -55,7 +55,7 @@ test('leaves the purchase of another account unfinished, without retries', async
     'POST /purchases': buildErrorResponse(409, 'purchase_in_use'),
   });
 
-  await advanceTime(ONE_HOUR_MS);
+  await advanceTime(millisecondsInHour);
 
   expect(context.server.getRequests('POST /purchases')).toHaveLength(1);
   expect(await checkIsFinished(context)).toBe(false);

@@ -1,6 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, buildErrorResponse, buildRider, renderScreen } from '../../testing';
+import {
+  advanceTime,
+  buildErrorResponse,
+  buildRider,
+  getButton,
+  pressControl,
+  renderScreen,
+} from '../../testing';
 import {
   buildCoachStatus,
   buildMemoryItem,
@@ -15,7 +22,6 @@ const SEND_ROUTE = 'POST /coach/messages';
 const REPLY_TEXT = 'Your Form is fine.';
 
 const getComposer = () => screen.getByLabelText('Message your Coach');
-const getButton = name => screen.getByRole('button', { name });
 const listSentTexts = server => server.getRequests(SEND_ROUTE).map(({ body }) => body.text);
 
 /** `messages` is newest first. */
@@ -39,23 +45,25 @@ function renderCoach({ messages = [], status, routes, ...options } = {}) {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(getButton(name));
-  await advanceTime();
-}
-
 async function sendText(user, text) {
   await user.paste(getComposer(), text);
-  await pressButton(user, 'Send');
+  await pressControl(user, 'Send');
 }
 
 describe('sending', () => {
-  test('shows the reply and clears the composer', async () => {
+  test('shows the reply', async () => {
     const { user } = await renderCoach();
 
     await sendText(user, 'Am I tired?');
 
     expect(screen.getByText(REPLY_TEXT)).toBeOnTheScreen();
+  });
+
+  test('clears the composer', async () => {
+    const { user } = await renderCoach();
+
+    await sendText(user, 'Am I tired?');
+
     expect(getComposer()).toHaveDisplayValue('');
   });
 
@@ -87,7 +95,7 @@ describe('sending', () => {
   test('sends a suggestion of the empty thread', async () => {
     const { user, server } = await renderCoach();
 
-    await pressButton(user, 'How fresh am I?');
+    await pressControl(user, 'How fresh am I?');
 
     expect(listSentTexts(server)).toEqual(['How fresh am I?']);
   });
@@ -117,7 +125,7 @@ describe('sending', () => {
     });
     await sendText(user, 'Am I tired?');
 
-    await pressButton(user, 'Edit');
+    await pressControl(user, 'Edit');
 
     expect(getComposer()).toHaveDisplayValue('Am I tired?');
     expect(screen.queryByText('Not sent')).toBeNull();
@@ -137,19 +145,28 @@ describe('quota', () => {
     expect(screen.queryByLabelText(/messages left/)).toBeNull();
   });
 
-  test('opens the Paywall for a refused message and keeps its text', async () => {
-    const { user, getCurrentRoute } = await renderCoach({
-      routes: { [SEND_ROUTE]: buildErrorResponse(402, 'message_limit') },
-    });
-    const composer = getComposer();
+  describe('a refused message', () => {
+    const routes = { [SEND_ROUTE]: buildErrorResponse(402, 'message_limit') };
 
-    await sendText(user, 'One more question');
+    test('opens the Paywall', async () => {
+      const { user, getCurrentRoute } = await renderCoach({ routes });
 
-    expect(getCurrentRoute()).toMatchObject({
-      name: 'Paywall',
-      params: { reason: 'message_limit' },
+      await sendText(user, 'One more question');
+
+      expect(getCurrentRoute()).toMatchObject({
+        name: 'Paywall',
+        params: { reason: 'message_limit' },
+      });
     });
-    expect(composer).toHaveDisplayValue('One more question');
+
+    test('returns to the composer', async () => {
+      const { user } = await renderCoach({ routes });
+      const composer = getComposer();
+
+      await sendText(user, 'One more question');
+
+      expect(composer).toHaveDisplayValue('One more question');
+    });
   });
 
   test('still sends a message when none remain', async () => {
@@ -184,7 +201,7 @@ describe('action card', () => {
   ])('in state %s, %s leads to %s', async (state, buttonName, expectedOutcome) => {
     const { user } = await renderProposal({ state });
 
-    await pressButton(user, buttonName);
+    await pressControl(user, buttonName);
 
     expect(screen.getByText(expectedOutcome)).toBeOnTheScreen();
   });
@@ -196,7 +213,7 @@ describe('action card', () => {
       [`POST /plan-changes/${id}/apply`]: buildErrorResponse(503, 'unavailable', 'Try later.'),
     });
 
-    await pressButton(user, 'Accept');
+    await pressControl(user, 'Accept');
 
     expect(screen.getByText('Try later.')).toBeOnTheScreen();
     expect(getButton('Accept')).toBeEnabled();
@@ -246,7 +263,7 @@ describe('thread', () => {
       messages: [buildMessage({ savedMemories: [buildMemoryItem()] })],
     });
 
-    await pressButton(user, 'Injury saved to Memory');
+    await pressControl(user, 'Injury saved to Memory');
 
     expect(getCurrentRoute().name).toBe('Memory');
   });
@@ -258,7 +275,7 @@ describe('thread', () => {
       routes: { 'GET /coach/messages': ({ params }) => (params.cursor ? earlierPage : newestPage) },
     });
 
-    await pressButton(user, 'Show more');
+    await pressControl(user, 'Show more');
 
     expect(screen.getByText('Welcome.')).toBeOnTheScreen();
   });
@@ -296,7 +313,7 @@ describe('language model', () => {
       routes: { 'PUT /me': ({ body }) => buildRider(body) },
     });
 
-    await pressButton(user, buttonName);
+    await pressControl(user, buttonName);
 
     expect(server.getRequests('PUT /me')[0].body).toEqual({ languageModelConsent });
     expect(screen.queryByText('Language model')).toBeNull();
@@ -309,7 +326,7 @@ test.each([
 ])('the call button of a %s rider opens %s', async (tier, expectedRouteName) => {
   const { user, getCurrentRoute } = await renderCoach({ rider: buildRider({ tier }) });
 
-  await pressButton(user, 'Voice call');
+  await pressControl(user, 'Voice call');
 
   expect(getCurrentRoute().name).toBe(expectedRouteName);
 });

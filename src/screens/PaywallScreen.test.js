@@ -4,6 +4,7 @@ import {
   advanceTime,
   buildErrorResponse,
   buildRider,
+  getButton,
   NO_RESPONSE,
   renderScreen,
 } from '../../testing';
@@ -13,8 +14,6 @@ import { PaywallScreen } from './PaywallScreen';
 function renderPaywall({ routes, ...options } = {}) {
   return renderScreen(<PaywallScreen />, { routes: buildBillingRoutes(routes), ...options });
 }
-
-const getButton = name => screen.getByRole('button', { name });
 
 test.each([
   ['message_limit', /Out of messages this week/],

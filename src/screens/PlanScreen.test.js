@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildRider, NO_RESPONSE, renderScreen } from '../../testing';
+import {
+  buildErrorResponse,
+  buildRider,
+  getButton,
+  NO_RESPONSE,
+  renderScreen,
+} from '../../testing';
 import {
   buildCalendarRide,
   buildDecisionRoutes,
@@ -20,8 +26,6 @@ function renderPlan(overview, { routes, ...options } = {}) {
     ...options,
   });
 }
-
-const getButton = name => screen.getByRole('button', { name });
 
 describe('today', () => {
   test('Start opens the workout in the player', async () => {

@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { advanceTime, buildErrorResponse, NO_RESPONSE, renderScreen } from '../../testing';
+import {
+  advanceTime,
+  buildErrorResponse,
+  NO_RESPONSE,
+  pressControl,
+  renderScreen,
+} from '../../testing';
 import { buildCoachStatus, buildVoiceCall, CALL_ID } from '../../testing/builders/coach';
 import { buildPlanChange } from '../../testing/builders/plan';
 import { navigationRef } from '../navigation/navigationRef';
@@ -25,11 +31,6 @@ function renderCall({ voice, call = buildVoiceCall(), routes, ...options } = {})
       ...routes,
     },
   });
-}
-
-async function pressControl(user, name, role = 'button') {
-  await user.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 async function startCall(options) {
@@ -163,12 +164,19 @@ describe('time', () => {
 });
 
 describe('ending', () => {
-  test('End call releases the microphone and opens the recap', async () => {
-    const { user, services, getCurrentRoute } = await startCall();
+  test('End call releases the microphone', async () => {
+    const { user, services } = await startCall();
 
     await pressControl(user, 'End call');
 
     expect(isListening(services)).toBe(false);
+  });
+
+  test('End call opens the recap', async () => {
+    const { user, getCurrentRoute } = await startCall();
+
+    await pressControl(user, 'End call');
+
     expect(getCurrentRoute()).toMatchObject(RECAP_ROUTE);
   });
 

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 
-import { buildAreaPath, buildLinePath, computeGridValues } from './chartGeometry';
+import { buildAreaPath, buildLinePath, computeGridValues, getScrubIndex } from './chartGeometry';
 
 const toPoints = values => values.map((y, x) => ({ x, y }));
 
@@ -27,4 +27,8 @@ test.each([
   ],
 ])('the grid values of domain %p are %p', (domain, expected) => {
   expect(computeGridValues(scaleLinear(domain, [0, 1]))).toEqual(expected);
+});
+
+test('a scrub at the right edge selects the last column', () => {
+  expect(getScrubIndex(350, 350, 72)).toBe(71);
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useToday } from '../../data/useToday';
 import { formatNearbyDate, formatNumber, formatSigned } from '../../format';
 import { useStyles } from '../../theme';
-import { ValueChange } from '../plan/changes/RaceDayEffect';
+import { ValueChange } from '../plan/changes/ValueChange';
 
 /** A proposal's effect on Form at the next ride and on Fitness at the goal event. Either can be null. */
 export function ActionEffects({ formEffect, raceDay }) {

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { renderScreen } from '../../../testing';
+import { getButton, renderScreen } from '../../../testing';
 import { ActionButton } from '../buttons/ActionButton';
 import { ConfirmSheet } from './ConfirmSheet';
 import { FormSheet } from './FormSheet';
@@ -23,7 +23,6 @@ function PaywallButton() {
 }
 
 const queryTitle = () => screen.queryByRole('heading', { name: 'Options' });
-const getButton = name => screen.getByRole('button', { name });
 
 afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
@@ -55,7 +54,7 @@ test('the sheet hides when another screen opens', async () => {
   expect(queryTitle()).not.toBeOnTheScreen();
 });
 
-test('a menu item runs its action and closes the menu', async () => {
+test('a menu item runs its action', async () => {
   const onPress = jest.fn();
   const { user } = await renderScreen(
     <OpenSheet as={MenuSheet} items={[{ label: 'Skip', onPress }]} />,
@@ -64,6 +63,15 @@ test('a menu item runs its action and closes the menu', async () => {
   await user.press(getButton('Skip'));
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('a menu item closes the menu', async () => {
+  const { user } = await renderScreen(
+    <OpenSheet as={MenuSheet} items={[{ label: 'Skip', onPress: jest.fn() }]} />,
+  );
+
+  await user.press(getButton('Skip'));
+
   expect(queryTitle()).not.toBeOnTheScreen();
 });
 

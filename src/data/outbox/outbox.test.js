@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import {
   advanceTime,
   buildErrorResponse,
@@ -10,7 +12,6 @@ import { startSession } from '../session/session';
 import { discardItem, enqueueWrite, waitForAttempt } from './commands';
 import { itemRetried, selectOutboxItem, selectOutboxItems, selectUnsentItems } from './outboxState';
 
-const HOUR_MS = 3_600_000;
 const OTHER_RIDER = buildRider({ id: '00000000-0000-4000-8000-000000000002' });
 const FILE = { uri: 'file:///ride.fit', name: 'ride.fit' };
 
@@ -43,7 +44,7 @@ describe('delivery', () => {
     const { enqueueRide, listPostedNames } = await startOutbox({ isOnline: false });
 
     await enqueueRide('first');
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(listPostedNames()).toEqual([]);
   });
@@ -111,7 +112,7 @@ describe('retries', () => {
     const { enqueueRide, listPostedNames } = await startOutbox({ rideRoute: NO_RESPONSE });
 
     await enqueueRide('first');
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(listPostedNames().length).toBeLessThan(35);
   });
@@ -123,7 +124,7 @@ describe('retries', () => {
 
     await enqueueRide('first');
     await enqueueRide('second');
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(new Set(listPostedNames())).toEqual(new Set(['first']));
   });
@@ -132,12 +133,12 @@ describe('retries', () => {
     const rideRoute = jest.fn(() => NO_RESPONSE);
     const { enqueueRide, getItem } = await startOutbox({ rideRoute });
     const id = await enqueueRide('first');
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     rideRoute
       .mockReturnValueOnce(buildErrorResponse(500, 'internal_error'))
       .mockImplementation(storeRide);
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(getItem(id).status).toBe('sent');
   });
@@ -148,7 +149,7 @@ describe('retries', () => {
     });
 
     const id = await enqueueRide('first');
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(getItem(id).status).toBe('rejected');
   });
@@ -279,7 +280,7 @@ describe('across sessions', () => {
     await advanceTime();
 
     await store.dispatch(startSession({ token: 'other-token', rider: OTHER_RIDER }));
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(server.getRequests('POST /rides')).toMatchObject([
       { headers: { Authorization: 'Bearer test-token' } },

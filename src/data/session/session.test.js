@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { advanceTime, buildErrorResponse, buildRider, startStore } from '../../../testing';
 import { buildTokenResponse } from '../../../testing/builders/account';
 import { appForegrounded } from '../connectivity';
@@ -6,7 +8,6 @@ import { signOut } from './auth';
 import { startSession } from './session';
 import { selectIsSignedIn } from './sessionState';
 
-const HOUR_MS = 3_600_000;
 const UNAUTHORIZED = buildErrorResponse(401, 'unauthorized');
 
 test('resumes the session after a restart', async () => {
@@ -61,7 +62,7 @@ test.each([
   const { services, store } = await startStore({
     routes: { 'POST /auth/refresh': buildTokenResponse('renewed-token') },
   });
-  await advanceTime(hours * HOUR_MS);
+  await advanceTime(hours * millisecondsInHour);
 
   store.dispatch(appForegrounded());
   await advanceTime();

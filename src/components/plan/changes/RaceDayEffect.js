@@ -1,34 +1,9 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text } from '../..';
 import { formatNumber, formatSigned } from '../../../format';
 import { useStyles } from '../../../theme';
-
-export function ValueChange({ label, before, after, tone }) {
-  const { t } = useTranslation('planChanges');
-  const styles = useStyles(createStyles);
-
-  return (
-    <View
-      accessible
-      accessibilityLabel={t('diff.valueChange', { label, before, after })}
-      style={styles.column}
-    >
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-      <View style={styles.values}>
-        <Text tone="muted">{before}</Text>
-        <Icon icon={ArrowRight} size={14} tone="muted" />
-        <Text variant="numericMedium" tone={tone}>
-          {after}
-        </Text>
-      </View>
-    </View>
-  );
-}
+import { ValueChange } from './ValueChange';
 
 export function RaceDayEffect({ raceDay: { before, after } }) {
   const { t } = useTranslation();
@@ -54,6 +29,4 @@ export function RaceDayEffect({ raceDay: { before, after } }) {
 
 const createStyles = ({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
-  column: { flexGrow: 1 },
-  values: { flexDirection: 'row', alignItems: 'center', gap: spacing[4] },
 });

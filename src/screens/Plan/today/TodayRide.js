@@ -1,25 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, StatusLabel, Text } from '../../../components';
+import { StatusLabel, Text } from '../../../components';
 import { buildLoadStat, buildTimeStat } from '../../../components/plan/workoutStats';
 import { useTheme } from '../../../theme';
 import { TodayLayout } from './TodayLayout';
-
-export function ViewRideButton({ rideId }) {
-  const { t } = useTranslation('plan');
-  const navigation = useNavigation();
-
-  return (
-    <ActionButton
-      variant="translucent"
-      size="medium"
-      label={t('workout.viewRide')}
-      onPress={() => navigation.navigate('RideDetail', { rideId })}
-    />
-  );
-}
+import { ViewRideButton } from './ViewRideButton';
 
 /** Shows a ride that completed no workout. `event` is the day's event, if any. */
 export function TodayRide({ ride, event }) {

@@ -13,7 +13,7 @@ import { getWorkoutColor, isPending } from '../../../components/plan/workoutTrai
 import { joinDetails, preventUnitBreaks } from '../../../format';
 import { useTheme } from '../../../theme';
 import { TodayLayout } from './TodayLayout';
-import { ViewRideButton } from './TodayRide';
+import { ViewRideButton } from './ViewRideButton';
 
 const NARROW_CHART_HEIGHT = 64;
 
