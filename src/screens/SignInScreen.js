@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import * as z from 'zod';
 
 import {
@@ -14,6 +14,7 @@ import {
   LinkRow,
   Screen,
   Text,
+  useIsNarrowScreen,
   Wordmark,
 } from '../components';
 import { ZoneIllustration } from '../components/account/ZoneIllustration';
@@ -23,8 +24,6 @@ import { i18n } from '../i18n';
 import { useStyles } from '../theme';
 import { ExpiredSessionBanner } from './SignIn/ExpiredSessionBanner';
 
-const MIN_DISPLAY_HEADLINE_WIDTH = 360;
-
 const SCHEMA = z.object({
   email: z.string().trim().regex(z.regexes.unicodeEmail, i18n.t('account:signIn.invalidEmail')),
 });
@@ -33,7 +32,7 @@ export function SignInScreen() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const expiredRider = useRider();
   const [requestCode, { isLoading }] = useRequestCodeMutation();
   const { control, handleSubmit, setError } = useForm({
@@ -87,9 +86,7 @@ export function SignInScreen() {
         <LinkRow links={legalLinks} />
       </View>
       <ZoneIllustration style={styles.illustration} />
-      <Headline variant={width < MIN_DISPLAY_HEADLINE_WIDTH ? 'title1' : 'display'}>
-        {t('signIn.title')}
-      </Headline>
+      <Headline variant={isNarrow ? 'title1' : 'display'}>{t('signIn.title')}</Headline>
       {expiredRider ? (
         <ExpiredSessionBanner email={expiredRider.email} />
       ) : (

@@ -162,7 +162,7 @@ test('a workout outside the cached calendar is loaded by its id', async () => {
     routes: { [`GET /workouts/${workout.id}`]: workout },
   });
 
-  expect(await screen.findByText('Tue 2 March')).toBeOnTheScreen();
+  expect(await screen.findByText('Tue 2 Mar')).toBeOnTheScreen();
 });
 
 describe('a ride without a recording', () => {

@@ -4,10 +4,11 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { IconButton, Text } from '../../components';
 import { DRAFT_KEY } from '../../data/coachOutbox';
+import { zMessageRequest } from '../../data/generated/schemas';
 import { usePersistedState } from '../../data/persistedState';
 import { useStyles, useTheme } from '../../theme';
 
-const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = zMessageRequest.shape.text.maxLength;
 const MAX_LINE_COUNT = 5;
 const ZERO_WIDTH_SPACE = '\u200B';
 
