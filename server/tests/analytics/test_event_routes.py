@@ -74,10 +74,16 @@ def test_higher_ftp_shortens_the_finish_time(premium_rider, url):
 
 
 @pytest.mark.parametrize("altitude", ["", 0, -32768])
-def test_route_without_elevation_has_no_profile_and_leaves_the_plan(premium_rider, url, altitude):
+def test_route_without_elevation_has_no_profile(premium_rider, url, altitude):
     strategy = upload_route(premium_rider, url, {0: altitude, 150: altitude})
 
     assert (strategy["elevationGainM"], strategy["profile"]) == (None, [])
+
+
+@pytest.mark.parametrize("altitude", ["", 0, -32768])
+def test_route_without_elevation_suggests_no_duration(premium_rider, url, altitude):
+    strategy = upload_route(premium_rider, url, {0: altitude, 150: altitude})
+
     assert strategy["suggestedDurationS"] is None
 
 

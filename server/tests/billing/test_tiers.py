@@ -154,15 +154,23 @@ def test_free_exports_a_workout_for_a_device(rider):
     assert rider.get(f"/workouts/{workout['id']}/export?format=fit").status_code == 200
 
 
-def test_downgrade_hides_workouts_and_deletes_none(premium_rider, change_tier):
+def test_downgrade_hides_later_workouts(premium_rider, change_tier):
     create_plan(premium_rider, GOAL_DAY_INDEX)
     workouts = list_workouts(premium_rider)
 
     change_tier(premium_rider, "free")
     response = premium_rider.get(f"/workouts/{workouts[-1]['id']}")
-    change_tier(premium_rider, "premium")
 
     assert read_error(response) == (402, "workout_locked")
+
+
+def test_downgrade_deletes_no_workout(premium_rider, change_tier):
+    create_plan(premium_rider, GOAL_DAY_INDEX)
+    workouts = list_workouts(premium_rider)
+
+    change_tier(premium_rider, "free")
+    change_tier(premium_rider, "premium")
+
     assert list_workouts(premium_rider) == workouts
 
 

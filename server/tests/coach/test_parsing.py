@@ -98,10 +98,12 @@ def test_relative_move_has_a_signed_offset(text, expected_days):
     assert find_offset_days(normalize_text(text)) == expected_days
 
 
-def test_speller_repairs_typos_and_leaves_english_words():
-    speller = Speller(["skip thursday", "faint"])
+def test_speller_repairs_typos():
+    assert Speller(["skip thursday"]).repair_text("skpi thrusday") == "skip thursday"
 
-    assert speller.repair_text("skpi thrusday to paint") == "skip thursday to paint"
+
+def test_speller_leaves_english_words():
+    assert Speller(["faint"]).repair_text("to paint") == "to paint"
 
 
 def test_speech_spells_out_units_and_symbols():

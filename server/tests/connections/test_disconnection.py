@@ -13,15 +13,21 @@ def count_grants(services):
         return context.session.scalar(select(func.count(PlatformGrant.id)))
 
 
-def test_disconnecting_revokes_and_deletes_the_tokens(
-    rider, services, platform, connect, run_until_idle
-):
+def test_disconnecting_revokes_the_tokens(rider, platform, connect, run_until_idle):
     connect(platform)
 
     rider.delete(f"/connections/{platform.provider}").raise_for_status()
     run_until_idle()
 
     assert platform.account.refresh_token is None
+
+
+def test_disconnecting_deletes_the_tokens(rider, services, platform, connect, run_until_idle):
+    connect(platform)
+
+    rider.delete(f"/connections/{platform.provider}").raise_for_status()
+    run_until_idle()
+
     assert count_grants(services) == 0
 
 

@@ -12,15 +12,19 @@ def enable_external_plan(rider, workout, device, connect, run_until_idle):
     run_until_idle()
 
 
-def test_an_edited_workout_is_not_pushed_and_its_state_is_off(
-    rider, workout, device, run_until_idle
-):
+def test_an_edited_workout_is_not_pushed(rider, workout, device, run_until_idle):
     device.stand_in.request_count = 0
 
     apply_workout_edit(rider, workout, "shorten", durationS=2400)
     run_until_idle()
 
     assert device.stand_in.request_count == 0
+
+
+def test_an_edited_workout_has_the_sync_state_off(rider, workout, device, run_until_idle):
+    apply_workout_edit(rider, workout, "shorten", durationS=2400)
+    run_until_idle()
+
     assert rider.get(f"/workouts/{workout['id']}").json()["deviceSyncState"] == "off"
 
 

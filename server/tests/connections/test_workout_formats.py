@@ -89,12 +89,19 @@ def test_the_hardest_workouts_fit_the_step_limit_of_garmin(structure_key):
     assert len(read_fit_steps(workout)) <= MAX_FIT_STEP_COUNT
 
 
-def test_fit_has_heart_rate_and_cadence_targets():
+def test_fit_has_heart_rate_targets():
     workout = build_library_workout(mode=TargetMode.HR)
 
     step = read_fit_steps(workout)[find_work_index(workout)]
 
     assert step["custom_target_heart_rate_low"] - 100 == 147
+
+
+def test_fit_has_cadence_targets():
+    workout = build_library_workout(mode=TargetMode.HR)
+
+    step = read_fit_steps(workout)[find_work_index(workout)]
+
     assert step["secondary_custom_target_cadence_low"] == 85
 
 

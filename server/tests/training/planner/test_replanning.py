@@ -119,10 +119,15 @@ def test_illness_clears_its_days():
     assert list_workouts(add_illness(1, 5).state, get_date(1), 5) == []
 
 
-def test_return_from_illness_is_easy_and_grows():
+def test_return_from_illness_has_no_hard_workout():
     workouts = list_workouts(add_illness(0, 6).state, get_date(7), 7)
 
     assert not any(workout.is_hard for workout in workouts)
+
+
+def test_return_from_illness_lengthens_its_rides():
+    workouts = list_workouts(add_illness(0, 6).state, get_date(7), 7)
+
     assert workouts[0].duration_s < workouts[-1].duration_s
 
 
