@@ -29,8 +29,10 @@ def apply_profile_change(context: Context, user: User, changed_fields: set[str])
         kind for kind in ThresholdKind if kind in changed_fields and recorded_kinds.count(kind) == 1
     ]
     seed_window = FIRST_THRESHOLD_SEED_WINDOW if first_kinds else timedelta()
+    changed_dates = score_earlier_rides(context, user, first_kinds) if first_kinds else []
     if user.get_local_date(context.now) <= user.sign_up_date + seed_window:
         user.seed_fitness = estimate_fitness(user.recent_weekly_hours, user.target_mode)
-    ride_dates = score_earlier_rides(context, user, first_kinds) if first_kinds else []
-    recompute_fitness(context, user, min([user.sign_up_date, *ride_dates]))
+        changed_dates.append(user.sign_up_date)
+    if changed_dates:
+        recompute_fitness(context, user, min(changed_dates))
     publish_update(context, user.id, "rides", "fitness")
