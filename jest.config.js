@@ -20,7 +20,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   // Selects the non-native implementation of worklets.
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/mockNodeHandle.js'],
   fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask'] },
   setupFilesAfterEnv: ['<rootDir>/testing/resetTimers.js'],
   // With an empty cache, a file's first test also transforms the modules that load lazily.

@@ -16,6 +16,7 @@ function buildBundle({ name, platform, entryFile }) {
     '--dev': 'false',
     // As in the native builds, where Hermes compiles the unminified bundle.
     '--minify': 'false',
+    '--assets-dest': `${OUTPUT_DIRECTORY}/${name}`,
     '--bundle-output': bundlePath,
     '--sourcemap-output': `${bundlePath}.map`,
   };
