@@ -8,8 +8,7 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 const COLOR_SCHEMES = ['dark', 'light'];
-// maxFontSize equals MAX_SCALED_FONT_SIZE in src/components/text/Text.js.
-const LARGE_TEXT = { fontScale: 1.5, maxFontSize: 36 };
+const LARGE_FONT_SCALE = 1.5;
 
 // Longer than the sheet and chart animations, which run in JavaScript and emit no event.
 const ANIMATION_WAIT_MS = 600;
@@ -20,7 +19,7 @@ async function captureVariant(page, fileName) {
 }
 
 async function captureLargeText(page, name) {
-  const animations = await page.evaluateHandle(scaleText, LARGE_TEXT);
+  const animations = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
   await page.waitForTimeout(ANIMATION_WAIT_MS);
   await captureVariant(page, `${name}.large-text.${page.viewportSize().width}`);
   await animations.evaluate(list => list.forEach(animation => animation.cancel()));

@@ -57,6 +57,7 @@ test('ride detail', async ({ page, app, server, capture }) => {
   await importFile(page, buildGpxFile(buildSamples(THRESHOLD_RIDE), { name: 'Threshold 2 × 20' }));
   await page.getByRole('radio', { name: '8, Very hard' }).click();
   await capture('ride-detail-full', FULL_PAGE);
+  await page.getByRole('heading', { name: 'Threshold' }).evaluate(title => title.scrollIntoView());
   await capture('ride-detail');
 
   await page.getByRole('button', { name: 'More options' }).click();

@@ -2,22 +2,29 @@
  * Emulates the phone's text size setting, which browsers lack, and returns the animations to
  * cancel afterwards. Runs in the page.
  */
-export function scaleText({ fontScale, maxFontSize }) {
-  const textStyles = [...document.querySelectorAll('[dir], [dir] span, input, textarea')].map(
-    element => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-    },
-  );
+export function scaleText(fontScale) {
+  // react-native-web omits the props that limit scaling from the DOM, so they are read from React.
+  function findMaxScale(fiber) {
+    if (!fiber) {
+      return Infinity;
+    }
+    const { allowFontScaling = true, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+    return allowFontScaling ? (maxFontSizeMultiplier ?? findMaxScale(fiber.return)) : 1;
+  }
 
-  return textStyles.map(({ element, fontSize, lineHeight }) => {
-    const scale = Math.max(1, Math.min(fontScale, maxFontSize / fontSize));
-    return element.animate(
-      {
-        fontSize: `${fontSize * scale}px`,
-        lineHeight: lineHeight ? `${lineHeight * scale}px` : 'normal',
-      },
-      { fill: 'forwards' },
-    );
-  });
+  function computeScaledStyle(element) {
+    const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'));
+    const scale = Math.min(fontScale, findMaxScale(element[fiberKey]));
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return {
+      fontSize: `calc(${fontSize} * ${scale})`,
+      lineHeight: lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`,
+    };
+  }
+
+  const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span')];
+  const scaledStyles = elements.map(computeScaledStyle);
+  return elements.map((element, index) =>
+    element.animate(scaledStyles[index], { fill: 'forwards' }),
+  );
 }

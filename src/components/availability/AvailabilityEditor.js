@@ -15,7 +15,6 @@ import { AvailabilitySlider } from './AvailabilitySlider';
 import { formatAvailableMinutes } from './formatAvailableMinutes';
 
 const SLIDER_TO_WINDOW_RATIO = 0.355;
-const SLIDER_GAP = 7;
 
 function toMinutesByWeekday(availability) {
   return Array.from(
@@ -133,7 +132,13 @@ const createStyles = ({ spacing }) => ({
   totalRow: { flexDirection: 'row', alignItems: 'flex-end' },
   total: { flex: 1, gap: spacing[2] },
   badge: { marginBottom: spacing[6] },
-  sliders: { flexDirection: 'row', gap: SLIDER_GAP, marginBottom: spacing[4] },
+  // On a small phone the seven targets are wider than the row, and overflow both insets equally.
+  sliders: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginHorizontal: -spacing[4],
+    marginBottom: spacing[4],
+  },
   dayCard: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -61,7 +61,7 @@ export function AvailabilitySlider({
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={[styles.track, { height }]}>
-          <View style={[styles.fill, { height: fillHeight }]}>
+          <View style={[styles.fill, !isRest && styles.ridingFill, { height: fillHeight }]}>
             {!isRest && (
               <GradientFill color={colors.brandFill} bottomColor={colors.brandFillDeep} />
             )}
@@ -91,8 +91,13 @@ export function AvailabilitySlider({
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) => ({
-  column: { flex: 1, gap: spacing[8] },
+const createStyles = ({ colors, radii, sizes, spacing }) => ({
+  column: {
+    flex: 1,
+    minWidth: sizes.minTouchTarget,
+    gap: spacing[8],
+    paddingHorizontal: spacing[4],
+  },
   track: {
     justifyContent: 'flex-end',
     borderRadius: radii.card - RING_WIDTH,
@@ -107,6 +112,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderRadius: radii.card - RING_WIDTH,
     overflow: 'hidden',
   },
+  ridingFill: { backgroundColor: colors.brandFill },
   handle: {
     width: 18,
     height: spacing[4],

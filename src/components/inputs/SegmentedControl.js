@@ -8,6 +8,8 @@ import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import { useSelectionHandler } from './useSelectionHandler';
 
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 /** Each of `options` is `{value, label, isLocked}`. A locked one calls `onLockedPress(value)`. */
 export function SegmentedControl({
   options,
@@ -40,6 +42,7 @@ export function SegmentedControl({
                 variant="caption"
                 weight="bold"
                 tone={isSelected ? 'default' : 'muted'}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 style={styles.label}
               >
                 {label}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ListGroup, ListRow, Text } from '../../components';
 import { useStyles } from '../../theme';
@@ -9,6 +9,7 @@ const MAX_REPETITIONS_WIDTH = 88;
 export function ExerciseList({ exercises }) {
   const { t } = useTranslation('plan');
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <ListGroup title={t('workout.eachRound')}>
@@ -26,7 +27,11 @@ export function ExerciseList({ exercises }) {
           title={name}
           subtitle={cue}
           trailing={
-            <Text variant="headline" align="right" style={styles.repetitions}>
+            <Text
+              variant="headline"
+              align="right"
+              style={{ maxWidth: MAX_REPETITIONS_WIDTH * fontScale }}
+            >
               {repetitions}
             </Text>
           }
@@ -45,5 +50,4 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.brandBackground,
   },
-  repetitions: { maxWidth: MAX_REPETITIONS_WIDTH },
 });

@@ -58,7 +58,7 @@ function WorkoutVersion({ workout, scale, isReplaced, isNameKept }) {
             {preventUnitBreaks(workout.name)}
           </Text>
           <Text variant="caption" tone="muted" style={isNameKept && styles.replaced}>
-            {formatTimeAndLoad(workout)}
+            {preventUnitBreaks(formatTimeAndLoad(workout))}
           </Text>
         </View>
       ) : (

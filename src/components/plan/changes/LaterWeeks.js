@@ -22,7 +22,7 @@ function WeekTotal({ week, totalKey }) {
       align="right"
       isTabular
       accessibilityLabel={t('diff.valueChange', { label, before, after })}
-      style={styles.cell}
+      style={[styles.cell, styles[totalKey]]}
     >
       {before === after ? after : t('diff.totalChange', { before, after })}
     </RichText>
@@ -42,7 +42,13 @@ export function LaterWeeks({ weeks }) {
           {t('diff.weekOf')}
         </Text>
         {TOTAL_KEYS.map(key => (
-          <Text key={key} variant="overline" tone="muted" align="right" style={styles.cell}>
+          <Text
+            key={key}
+            variant="overline"
+            tone="muted"
+            align="right"
+            style={[styles.cell, styles[key]]}
+          >
             {t(`diff.weekTotals.${key}`)}
           </Text>
         ))}
@@ -65,4 +71,6 @@ const createStyles = ({ colors, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing[8] },
   weekRow: { borderTopWidth: 1, borderTopColor: colors.borderDefault },
   cell: { flex: 1 },
+  workoutCount: { flex: 1.2 },
+  load: { flex: 1.4 },
 });
