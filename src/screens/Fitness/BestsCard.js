@@ -90,7 +90,7 @@ export function BestsCard({ bests }) {
 
 const createStyles = ({ spacing }) => ({
   card: { gap: spacing[6] },
-  columns: { flexDirection: 'row', gap: spacing[8] },
+  columns: { flexDirection: 'row', gap: spacing[6] },
   column: { flex: 1, justifyContent: 'flex-end', gap: spacing[6] },
   value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing[2] },
   bar: { borderRadius: spacing[8], overflow: 'hidden' },

@@ -7,6 +7,9 @@ import { formatNumber, formatSigned } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 import { getFormBand } from './formBands';
 
+// A caption that wrapped would move the chart during a drag.
+const MAX_CAPTION_FONT_SCALE = 1.2;
+
 const CHANGE_DAYS = { fitness: 28, fatigue: 7 };
 
 function Metric({ name, color, value, caption }) {
@@ -26,7 +29,12 @@ function Metric({ name, color, value, caption }) {
       <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant={isNarrowScreen ? 'captionSmall' : 'caption'} tone="muted" numberOfLines={1}>
+      <Text
+        variant={isNarrowScreen ? 'captionSmall' : 'caption'}
+        tone="muted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+      >
         {caption}
       </Text>
     </View>

@@ -8,6 +8,7 @@ import { IsCompactContext } from './IsCompactContext';
 import { LiveMetrics } from './LiveMetrics';
 import { RideControls } from './RideControls';
 import { RideHeader } from './RideHeader';
+import { MAX_FONT_SCALE } from './RideText';
 import { StepTimer } from './StepTimer';
 import { TargetCard } from './TargetCard';
 import { useRideAlert } from './useRideAlert';
@@ -20,7 +21,7 @@ export function RideLayout({ session, sensors, onSensorsPress, onEndPress }) {
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { fontScale, width, height } = useWindowDimensions();
   const alert = useRideAlert(session, sensors);
   const isTimerOnly = useObservedState(session, state => state.measuredMetrics.length === 0);
 
@@ -46,7 +47,7 @@ export function RideLayout({ session, sensors, onSensorsPress, onEndPress }) {
   );
   const banner =
     alert &&
-    (isCompact ? (
+    (isCompact || fontScale > MAX_FONT_SCALE ? (
       <StatusBanner {...alert} icon={null} message={null} />
     ) : (
       <StatusBanner {...alert} />

@@ -11,7 +11,7 @@ const COMPACT_VARIANTS = {
   headline: 'caption',
 };
 // The ride does not scroll, and its text is already larger than the rest of the app's.
-const MAX_FONT_SCALE = 1.2;
+export const MAX_FONT_SCALE = 1.2;
 
 /** One line of Text, a size smaller on a short screen. */
 export function RideText({ variant = 'title2', style, ...textProps }) {
