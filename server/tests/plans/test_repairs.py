@@ -241,3 +241,11 @@ def test_job_continues_past_one_batch(
     run_periodic_jobs()
 
     assert count_missed_workouts(services) == 5
+
+
+def test_cause_of_a_missed_threshold_test_names_it_as_a_test(create_rider, miss_tuesday):
+    rider = create_rider(ftpW=None, thrHr=None)
+
+    miss_tuesday(rider)
+
+    assert get_overview(rider)["pendingChange"]["cause"] == "Missed Tuesday’s test"

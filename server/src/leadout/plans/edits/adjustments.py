@@ -26,7 +26,9 @@ class RepairWeek(BaseEdit):
     def format_cause(self, state: PlannerState) -> str:
         missed = self._list_missed(state)
         if len(missed) == 1:
-            return f"Missed {missed[0].date:%A}’s {TYPE_NAMES[missed[0].type]}"
+            [workout] = missed
+            name = "test" if workout.is_test else TYPE_NAMES[workout.type]
+            return f"Missed {workout.date:%A}’s {name}"
         return f"Missed {len(missed)} workouts"
 
     def _list_missed(self, state: PlannerState) -> list[planner.ScheduledWorkout]:
