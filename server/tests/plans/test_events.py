@@ -156,3 +156,13 @@ def test_event_replaces_a_conflicting_weekly_club_ride(rider, day_index, priorit
 
     events = get_overview(rider)["days"][SATURDAY + 7]["events"]
     assert [event["kind"] for event in events] == expected_kinds
+
+
+def test_day_of_illness_does_not_list_its_club_ride(rider):
+    create_plan(rider)
+    apply_change(rider, propose_event(rider, SATURDAY, **CLUB_RIDE))
+    period = {"startDate": format_day(MONDAY), "endDate": format_day(SUNDAY), "reason": "ill"}
+
+    apply_change(rider, read_json(rider.post("/unavailable-periods", json=period)))
+
+    assert get_overview(rider)["days"][SATURDAY]["events"] == []

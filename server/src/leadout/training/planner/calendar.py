@@ -64,8 +64,11 @@ class Calendar:
         )
 
     def list_events(self, day: date) -> tuple[Event, ...]:
-        """Return the events on day, without a weekly club ride that a race replaces."""
+        """Return the events on day, without the club rides that time off or a race cancels."""
         events = tuple(event for event in self.events if event.occurs_on(day))
+        # A rider who is away can still race, but does not join the club ride at home.
+        if events and self.find_unavailable_period(day):
+            events = tuple(event for event in events if not event.is_club_ride)
         if events and any(_replaces_weekly_rides(event, day) for event in self.events):
             return tuple(event for event in events if not event.repeats_weekly)
         return events

@@ -90,10 +90,7 @@ class Day:
 def resolve_day(rider: Rider, calendar: Calendar, day: date) -> Day:
     plan = calendar.find_plan(day)
     period = calendar.find_unavailable_period(day)
-    # A rider who is away can still race, but does not join the club ride at home.
-    events = tuple(
-        event for event in calendar.list_events(day) if not (period and event.is_club_ride)
-    )
+    events = calendar.list_events(day)
     usual_minutes = rider.weekly_minutes[day.weekday()]
     minutes = 0 if period or events else calendar.overrides.get(day, usual_minutes)
     available_s = minutes * SECONDS_PER_MINUTE
