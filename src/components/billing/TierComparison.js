@@ -10,6 +10,7 @@ import { buildComparisonRows } from './comparisonRows';
 
 const FREE_COLUMN_WIDTH = 80;
 const PREMIUM_COLUMN_WIDTH = 96;
+const MAX_CELL_FONT_SCALE = 1.25;
 const ROW_HEIGHT = 36;
 const SKELETON_HEIGHT = 9 * ROW_HEIGHT;
 
@@ -21,7 +22,13 @@ function Cell({ value, isPremium }) {
   return (
     <View style={isPremium ? styles.premiumCell : styles.freeCell}>
       {typeof value === 'string' ? (
-        <Text variant="caption" tone={tone} weight={isPremium ? 'bold' : 'medium'} align="center">
+        <Text
+          variant="caption"
+          tone={tone}
+          weight={isPremium ? 'bold' : 'medium'}
+          align="center"
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        >
           {value}
         </Text>
       ) : (

@@ -30,7 +30,9 @@ export function Wordmark({ style }) {
   return (
     <View style={[styles.row, style]}>
       <Logo />
-      <Text variant="numericMedium">{t('appName')}</Text>
+      <Text variant="numericMedium" allowFontScaling={false}>
+        {t('appName')}
+      </Text>
     </View>
   );
 }
