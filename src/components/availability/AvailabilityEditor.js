@@ -1,4 +1,5 @@
 import { daysInWeek, minutesInHour } from 'date-fns/constants';
+import { clamp } from 'lodash-es';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -14,7 +15,10 @@ import { computeScaleMinutes, MAX_DAY_MINUTES, STEP_MINUTES } from './availabili
 import { AvailabilitySlider } from './AvailabilitySlider';
 import { formatAvailableMinutes } from './formatAvailableMinutes';
 
-const SLIDER_TO_WINDOW_RATIO = 0.355;
+const MAX_SLIDER_HEIGHT = 300;
+const MIN_SLIDER_HEIGHT = 160;
+// The headings, weekday labels and footer that share the window with the sliders.
+const RESERVED_HEIGHT = 400;
 
 function toMinutesByWeekday(availability) {
   return Array.from(
@@ -96,7 +100,7 @@ export function AvailabilityEditor({ value, onChange, error, style }) {
             weekday={weekday}
             minutes={minutes}
             scaleMinutes={scaleMinutes}
-            height={Math.round(windowHeight * SLIDER_TO_WINDOW_RATIO)}
+            height={clamp(windowHeight - RESERVED_HEIGHT, MIN_SLIDER_HEIGHT, MAX_SLIDER_HEIGHT)}
             isSelected={weekday === selectedWeekday}
             onSelect={() => setSelectedWeekday(weekday)}
             onChange={nextMinutes => handleChange(weekday, nextMinutes)}
