@@ -37,3 +37,9 @@ def test_interval_after_an_early_finish_starts_past_the_end():
     power = build_power((600, 140), (300, 300), (60, 140))
 
     assert align_intervals(power, INTERVALS)[1] >= len(power)
+
+
+def test_interval_ridden_far_over_target_is_not_confused_with_the_warm_up():
+    power = build_power((600, 200), (600, 290), (600, 125))
+
+    assert align_intervals(power, [PlannedInterval(600, 600, target=225)]) == [600]

@@ -18,6 +18,8 @@ from leadout.training.ride_streams import Series
 SHIFT_COST = 5.0
 # Less than a recovery's deviation, so that intervals after an early finish stay unridden.
 MISSING_SECOND_COST = 0.25
+# Riding above the target is more likely to be the interval than riding as far below it.
+OVERSHOOT_WEIGHT = 0.2
 
 
 @dataclass(frozen=True)
@@ -53,7 +55,9 @@ def align_intervals(values: Series, intervals: Sequence[PlannedInterval]) -> lis
 
 def _compute_window_costs(values: Series, interval: PlannedInterval) -> Series:
     """Return the cost of starting interval at each index; infinite where it does not fit."""
-    deviations = np.nan_to_num(np.abs(values / interval.target - 1), nan=MISSING_SECOND_COST)
+    errors = values / interval.target - 1
+    deviations = np.where(errors > 0, errors * OVERSHOOT_WEIGHT, -errors)
+    deviations = np.nan_to_num(deviations, nan=MISSING_SECOND_COST)
     costs = compute_rolling_means(deviations, interval.duration_s) * interval.duration_s
     return np.pad(costs, (0, len(values) - len(costs)), constant_values=np.inf)
 
