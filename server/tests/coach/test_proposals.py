@@ -144,6 +144,10 @@ def test_tiredness_gets_options_and_no_proposal(rider):
     assert "Make tomorrow easier" in reply["options"]
 
 
+def test_sick_and_tired_is_not_an_illness(rider):
+    assert ask_coach(rider, "sick and tired of punctures")["proposedChange"] is None
+
+
 def test_impossible_move_is_explained(rider):
     reply = ask_coach(rider, "Move Thursday to 20 May")
 

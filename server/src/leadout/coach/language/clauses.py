@@ -9,7 +9,8 @@ from leadout.coach.language.normalization import normalize_text
 MAX_CLAUSE_COUNT = 20
 BOUNDARY = re.compile(
     r"(?<=[.?!;,\n—])(?![\d.?!])|(?<= [-–] )"
-    r"|(?= (?:and(?! a half)|but|so(?! (?:much|many|hard|easy|long|short|tired|far)\b)"
+    r"|(?= (?:and(?! a half| tired of)|but"
+    r"|so(?! (?:much|many|hard|easy|long|short|tired|far)\b)"
     r"|also|then|plus|because|cos|&) )",
     re.IGNORECASE,
 )

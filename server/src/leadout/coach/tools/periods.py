@@ -28,7 +28,7 @@ def draft_lighter_week(rider: RiderData, request: Request) -> Reply:
     if 0 < len(request.dates) <= WEEKEND_DAY_COUNT:
         return draft_reduction(rider, request)
     return Reply(
-        "Let’s back off: shorter rides for the rest of that week, with the hard ones a level "
+        "Let’s back off: shorter rides for the rest of the week, with the hard ones a level "
         f"easier. Your Form is {format_signed(rider.fitness.form)} today, and how you feel counts "
         "for more than the number.",
         edits=[LightenWeek(workouts[0].date)],
