@@ -28,7 +28,7 @@ const SERVERS = [
   {
     command: [
       `npx vite build ${VITE_OPTIONS} --logLevel error`,
-      `npx vite preview ${VITE_OPTIONS} --logLevel error`,
+      `npx vite preview ${VITE_OPTIONS} --logLevel silent`,
     ].join(' && '),
     url: PREVIEW_URL,
   },
