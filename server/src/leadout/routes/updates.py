@@ -1,6 +1,7 @@
 """The live-update WebSocket. The client sends {"token": ...}, then receives Update messages."""
 
 from contextlib import aclosing
+from uuid import UUID
 
 import anyio
 from fastapi import WebSocket, WebSocketDisconnect, status
@@ -55,9 +56,15 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 
 
 async def forward_updates(websocket: WebSocket, services: Services, token: str) -> None:
-    user_id = await run_in_threadpool(fetch_token_user_id, services, token)
+    user_id = await authenticate_socket(websocket, services, token)
     async with aclosing(subscribe_to_updates(services.settings, user_id)) as updates:
         async for payload in updates:
             # Raises once the rider has signed out.
-            await run_in_threadpool(fetch_token_user_id, services, token)
+            await authenticate_socket(websocket, services, token)
             await websocket.send_text(payload)
+
+
+async def authenticate_socket(websocket: WebSocket, services: Services, token: str) -> UUID:
+    # Every app reconnects at once after a restart, which must not exceed the connection pool.
+    async with websocket.app.state.transaction_semaphore:
+        return await run_in_threadpool(fetch_token_user_id, services, token)
