@@ -23,6 +23,7 @@ export function buildCoachStatus({ quota, voice, ...overrides } = {}) {
 export function buildMessage(overrides) {
   return {
     id: randomUUID(),
+    userId: randomUUID(),
     role: 'coach',
     initiatedBy: 'user',
     kind: 'text',
@@ -44,6 +45,7 @@ export function buildMessage(overrides) {
 export function buildMemoryItem(overrides) {
   return {
     id: randomUUID(),
+    userId: randomUUID(),
     category: 'injury',
     text: 'Left knee aches on long climbs',
     updatedAt: '2027-04-12T18:00:00Z',
@@ -54,6 +56,7 @@ export function buildMemoryItem(overrides) {
 export function buildVoiceCall(overrides) {
   return {
     id: CALL_ID,
+    userId: randomUUID(),
     state: 'active',
     month: '2027-04',
     secondsUsed: 0,

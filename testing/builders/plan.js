@@ -23,6 +23,7 @@ export function buildWorkout(overrides) {
 export function buildEvent(overrides) {
   return {
     id: randomUUID(),
+    userId: randomUUID(),
     name: 'Three Passes Fondo',
     date: '2027-06-19',
     priority: 'A',

@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 export const RIDE_ID = '7d1c2f0e-5a4b-4c3d-8e2f-1a0b9c8d7e6f';
 const ARCHIVE_ID = '3b9a8c7d-6e5f-4a1b-9c2d-0e1f2a3b4c5d';
 
 export function buildRide(overrides) {
   return {
     id: RIDE_ID,
+    userId: randomUUID(),
     source: 'file',
     externalId: 'file-1',
     name: 'Threshold 2 × 20',

@@ -18,6 +18,7 @@ class MessageRequest(ApiModel):
 
 class MemoryItemResponse(ApiModel):
     id: UUID
+    user_id: UUID
     category: MemoryCategory
     text: str
     updated_at: dt.datetime
@@ -38,6 +39,7 @@ class FormEffect(ApiModel):
 
 class CoachMessageResponse(ApiModel):
     id: UUID
+    user_id: UUID
     role: Role
     initiated_by: Role
     kind: MessageKind
@@ -111,6 +113,7 @@ class VoiceMeter(ApiModel):
 
 
 class VoiceCallResponse(VoiceMeter):
+    user_id: UUID
     heartbeat_interval_s: int
     recap: str | None
     proposed_changes: list[PlanChangeResponse]

@@ -165,6 +165,7 @@ def build_call_response(context: Context, user: User, call: VoiceCall) -> VoiceC
     changes = list_call_changes(context, user, call)
     return VoiceCallResponse(
         **dict(build_meter(call)),
+        user_id=call.user_id,
         heartbeat_interval_s=HEARTBEAT_INTERVAL_S,
         recap=call.recap,
         proposed_changes=[build_change_response(context, user, change) for change in changes],

@@ -37,6 +37,7 @@ class EventRequest(ApiModel):
 
 class EventResponse(ApiModel):
     id: UUID
+    user_id: UUID
     name: str
     date: dt.date
     priority: Priority

@@ -78,6 +78,7 @@ class FtpPromptResponse(ApiModel):
 
 class RideResponse(ApiModel):
     id: UUID
+    user_id: UUID
     source: RideSource
     external_id: str
     name: str | None
