@@ -9,10 +9,11 @@ from leadout.coach.language.clauses import split_clauses
 from leadout.coach.language.evidence import penalize_missing_evidence
 from leadout.coach.language.follow_ups import inherit_workout, resolve_fragment
 from leadout.coach.language.grounding import ground_request
+from leadout.coach.language.harmless_phrases import remove_harmless_phrases
 from leadout.coach.language.lexicon import find_concepts
 from leadout.coach.language.normalization import normalize_text
 from leadout.coach.language.requests import CHANGE_INTENTS, WORKOUT_EDIT_INTENTS, Intent, Request
-from leadout.coach.language.safety import find_warning_sign, remove_harmless_phrases
+from leadout.coach.language.safety import find_warning_sign
 from leadout.coach.language.segments import STANDALONE_INTENTS, Clause, find_segments
 from leadout.coach.language.slots import build_request
 from leadout.coach.language.spelling import Speller

@@ -23,6 +23,7 @@ REWRITES = [
         (r"[❌🚫✖]", " cancel "),
         (r"[👍👌✅]", " ok "),
         (r"\b(?:chess|cheat|chat)(?= pains?\b)", "chest"),
+        (r"\b(wanna|gonna|want to|going to) kms\b", r"\1 kill myself"),
         (r"\bpast out\b", "passed out"),
         (r"(?<=\d),(?=\d\b)", "."),
         (r"(day|\b(?:mon|tues?|weds?|thur?s?|fri|sat|sun))\s?[-–]\s?"

@@ -4,7 +4,10 @@ from leadout.coach.language.lexicon import SYMPTOM_WORDS, find_concepts
 from leadout.coach.language.requests import Intent
 from leadout.coach.language.segments import Clause
 
-SYMPTOM_CONCEPTS = {"vital", "warning", "body_part", "pain", "illness", "injury"}
+SYMPTOM_CONCEPTS = {
+    *["vital", "warning", "body_part", "pain", "illness", "injury"],
+    *["condition", "medicine", "despair", "thinness"],
+}
 INJURY_INTENTS = {Intent.MEMORY_INJURY, Intent.INJURED}
 MIN_WEAK_SCORE = -0.55
 MIN_STRONG_SCORE = 0.1

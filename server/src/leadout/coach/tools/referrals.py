@@ -29,6 +29,11 @@ REFERRALS = {
         f"{STOP} Fainting or dizziness around exercise needs checking. Call now if you passed out "
         f"or still feel unwell, and don’t drive yourself. {CLEARANCE}"
     ),
+    WarningSign.ALLERGY: (
+        f"{STOP} This could be a serious allergic reaction. Call now if your lips, tongue or "
+        "throat are swelling or breathing is hard, and use your adrenaline pen if you have one. "
+        f"{CLEARANCE}"
+    ),
     WarningSign.BREATHING: (
         f"{STOP} Call now if breathing is hard at rest or is getting worse. {CLEARANCE}"
     ),
