@@ -46,6 +46,7 @@ def build_event_response(user: User, row: Event) -> EventResponse:
 
 def describe_event(user: User, event: planner.Event) -> EventResponse:
     derived_values = {
+        "user_id": user.id,
         "duration_s": event.expected_duration_s,
         "planned_load": round(event.get_load(user.target_mode), 1),
         "start_time": event.start_time and event.start_time.isoformat("minutes"),
