@@ -11,8 +11,9 @@ from dev.stores.settings import build_store_settings
 from dev.threaded_server import serve_in_thread
 from leadout.billing.models import Store
 from tests.support.coach import ask_coach
-from tests.support.plans import apply_change, create_plan, format_day, read_json
+from tests.support.plans import apply_change, create_plan, format_day
 from tests.support.platforms import Platform
+from tests.support.responses import read_json
 from tests.support.ride_files import build_fit, build_zip
 from tests.support.rides import post_ride, upload_file
 from tests.support.stores import StoreDriver

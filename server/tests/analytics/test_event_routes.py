@@ -4,7 +4,8 @@ import pytest
 from pytest import approx
 
 from tests.support.analytics import TWO_CLIMB_ROUTE, build_route_gpx
-from tests.support.plans import apply_change, create_plan, read_error, read_json
+from tests.support.plans import apply_change, create_plan
+from tests.support.responses import read_error, read_json
 from tests.support.ride_files import build_fit
 
 LONG_ROUTE = TWO_CLIMB_ROUTE | {150: 200}

@@ -1,6 +1,7 @@
 from pytest import approx
 
-from tests.support.plans import format_day, read_error, read_json
+from tests.support.plans import format_day
+from tests.support.responses import read_error, read_json
 from tests.support.rides import post_ride, update_ride
 
 EASY_15_MINUTES = [100] * 900

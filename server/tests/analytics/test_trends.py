@@ -1,6 +1,7 @@
 from pytest import approx
 
-from tests.support.plans import create_plan, list_items
+from tests.support.plans import create_plan
+from tests.support.responses import list_items
 from tests.support.rides import post_ride
 
 

@@ -12,12 +12,11 @@ from tests.support.plans import (
     get_workout_on,
     list_changes,
     list_workouts,
-    read_error,
-    read_json,
     reload_workout,
     ride_workout,
     upload_power,
 )
+from tests.support.responses import read_error, read_json
 from tests.support.rides import list_rides, post_ride
 
 ALLOWED = (200, None)

@@ -4,15 +4,8 @@ from leadout.coach.knowledge.articles import load_articles
 from leadout.coach.language.classifier import EXAMPLES_DIRECTORY
 from leadout.coach.tools.rider_facts import RIDER_FACTS, ZONE_INDEXES
 from tests.support.coach import ask_coach, list_messages
-from tests.support.plans import (
-    SUNDAY,
-    THURSDAY,
-    apply_change,
-    get_workout_on,
-    list_items,
-    propose_event,
-    read_json,
-)
+from tests.support.plans import SUNDAY, THURSDAY, apply_change, get_workout_on, propose_event
+from tests.support.responses import list_items, read_json
 from tests.support.rides import post_ride
 
 

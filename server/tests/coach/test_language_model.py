@@ -11,7 +11,8 @@ from dev.threaded_server import serve_in_thread
 from leadout.core.context import open_context
 from leadout.rides.models import Ride, RideSource
 from tests.support.coach import REFERRAL, ask_coach, list_memory_texts, post_message
-from tests.support.plans import THURSDAY, format_day, list_changes, read_json
+from tests.support.plans import THURSDAY, format_day, list_changes
+from tests.support.responses import read_json
 from tests.support.rides import post_ride
 
 WAIT_TIMEOUT_S = 30

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.coach import ask_coach, list_diff_items, list_memory_texts, list_messages
-from tests.support.plans import FRIDAY, WEDNESDAY, format_day, list_items
+from tests.support.plans import FRIDAY, WEDNESDAY, format_day
+from tests.support.responses import list_items
 
 KNEE = "My left knee aches on long climbs"
 

@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime
 
 from tests.support.coach import REFERRAL, ask_coach, get_status, list_messages, post_message
-from tests.support.plans import read_error, read_json
+from tests.support.responses import read_error, read_json
 
 
 def spend_quota(rider):

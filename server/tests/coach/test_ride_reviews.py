@@ -6,10 +6,9 @@ from tests.support.plans import (
     format_day,
     get_workout_on,
     propose_workout_edit,
-    read_error,
-    read_json,
     ride_workout,
 )
+from tests.support.responses import read_error, read_json
 from tests.support.rides import post_ride, update_ride
 
 

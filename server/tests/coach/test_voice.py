@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from tests.support.coach import REFERRAL, get_status, list_messages
-from tests.support.plans import read_error, read_json
+from tests.support.responses import read_error, read_json
 
 
 def start_call(rider):

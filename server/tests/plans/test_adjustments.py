@@ -13,11 +13,11 @@ from tests.support.plans import (
     get_overview,
     get_workout_on,
     list_changes,
-    list_items,
     list_workouts,
     ride_workout,
     upload_power,
 )
+from tests.support.responses import list_items
 
 EXHAUSTING_POWER_W = [240] * 4 * 3600
 

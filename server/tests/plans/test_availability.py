@@ -13,11 +13,10 @@ from tests.support.plans import (
     get_overview,
     get_workout_on,
     list_changes,
-    list_items,
     list_workouts,
-    read_json,
     undo_change,
 )
+from tests.support.responses import list_items, read_json
 
 ILLNESS = {"startDate": format_day(MONDAY), "endDate": format_day(SUNDAY), "reason": "ill"}
 

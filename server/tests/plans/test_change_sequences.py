@@ -10,13 +10,12 @@ from tests.support.plans import (
     create_plan,
     format_day,
     get_overview,
-    list_items,
     list_workouts,
     post_decision,
     post_workout_edit,
-    read_json,
     ride_workout,
 )
+from tests.support.responses import list_items, read_json
 
 STEP_COUNT = 50
 

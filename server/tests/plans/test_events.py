@@ -9,10 +9,9 @@ from tests.support.plans import (
     create_plan,
     format_day,
     get_overview,
-    list_items,
     propose_event,
-    read_json,
 )
+from tests.support.responses import list_items, read_json
 
 CLUB_RIDE = {
     "name": "Valley CC",

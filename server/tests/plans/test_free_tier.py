@@ -10,9 +10,9 @@ from tests.support.plans import (
     list_workouts,
     post_workout_edit,
     propose_workout_edit,
-    read_error,
     reload_workout,
 )
+from tests.support.responses import read_error
 
 LAST_VISIBLE_DAY = format_day(13)
 

@@ -12,12 +12,11 @@ from tests.support.plans import (
     format_day,
     get_overview,
     get_workout_on,
-    list_items,
     list_workouts,
-    read_json,
     reload_workout,
     upload_power,
 )
+from tests.support.responses import list_items, read_json
 from tests.support.rides import get_ride, post_ride
 
 

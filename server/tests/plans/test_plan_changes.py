@@ -24,16 +24,14 @@ from tests.support.plans import (
     format_day,
     get_workout_on,
     list_changes,
-    list_items,
     post_decision,
     post_workout_edit,
     propose_event,
     propose_workout_edit,
-    read_error,
-    read_json,
     reload_workout,
     undo_change,
 )
+from tests.support.responses import list_items, read_error, read_json
 
 
 @pytest.fixture

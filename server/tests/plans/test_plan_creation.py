@@ -10,12 +10,10 @@ from tests.support.plans import (
     create_plan,
     format_day,
     get_overview,
-    list_items,
     list_workouts,
     post_decision,
-    read_error,
-    read_json,
 )
+from tests.support.responses import list_items, read_error, read_json
 
 
 def test_free_rider_with_three_hours_a_week_sees_14_days_of_workouts(create_rider):

@@ -19,11 +19,11 @@ from tests.support.plans import (
     list_changes,
     list_workouts,
     post_decision,
-    read_json,
     reload_workout,
     ride_workout,
     undo_change,
 )
+from tests.support.responses import read_json
 
 
 @pytest.fixture

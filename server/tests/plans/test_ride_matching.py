@@ -11,15 +11,13 @@ from tests.support.plans import (
     create_plan,
     format_day,
     get_workout_on,
-    list_items,
     list_workouts,
     post_workout_edit,
-    read_error,
-    read_json,
     reload_workout,
     ride_workout,
     upload_power,
 )
+from tests.support.responses import list_items, read_error, read_json
 
 COMMUTE_POWER_W = [120] * 900
 

@@ -1,6 +1,6 @@
 """Talks to the Coach through the API."""
 
-from tests.support.plans import list_items, read_json
+from tests.support.responses import list_items, read_json
 
 REFERRAL = "see a doctor or call emergency services"
 

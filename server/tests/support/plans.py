@@ -2,6 +2,7 @@
 
 from datetime import date, timedelta
 
+from tests.support.responses import list_items, read_json
 from tests.support.riders import DEFAULT_PROFILE
 from tests.support.rides import post_ride
 
@@ -11,15 +12,6 @@ MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY, SUNDAY = range(7)
 
 def format_day(day_index):
     return (FIRST_MONDAY + timedelta(days=day_index)).isoformat()
-
-
-def read_json(response):
-    assert response.is_success, response.text
-    return response.json()
-
-
-def read_error(response):
-    return response.status_code, response.json().get("code")
 
 
 def build_availability(minutes, *weekdays):
@@ -38,10 +30,6 @@ def create_plan(rider, goal_day_index=None):
 
 def get_overview(rider):
     return read_json(rider.get("/plan-overview"))
-
-
-def list_items(rider, path, **params):
-    return read_json(rider.get(path, params=params))["items"]
 
 
 def list_workouts(rider, first_day_index=0, last_day_index=500):

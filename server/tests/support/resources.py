@@ -2,14 +2,8 @@
 
 from dev.platforms.settings import WEBHOOK_SECRET
 from tests.support.analytics import build_route_gpx
-from tests.support.plans import (
-    apply_change,
-    format_day,
-    list_items,
-    list_workouts,
-    propose_workout_edit,
-    read_json,
-)
+from tests.support.plans import apply_change, format_day, list_workouts, propose_workout_edit
+from tests.support.responses import list_items, read_json
 from tests.support.ride_files import build_gpx, build_zip
 from tests.support.rides import THIS_MORNING, upload_file
 

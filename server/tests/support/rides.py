@@ -2,6 +2,8 @@
 
 from uuid import uuid4
 
+from tests.support.responses import list_items, read_json
+
 THIS_MORNING = "2027-04-12T06:00:00Z"
 
 
@@ -17,7 +19,7 @@ def build_ride_body(start_at=THIS_MORNING, duration_s=3600, power=None, heart_ra
 
 
 def post_ride(rider, *args, **kwargs):
-    return rider.post("/rides", json=build_ride_body(*args, **kwargs)).raise_for_status().json()
+    return read_json(rider.post("/rides", json=build_ride_body(*args, **kwargs)))
 
 
 def upload_file(rider, content, name="ride.fit", url="/rides/import"):
@@ -25,12 +27,12 @@ def upload_file(rider, content, name="ride.fit", url="/rides/import"):
 
 
 def get_ride(rider, ride):
-    return rider.get(f"/rides/{ride['id']}").raise_for_status().json()
+    return read_json(rider.get(f"/rides/{ride['id']}"))
 
 
 def update_ride(rider, ride, **fields):
-    return rider.patch(f"/rides/{ride['id']}", json=fields).raise_for_status().json()
+    return read_json(rider.patch(f"/rides/{ride['id']}", json=fields))
 
 
-def list_rides(rider):
-    return rider.get("/rides").json()["items"]
+def list_rides(rider, **params):
+    return list_items(rider, "/rides", **params)
