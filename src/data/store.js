@@ -5,7 +5,7 @@ import { persistStore } from 'redux-persist';
 import { api } from './api';
 import { appForegrounded, connectivitySlice, reportNetworkStatus } from './connectivity';
 import { liveUpdatesListener, reconnectListener } from './network/liveUpdates';
-import { outboxDeliveryListener } from './outbox/delivery';
+import { outboxDeliveryListeners } from './outbox/delivery';
 import { outboxSlice } from './outbox/outboxState';
 import { persistedValuesSlice } from './persistedState';
 import { purchaseRecoveryListener, purchaseUpdated } from './purchases';
@@ -23,7 +23,7 @@ const SLICES = [accountSlice, connectivitySlice, outboxSlice, persistedValuesSli
 const LISTENERS = [
   crashReportUserListener,
   liveUpdatesListener,
-  outboxDeliveryListener,
+  ...outboxDeliveryListeners,
   purchaseRecoveryListener,
   reconnectListener,
   rehydrationErrorListener,

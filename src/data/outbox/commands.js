@@ -3,6 +3,7 @@ import { addListener, nanoid } from '@reduxjs/toolkit';
 import { selectIsOnline } from '../connectivity';
 import { selectIsSignedIn } from '../session/sessionState';
 import {
+  getQueueName,
   itemDiscarded,
   itemEnqueued,
   selectNextItem,
@@ -52,9 +53,12 @@ export const discardItem = id => async (dispatch, getState, services) => {
 };
 
 function isAttemptPending(state, id) {
-  const isDelivering =
-    selectIsSignedIn(state) && selectIsOnline(state) && !selectNextItem(state)?.error;
-  return isDelivering && selectOutboxItem(state, id)?.status === 'queued';
+  const item = selectOutboxItem(state, id);
+  if (item?.status !== 'queued') {
+    return false;
+  }
+  const isQueueBlocked = Boolean(selectNextItem(state, getQueueName(item)).error);
+  return selectIsSignedIn(state) && selectIsOnline(state) && !isQueueBlocked;
 }
 
 /** Resolves to the item once it is sent or rejected, or has to wait for the connection. */

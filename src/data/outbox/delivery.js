@@ -19,6 +19,7 @@ import {
   itemRejected,
   itemRetried,
   itemSent,
+  QUEUE_NAMES,
   selectNextItem,
   selectOutboxItem,
 } from './outboxState';
@@ -35,9 +36,10 @@ const TRANSIENT_STATUSES = [
   HttpStatusCode.TooManyRequests,
 ];
 
+const isSessionChange = isAnyOf(sessionStarted, sessionEnded);
+
 const endsBackoff = isAnyOf(
   appForegrounded,
-  itemDiscarded,
   itemRetried,
   networkRestored,
   retryRequested,
@@ -52,10 +54,6 @@ function shouldRetry(item, { code, status }) {
     return item.serverErrorCount < MAX_SERVER_ERROR_RETRIES;
   }
   return status > HttpStatusCode.InternalServerError || TRANSIENT_STATUSES.includes(status);
-}
-
-function selectSendableItem(state) {
-  return selectIsOnline(state) ? selectNextItem(state) : undefined;
 }
 
 async function sendItem({ id, parentId, request }, { dispatch, extra, getState, signal }) {
@@ -96,19 +94,30 @@ async function deliverItem(item, listenerApi) {
   }
 }
 
-/** Sends the queued items one at a time, in order, for as long as the session lasts. */
-export const outboxDeliveryListener = {
-  matcher: isAnyOf(sessionStarted, sessionEnded),
-  async effect(action, listenerApi) {
-    const { cancelActiveListeners, condition, getState } = listenerApi;
-    cancelActiveListeners();
-    while (selectIsSignedIn(getState())) {
-      const item = selectSendableItem(getState());
-      if (item) {
-        await deliverItem(item, listenerApi);
-      } else {
-        await condition((nextAction, state) => selectSendableItem(state) !== undefined);
+/** Sends the items of one queue one at a time, in order, for as long as the session lasts. */
+function createDeliveryListener(queueName) {
+  const selectSendableItem = state =>
+    selectIsOnline(state) ? selectNextItem(state, queueName) : undefined;
+  const isNextItemDiscarded = (action, previousState) =>
+    itemDiscarded.match(action) && action.payload === selectNextItem(previousState, queueName)?.id;
+
+  return {
+    predicate: (action, state, previousState) =>
+      isSessionChange(action) || isNextItemDiscarded(action, previousState),
+    async effect(action, listenerApi) {
+      const { cancelActiveListeners, condition, getState } = listenerApi;
+      // This also aborts the request in flight.
+      cancelActiveListeners();
+      while (selectIsSignedIn(getState())) {
+        const item = selectSendableItem(getState());
+        if (item) {
+          await deliverItem(item, listenerApi);
+        } else {
+          await condition((nextAction, state) => selectSendableItem(state) !== undefined);
+        }
       }
-    }
-  },
-};
+    },
+  };
+}
+
+export const outboxDeliveryListeners = QUEUE_NAMES.map(createDeliveryListener);

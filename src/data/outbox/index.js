@@ -4,7 +4,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useServices } from '../../ServicesContext';
 import { discardItem, enqueueWrite, submitWrite, waitForAttempt } from './commands';
-import { itemRetried, selectOutboxItem, selectUnsentItems } from './outboxState';
+import {
+  getQueueName,
+  itemRetried,
+  selectNextItem,
+  selectOutboxItem,
+  selectUnsentItems,
+} from './outboxState';
 import { readBody } from './payloadStorage';
 
 const COMMANDS = { discardItem, enqueueWrite, retryItem: itemRetried, submitWrite, waitForAttempt };
@@ -23,6 +29,11 @@ export function useOutboxItems(kind) {
 /** Returns an unsent or recently sent item. A sent item has the server's `response`. */
 export function useOutboxItem(id) {
   return useSelector(state => selectOutboxItem(state, id));
+}
+
+/** Returns whether `item` is the first that its queue has yet to send. */
+export function useIsNextItem(item) {
+  return useSelector(state => selectNextItem(state, getQueueName(item))?.id === item.id);
 }
 
 /** Returns the request body of an unsent item, or undefined until it is read. */

@@ -19,9 +19,9 @@ const storeRide = ({ body }) => ({ id: `id-of-${body.name}` });
 const rejectFirstRide = request =>
   request.body.name === 'first' ? buildErrorResponse(422, 'empty_ride') : storeRide(request);
 
-async function startOutbox({ rideRoute = storeRide, ...options } = {}) {
+async function startOutbox({ rideRoute = storeRide, fileRoute = {}, ...options } = {}) {
   const context = await startStore({
-    routes: { 'POST /rides': rideRoute, 'POST /rides/import': {} },
+    routes: { 'POST /rides': rideRoute, 'POST /rides/import': fileRoute },
     ...options,
   });
   const { server, store } = context;
@@ -94,6 +94,50 @@ describe('delivery', () => {
     await advanceTime();
 
     expect(server.getRequests('PATCH /rides/id-of-first')).toMatchObject([{ body: { rpe: 7 } }]);
+  });
+});
+
+describe('an upload in progress', () => {
+  async function startUpload() {
+    const context = await startOutbox({ fileRoute: new Promise(() => {}) });
+    const uploadId = await context.enqueueFile();
+    await advanceTime();
+    return { ...context, uploadId };
+  }
+
+  test('does not delay a later ride', async () => {
+    const { enqueueRide, listPostedNames } = await startUpload();
+
+    await enqueueRide('first');
+    await advanceTime();
+
+    expect(listPostedNames()).toEqual(['first']);
+  });
+
+  test('is aborted when it is discarded', async () => {
+    const { server, store, uploadId } = await startUpload();
+
+    await store.dispatch(discardItem(uploadId));
+
+    expect(server.getRequests('POST /rides/import')[0].signal.aborted).toBe(true);
+  });
+
+  test('is followed by the next file when it is discarded', async () => {
+    const { enqueueFile, server, store, uploadId } = await startUpload();
+    await enqueueFile();
+
+    await store.dispatch(discardItem(uploadId));
+    await advanceTime();
+
+    expect(server.getRequests('POST /rides/import')).toHaveLength(2);
+  });
+
+  test('continues when a later file is discarded', async () => {
+    const { enqueueFile, server, store } = await startUpload();
+
+    await store.dispatch(discardItem(await enqueueFile()));
+
+    expect(server.getRequests('POST /rides/import')[0].signal.aborted).toBe(false);
   });
 });
 

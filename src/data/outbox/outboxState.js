@@ -14,6 +14,11 @@ const QUEUED_FIELDS = {
   response: null,
 };
 
+/** Files have a queue of their own, so that a long upload delays no ride or Coach message. */
+export const QUEUE_NAMES = ['writes', 'files'];
+
+export const getQueueName = item => (item.request.file ? 'files' : 'writes');
+
 const isSent = item => item.status === 'sent';
 const findItem = (items, id) => items.find(item => item.id === id);
 
@@ -60,7 +65,8 @@ export const outboxSlice = createSlice({
   selectors: {
     selectOutboxItems: items => items,
     selectOutboxItem: findItem,
-    selectNextItem: items => items.find(item => item.status === 'queued'),
+    selectNextItem: (items, queueName) =>
+      items.find(item => item.status === 'queued' && getQueueName(item) === queueName),
     selectUnsentItems: createSelector([items => items, (items, kind) => kind], (items, kind) =>
       items.filter(item => !isSent(item) && (kind === undefined || item.kind === kind)),
     ),

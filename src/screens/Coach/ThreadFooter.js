@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip, SkeletonGroup, Text } from '../../components';
 import { useListSuggestionsQuery } from '../../data/coach';
 import { useIsOnline } from '../../data/connectivity';
-import { useOutboxItems } from '../../data/outbox';
+import { useIsNextItem } from '../../data/outbox';
 import { useToday } from '../../data/useToday';
 import { toIsoDate } from '../../format';
 import { useStyles } from '../../theme';
@@ -31,9 +31,7 @@ function ReplyIndicator() {
 function PendingReply({ item }) {
   const { t } = useTranslation('coach');
   const isOnline = useIsOnline();
-  const outboxItems = useOutboxItems();
-
-  const isNext = outboxItems.find(({ status }) => status === 'queued')?.id === item.id;
+  const isNext = useIsNextItem(item);
 
   if (isOnline && isNext && !item.error) {
     return <ReplyIndicator />;
