@@ -122,13 +122,24 @@ def test_weekly_hours_corrected_on_the_sign_up_date_change_the_seed(rider):
     assert get_history(rider)[-1]["fitness"] == 100
 
 
-@pytest.mark.parametrize(("day_count", "expected_seed"), [(14, 60), (15, 90)])
-def test_first_threshold_rescales_the_seed_for_14_days(
-    create_rider, clock, day_count, expected_seed
+@pytest.mark.parametrize(
+    ("changes", "expected_seed"),
+    [
+        pytest.param([{"thrHr": 160}], 60, id="threshold HR"),
+        pytest.param([{"thrHr": 160}, {"ftpW": 250}], 50, id="threshold HR, then FTP"),
+        pytest.param([{"ftpW": 250}, {"thrHr": 160}], 50, id="FTP, then threshold HR"),
+        pytest.param([{"thrHr": 160}, {"thrHr": None}, {"ftpW": 250}], 50, id="cleared value"),
+        pytest.param([{"recentWeeklyHours": 14}, {"thrHr": 160}], 60, id="later weekly hours"),
+        pytest.param([{"preferredTargetMode": "rpe"}, {"thrHr": 160}], 90, id="still by feel"),
+    ],
+)
+def test_first_threshold_puts_the_seed_on_its_load_scale(
+    create_rider, clock, changes, expected_seed
 ):
     rider = create_rider(tier="premium", recentWeeklyHours=7, ftpW=None, thrHr=None)
-    clock.advance_time(days=day_count)
+    clock.advance_time(days=20)
 
-    rider.put("/me", json={"thrHr": 160}).raise_for_status()
+    for change in changes:
+        rider.put("/me", json=change).raise_for_status()
 
-    assert get_history(rider)[-1 - day_count]["fitness"] == expected_seed
+    assert get_history(rider)[-21]["fitness"] == expected_seed

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from leadout.core.database import Base, UserOwned, UuidPrimaryKey
 from leadout.training.dates import DAYS_PER_WEEK
-from leadout.training.thresholds import TargetMode, Thresholds, list_target_modes
+from leadout.training.thresholds import TargetMode, Thresholds, select_target_mode
 
 
 class Tier(StrEnum):
@@ -82,9 +82,7 @@ class User(UuidPrimaryKey, Base):
 
     @property
     def target_mode(self) -> TargetMode:
-        modes = list_target_modes(self.thresholds)
-        preferred = self.preferred_target_mode
-        return preferred if preferred is not None and preferred in modes else modes[0]
+        return select_target_mode(self.thresholds, self.preferred_target_mode)
 
     def get_tier(self, now: datetime) -> Tier:
         return Tier.PREMIUM if self.premium_until and self.premium_until > now else Tier.FREE

@@ -32,3 +32,9 @@ def list_target_modes(thresholds: Thresholds) -> list[TargetMode]:
     if thresholds.thr_hr is not None:
         modes.append(TargetMode.HR)
     return [*modes, TargetMode.RPE]
+
+
+def select_target_mode(thresholds: Thresholds, preferred: TargetMode | None) -> TargetMode:
+    """Return preferred if thresholds support it, else the most precise mode that they support."""
+    modes = list_target_modes(thresholds)
+    return preferred if preferred is not None and preferred in modes else modes[0]
