@@ -14,6 +14,7 @@ from tests.support.plans import (
     get_workout_on,
     list_changes,
     list_workouts,
+    propose_event,
     undo_change,
 )
 from tests.support.responses import list_items, read_json
@@ -83,6 +84,17 @@ def test_override_can_be_removed(rider):
 @pytest.mark.usefixtures("illness")
 def test_illness_clears_its_days(rider):
     assert list_workouts(rider, MONDAY, SUNDAY) == []
+
+
+def test_illness_proposal_names_the_club_ride_that_the_return_leaves_out(rider):
+    club_ride = {"name": "Chaingang", "kind": "club", "effort": "hard", "repeatsWeekly": True}
+    apply_change(rider, propose_event(rider, WEDNESDAY, **club_ride))
+
+    change = read_json(rider.post("/unavailable-periods", json=ILLNESS))
+
+    assert change["diff"]["conflicts"] == [
+        "Chaingang is left out on Wednesday 21 April, while you ease back in."
+    ]
 
 
 def test_early_recovery_brings_workouts_back(rider, illness):

@@ -229,3 +229,11 @@ def test_another_riders_change_is_not_found(rider, premium_rider, workout, decis
     change = propose_workout_edit(rider, workout, "skip")
 
     assert post_decision(premium_rider, change, decision).status_code == 404
+
+
+def test_patch_stored_without_event_conflicts_applies(rider, workout, services):
+    change = propose_workout_edit(rider, workout, "skip")
+    with services.engine.begin() as connection:
+        connection.exec_driver_sql("UPDATE plan_changes SET patch = patch - 'event_conflicts'")
+
+    assert apply_change(rider, change)["state"] == "applied"

@@ -67,7 +67,8 @@ def _build_diff(patch: Patch, last_date: date) -> DiffResponse:
             if week.start_date in hidden_weeks
         ],
         conflicts=[
-            violation.message for violation in patch.violations if violation.date <= last_date
+            *(violation.message for violation in patch.violations if violation.date <= last_date),
+            *patch.event_conflicts,
         ],
         race_day=_build_race_day(patch.race_day) if patch.race_day else None,
     )

@@ -1,7 +1,7 @@
 """The exact, reversible difference that a PlanChange stores."""
 
 from collections import defaultdict
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from datetime import date
 
 from pydantic import TypeAdapter
@@ -20,6 +20,7 @@ from leadout.training.planner import (
     WorkoutStatus,
     compute_diff,
     compute_race_day_effect,
+    list_event_conflicts,
     validate_schedule,
 )
 from leadout.training.planner.validation import Rule
@@ -50,6 +51,7 @@ class Patch:
     undo_violations: list[Violation]
     weeks: list[WeekChange]
     race_day: RaceDayEffect | None
+    event_conflicts: list[str] = field(default_factory=list)
 
     @property
     def is_empty(self) -> bool:
@@ -85,6 +87,7 @@ def create_patch(state: PlannerState, candidate: Candidate) -> Patch:
         undo_violations=_list_violations(candidate.state, state),
         weeks=[WeekChange(week, totals_before[week], totals_after[week]) for week in week_starts],
         race_day=compute_race_day_effect(state, candidate),
+        event_conflicts=list_event_conflicts(state, candidate),
     )
 
 

@@ -9,8 +9,6 @@ from leadout.training.planner import (
     EventKind,
     Plan,
     Priority,
-    UnavailablePeriod,
-    UnavailableReason,
     WorkoutStatus,
     compute_diff,
     compute_plan_end,
@@ -38,11 +36,6 @@ STATE = build_planned_state()
 
 def add_event(offset, priority, **fields):
     return edit_calendar(STATE, events=(build_event(get_date(offset), priority, **fields),))
-
-
-def add_illness(first_offset, last_offset):
-    period = UnavailablePeriod(get_date(first_offset), get_date(last_offset), UnavailableReason.ILL)
-    return edit_calendar(STATE, unavailable_periods=(period,))
 
 
 def list_changed_dates(candidate):
@@ -115,22 +108,6 @@ def test_less_time_on_one_weekday_changes_only_that_weekday():
     assert {day.weekday() for day in list_changed_dates(replan(STATE, rider=rider))} == {1}
 
 
-def test_illness_clears_its_days():
-    assert list_workouts(add_illness(1, 5).state, get_date(1), 5) == []
-
-
-def test_return_from_illness_has_no_hard_workout():
-    workouts = list_workouts(add_illness(0, 6).state, get_date(7), 7)
-
-    assert not any(workout.is_hard for workout in workouts)
-
-
-def test_return_from_illness_lengthens_its_rides():
-    workouts = list_workouts(add_illness(0, 6).state, get_date(7), 7)
-
-    assert workouts[0].duration_s < workouts[-1].duration_s
-
-
 def test_rolling_extension_only_adds_the_new_week():
     plan = STATE.calendar.plans[0]
     extended = replace(plan, end_date=plan.end_date + timedelta(weeks=1))
@@ -173,14 +150,6 @@ def test_first_threshold_replaces_the_first_week_test():
     assert not any(workout.is_test for workout in list_workouts(state, MONDAY, 7))
 
 
-def test_hard_workouts_resume_at_the_level_before_a_long_illness():
-    state = add_illness(0, 13).state
-
-    first = next(workout for workout in state.workouts if workout.type == "sweetspot")
-
-    assert first.prescription.level == STATE.rider.get_level(first.type)
-
-
 def test_losing_a_weekday_lays_weeks_out_again_instead_of_moving_workouts():
     rider = replace(STATE.rider, weekly_minutes=(0, 0, 60, 75, 0, 180, 120))
 
@@ -205,12 +174,6 @@ def test_day_freed_by_a_removed_event_has_its_own_reason():
     *_, item = compute_diff(state, edit_calendar(state, events=()))
 
     assert item.reason == "You have 3 h to train that day."
-
-
-def test_short_trip_needs_no_gradual_return():
-    trip = UnavailablePeriod(get_date(9), get_date(9), UnavailableReason.AWAY)
-
-    assert list_changed_dates(edit_calendar(STATE, unavailable_periods=(trip,))) == [get_date(9)]
 
 
 def test_recovery_week_with_a_hard_club_ride_adds_no_intensity():

@@ -44,7 +44,10 @@ class DiffResponse(ApiModel):
     later_weeks: list[WeekChangeResponse] = Field(
         description="The changed weeks whose workouts the rider's tier hides."
     )
-    conflicts: list[str] = Field(description="The rules that the rider's request overrides.")
+    conflicts: list[str] = Field(
+        description="The rules that the rider's request overrides, "
+        "and the events that fall in a return from illness or injury."
+    )
     race_day: RaceDayResponse | None
 
 

@@ -7,6 +7,7 @@ from leadout.training.planner.diff import (
     RaceDayEffect,
     compute_diff,
     compute_race_day_effect,
+    list_event_conflicts,
 )
 from leadout.training.planner.draft import Candidate
 from leadout.training.planner.easing import auto_ease_week, lighten_week
@@ -83,6 +84,7 @@ __all__ = [
     "is_overbooked",
     "lighten_week",
     "list_alternatives",
+    "list_event_conflicts",
     "match_ride",
     "move_workout",
     "needs_race_week_cut",

@@ -4,7 +4,6 @@ from dataclasses import replace
 from datetime import date
 
 from leadout.training.dates import ONE_DAY, list_week_dates
-from leadout.training.planner.calendar import UnavailableReason
 from leadout.training.planner.days import MIN_RIDE_S, Day
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.events import Event
@@ -86,7 +85,7 @@ def _save_key_workout(draft: Draft, day: Day, workout: ScheduledWorkout, reason:
 
     A hard event replaces the workout, and a rider who is ill or injured does not catch up.
     """
-    is_unwell = day.period is not None and day.period.reason != UnavailableReason.AWAY
+    is_unwell = day.period is not None and day.period.is_medical
     is_lost_weekly = day.usual_s < MIN_RIDE_S or any(event.repeats_weekly for event in day.events)
     if not workout.is_key or day.has_hard_event or is_unwell or is_lost_weekly:
         return False

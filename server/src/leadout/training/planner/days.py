@@ -6,7 +6,7 @@ from datetime import date
 from uuid import UUID
 
 from leadout.training.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE, format_duration
-from leadout.training.planner.calendar import Calendar, UnavailablePeriod, UnavailableReason
+from leadout.training.planner.calendar import Calendar, UnavailablePeriod
 from leadout.training.planner.events import Event, Priority
 from leadout.training.planner.state import Rider
 from leadout.training.thresholds import TargetMode
@@ -18,9 +18,6 @@ TRANSITION_DAYS = 7
 EASY_DAYS_BEFORE_EVENT = 2
 MAX_EASY_DAYS_AFTER_EVENT = 3
 POWER_LOAD_PER_EASY_DAY = 150
-MIN_RETURN_DAYS = 3
-MAX_RETURN_DAYS = 14
-AWAY_DAYS_PER_RETURN_DAY = 3
 EASY_DAY_FRACTION = 0.6
 FIRST_RETURN_FRACTION = 0.5
 LAST_RETURN_FRACTION = 0.9
@@ -48,6 +45,7 @@ class Day:
     available_s: int
     max_ride_s: int
     events: tuple[Event, ...]
+    suspended_rides: tuple[Event, ...]
     period: UnavailablePeriod | None
     easy: EasyDay | None
     taper_event: Event | None
@@ -103,6 +101,7 @@ def resolve_day(rider: Rider, calendar: Calendar, day: date) -> Day:
         available_s=available_s,
         max_ride_s=_compute_easy_limit(rider, available_s, easy.fraction) if easy else available_s,
         events=events,
+        suspended_rides=calendar.list_suspended_rides(day),
         period=period,
         easy=easy,
         taper_event=find_upcoming_event(calendar, day, TAPER_DAYS, Priority.A),
@@ -150,23 +149,14 @@ def _count_easy_days_after(event: Event) -> int:
 
 def _list_return_days(calendar: Calendar, day: date) -> Iterator[EasyDay]:
     for period in calendar.unavailable_periods:
-        day_count = _count_return_days(period)
         index = (day - period.end_date).days - 1
-        if 0 <= index < day_count:
+        if 0 <= index < period.return_day_count:
+            progress = index / period.return_day_count
             fraction = (
-                FIRST_RETURN_FRACTION
-                + (LAST_RETURN_FRACTION - FIRST_RETURN_FRACTION) * index / day_count
+                FIRST_RETURN_FRACTION + (LAST_RETURN_FRACTION - FIRST_RETURN_FRACTION) * progress
             )
             days_off = "1 day" if period.day_count == 1 else f"{period.day_count} days"
             yield EasyDay(fraction, f"Eases you back in after {days_off} off.")
-
-
-def _count_return_days(period: UnavailablePeriod) -> int:
-    """A trip of a day or two is ordinary rest, but even one day of illness is not."""
-    if period.day_count < MIN_RETURN_DAYS:
-        return 0 if period.reason == UnavailableReason.AWAY else period.day_count + 1
-    days_per_return_day = AWAY_DAYS_PER_RETURN_DAY if period.reason == UnavailableReason.AWAY else 1
-    return min(max(period.day_count // days_per_return_day, MIN_RETURN_DAYS), MAX_RETURN_DAYS)
 
 
 def _compute_easy_limit(rider: Rider, available_s: int, fraction: float) -> int:

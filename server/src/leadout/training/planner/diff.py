@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
+from leadout.training.dates import format_date
 from leadout.training.fitness import FitnessDay
 from leadout.training.planner.draft import Candidate, Draft
 from leadout.training.planner.events import Event, Priority
@@ -73,6 +74,26 @@ def compute_race_day_effect(state: PlannerState, candidate: Candidate) -> RaceDa
         project_race_morning(Draft(state), event),
         project_race_morning(Draft(candidate.state), event),
     )
+
+
+def list_event_conflicts(state: PlannerState, candidate: Candidate) -> list[str]:
+    """Return a message for each event that candidate puts in a return from illness or injury."""
+    known = _describe_return_events(state)
+    return [message for message in _describe_return_events(candidate.state) if message not in known]
+
+
+def _describe_return_events(state: PlannerState) -> list[str]:
+    calendar, messages = state.calendar, []
+    for day in sorted(day for day in calendar.medical_return_dates if day >= state.today):
+        messages += [
+            f"{ride.name} is left out on {format_date(day)}, while you ease back in."
+            for ride in calendar.list_suspended_rides(day)
+        ]
+        messages += [
+            f"{event.name} on {format_date(day)} comes while you are still easing back in."
+            for event in calendar.list_events(day)
+        ]
+    return messages
 
 
 def _classify_change(before: ScheduledWorkout | None, after: ScheduledWorkout | None) -> DiffAction:

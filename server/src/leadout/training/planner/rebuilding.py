@@ -83,6 +83,8 @@ def _explain_week(week: WeekOutline) -> str:
 def _explain_day(day: Day) -> str | None:
     if not day.allows_ride:
         return day.explain_availability()
+    if day.suspended_rides:
+        return f"Replaces {day.suspended_rides[0].name} while you ease back in."
     if day.taper_event:
         return f"Tapers you for {day.taper_event.name}."
     return day.easy.reason if day.easy else None
@@ -104,7 +106,8 @@ def _explain_new_layout(old: Day, new: Day) -> str | None:
     old_load, new_load = (day.get_event_load(TargetMode.POWER) for day in (old, new))
     if new_load > old_load and (series := [event for event in new.events if event.repeats_weekly]):
         return f"Balances the week around {series[0].name}."
-    if not new.period and (new_load < old_load or (old.has_hard_event and not new.has_hard_event)):
+    has_lighter_events = new_load < old_load or (old.has_hard_event and not new.has_hard_event)
+    if has_lighter_events and not (new.period or new.suspended_rides):
         change = "has changed" if new.events else "is no longer on that week's calendar"
         return f"{old.events[0].name} {change}."
     ended_easy = old.easy if new.allows_hard_ride else None
