@@ -8,16 +8,23 @@ export const MESSAGE_KIND = 'coachMessage';
 
 const MAX_TITLE_LENGTH = 80;
 
-/** Removes an unsent outbox `item`, and puts its text before the current draft. */
-export const moveToDraft = item => (dispatch, getState) => {
+const prependToDraft = text => (dispatch, getState) => {
   const draft = selectPersistedValue(getState(), DRAFT_KEY);
-  dispatch(valueStored({ key: DRAFT_KEY, value: compact([item.meta.text, draft]).join('\n') }));
+  dispatch(valueStored({ key: DRAFT_KEY, value: compact([text, draft]).join('\n') }));
+};
+
+/** Removes an unsent outbox `item`, and puts its text before the current draft. */
+export const moveToDraft = item => dispatch => {
+  dispatch(prependToDraft(item.meta.text));
   return dispatch(discardItem(item.id));
 };
 
-/** Sends `text` whatever the quota, because the server always answers a warning symptom. */
+/**
+ * Sends `text` whatever the quota, because the server always answers a warning symptom. If it
+ * cannot be queued, `text` returns to the draft and the result has an `error`.
+ */
 export const sendMessage = text => async dispatch => {
-  const id = await dispatch(
+  const { id, error } = await dispatch(
     enqueueWrite({
       kind: MESSAGE_KIND,
       title: truncate(text, { length: MAX_TITLE_LENGTH, omission: '…' }),
@@ -26,8 +33,13 @@ export const sendMessage = text => async dispatch => {
       meta: { text },
     }),
   );
+  if (error) {
+    dispatch(prependToDraft(text));
+    return { error };
+  }
   const item = await dispatch(waitForAttempt(id));
   if (item?.error?.code === 'message_limit') {
     await dispatch(moveToDraft(item));
   }
+  return { id };
 };

@@ -54,7 +54,10 @@ export function useQueueRecording() {
   return async function queueRecording(recording) {
     const { id, workout } = recording;
     // The shared id makes a second save harmless if the app is killed between these two steps.
-    await enqueueWrite({ id, title: workout.name, ...buildWrite(recording) });
+    const { error } = await enqueueWrite({ id, title: workout.name, ...buildWrite(recording) });
+    if (error) {
+      throw new Error(`Recording ${id} could not be queued: ${error.code}.`);
+    }
     await deleteRecording(id);
     return id;
   };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Glow, QueryContent, Screen } from '../components';
+import { Glow, QueryContent, Screen, useResultToast } from '../components';
 import {
   useGetCoachStatusQuery,
   useListMessagesInfiniteQuery,
@@ -24,6 +24,7 @@ export function CoachScreen() {
   const { t } = useTranslation('coach');
   const dispatch = useDispatch();
   const { haptics } = useServices();
+  const reportResult = useResultToast();
   const styles = useStyles(createStyles);
   const isFocused = useIsFocused();
   const messagesQuery = useListMessagesInfiniteQuery();
@@ -43,7 +44,7 @@ export function CoachScreen() {
   const handleSend = text => {
     haptics.trigger('selection');
     Keyboard.dismiss();
-    dispatch(sendMessage(text));
+    reportResult(dispatch(sendMessage(text)));
   };
 
   const thread = <Thread query={messagesQuery} unsentItems={unsentItems} onSend={handleSend} />;

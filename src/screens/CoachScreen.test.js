@@ -67,6 +67,18 @@ describe('sending', () => {
     expect(getComposer()).toHaveDisplayValue('');
   });
 
+  test('returns a message that the phone cannot store to the composer', async () => {
+    const { services, user } = await renderCoach();
+    await user.paste(getComposer(), 'Am I tired?');
+    await advanceTime(1000);
+    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full.'));
+
+    await pressControl(user, 'Send');
+
+    expect(screen.getByText(/free space/)).toBeOnTheScreen();
+    expect(getComposer()).toHaveDisplayValue('Am I tired?');
+  });
+
   test('keeps the reply when the thread cannot be refetched', async () => {
     const { user, server } = await renderCoach();
     server.setRoutes({ 'GET /coach/messages': buildErrorResponse(503, 'unavailable') });

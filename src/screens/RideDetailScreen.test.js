@@ -113,6 +113,16 @@ describe('a saved ride', () => {
     expect(screen.getByRole('radio', { name: '8, Very hard' })).not.toBeChecked();
   });
 
+  test('clears a rating that the phone cannot store', async () => {
+    const { services, user } = await renderRide();
+    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full.'));
+
+    await user.press(screen.getByRole('radio', { name: '8, Very hard' }));
+
+    expect(await screen.findByText(/free space/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: '8, Very hard' })).not.toBeChecked();
+  });
+
   test('saves the suggested FTP on Update FTP', async () => {
     const { server, user } = await renderRide({
       ride: { ftpPrompt: FTP_PROMPT },
@@ -201,7 +211,7 @@ describe('a ride in the outbox', () => {
       samples: { power: [180, null, 200] },
     };
     const { services, store } = await startStore({ isOnline: false });
-    const outboxId = await store.dispatch(
+    const { id: outboxId } = await store.dispatch(
       enqueueWrite({
         kind: 'ride',
         title: body.name,

@@ -4,7 +4,7 @@ import { useOutbox } from '../../data/outbox';
 import { usePendingTestResult } from '../../data/player';
 import { RIDER_UPDATE_TAGS, useRider } from '../../data/rider';
 import { THRESHOLDS_BY_TEST_KIND } from '../../player/thresholdTests';
-import { ActionButton, Text, useToast } from '..';
+import { ActionButton, Text, useResultToast } from '..';
 
 /** The buttons that accept or decline a test's result. */
 export function TestResultActions({ testKind, result, peakHeartRate, onDone }) {
@@ -12,7 +12,7 @@ export function TestResultActions({ testKind, result, peakHeartRate, onDone }) {
   const rider = useRider();
   const { enqueueWrite } = useOutbox();
   const [, setPendingTestResult] = usePendingTestResult();
-  const showToast = useToast();
+  const reportResult = useResultToast();
 
   const { field, metric } = THRESHOLDS_BY_TEST_KIND[testKind];
   const formatValue = value => t(`metrics.${metric}.value`, { value });
@@ -24,13 +24,18 @@ export function TestResultActions({ testKind, result, peakHeartRate, onDone }) {
     setPendingTestResult(null);
     onDone?.();
   };
-  const acceptResult = () =>
-    enqueueWrite({
+  const acceptResult = async () => {
+    const write = {
       kind: 'threshold',
       title: t(`tests.${testKind}.outboxTitle`, { value: result }),
       request: { method: 'PUT', url: '/me', body },
       invalidates: RIDER_UPDATE_TAGS,
-    }).then(closeResult, () => showToast({ tone: 'error', message: t('end.saveFailedMessage') }));
+    };
+    const { error } = await reportResult(enqueueWrite(write));
+    if (!error) {
+      closeResult();
+    }
+  };
 
   return (
     <>

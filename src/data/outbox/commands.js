@@ -1,6 +1,7 @@
 import { addListener, nanoid } from '@reduxjs/toolkit';
 
 import { selectIsOnline } from '../connectivity';
+import { createApiError } from '../network/apiError';
 import { selectIsSignedIn } from '../session/sessionState';
 import {
   getQueueName,
@@ -13,8 +14,8 @@ import {
 import { deletePayload, writeBody } from './payloadStorage';
 
 /**
- * Queues a write, and resolves to its id once it is on disk. If it cannot be stored, it rejects
- * and queues nothing.
+ * Queues a write, and resolves to `{id}` once it is on disk. If it cannot be stored, it resolves
+ * to `{error}` and queues nothing.
  *
  * @param {object} write
  * @param {string} write.kind A key of `outbox.kinds` in the account strings, such as ride.
@@ -27,21 +28,22 @@ import { deletePayload, writeBody } from './payloadStorage';
  */
 export const enqueueWrite =
   ({ id = nanoid(), request: { body, ...request }, invalidates = [], ...fields }) =>
-  async (dispatch, getState, { clock, flushState, storage }) => {
+  async (dispatch, getState, { clock, crashReporter, flushState, storage }) => {
     const isNew = () => selectOutboxItem(getState(), id) === undefined;
-    if (isNew() && body !== undefined) {
-      await writeBody(storage, id, body);
-    }
-    if (isNew()) {
-      dispatch(itemEnqueued({ ...fields, id, request, invalidates, createdAt: clock.now() }));
-    }
     try {
+      if (isNew() && body !== undefined) {
+        await writeBody(storage, id, body);
+      }
+      if (isNew()) {
+        dispatch(itemEnqueued({ ...fields, id, request, invalidates, createdAt: clock.now() }));
+      }
       await flushState();
+      return { id };
     } catch (error) {
+      crashReporter.recordError(error);
       dispatch(itemDiscarded(id));
-      throw error;
+      return { error: createApiError('save_failed') };
     }
-    return id;
   };
 
 /** Deletes an item and the items that depend on it. */
@@ -78,7 +80,10 @@ export const waitForAttempt = id => async (dispatch, getState) => {
  * rejected write, which is discarded because the caller can submit it again.
  */
 export const submitWrite = write => async dispatch => {
-  const id = await dispatch(enqueueWrite(write));
+  const { id, error } = await dispatch(enqueueWrite(write));
+  if (error) {
+    return { error };
+  }
   const item = await dispatch(waitForAttempt(id));
   if (item?.status !== 'rejected') {
     return { id };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RpeSelector, StatusLabel } from '../../components';
+import { RpeSelector, StatusLabel, useResultToast } from '../../components';
 import { useUploadState } from '../../components/rides/imports/useUploadState';
 import { getRideTitle } from '../../components/rides/rideText';
 import { useOutbox, useOutboxItems } from '../../data/outbox';
@@ -19,6 +19,7 @@ function RatingStatus({ item }) {
 export function RideRating({ ride, outboxId }) {
   const { t } = useTranslation('rides');
   const styles = useStyles(createStyles);
+  const reportResult = useResultToast();
   const { enqueueWrite } = useOutbox();
   const ratingItems = useOutboxItems('rating');
   // Covers the time between the tap and the refetched ride.
@@ -30,16 +31,20 @@ export function RideRating({ ride, outboxId }) {
   const unsentItem = findLast(ratingItems, item => [ride.id, outboxId].includes(item.meta.rideKey));
   const pendingRpe = unsentItem?.status === 'rejected' ? null : (tappedRpe ?? unsentItem?.meta.rpe);
 
-  const handleChange = rpe => {
+  const handleChange = async rpe => {
     setTappedRpe(rpe);
-    enqueueWrite({
+    const write = {
       kind: 'rating',
       title: t('rating.outboxTitle', { title: getRideTitle(ride), rpe }),
       request: { method: 'PATCH', url: `/rides/${ride.id ?? ':parentId'}`, body: { rpe } },
       parentId: ride.id ? undefined : outboxId,
       invalidates: RIDE_CHANGE_TAGS,
       meta: { rideKey: ride.id ?? outboxId, rpe },
-    });
+    };
+    const { error } = await reportResult(enqueueWrite(write));
+    if (error) {
+      setTappedRpe(null);
+    }
   };
 
   return (

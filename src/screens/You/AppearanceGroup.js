@@ -3,7 +3,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { ListGroup, useToast } from '../../components';
+import { ListGroup, useResultToast } from '../../components';
 import { zUnits } from '../../data/generated/schemas';
 import { useThemePreference } from '../../data/preferences';
 import { changeUnits, useRider } from '../../data/rider';
@@ -14,14 +14,9 @@ const THEME_PREFERENCES = ['system', 'light', 'dark'];
 export function AppearanceGroup() {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const reportResult = useResultToast();
   const rider = useRider();
   const [themePreference, setThemePreference] = useThemePreference();
-
-  const handleUnitsChange = units =>
-    dispatch(changeUnits(units)).catch(() =>
-      showToast({ tone: 'error', message: t('units.saveFailed') }),
-    );
 
   return (
     <ListGroup title={t('you.appearance')}>
@@ -31,7 +26,7 @@ export function AppearanceGroup() {
         translationKey="units"
         values={zUnits.options}
         value={rider.units}
-        onChange={handleUnitsChange}
+        onChange={units => reportResult(dispatch(changeUnits(units)))}
       />
       <ChoiceRow
         icon={SunMoon}

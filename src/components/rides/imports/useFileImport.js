@@ -22,6 +22,11 @@ export function useFileImport() {
   const showToast = useToast();
   const { pickFile, isPicking } = useFilePicker();
 
+  function refuseFile(file, message) {
+    showToast({ tone: 'error', message });
+    return files.deleteFile(file);
+  }
+
   async function importFile() {
     const file = await pickFile();
     if (!file) {
@@ -30,18 +35,22 @@ export function useFileImport() {
     const uploadType = /\.zip$/i.test(file.name) ? 'archive' : 'ride';
     const { url, maxBytes } = UPLOAD_TYPES[uploadType];
     if (file.size > maxBytes) {
-      showToast({ tone: 'error', message: t(`upload.tooLarge.${uploadType}`) });
-      await files.deleteFile(file);
+      await refuseFile(file, t(`upload.tooLarge.${uploadType}`));
       return;
     }
 
-    const outboxId = await enqueueWrite({
+    const { id, error } = await enqueueWrite({
       kind: 'import',
       title: file.name,
       request: { method: 'POST', url, file },
       invalidates: RIDE_CHANGE_TAGS,
     });
-    const item = await waitForAttempt(outboxId);
+    if (error) {
+      await refuseFile(file, error.message);
+      return;
+    }
+
+    const item = await waitForAttempt(id);
     if (uploadType === 'ride' && item?.status === 'sent' && navigation.isFocused()) {
       navigation.navigate('RideDetail', { rideId: item.response.id });
     }
