@@ -51,6 +51,18 @@ def test_export_holds_the_samples_of_each_recording(rider):
     assert files[f"samples/{recording['id']}.json"]["powerW"] == [200] * 600
 
 
+def test_export_holds_the_samples_of_every_batch(rider, monkeypatch):
+    monkeypatch.setattr("leadout.workflows.export_account.SAMPLE_BATCH_SIZE", 2)
+    for day in (5, 6, 7):
+        rider.post(
+            "/rides", json=RIDE | {"externalId": str(day), "startAt": f"2027-04-0{day}T09:00Z"}
+        )
+
+    files = download_export(rider)
+
+    assert len([name for name in files if name.startswith("samples/")]) == 3
+
+
 def test_export_omits_other_riders(create_rider):
     create_rider().post("/rides", json=RIDE)
 

@@ -1,14 +1,15 @@
 """Exports all of a rider's data as a zip: one JSON file per table, recording and route."""
 
-from collections.abc import Iterator
-from dataclasses import asdict
-from tempfile import TemporaryFile
-from typing import IO
-from zipfile import ZIP_DEFLATED, ZipFile
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import datetime
+from itertools import chain
+from stat import S_IFREG
+from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy import LargeBinary, select
+from stream_zip import ZIP_AUTO, MemberFile, stream_zip
 
 from leadout.accounts.models import AuthSession, User
 from leadout.accounts.profile import describe_user
@@ -16,37 +17,65 @@ from leadout.analytics.models import EventRoute
 from leadout.analytics.route_storage import load_profile
 from leadout.billing.limits import get_last_visible_date
 from leadout.connections.models import Connection
-from leadout.core.byte_sizes import KILOBYTE
-from leadout.core.context import Context
+from leadout.core.context import Context, open_context
 from leadout.core.database import Base, UserOwned
 from leadout.core.rate_limits import enforce_rate_limit
+from leadout.core.services import Services
 from leadout.plans.change_responses import build_change_response
 from leadout.plans.models import PlanChange, Workout
+from leadout.plans.schemas.changes import PlanChangeResponse
 from leadout.rides.models import RecordingSamples
 from leadout.rides.samples import decompress_streams
 
 MAX_EXPORTS_PER_HOUR = 5
-CHUNK_SIZE_BYTES = 256 * KILOBYTE
 SAMPLE_BATCH_SIZE = 50
-# Sessions are credentials. The other two tables have writers of their own.
+FILE_MODE = S_IFREG | 0o600
+# Sessions are credentials. The other two tables have readers of their own.
 EXCLUDED_MODELS = (AuthSession, PlanChange, RecordingSamples)
 
+# A file's name without its extension, and the value to write as JSON.
+Document = tuple[str, object]
 
-def export_account(context: Context, user: User) -> Iterator[bytes]:
-    """Write the archive within the transaction, and return its chunks."""
+
+def export_account(context: Context, user: User) -> Iterable[bytes]:
+    """Return the archive's chunks.
+
+    Samples are read as the download proceeds, in short transactions, so a long history neither
+    delays the first byte nor holds a connection.
+    """
     enforce_rate_limit(context, f"export:{user.id}", MAX_EXPORTS_PER_HOUR, window_s=3600)
-    file = TemporaryFile()  # noqa: SIM115  _read_chunks closes it.
-    with ZipFile(file, "w", ZIP_DEFLATED, compresslevel=1) as archive:
-        _write_json(archive, "profile", describe_user(context, user))
-        _write_tables(archive, context, user)
-        _write_plan_changes(archive, context, user)
-        _write_samples(archive, context, user)
-        _write_route_profiles(archive, context, user)
-        _write_platform_accounts(archive, context, user)
-    return _read_chunks(file)
+    recording_ids = context.session.scalars(
+        select(RecordingSamples.recording_id).filter_by(user_id=user.id)
+    ).all()
+    documents = [
+        ("profile", describe_user(context, user)),
+        ("plan_changes", _list_plan_changes(context, user)),
+        ("platform_accounts", _get_platform_account_ids(context, user)),
+        *_read_tables(context, user),
+        *_read_route_profiles(context, user),
+    ]
+    samples = _read_samples(context.services, recording_ids)
+    return stream_zip(_build_file(document, context.now) for document in chain(documents, samples))
 
 
-def _write_tables(archive: ZipFile, context: Context, user: User) -> None:
+def _build_file(document: Document, modified_at: datetime) -> MemberFile:
+    name, value = document
+    content = to_json(value, by_alias=True, inf_nan_mode="null")
+    return f"{name}.json", modified_at, FILE_MODE, ZIP_AUTO(len(content), level=1), [content]
+
+
+def _list_plan_changes(context: Context, user: User) -> list[PlanChangeResponse]:
+    """The responses omit the workouts that the rider's tier hides."""
+    changes = context.session.scalars(select(PlanChange).where(PlanChange.user_id == user.id))
+    return [build_change_response(context, user, change) for change in changes]
+
+
+def _get_platform_account_ids(context: Context, user: User) -> dict[str, str]:
+    connections = context.session.scalars(select(Connection).filter_by(user_id=user.id))
+    return {connection.provider: connection.grant.account_id for connection in connections}
+
+
+def _read_tables(context: Context, user: User) -> Iterator[Document]:
     for mapper in Base.registry.mappers:
         model = mapper.class_
         if not issubclass(model, UserOwned) or model in EXCLUDED_MODELS:
@@ -60,42 +89,23 @@ def _write_tables(archive: ZipFile, context: Context, user: User) -> None:
         if model is Workout:
             query = query.where(Workout.date <= get_last_visible_date(context, user))
         if rows := [dict(row) for row in context.session.execute(query).mappings()]:
-            _write_json(archive, mapper.tables[0].name, rows)
+            yield mapper.tables[0].name, rows
 
 
-def _write_plan_changes(archive: ZipFile, context: Context, user: User) -> None:
-    """The responses omit the workouts that the rider's tier hides."""
-    changes = context.session.scalars(select(PlanChange).where(PlanChange.user_id == user.id))
-    responses = [build_change_response(context, user, change) for change in changes]
-    _write_json(archive, "plan_changes", responses)
-
-
-def _write_samples(archive: ZipFile, context: Context, user: User) -> None:
-    query = select(RecordingSamples).where(RecordingSamples.user_id == user.id)
-    for samples in context.session.scalars(query.execution_options(yield_per=SAMPLE_BATCH_SIZE)):
-        streams = asdict(decompress_streams(samples.compressed_streams))
-        channels = {to_camel(name): values.tolist() for name, values in streams.items()}
-        _write_json(archive, f"samples/{samples.recording_id}", channels)
-
-
-def _write_route_profiles(archive: ZipFile, context: Context, user: User) -> None:
+def _read_route_profiles(context: Context, user: User) -> Iterator[Document]:
     for route in context.session.scalars(select(EventRoute).filter_by(user_id=user.id)):
         altitudes_m = load_profile(route).altitudes_m.round(1).tolist()
-        _write_json(archive, f"routes/{route.event_id}", {"altitudesM": altitudes_m})
+        yield f"routes/{route.event_id}", {"altitudesM": altitudes_m}
 
 
-def _write_platform_accounts(archive: ZipFile, context: Context, user: User) -> None:
-    connections = context.session.scalars(select(Connection).filter_by(user_id=user.id))
-    account_ids = {connection.provider: connection.grant.account_id for connection in connections}
-    _write_json(archive, "platform_accounts", account_ids)
-
-
-def _write_json(archive: ZipFile, name: str, content: object) -> None:
-    archive.writestr(f"{name}.json", to_json(content, by_alias=True, inf_nan_mode="null"))
-
-
-def _read_chunks(file: IO[bytes]) -> Iterator[bytes]:
-    with file:
-        file.seek(0)
-        while chunk := file.read(CHUNK_SIZE_BYTES):
-            yield chunk
+def _read_samples(services: Services, recording_ids: Sequence[UUID]) -> Iterator[Document]:
+    for start_index in range(0, len(recording_ids), SAMPLE_BATCH_SIZE):
+        batch_ids = recording_ids[start_index : start_index + SAMPLE_BATCH_SIZE]
+        with open_context(services) as context:
+            batch = context.session.scalars(
+                select(RecordingSamples).where(RecordingSamples.recording_id.in_(batch_ids))
+            ).all()
+        for samples in batch:
+            streams = vars(decompress_streams(samples.compressed_streams))
+            channels = {to_camel(name): values.tolist() for name, values in streams.items()}
+            yield f"samples/{samples.recording_id}", channels
