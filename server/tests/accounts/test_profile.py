@@ -100,3 +100,7 @@ def test_new_ftp_is_effective_on_the_local_date(create_rider, clock):
 
     newest_entry = rider.get("/me/thresholds").json()["items"][0]
     assert newest_entry == {"kind": "ftp_w", "effectiveDate": "2027-04-13", "value": 260}
+
+
+def test_profile_response_forbids_caching(rider):
+    assert rider.get("/me").headers["Cache-Control"] == "no-store"

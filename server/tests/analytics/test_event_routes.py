@@ -45,6 +45,20 @@ def test_gzipped_route_gives_the_same_strategy(premium_rider, url):
     assert read_json(response)["strategy"] == upload_route(premium_rider, url)
 
 
+@pytest.mark.parametrize(
+    ("sent_name", "expected_name"),
+    [
+        ("%C3%89tape%20du%20Tour.gpx", "Étape du Tour.gpx"),
+        ("100% gravel.gpx", "100% gravel.gpx"),
+        ("line%00%0Abreak.gpx", "line break.gpx"),
+    ],
+)
+def test_file_name_is_percent_decoded(premium_rider, url, sent_name, expected_name):
+    files = {"file": (sent_name, build_route_gpx())}
+
+    assert read_json(premium_rider.put(url, files=files))["strategy"]["fileName"] == expected_name
+
+
 def test_only_a_waypoint_at_the_summit_names_a_climb(premium_rider, url):
     strategy = upload_route(premium_rider, url, waypoint_name_by_km={16: "Larch Pass", 42: "Water"})
 

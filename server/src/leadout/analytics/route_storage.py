@@ -7,7 +7,7 @@ from leadout.analytics.models import EventRoute
 from leadout.analytics.route_file import RouteFile
 from leadout.core.context import Context
 from leadout.plans.models import Event
-from leadout.rides.limits import MAX_NAME_LENGTH
+from leadout.rides.recordings import clean_name
 from leadout.training.route.profile import RouteProfile
 
 ALTITUDE_TYPE = np.dtype("<f4")
@@ -19,7 +19,7 @@ def store_route(context: Context, event: Event, file_name: str, route: RouteFile
         EventRoute(
             user_id=event.user_id,
             event_id=event.id,
-            file_name="".join(filter(str.isprintable, file_name))[:MAX_NAME_LENGTH],
+            file_name=clean_name(file_name) or "route.gpx",
             distance_m=route.profile.distance_m,
             elevation_gain_m=route.elevation_gain_m,
             compressed_altitudes=zlib.compress(

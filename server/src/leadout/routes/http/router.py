@@ -35,7 +35,8 @@ async def open_request_context(request: Request, services: AppServices) -> Async
                 await run_in_threadpool(context.session.close)
 
 
-RequestContext = Annotated[Context, Depends(open_request_context)]
+# The function scope ends before the response is sent, so a slow download holds no transaction slot.
+RequestContext = Annotated[Context, Depends(open_request_context, scope="function")]
 
 
 def commit_request(request: Request, response: Response) -> None:
@@ -56,6 +57,8 @@ class TransactionalRoute(APIRoute):
                 return replay.response
             if hasattr(request.state, "context"):
                 await run_in_threadpool(commit_request, request, response)
+            # Otherwise a phone's HTTP cache can keep the rider's data after they sign out.
+            response.headers.setdefault("Cache-Control", "no-store")
             return response
 
         return handle_and_commit

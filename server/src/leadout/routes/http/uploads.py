@@ -1,6 +1,7 @@
 """Receives a large multipart upload without taking anything that other requests need."""
 
 from collections.abc import AsyncIterator
+from urllib.parse import unquote
 
 import anyio
 from fastapi import Request
@@ -40,5 +41,7 @@ class UploadReceiver:
             upload = form.get(FIELD_NAME)
             if not isinstance(upload, UploadFile):
                 raise InvalidInputError("invalid_input", f"{FIELD_NAME}: a file is required")
+            # React Native percent-encodes file names.
+            upload.filename = unquote(upload.filename or "")
             async with self._semaphore:
                 yield upload
