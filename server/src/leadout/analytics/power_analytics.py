@@ -1,12 +1,11 @@
 """The Premium analytics of the Fitness tab."""
 
-from datetime import date
+from datetime import date, timedelta
 
 from leadout.accounts.models import User
 from leadout.analytics.ride_analytics import describe_balance
 from leadout.analytics.ride_history import RideHistory, load_ride_history
 from leadout.analytics.schemas.power import (
-    BreakthroughResponse,
     CurvePoint,
     DurabilityPoint,
     DurabilityResponse,
@@ -15,6 +14,7 @@ from leadout.analytics.schemas.power import (
 )
 from leadout.billing.limits import PremiumFeature, require_premium
 from leadout.core.context import Context
+from leadout.rides.queries import get_ride
 from leadout.training.analytics.critical_power import MIDDLE_DURATION_S, estimate_power_model
 from leadout.training.analytics.durability import Durability, compute_durability
 from leadout.training.analytics.power_history import RECENT_DAYS, BestPowers
@@ -38,12 +38,12 @@ def describe_power_analytics(context: Context, user: User) -> PowerAnalytics:
     return PowerAnalytics(
         power_curve=_list_curve_points(recent_bests, year_bests),
         power_model=estimate_power_model(recent_bests, user.ftp_w),
-        recent_balance=_describe_recent_balance(history, today),
+        recent_balance=_describe_recent_balance(context, user, history, today),
         durability=_describe_durability(history, today, user.ftp_w),
         durability_work_kj=round(FATIGUING_WORK_KJ_PER_KG * weight_kg) if weight_kg else None,
         rider_profile=compute_rider_profile(year_bests, weight_kg, user.sex) if weight_kg else None,
         missing_profile_durations_s=list_missing_efforts(year_bests),
-        breakthroughs=_list_breakthroughs(history, today),
+        breakthroughs=history.list_breakthroughs(today - timedelta(days=YEAR_DAYS - 1)),
     )
 
 
@@ -57,12 +57,14 @@ def _list_curve_points(recent_bests: BestPowers, year_bests: BestPowers) -> list
     ]
 
 
-def _describe_recent_balance(history: RideHistory, today: date) -> WPrimeBalance | None:
+def _describe_recent_balance(
+    context: Context, user: User, history: RideHistory, today: date
+) -> WPrimeBalance | None:
     rides = [ride for ride in history.rides if today - ride.date < ONE_WEEK]
     if not rides:
         return None
     hardest = max(rides, key=lambda ride: get_curve_power(ride.power_curve, MIDDLE_DURATION_S) or 0)
-    return describe_balance(history, hardest, SPARKLINE_BUCKET_COUNT)
+    return describe_balance(history, get_ride(context, user, hardest.id), SPARKLINE_BUCKET_COUNT)
 
 
 def _describe_durability(
@@ -82,8 +84,3 @@ def _describe_durability(
         if (durability := compute_day(day))
     ]
     return DurabilityResponse(score=current.score, efforts=current.efforts, trend=trend)
-
-
-def _list_breakthroughs(history: RideHistory, today: date) -> list[BreakthroughResponse]:
-    rides = (ride for ride in reversed(history.rides) if (today - ride.date).days < YEAR_DAYS)
-    return [breakthrough for ride in rides if (breakthrough := history.find_breakthrough(ride))]

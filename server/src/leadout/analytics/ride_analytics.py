@@ -19,9 +19,9 @@ CHART_BUCKET_COUNT = 240
 def describe_ride_analytics(context: Context, user: User, ride_id: UUID) -> RideAnalytics:
     ride = get_ride(context, user, ride_id)
     require_premium(context, user, PremiumFeature.ANALYTICS)
-    history = load_ride_history(context, user, ride.date)
-    if ride not in history.rides:
+    if not ride.power_curve:
         return RideAnalytics(balance=None, breakthrough=None)
+    history = load_ride_history(context, user, ride.date)
     return RideAnalytics(
         balance=describe_balance(history, ride, CHART_BUCKET_COUNT),
         breakthrough=history.find_breakthrough(ride),

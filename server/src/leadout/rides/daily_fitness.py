@@ -1,9 +1,10 @@
 """Reads and recomputes a rider's stored Fitness history."""
 
-from dataclasses import asdict
+from dataclasses import asdict, fields
 from datetime import date, timedelta
+from typing import Any
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import Select, delete, func, insert, select
 
 from leadout.accounts.models import User
 from leadout.core.context import Context
@@ -39,13 +40,11 @@ def get_starting_fitness(context: Context, user: User, day: date) -> FitnessDay:
 def list_fitness_days(
     context: Context, user: User, start_date: date, end_date: date
 ) -> list[FitnessDay]:
-    rows = context.session.scalars(
-        select(DailyFitness).where(
-            DailyFitness.user_id == user.id, DailyFitness.date.between(start_date, end_date)
-        )
-    ).all()
+    rows = context.session.execute(
+        _select_checkpoints(user).where(DailyFitness.date.between(start_date, end_date))
+    )
     previous = _get_checkpoint_before(context, user, start_date)
-    return expand_checkpoints(previous, map(_convert_row, rows), start_date, end_date)
+    return expand_checkpoints(previous, [FitnessDay(*row) for row in rows], start_date, end_date)
 
 
 def recompute_fitness(context: Context, user: User, start_date: date) -> None:
@@ -81,14 +80,12 @@ def _find_seed(context: Context, user: User) -> Seed | None:
 
 
 def _get_checkpoint_before(context: Context, user: User, day: date) -> FitnessDay:
-    row = context.session.scalar(
-        select(DailyFitness)
-        .where(DailyFitness.user_id == user.id, DailyFitness.date < day)
-        .order_by(DailyFitness.date.desc())
-        .limit(1)
-    )
-    return _convert_row(row) if row else BEFORE_FIRST_RIDE
+    query = _select_checkpoints(user).where(DailyFitness.date < day)
+    row = context.session.execute(query.order_by(DailyFitness.date.desc()).limit(1)).first()
+    return FitnessDay(*row) if row else BEFORE_FIRST_RIDE
 
 
-def _convert_row(row: DailyFitness) -> FitnessDay:
-    return FitnessDay(row.date, row.fitness, row.fatigue, row.form, row.load)
+def _select_checkpoints(user: User) -> Select[*tuple[Any, ...]]:
+    """Select the fields of FitnessDay, in order."""
+    columns = (getattr(DailyFitness, field.name) for field in fields(FitnessDay))
+    return select(*columns).where(DailyFitness.user_id == user.id)

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import defer, selectinload
 
 from leadout.accounts.models import User
 from leadout.core.context import Context
@@ -30,6 +30,7 @@ def list_recent_rides(
         select(Ride)
         .where(Ride.user_id == user.id)
         .options(selectinload(Ride.recordings), selectinload(Ride.personal_bests))
+        .options(defer(Ride.power_curve), defer(Ride.fatigued_power_curve))
         .order_by(Ride.start_at.desc())
         .limit(limit)
     )

@@ -1,10 +1,10 @@
-"""Downsamples 1 Hz streams for charts."""
+"""Downsamples 1 Hz streams for charts. A bucket whose samples are all missing is None."""
 
 import math
 
 import numpy as np
 
-from leadout.training.ride_streams import Series, compute_maximum, compute_mean
+from leadout.training.ride_streams import Series
 
 
 def compute_bucket_duration(recorded_s: int, max_bucket_count: int) -> int:
@@ -12,13 +12,17 @@ def compute_bucket_duration(recorded_s: int, max_bucket_count: int) -> int:
 
 
 def compute_bucket_means(values: Series, bucket_s: int) -> list[float | None]:
-    return [compute_mean(bucket) for bucket in _split_buckets(values, bucket_s)]
+    means: list[float | None] = _split_buckets(values, bucket_s).mean(axis=1).tolist()
+    return means
 
 
 def compute_bucket_peaks(values: Series, bucket_s: int) -> list[float | None]:
     """Return each bucket's maximum, which keeps a sprint visible however long the ride is."""
-    return [compute_maximum(bucket) for bucket in _split_buckets(values, bucket_s)]
+    peaks: list[float | None] = _split_buckets(values, bucket_s).max(axis=1).tolist()
+    return peaks
 
 
-def _split_buckets(values: Series, bucket_s: int) -> list[Series]:
-    return np.split(values, range(bucket_s, len(values), bucket_s))
+def _split_buckets(values: Series, bucket_s: int) -> np.ma.MaskedArray:
+    """Return one row per bucket, with the missing samples masked."""
+    padded_values = np.pad(values, (0, -len(values) % bucket_s), constant_values=np.nan)
+    return np.ma.masked_invalid(padded_values.reshape(-1, bucket_s))

@@ -39,6 +39,16 @@ class PowerHistory:
         start_index = self._find_start_index(self._dates[ride_index], RECENT_DAYS)
         return _take_maxima(self._watts[start_index : ride_index + 1])
 
+    def list_new_best_indexes(self) -> list[int]:
+        """Return the index of each ride that beats a best of the RECENT_DAYS before it."""
+        windows = [
+            (self._find_start_index(ride_date, RECENT_DAYS), ride_index)
+            for ride_index, ride_date in enumerate(self._dates)
+        ]
+        # reduceat also reduces from each window's end to the next one's start, in the odd rows.
+        bests_before = np.maximum.reduceat(self._watts, np.array(windows, dtype=int).ravel())[::2]
+        return np.flatnonzero((self._watts > bests_before).any(axis=1)).tolist()
+
     def _find_start_index(self, end_date: date, day_count: int) -> int:
         return bisect_right(self._dates, end_date - timedelta(days=day_count))
 
