@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectPersistedValue, valueStored } from './persistedState';
+import { DEFAULT_GOAL_EVENT } from './planGoal';
 
 const DRAFT_KEY = 'onboarding.draft';
 const DEFAULT_MINUTES_BY_WEEKDAY = [0, 60, 0, 60, 0, 90, 120];
@@ -24,7 +25,7 @@ const INITIAL_DRAFT = {
       maxMinutes,
     })),
   },
-  goal: { choice: null, event: { name: '', date: null, discipline: 'gran_fondo' } },
+  goal: { choice: null, event: DEFAULT_GOAL_EVENT },
 };
 
 /** Returns the stored draft, which is absent before and after onboarding. */

@@ -5,6 +5,7 @@ import { sumBy } from 'lodash-es';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 
 import {
   ActionButton,
@@ -19,18 +20,19 @@ import {
   StackHeader,
   StatusBanner,
 } from '../components';
-import { GoalEventFields } from '../components/plan/GoalEventFields';
+import { GOAL_EVENT_SCHEMA, GoalEventFields } from '../components/plan/GoalEventFields';
 import { useCreatePlanMutation } from '../data/plan';
+import { DEFAULT_GOAL_EVENT, NEW_EVENT_CHOICE, toPlanRequest } from '../data/planGoal';
 import { useRider } from '../data/rider';
 import { formatDuration, joinDetails } from '../format';
 import { useServices } from '../ServicesContext';
-import {
-  DEFAULT_VALUES,
-  NEW_EVENT_GOAL,
-  PLAN_FORM_SCHEMA,
-  toPlanRequest,
-} from './CreatePlan/planForm';
 import { useGoalOptions } from './CreatePlan/useGoalOptions';
+
+// The event's fields keep their input while hidden, and are then not validated.
+const SCHEMA = z.preprocess(
+  ({ choice, event }) => ({ choice, event: choice === NEW_EVENT_CHOICE ? event : null }),
+  z.object({ choice: z.string(), event: GOAL_EVENT_SCHEMA.nullable() }),
+);
 
 function AvailabilitySummary() {
   const { t } = useTranslation('plan');
@@ -62,15 +64,15 @@ export function CreatePlanScreen() {
   const goalOptions = useGoalOptions();
   const [createPlan, { error }] = useCreatePlanMutation();
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: DEFAULT_VALUES,
-    resolver: zodResolver(PLAN_FORM_SCHEMA),
+    defaultValues: { choice: NEW_EVENT_CHOICE, event: DEFAULT_GOAL_EVENT },
+    resolver: zodResolver(SCHEMA),
   });
-  const hasNewEvent = useWatch({ control, name: 'goal' }) === NEW_EVENT_GOAL;
+  const hasNewEvent = useWatch({ control, name: 'choice' }) === NEW_EVENT_CHOICE;
 
   const { dirtyFields, isSubmitting } = formState;
 
-  const submitPlan = handleSubmit(async values => {
-    const { data } = await createPlan(toPlanRequest(values));
+  const submitPlan = handleSubmit(async goal => {
+    const { data } = await createPlan(toPlanRequest(goal));
     if (data) {
       haptics.trigger('success');
       navigation.goBack();
@@ -92,7 +94,7 @@ export function CreatePlanScreen() {
       <FormField
         as={ChoiceCards}
         control={control}
-        name="goal"
+        name="choice"
         accessibilityLabel={t('create.goal')}
         options={goalOptions}
       />

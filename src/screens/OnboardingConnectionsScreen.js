@@ -9,6 +9,7 @@ import { StepLayout } from '../components/account/StepLayout';
 import { PlatformList } from '../components/connections/PlatformList';
 import { useConnectedCount } from '../data/connections';
 import { deleteOnboardingDraft, useOnboardingDraft } from '../data/onboardingDraft';
+import { NO_PLAN_CHOICE } from '../data/planGoal';
 import { useStyles } from '../theme';
 
 export function OnboardingConnectionsScreen() {
@@ -18,7 +19,7 @@ export function OnboardingConnectionsScreen() {
   const [{ goal }] = useOnboardingDraft();
   const hasConnection = useConnectedCount() > 0;
 
-  const hasPlan = goal.choice !== 'later';
+  const hasPlan = goal.choice !== NO_PLAN_CHOICE;
 
   return (
     <StepLayout

@@ -1,4 +1,4 @@
-import { addDays, addWeeks } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -6,24 +6,17 @@ import * as z from 'zod';
 import { ChipGroup, FormDateField, FormField, FormTextField } from '..';
 import { zDiscipline, zEventRequest } from '../../data/generated/schemas';
 import { useToday } from '../../data/useToday';
-import { parseLocalDate, toIsoDate } from '../../format';
+import { shiftDate } from '../../format';
 import { i18n } from '../../i18n';
 
 const TYPICAL_PLAN_WEEKS = 12;
 const MAX_PLAN_WEEKS = 52;
-const RACE_DISCIPLINES = ['road_race', 'criterium', 'time_trial'];
 
 export const GOAL_EVENT_SCHEMA = z.object({
   name: z.string().trim().min(1, i18n.t('plan:goalEvent.nameRequired')),
   date: z.string(i18n.t('plan:goalEvent.dateRequired')),
   discipline: zDiscipline,
 });
-
-/** Returns the `goalEvent` of POST /plans. */
-export function toGoalEventRequest(event) {
-  const kind = RACE_DISCIPLINES.includes(event.discipline) ? 'race' : 'event';
-  return { ...event, kind, priority: 'A' };
-}
 
 export function DisciplineField({ value, onChange }) {
   const { t } = useTranslation('plan');
@@ -46,7 +39,7 @@ export function DisciplineField({ value, onChange }) {
 /** Edits the form's `event` value, which follows GOAL_EVENT_SCHEMA. */
 export function GoalEventFields({ control }) {
   const { t } = useTranslation('plan');
-  const today = parseLocalDate(useToday());
+  const today = useToday();
 
   return (
     <>
@@ -62,9 +55,9 @@ export function GoalEventFields({ control }) {
         control={control}
         name="event.date"
         label={t('goalEvent.date')}
-        initialDate={toIsoDate(addWeeks(today, TYPICAL_PLAN_WEEKS))}
-        minDate={toIsoDate(addDays(today, 1))}
-        maxDate={toIsoDate(addWeeks(today, MAX_PLAN_WEEKS))}
+        initialDate={shiftDate(today, TYPICAL_PLAN_WEEKS * daysInWeek)}
+        minDate={shiftDate(today, 1)}
+        maxDate={shiftDate(today, MAX_PLAN_WEEKS * daysInWeek)}
       />
       <FormField as={DisciplineField} control={control} name="event.discipline" />
     </>

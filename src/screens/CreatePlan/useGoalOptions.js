@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { EVENT_ICONS } from '../../components/plan/planIcons';
 import { useListEventsQuery } from '../../data/plan';
 import { useTargetEventIds } from '../../data/planCalendar';
+import { FITNESS_CHOICE, NEW_EVENT_CHOICE } from '../../data/planGoal';
 import { useToday } from '../../data/useToday';
 import { formatDate } from '../../format';
-import { FITNESS_GOAL, NEW_EVENT_GOAL } from './planForm';
 
 /** Offers a new event, general fitness, and each event on the calendar that has no plan. */
 export function useGoalOptions() {
@@ -31,8 +31,8 @@ export function useGoalOptions() {
     }));
 
   return [
-    buildOption(NEW_EVENT_GOAL, EVENT_ICONS.event),
-    buildOption(FITNESS_GOAL, TrendingUp),
+    buildOption(NEW_EVENT_CHOICE, EVENT_ICONS.event),
+    buildOption(FITNESS_CHOICE, TrendingUp),
     ...eventOptions,
   ];
 }

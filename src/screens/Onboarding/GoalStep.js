@@ -9,16 +9,21 @@ import * as z from 'zod';
 import { ChoiceCards, FormField } from '../../components';
 import { StepLayout } from '../../components/account/StepLayout';
 import { GOAL_EVENT_SCHEMA, GoalEventFields } from '../../components/plan/GoalEventFields';
+import { FITNESS_CHOICE, NEW_EVENT_CHOICE, NO_PLAN_CHOICE } from '../../data/planGoal';
 import { i18n } from '../../i18n';
 import { useDraftForm } from './useDraftForm';
 
-const ICONS_BY_CHOICE = { event: Flag, fitness: TrendingUp, later: Clock };
+const ICONS_BY_CHOICE = {
+  [NEW_EVENT_CHOICE]: Flag,
+  [FITNESS_CHOICE]: TrendingUp,
+  [NO_PLAN_CHOICE]: Clock,
+};
 
 const SCHEMA = z.discriminatedUnion(
   'choice',
   [
-    z.object({ choice: z.literal('event'), event: GOAL_EVENT_SCHEMA }),
-    z.object({ choice: z.enum(['fitness', 'later']) }),
+    z.object({ choice: z.literal(NEW_EVENT_CHOICE), event: GOAL_EVENT_SCHEMA }),
+    z.object({ choice: z.enum([FITNESS_CHOICE, NO_PLAN_CHOICE]) }),
   ],
   i18n.t('account:onboarding.goal.required'),
 );
@@ -26,7 +31,7 @@ const SCHEMA = z.discriminatedUnion(
 export function GoalStep({ header, onComplete }) {
   const { t } = useTranslation('account');
   const { control, handleSubmit } = useDraftForm('goal', SCHEMA);
-  const hasEvent = useWatch({ control, name: 'choice' }) === 'event';
+  const hasEvent = useWatch({ control, name: 'choice' }) === NEW_EVENT_CHOICE;
   const scrollRef = useRef(null);
 
   const options = Object.entries(ICONS_BY_CHOICE).map(([value, icon]) => ({

@@ -1,16 +1,12 @@
 import { HttpStatusCode } from 'axios';
 
-import { toGoalEventRequest } from '../../components/plan/GoalEventFields';
 import { useOnboardingDraft } from '../../data/onboardingDraft';
 import { useCreatePlanMutation } from '../../data/plan';
+import { NO_PLAN_CHOICE, toPlanRequest } from '../../data/planGoal';
 import { useUpdateRiderMutation } from '../../data/rider';
 
 // Either status means that an earlier attempt, whose response was lost, created the plan.
 const PLAN_EXISTS_STATUSES = [HttpStatusCode.PaymentRequired, HttpStatusCode.Conflict];
-
-function toPlanRequest({ choice, event }) {
-  return choice === 'event' ? { goalEvent: toGoalEventRequest(event) } : {};
-}
 
 /** `submitDraft` saves the profile, then creates the plan. It is safe to repeat after an error. */
 export function useDraftSubmission() {
@@ -18,7 +14,7 @@ export function useDraftSubmission() {
   const [updateRider, profileResult] = useUpdateRiderMutation();
   const [createPlan, planResult] = useCreatePlanMutation();
 
-  const hasGoal = goal.choice !== 'later';
+  const hasGoal = goal.choice !== NO_PLAN_CHOICE;
 
   const saveProfile = async () => {
     const { error } = await updateRider({ ...numbers, ...week, disclaimerAccepted: true });
