@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AuthorizationStatus,
   EventType,
@@ -15,6 +16,13 @@ import { i18n } from '../i18n';
  * @property {string} link The leadout:// link of the screen that the message opens.
  * @property {boolean} [isPressed] True if the rider pressed its system notification.
  */
+
+// Android defers notifee's default, a WorkManager job, for as long as the phone is idle. An inexact
+// alarm needs no permission.
+const TRIGGER_OPTIONS = {
+  type: TriggerType.TIMESTAMP,
+  alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+};
 
 let messageListener = null;
 let unhandledMessage = null;
@@ -59,8 +67,7 @@ async function replaceReminders(reminders) {
     const notification = await createNotification(message);
     // notifee rejects a timestamp in the past.
     if (timestamp > Date.now()) {
-      const trigger = { type: TriggerType.TIMESTAMP, timestamp };
-      await notifee.createTriggerNotification(notification, trigger);
+      await notifee.createTriggerNotification(notification, { ...TRIGGER_OPTIONS, timestamp });
     }
   }
 }
