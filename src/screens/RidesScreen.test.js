@@ -109,6 +109,15 @@ test('refuses an oversized file without uploading it', async () => {
   expect(app.server.getRequests('POST /rides/import')).toEqual([]);
 });
 
+test('refuses a zip that an iPhone cannot hold in memory', async () => {
+  const app = await renderRides();
+
+  await importFile(app, 'export.zip', 900_000_000);
+
+  expect(await screen.findByText(/over 400 MB/)).toBeOnTheScreen();
+  expect(app.server.getRequests('POST /ride-archives')).toEqual([]);
+});
+
 test('shows the progress of an archive', async () => {
   await renderRides({ archives: [buildRideArchive({ status: 'importing', processedCount: 10 })] });
 

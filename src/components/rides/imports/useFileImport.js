@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useOutbox } from '../../../data/outbox';
 import { RIDE_CHANGE_TAGS } from '../../../data/rides';
+import { formatNumber } from '../../../format';
 import { useServices } from '../../../ServicesContext';
 import { useFilePicker, useToast } from '../..';
 
-const MEGABYTE = 1024 * 1024;
-// A phone reports a 413 in mid-upload as a lost connection, which the outbox would retry forever.
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
 const UPLOAD_TYPES = {
-  ride: { url: '/rides/import', maxBytes: 128 * MEGABYTE },
-  archive: { url: '/ride-archives', maxBytes: 4096 * MEGABYTE },
+  // A phone reports the server's 413 as a lost connection, which the outbox would retry forever.
+  ride: { url: '/rides/import', maxMegabytes: 128 },
+  // On iOS, React Native holds an upload in memory up to three times, so a larger one would crash
+  // the app at every launch. On Android, it reads the file's length as a 32-bit integer.
+  archive: { url: '/ride-archives', maxMegabytes: Platform.select({ ios: 400, default: 2000 }) },
 };
 
 /** `importFile` lets the rider pick a file, queues it, and opens its ride once that is imported. */
@@ -33,9 +38,10 @@ export function useFileImport() {
       return;
     }
     const uploadType = /\.zip$/i.test(file.name) ? 'archive' : 'ride';
-    const { url, maxBytes } = UPLOAD_TYPES[uploadType];
-    if (file.size > maxBytes) {
-      await refuseFile(file, t(`upload.tooLarge.${uploadType}`));
+    const { url, maxMegabytes } = UPLOAD_TYPES[uploadType];
+    if (file.size > maxMegabytes * BYTES_PER_MEGABYTE) {
+      const megabytes = formatNumber(maxMegabytes);
+      await refuseFile(file, t(`upload.tooLarge.${uploadType}`, { megabytes }));
       return;
     }
 
