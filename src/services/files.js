@@ -4,9 +4,6 @@ import RNFS from 'react-native-fs';
 // Neither system has a type for FIT files, so the server identifies a file by its content.
 const BINARY_MIME_TYPE = 'application/octet-stream';
 
-// The server writes a whole export before its first byte, and the library's default is 15 s.
-const DOWNLOAD_READ_TIMEOUT_MS = 5 * 60_000;
-
 const getPath = uri => decodeURIComponent(uri.replace('file://', ''));
 
 // iOS moves the document directory at an app update, so a picked file stores no absolute path.
@@ -51,12 +48,7 @@ export const files = {
   async downloadFile({ url, headers, fileName }) {
     const name = fileName.replaceAll('/', '-');
     const file = { uri: `file://${RNFS.CachesDirectoryPath}/${encodeURIComponent(name)}`, name };
-    const download = RNFS.downloadFile({
-      fromUrl: url,
-      headers,
-      toFile: getPath(file.uri),
-      readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
-    });
+    const download = RNFS.downloadFile({ fromUrl: url, headers, toFile: getPath(file.uri) });
     return { status: (await download.promise).statusCode, file };
   },
 
