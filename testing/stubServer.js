@@ -28,10 +28,10 @@ export function createStubServer(initialRoutes) {
   const sockets = new Set();
 
   async function httpAdapter(config) {
-    const { data, headers, method, params, signal, url } = config;
+    const { data, headers, method, params, signal, timeout, url } = config;
     const route = `${method.toUpperCase()} ${url}`;
     const body = typeof data === 'string' ? JSON.parse(data) : data;
-    const request = { route, body, params, signal, headers: headers.toJSON() };
+    const request = { route, body, params, signal, timeout, headers: headers.toJSON() };
     requests.push(request);
 
     const handler = route in routes ? routes[route] : buildErrorResponse(404, 'route_not_stubbed');

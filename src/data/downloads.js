@@ -12,7 +12,7 @@ async function saveDownload({ url, fileName }, { dispatch, getState, extra: { co
     .downloadFile({ url: config.apiUrl + url, headers: createAuthorizationHeader(token), fileName })
     .catch(() => undefined);
   if (response?.status !== HttpStatusCode.Ok) {
-    return dispatch(handleErrorResponse(response, token));
+    return dispatch(handleErrorResponse(response, { token }));
   }
   try {
     return { data: { isSaved: await files.saveFile(response.file) } };

@@ -6,13 +6,19 @@ import { selectToken, sessionEnded } from '../session/sessionState';
 import { parseErrorResponse } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-const UPLOAD_TIMEOUT_MS = 30 * 60_000;
+const MIN_UPLOAD_TIMEOUT_MS = 30 * 60_000;
+const MIN_UPLOAD_BYTES_PER_MS = 100;
 
 /** The payload is the error code of the 402 response. */
 export const tierLimitReached = createAction('tierLimitReached');
 
 export function createAuthorizationHeader(token) {
   return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+// Android applies a timeout to the whole request, and the outbox repeats one that timed out.
+function computeUploadTimeoutMs(file) {
+  return Math.max(MIN_UPLOAD_TIMEOUT_MS, Math.round(file.size / MIN_UPLOAD_BYTES_PER_MS));
 }
 
 async function createUploadForm(files, file) {
@@ -28,7 +34,7 @@ function isApiResponse(errorResponse) {
 
 /** Applies the app-wide effect of a 401 or 402 response to a request sent with `token`. */
 export const handleErrorResponse =
-  (response, token) =>
+  (response, { token, isRefetch }) =>
   async (dispatch, getState, { tokenStore }) => {
     const error = parseErrorResponse(response);
     const isCurrentSession = token !== null && token === selectToken(getState());
@@ -36,7 +42,8 @@ export const handleErrorResponse =
       dispatch(sessionEnded());
       await tokenStore.deleteToken();
     }
-    if (isCurrentSession && error.status === HttpStatusCode.PaymentRequired) {
+    // Screens refetch in the background when Premium ends, which is no request for its features.
+    if (isCurrentSession && !isRefetch && error.status === HttpStatusCode.PaymentRequired) {
       dispatch(tierLimitReached(error.code));
     }
     return { error };
@@ -44,18 +51,19 @@ export const handleErrorResponse =
 
 /**
  * Sends `body` as JSON, or `file` as multipart, and resolves to `{ data }` or `{ error }`.
- * `token` defaults to the session's. The other fields of the request are axios options.
+ * `token` defaults to the session's, and `isRefetch` marks a query that has run before. The other
+ * fields of the request are axios options.
  */
 export const sendRequest =
   request =>
   async (dispatch, getState, { config, files, network }) => {
-    const { body, file, headers, token = selectToken(getState()), ...options } = request;
+    const { body, file, headers, isRefetch, token = selectToken(getState()), ...options } = request;
     const data = file ? await createUploadForm(files, file) : body;
     try {
       const response = await axios.request({
         adapter: network.httpAdapter,
         baseURL: config.apiUrl,
-        timeout: file ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        timeout: file ? computeUploadTimeoutMs(file) : REQUEST_TIMEOUT_MS,
         data,
         headers: {
           'Content-Type': file ? 'multipart/form-data' : 'application/json',
@@ -70,6 +78,6 @@ export const sendRequest =
       if (!axios.isCancel(error)) {
         dispatch(requestSettled({ isServerReachable: isApiResponse(error.response) }));
       }
-      return dispatch(handleErrorResponse(error.response, token));
+      return dispatch(handleErrorResponse(error.response, { token, isRefetch }));
     }
   };
