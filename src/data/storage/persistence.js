@@ -1,6 +1,7 @@
-import { orderBy } from 'lodash-es';
+import { max, orderBy } from 'lodash-es';
 import { createMigrate, createTransform, persistReducer, REHYDRATE } from 'redux-persist';
 
+import { CACHE_LIFETIME_S } from '../api';
 import { createCacheStorage } from './cacheStorage';
 import { STATE_MIGRATIONS, STATE_VERSION } from './stateMigrations';
 
@@ -10,12 +11,24 @@ const CACHE_VERSION = 1;
 const CACHE_WRITE_INTERVAL_MS = 250;
 const OFFLINE_PRIORITY_TAG = 'plan';
 
+/**
+ * RTK Query never removes a result that was restored from storage. Age is measured from the newest
+ * result, so that nothing expires while the phone is offline.
+ */
+function listUnexpiredKeys(queries) {
+  const newestTimestamp = max(Object.values(queries).map(query => query.fulfilledTimeStamp));
+  const minTimestamp = newestTimestamp - CACHE_LIFETIME_S * 1000;
+  return Object.keys(queries).filter(
+    cacheKey => queries[cacheKey].fulfilledTimeStamp >= minTimestamp,
+  );
+}
+
 /** Returns the last successful result of each query: the plan first, then the newest. */
 function selectQueriesToStore(queries, key, { provided }) {
   const hasPriority = cacheKey =>
     provided.keys[cacheKey]?.some(tag => tag.type === OFFLINE_PRIORITY_TAG) ?? false;
   const cacheKeys = orderBy(
-    Object.keys(queries).filter(cacheKey => queries[cacheKey].data !== undefined),
+    listUnexpiredKeys(queries),
     [hasPriority, cacheKey => queries[cacheKey].fulfilledTimeStamp],
     ['desc', 'desc'],
   );

@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import { advanceTime, NO_RESPONSE, startStore } from '../../../testing';
 import { createMemoryStorage } from '../../../testing/createTestServices';
-import { api } from '../api';
+import { api, CACHE_LIFETIME_S } from '../api';
 import { enqueueWrite } from '../outbox/commands';
 import { signOut } from '../session/auth';
 import { CHUNK_KEY_PREFIX, MAX_CACHE_LENGTH } from './cacheStorage';
@@ -77,6 +77,31 @@ test('keeps the plan and the newest response when the cache is full', async () =
   const { getCachedText } = await restartOffline(app);
 
   expect(tags.filter(getCachedText)).toEqual(['plan', 'fitness']);
+});
+
+describe('a restored response that is older than the cache lifetime', () => {
+  async function restartAfterLifetime() {
+    const app = await startStore();
+    await fetchText(app, 'rides', 'Commute');
+    jest.setSystemTime(Date.now() + CACHE_LIFETIME_S * 1000);
+    return startStore({ rider: null, services: { storage: app.services.storage } });
+  }
+
+  test('is deleted when another response arrives', async () => {
+    const app = await restartAfterLifetime();
+
+    await fetchText(app, 'plan', 'Endurance');
+
+    expect(await readStoredText(app)).not.toContain('Commute');
+  });
+
+  test('is kept while the server is unreachable', async () => {
+    const app = await restartAfterLifetime();
+
+    await fetchText(app, 'plan', NO_RESPONSE);
+
+    expect(await readStoredText(app)).toContain('Commute');
+  });
 });
 
 test('restores a response of the size of a 52-week plan', async () => {
