@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { Text } from '..';
-import { preventUnitBreaks } from '../../format';
 import { useStyles } from '../../theme';
 
 const BULLET_PREFIX = '• ';
@@ -9,17 +8,16 @@ const BULLET_PREFIX = '• ';
 // RichText is unsuitable: a reply can quote the rider, whose text must not be read as markup.
 function Paragraph({ text, emphasis, ...textProps }) {
   const index = emphasis ? text.indexOf(emphasis) : -1;
-  const displayText = preventUnitBreaks(text);
 
   return (
     <Text selectable {...textProps}>
       {index === -1 ? (
-        displayText
+        text
       ) : (
         <>
-          {displayText.slice(0, index)}
-          <Text weight="bold">{preventUnitBreaks(emphasis)}</Text>
-          {displayText.slice(index + emphasis.length)}
+          {text.slice(0, index)}
+          <Text weight="bold">{emphasis}</Text>
+          {text.slice(index + emphasis.length)}
         </>
       )}
     </Text>

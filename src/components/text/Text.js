@@ -1,6 +1,7 @@
-import { createContext, useContext } from 'react';
+import { Children, createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 
+import { preventUnitBreaks } from '../../format';
 import { useTheme } from '../../theme';
 
 const MAX_FONT_SCALE = 2;
@@ -13,11 +14,25 @@ function computeMaxFontScale(fontSize) {
   return Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / fontSize));
 }
 
+function formatChild(child) {
+  return typeof child === 'string' ? preventUnitBreaks(child) : child;
+}
+
 /**
  * `variant` is a key of theme.typography, `tone` of theme.tones and `weight` of theme.fonts.
- * A nested Text inherits every value that it does not set.
+ * A nested Text inherits every value that it does not set. No line breaks inside a quantity.
  */
-export function Text({ variant, tone, color, weight, align, isTabular, style, ...textProps }) {
+export function Text({
+  variant,
+  tone,
+  color,
+  weight,
+  align,
+  isTabular,
+  style,
+  children,
+  ...textProps
+}) {
   const theme = useTheme();
   const isNested = useContext(IsNestedContext);
 
@@ -39,7 +54,9 @@ export function Text({ variant, tone, color, weight, align, isTabular, style, ..
           style,
         ]}
         {...textProps}
-      />
+      >
+        {Children.map(children, formatChild)}
+      </NativeText>
     </IsNestedContext>
   );
 }

@@ -14,7 +14,7 @@ import {
   StackHeader,
   Text,
 } from '../../components';
-import { formatDuration, joinDetails, preventUnitBreaks } from '../../format';
+import { formatDuration, joinDetails } from '../../format';
 import { isStrengthSession } from '../../player/recording';
 import { THRESHOLDS_BY_TEST_KIND } from '../../player/thresholdTests';
 import { useServices } from '../../ServicesContext';
@@ -63,7 +63,7 @@ export function RideSetup({ session, sensors }) {
             formatDuration(workout.durationS),
           ])}
         </Overline>
-        <Headline>{preventUnitBreaks(workout.name)}</Headline>
+        <Headline>{workout.name}</Headline>
         <Text tone="muted">
           {workout.testKind ? t(`tests.${workout.testKind}.instructions`) : workout.purpose}
         </Text>

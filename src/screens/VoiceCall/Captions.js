@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Text, useIsNarrowScreen } from '../../components';
-import { preventUnitBreaks } from '../../format';
 import { useStyles } from '../../theme';
 
 const MAX_LARGE_CAPTION_LENGTH = 100;
@@ -24,7 +23,7 @@ export function Captions({ riderText, coachText, children }) {
         </Text>
       )}
       <Text variant={isLarge ? 'title2' : 'bodyLarge'} weight="semiBold" align="center">
-        {preventUnitBreaks(coachText)}
+        {coachText}
       </Text>
       {children}
     </ScrollView>

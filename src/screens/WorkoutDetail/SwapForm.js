@@ -7,7 +7,6 @@ import { WorkoutThumbnail } from '../../components/plan/calendar/WorkoutThumbnai
 import { formatTimeAndLoad } from '../../components/plan/formatTimeAndLoad';
 import { useListAlternativesQuery } from '../../data/plan';
 import { planEdits } from '../../data/planEdits';
-import { preventUnitBreaks } from '../../format';
 import { useTheme } from '../../theme';
 
 function AlternativeOption({ alternative, workoutId, proposal }) {
@@ -17,7 +16,7 @@ function AlternativeOption({ alternative, workoutId, proposal }) {
 
   return (
     <ListRow
-      title={preventUnitBreaks(alternative.name)}
+      title={alternative.name}
       subtitle={formatTimeAndLoad(alternative)}
       accessibilityHint={alternative.purpose}
       trailing={

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Headline, IntervalChart, StatRow, useIsNarrowScreen } from '../../components';
 import { buildWorkoutStats } from '../../components/plan/workoutStats';
-import { formatNumber, preventUnitBreaks } from '../../format';
+import { formatNumber } from '../../format';
 
 function RideSummary({ workout }) {
   const { t } = useTranslation('plan');
@@ -43,7 +43,7 @@ export function WorkoutHero({ workout }) {
 
   return (
     <>
-      <Headline>{preventUnitBreaks(workout.name)}</Headline>
+      <Headline>{workout.name}</Headline>
       <Summary workout={workout} />
     </>
   );

@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useTranslation } from 'react-i18next';
 
 import { StatusLabel } from '../..';
-import { formatNearbyDate, preventUnitBreaks } from '../../../format';
+import { formatNearbyDate } from '../../../format';
 import { formatTimeAndLoad } from '../formatTimeAndLoad';
 import { WorkoutStatusLabel } from '../WorkoutStatusLabel';
 import { isPending } from '../workoutTraits';
@@ -15,7 +15,7 @@ function WorkoutCard({ workout, isMuted, ...cardProps }) {
 
   return (
     <CalendarCard
-      title={preventUnitBreaks(workout.name)}
+      title={workout.name}
       trailing={<WorkoutThumbnail type={workout.type} steps={workout.steps} isMuted={isMuted} />}
       isMuted={isMuted}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 
 import { Badge, computeSharedScale, Divider, Icon, IntervalChart, Text } from '../..';
 import { useToday } from '../../../data/useToday';
-import { formatNearbyDate, formatRelativeDate, preventUnitBreaks } from '../../../format';
+import { formatNearbyDate, formatRelativeDate } from '../../../format';
 import { useStyles } from '../../../theme';
 import { formatTimeAndLoad } from '../formatTimeAndLoad';
 
@@ -55,10 +55,10 @@ function WorkoutVersion({ workout, scale, isReplaced, isNameKept }) {
             tone={isReplaced ? 'muted' : 'default'}
             style={isReplaced && !isNameKept && styles.replaced}
           >
-            {preventUnitBreaks(workout.name)}
+            {workout.name}
           </Text>
           <Text variant="caption" tone="muted" style={isNameKept && styles.replaced}>
-            {preventUnitBreaks(formatTimeAndLoad(workout))}
+            {formatTimeAndLoad(workout)}
           </Text>
         </View>
       ) : (
@@ -107,7 +107,7 @@ export function DiffRow({ row }) {
       </View>
       <WorkoutVersions row={row} />
       <Divider />
-      <Text>{preventUnitBreaks(row.reason)}</Text>
+      <Text>{row.reason}</Text>
     </View>
   );
 }

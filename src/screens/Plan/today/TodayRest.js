@@ -8,12 +8,7 @@ import { selectDayHighlight } from '../../../components/plan/calendar/dayContent
 import { WorkoutThumbnail } from '../../../components/plan/calendar/WorkoutThumbnail';
 import { formatTimeAndLoad } from '../../../components/plan/formatTimeAndLoad';
 import { EVENT_ICONS, UNAVAILABLE_ICONS } from '../../../components/plan/planIcons';
-import {
-  countDaysBetween,
-  formatNearbyDate,
-  joinDetails,
-  preventUnitBreaks,
-} from '../../../format';
+import { countDaysBetween, formatNearbyDate, joinDetails } from '../../../format';
 import { useStyles, useTheme } from '../../../theme';
 import { TodayLayout } from './TodayLayout';
 
@@ -38,7 +33,7 @@ function NextSession({ day, today }) {
             day: formatNearbyDate(day.date, today),
           })}
         </Text>
-        <Text variant="headline">{preventUnitBreaks((workout ?? event).name)}</Text>
+        <Text variant="headline">{(workout ?? event).name}</Text>
         <Text variant="caption" tone="muted">
           {formatTimeAndLoad(workout ?? event)}
         </Text>

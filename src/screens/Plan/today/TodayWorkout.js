@@ -10,7 +10,7 @@ import {
 } from '../../../components/plan/workoutStats';
 import { WorkoutStatusLabel } from '../../../components/plan/WorkoutStatusLabel';
 import { getWorkoutColor, isPending } from '../../../components/plan/workoutTraits';
-import { joinDetails, preventUnitBreaks } from '../../../format';
+import { joinDetails } from '../../../format';
 import { useTheme } from '../../../theme';
 import { TodayLayout } from './TodayLayout';
 import { ViewRideButton } from './ViewRideButton';
@@ -41,7 +41,7 @@ export function TodayWorkout({ workout, ride }) {
       overline={joinDetails([t('common:date.today'), category])}
       dotColor={getWorkoutColor(workout, theme)}
       status={<WorkoutStatusLabel workout={workout} />}
-      title={preventUnitBreaks(workout.name)}
+      title={workout.name}
       stats={
         ride
           ? [buildTimeStat(ride.durationS), buildLoadStat(ride.load)]
