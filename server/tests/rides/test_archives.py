@@ -15,7 +15,7 @@ DAILY_RIDES = {f"{day}.fit": build_fit(start_at=get_time(-day * 86400)) for day 
 
 
 @pytest.fixture
-def ten_files_per_job(monkeypatch):
+def limit_job_to_ten_files(monkeypatch):
     monkeypatch.setattr(import_archive, "MAX_BATCH_FILE_COUNT", 10)
     monkeypatch.setattr(import_archive, "JOB_DURATION_S", 0)
 
@@ -30,6 +30,10 @@ def get_archive(rider):
 
 def get_files(rider, **params):
     return rider.get(f"/ride-archives/{get_archive(rider)['id']}/files", params=params).json()
+
+
+def get_outcomes(rider):
+    return {file["name"]: file["outcome"] for file in get_files(rider)["items"]}
 
 
 def test_each_file_gets_its_own_result(rider, run_jobs):
@@ -47,7 +51,7 @@ def test_each_file_gets_its_own_result(rider, run_jobs):
 
     run_jobs()
 
-    assert {file["name"]: file["outcome"] for file in get_files(rider)["items"]} == {
+    assert get_outcomes(rider) == {
         "RIDE.FIT.GZ": "imported",
         "copy.gpx": "duplicate",
         "run.fit": "skipped",
@@ -55,7 +59,7 @@ def test_each_file_gets_its_own_result(rider, run_jobs):
     }
 
 
-@pytest.mark.usefixtures("ten_files_per_job")
+@pytest.mark.usefixtures("limit_job_to_ten_files")
 def test_progress_is_reported_between_jobs(rider, services):
     archive = upload_archive(rider, DAILY_RIDES)
 
@@ -69,7 +73,7 @@ def test_progress_is_reported_between_jobs(rider, services):
     )
 
 
-@pytest.mark.usefixtures("ten_files_per_job")
+@pytest.mark.usefixtures("limit_job_to_ten_files")
 def test_import_continues_across_jobs_and_chunks(rider, run_jobs, monkeypatch):
     monkeypatch.setattr(archives, "CHUNK_BYTES", 500)
     upload_archive(rider, DAILY_RIDES)
@@ -86,6 +90,14 @@ def test_nested_zips_are_imported(rider, run_jobs):
     run_jobs()
 
     assert len(list_rides(rider)) == 12
+
+
+def test_corrupted_nested_zip_fails_without_stopping_the_import(rider, run_jobs):
+    upload_archive(rider, {"part1.zip": build_zip(DAILY_RIDES)[:2000], "ride.fit": build_fit()})
+
+    run_jobs()
+
+    assert get_outcomes(rider) == {"part1.zip": "failed", "ride.fit": "imported"}
 
 
 def test_zips_nested_too_deep_fail_and_store_no_ride(rider, run_jobs):

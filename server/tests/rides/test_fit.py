@@ -3,7 +3,6 @@ from pytest import approx
 
 from leadout.rides import errors
 from leadout.rides.files.reader import read_activity
-from leadout.rides.summary import summarize_activity
 from tests.support.ride_files import (
     START_AT,
     build_fit,
@@ -11,11 +10,8 @@ from tests.support.ride_files import (
     build_session,
     encode_fit,
     get_time,
+    summarize_file,
 )
-
-
-def summarize_file(content):
-    return summarize_activity(read_activity(content))
 
 
 def build_timer_event(offset_s, event_type):

@@ -23,6 +23,7 @@ ACCEPTED_FILES = {
     "ride.gpx": build_gpx(),
     "ride.fit.gz": gzip.compress(build_fit()),
     "ride.gpx.gz": gzip.compress(build_gpx()),
+    "two_members.fit.gz": gzip.compress(build_fit()[:200]) + gzip.compress(build_fit()[200:]),
     "original.zip": build_zip({"1_ACTIVITY.fit": build_fit()}),
     "misnamed.gpx": build_fit(),
 }
@@ -63,6 +64,12 @@ def test_refused_file_names_its_cause_and_stores_nothing(rider, code):
 
     assert (response.status_code, response.json()["code"]) == (422, code)
     assert list_rides(rider) == []
+
+
+def test_partly_downloaded_gzip_is_refused(rider):
+    content = gzip.compress(build_fit(3600))
+
+    assert upload_file(rider, content[: len(content) // 2]).json()["code"] == "corrupted_file"
 
 
 def test_gzip_that_expands_past_the_limit_is_refused(rider):

@@ -1,12 +1,14 @@
 """Real recordings with reference values. They hold GPS tracks, so they are kept out of the repo."""
 
 import json
+import os
 from pathlib import Path
 
 import pytest
 from pytest import approx
 
-RIDES_DIRECTORY = Path(__file__).parents[4] / "shared" / "rides"
+DEFAULT_DIRECTORY = Path(__file__).parents[4] / "shared" / "rides"
+RIDES_DIRECTORY = Path(os.environ.get("REAL_RIDES_DIRECTORY", DEFAULT_DIRECTORY))
 # This skips the test module that imports this one.
 if not RIDES_DIRECTORY.is_dir():
     pytest.skip("the real ride files are absent", allow_module_level=True)

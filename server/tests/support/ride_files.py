@@ -6,6 +6,9 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 from garmin_fit_sdk import Encoder, Profile
 
+from leadout.rides.files.reader import read_activity
+from leadout.rides.summary import summarize_activity
+
 START_AT = datetime(2027, 4, 11, 8, tzinfo=UTC)
 
 
@@ -80,3 +83,7 @@ def build_zip(content_by_name):
         for name, content in content_by_name.items():
             archive.writestr(name, content)
     return buffer.getvalue()
+
+
+def summarize_file(content):
+    return summarize_activity(read_activity(content))

@@ -98,7 +98,7 @@ def iterate_entries(file: IO[bytes]) -> Iterator[ArchiveEntry]:
     return _walk_zip(file, ArchiveBudget(file), depth=1)
 
 
-def read_only_entry(content: bytes) -> bytes:
+def read_single_entry(content: bytes) -> bytes:
     """Return the one ride file of a zip, which is how Garmin Connect exports an original."""
     file = io.BytesIO(content)
     with _open_zip(file) as archive:
@@ -127,11 +127,21 @@ def _walk_zip(file: IO[bytes], budget: ArchiveBudget, depth: int) -> Iterator[Ar
             if not _is_nested_zip(member):
                 yield ArchiveEntry(archive, member)
                 continue
-            # Seeking backward in a compressed member decompresses it again from its start.
-            with TemporaryFile() as nested_file:
-                with _translate_zip_errors(), archive.open(member) as member_file:
-                    shutil.copyfileobj(member_file, nested_file)
-                yield from _walk_zip(nested_file, budget, depth + 1)
+            try:
+                with _extract_member(archive, member) as nested_file:
+                    yield from _walk_zip(nested_file, budget, depth + 1)
+            except (ArchiveMethodError, CorruptedFileError, EncryptedArchiveError):
+                # As an entry it fails under its own name, and the other files are imported.
+                yield ArchiveEntry(archive, member)
+
+
+@contextmanager
+def _extract_member(archive: ZipFile, member: ZipInfo) -> Iterator[IO[bytes]]:
+    """Yield a copy, because seeking backward in a member decompresses it again from its start."""
+    with TemporaryFile() as file:
+        with _translate_zip_errors(), archive.open(member) as member_file:
+            shutil.copyfileobj(member_file, file)
+        yield file
 
 
 def _open_zip(file: IO[bytes]) -> ZipFile:

@@ -31,7 +31,7 @@ FIT_EPOCH_S = 631_065_600
 # A smaller FIT timestamp counts from power-on, because the device's clock was not yet set.
 MIN_ABSOLUTE_TIMESTAMP = 0x10000000
 MAX_PLAUSIBLE_PAUSE_S = 30 * 24 * 3600
-MAX_CUT_TAIL_BYTES = 128
+MAX_PARTIAL_MESSAGE_BYTES = 128
 DEGREES_PER_SEMICIRCLE = 180 / 2**31
 SUMMARY_MESSAGE_NAMES = {"file_id", "sport", "session", "event"}
 # (column, scale) by field name. "Power" is the developer field of watches with no native one.
@@ -116,7 +116,7 @@ def decode_fit(content: bytes) -> FitContent:
     except fitdecode.FitEOFError:
         # Some devices keep the header's size current, so a file cut mid-ride looks complete
         # although it has no checksum.
-        if _is_cut_mid_ride(fit, tail_bytes=len(content) - decoded_bytes):
+        if _is_truncated_mid_ride(fit, tail_bytes=len(content) - decoded_bytes):
             return fit
     except DECODER_ERRORS:
         # The checksums tell corruption from the garbage that can follow the last message.
@@ -126,15 +126,15 @@ def decode_fit(content: bytes) -> FitContent:
     return fit
 
 
-def _is_cut_mid_ride(fit: FitContent, tail_bytes: int) -> bool:
-    """Tell a cut from corruption that misaligns the decoder, which also ends inside a message.
+def _is_truncated_mid_ride(fit: FitContent, tail_bytes: int) -> bool:
+    """Distinguish truncation from corruption that misaligns the decoder. Both end in a message.
 
-    After a cut, the records are in time order and only tail_bytes follow the last one.
+    In a truncated file, the records are in time order and only tail_bytes follow the last one.
     """
     steps_s = np.diff(fit.records.build_points().timestamp_s)
     is_ordered = bool(np.all((steps_s >= 0) & (steps_s < MAX_PLAUSIBLE_PAUSE_S)))
     has_summary = bool(fit.messages_by_name["session"])
-    return is_ordered and tail_bytes <= MAX_CUT_TAIL_BYTES and not has_summary
+    return is_ordered and tail_bytes <= MAX_PARTIAL_MESSAGE_BYTES and not has_summary
 
 
 def _has_wrong_checksum(content: bytes, header: fitdecode.FitHeader, body_offset: int) -> bool:

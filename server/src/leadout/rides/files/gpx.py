@@ -5,7 +5,12 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from leadout.rides.activity import Activity
-from leadout.rides.errors import NotCyclingError, RouteFileError, UnsupportedFileError
+from leadout.rides.errors import (
+    MultipleRidesError,
+    NotCyclingError,
+    RouteFileError,
+    UnsupportedFileError,
+)
 from leadout.rides.files import sports
 from leadout.rides.files.points import PointBuffer, Points, build_activity
 from leadout.rides.files.xml_elements import (
@@ -18,6 +23,8 @@ from leadout.rides.files.xml_elements import (
 )
 
 GPX_ROOT_NAME = "gpx"
+# A longer gap separates two rides, such as the days of a tour.
+MAX_GAP_BETWEEN_TRACKS_S = 12 * 3600
 COLUMN_BY_TAG = {
     "time": "timestamp_s",
     "ele": "altitude_m",
@@ -49,6 +56,9 @@ def read_gpx(content: bytes) -> Activity:
     if np.isnan(points.timestamp_s).all() and len(read_gpx_points(content)):
         raise RouteFileError
     activity = build_activity(points)
+    gaps_s = np.diff(np.sort(np.asarray(activity.time_s)))
+    if len(ride_tracks) > 1 and gaps_s.max(initial=0) > MAX_GAP_BETWEEN_TRACKS_S:
+        raise MultipleRidesError
     track = ride_tracks[0]
     # Some apps state the sport only in the name. A "club run" at a bike's speed is still a ride.
     named_sport = None if track.sport else sports.find_other_sport_in_name(track.name or "")
@@ -76,7 +86,7 @@ def _read_tracks(content: bytes) -> tuple[Points, list[Track]]:
     """Return the points that may be cycling, and every track that has points."""
     buffer = PointBuffer()
     tracks: dict[Element, Track] = {}
-    for point in iterate_elements(content, "trkpt"):
+    for point in iterate_elements(content, "trkpt", allows_truncation=True):
         track_element = next(point.iterancestors("{*}trk"), point)
         if track_element not in tracks:
             tracks[track_element] = _read_track(track_element)

@@ -17,8 +17,8 @@ from leadout.training.track import compute_total_distance, compute_track_distanc
 
 MAX_SUMMARY_OFFSET_S = 24 * 3600
 # So few points, this long before or after all the others, come from a clock that was not set.
-MAX_STRAY_POINT_COUNT = 10
-MIN_STRAY_GAP_S = 12 * 3600
+MAX_OUTLIER_COUNT = 10
+MIN_OUTLIER_GAP_S = 12 * 3600
 
 
 @dataclass(frozen=True)
@@ -66,7 +66,7 @@ def build_activity(points: Points, start_timestamp_s: float = math.nan) -> Activ
     start_timestamp_s, from the file's summary, is the start if it is within a day of the points.
     """
     points = points.select_rows(np.isfinite(points.timestamp_s))
-    points = points.select_rows(~_find_stray_points(points.timestamp_s))
+    points = points.select_rows(~_find_time_outliers(points.timestamp_s))
     first_timestamp_s = points.timestamp_s.min() if len(points) else start_timestamp_s
     if math.isnan(first_timestamp_s):
         raise NoRideDataError
@@ -87,10 +87,10 @@ def build_activity(points: Points, start_timestamp_s: float = math.nan) -> Activ
     )
 
 
-def _find_stray_points(timestamp_s: Series) -> NDArray[np.bool_]:
+def _find_time_outliers(timestamp_s: Series) -> NDArray[np.bool_]:
     sorted_s = np.sort(timestamp_s)
-    groups = np.split(sorted_s, np.flatnonzero(np.diff(sorted_s) > MIN_STRAY_GAP_S) + 1)
-    ridden_groups = [group for group in groups if len(group) > MAX_STRAY_POINT_COUNT]
+    groups = np.split(sorted_s, np.flatnonzero(np.diff(sorted_s) > MIN_OUTLIER_GAP_S) + 1)
+    ridden_groups = [group for group in groups if len(group) > MAX_OUTLIER_COUNT]
     return ~np.isin(timestamp_s, np.concatenate(ridden_groups or groups))
 
 

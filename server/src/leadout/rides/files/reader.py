@@ -1,5 +1,7 @@
 """Recognises a ride file by its content, so that its name and extension do not matter."""
 
+import gzip
+import io
 import zlib
 
 from leadout.rides.activity import Activity
@@ -9,7 +11,7 @@ from leadout.rides.errors import (
     FileTooLargeError,
     UnsupportedFileError,
 )
-from leadout.rides.files.archive import is_zip, read_only_entry
+from leadout.rides.files.archive import is_zip, read_single_entry
 from leadout.rides.files.fit import read_fit
 from leadout.rides.files.fit_messages import is_fit
 from leadout.rides.files.gpx import GPX_ROOT_NAME, read_gpx
@@ -18,7 +20,6 @@ from leadout.rides.files.xml_elements import read_root_name
 from leadout.rides.limits import MAX_FILE_BYTES, MAX_FILE_MB
 
 GZIP_SIGNATURE = b"\x1f\x8b"
-GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 
 
 def read_activity(content: bytes) -> Activity:
@@ -37,7 +38,7 @@ def read_activity(content: bytes) -> Activity:
 def unpack_file(content: bytes) -> bytes:
     """Return content without its gzip or single-file zip wrapper, within MAX_FILE_BYTES."""
     if len(content) <= MAX_FILE_BYTES and is_zip(content):
-        content = read_only_entry(content)
+        content = read_single_entry(content)
     if len(content) <= MAX_FILE_BYTES and content.startswith(GZIP_SIGNATURE):
         content = _decompress_gzip(content)
     if len(content) > MAX_FILE_BYTES:
@@ -49,6 +50,7 @@ def unpack_file(content: bytes) -> bytes:
 
 def _decompress_gzip(content: bytes) -> bytes:
     try:
-        return zlib.decompressobj(GZIP_WINDOW_BITS).decompress(content, MAX_FILE_BYTES + 1)
-    except zlib.error as error:
+        with gzip.open(io.BytesIO(content)) as file:
+            return file.read(MAX_FILE_BYTES + 1)
+    except (gzip.BadGzipFile, EOFError, zlib.error) as error:
         raise CorruptedFileError from error

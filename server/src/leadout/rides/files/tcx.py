@@ -61,19 +61,22 @@ def read_tcx(content: bytes) -> Activity:
 def _read_legs(content: bytes) -> list[Leg]:
     legs = []
     buffer = PointBuffer()
-    open_element = None
-    for element in iterate_elements(content, "Trackpoint", "Activity", "Course"):
+    open_activity = None
+    elements = iterate_elements(content, "Trackpoint", "Activity", "Course", allows_truncation=True)
+    for element in elements:
         match get_local_name(element):
             case "Trackpoint":
-                buffer.append_row(read_row(element, COLUMN_BY_TAG))
-                open_element = next(element.iterancestors("{*}Activity"), None)
+                open_activity = next(element.iterancestors("{*}Activity"), None)
+                # The points of a multisport transition are outside every Activity.
+                if open_activity is not None:
+                    buffer.append_row(read_row(element, COLUMN_BY_TAG))
             case "Activity":
                 legs.append(_build_leg(element, buffer.build_points()))
-                buffer, open_element = PointBuffer(), None
+                buffer, open_activity = PointBuffer(), None
             case "Course":
                 raise RouteFileError
-    if open_element is not None:
-        legs.append(_build_leg(open_element, buffer.build_points(), is_truncated=True))
+    if open_activity is not None:
+        legs.append(_build_leg(open_activity, buffer.build_points(), is_truncated=True))
     return legs
 
 

@@ -5,7 +5,7 @@ import math
 from collections.abc import Iterator, Mapping
 from contextlib import suppress
 from datetime import UTC, datetime
-from typing import Literal, cast
+from typing import cast
 
 from lxml import etree
 
@@ -23,10 +23,12 @@ def read_root_name(content: bytes) -> str:
     return get_local_name(_read_root(content))
 
 
-def iterate_elements(content: bytes, *local_names: str) -> Iterator[Element]:
+def iterate_elements(
+    content: bytes, *local_names: str, allows_truncation: bool = False
+) -> Iterator[Element]:
     """Yield each complete element with one of local_names, in any namespace, then free it.
 
-    A truncated file yields the elements before the cut.
+    With allows_truncation, a truncated file yields its complete elements and raises no error.
     """
     root = _read_root(content)
     if root is not None and root.getroottree().docinfo.internalDTD is not None:
@@ -34,15 +36,14 @@ def iterate_elements(content: bytes, *local_names: str) -> Iterator[Element]:
     if content.count(b"<") > MAX_XML_TAG_COUNT:
         raise RideTooLongError
     content = _strip_padding(content)
-    parser = _create_parser("end", [f"{{*}}{name}" for name in local_names])
+    parser = etree.XMLPullParser(events=["end"], tag=[f"{{*}}{name}" for name in local_names])
     try:
         for offset in range(0, len(content), CHUNK_BYTES):
             parser.feed(content[offset : offset + CHUNK_BYTES])
             for element in _read_elements(parser):
                 yield element
                 element.clear()
-        # Only closing reports an unescaped "&", which would otherwise pass for a truncation.
-        if content.endswith(f"{get_local_name(root)}>".encode()):
+        if not (allows_truncation and _may_be_truncated(content, root)):
             parser.close()
     except etree.XMLSyntaxError as error:
         # A namespace prefix that is not declared, as several apps write it, is not fatal.
@@ -85,10 +86,11 @@ def parse_timestamp(text: str | None) -> float:
     return moment.replace(tzinfo=moment.tzinfo or UTC).timestamp()
 
 
-def _create_parser(
-    event: Literal["start", "end"], tags: list[str] | None = None
-) -> etree.XMLPullParser:
-    return etree.XMLPullParser(events=[event], tag=tags, resolve_entities=False, no_network=True)
+def _may_be_truncated(content: bytes, root: Element | None) -> bool:
+    """The parser also stops early at an unescaped "&", which it reports only when it is closed."""
+    has_end_tag = content.endswith(f"{get_local_name(root)}>".encode())
+    has_unterminated_entity = content.rfind(b"&") > content.rfind(b";")
+    return not has_end_tag and not has_unterminated_entity
 
 
 def _read_elements(parser: etree.XMLPullParser) -> Iterator[Element]:
@@ -96,7 +98,7 @@ def _read_elements(parser: etree.XMLPullParser) -> Iterator[Element]:
 
 
 def _read_root(content: bytes) -> Element | None:
-    parser = _create_parser("start")
+    parser = etree.XMLPullParser(events=["start"], resolve_entities=False)
     with suppress(etree.XMLSyntaxError):
         parser.feed(_strip_padding(content[:CHUNK_BYTES]))
     return next(_read_elements(parser), None)
@@ -104,4 +106,7 @@ def _read_root(content: bytes) -> Element | None:
 
 def _strip_padding(content: bytes) -> bytes:
     """XML forbids the spaces that start Strava's exports, and the NULs that end a device's file."""
+    if content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
+        # Stripping bytes would split a character.
+        return content
     return content.lstrip().removeprefix(codecs.BOM_UTF8).rstrip(b"\x00").strip()
