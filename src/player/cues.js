@@ -9,12 +9,14 @@ const MIN_PREVIEWED_STEP_S = 30;
 export function listCues(previous, state) {
   if (state.status === 'finished')
     return previous.status === 'finished' ? [] : [{ type: 'finished' }];
+  if (state.isAutoPaused && !previous.isAutoPaused) return [{ type: 'autoPaused' }];
   if (state.status !== 'running') return [];
+  const wasErgEased = previous.isErgEased || previous.isAutoPaused;
   return [
     findStepCue(previous, state),
     findHeartRateCue(previous, state),
     state.power.value === null && previous.power.value !== null && { type: 'powerLost' },
-    state.isErgEased && !previous.isErgEased && { type: 'ergEased' },
+    state.isErgEased && !wasErgEased && { type: 'ergEased' },
   ].filter(Boolean);
 }
 

@@ -7,6 +7,7 @@ import { createAutosave } from './autosave';
 import { createCollapseDetector } from './cadenceCollapse';
 import { listCues } from './cues';
 import { createLiveMetricsReader } from './liveMetrics';
+import { createPedallingDetector } from './pedalling';
 import { METRICS, SensorSelection } from './sensorSelection';
 import { computeTargets } from './targets';
 import { canRampEnd, createExhaustionDetector, extendRamp, isRampStep } from './thresholdTests';
@@ -29,6 +30,7 @@ export class RideSession {
   #autosave;
   #status;
   #isErgEnabled = false;
+  #isPauseAutomatic = false;
   #refreshedAtMs = 0;
   #onCue = null;
   #tickTimer;
@@ -37,6 +39,7 @@ export class RideSession {
   #readLiveMetrics = createLiveMetricsReader(this.#selection);
   #detectCollapse = createCollapseDetector();
   #detectExhaustion = createExhaustionDetector();
+  #detectPedallingChange = createPedallingDetector();
 
   /** A recording that already has samples continues from where it ended, paused. */
   constructor({ recording, recordingStorage, sensors, clock }) {
@@ -92,7 +95,9 @@ export class RideSession {
     this.#refresh();
   }
 
-  pause() {
+  /** Pedalling ends a pause only if it `isAutomatic`. */
+  pause({ isAutomatic = false } = {}) {
+    this.#isPauseAutomatic = isAutomatic;
     this.#stopClock('paused');
   }
 
@@ -143,6 +148,18 @@ export class RideSession {
       this.#superviseRamp();
     } else if (this.#isRefreshDue(nowMs)) {
       this.#refresh();
+    }
+    this.#applyAutoPause(nowMs);
+  }
+
+  /** Acts only on a change, so a rider who resumes without pedalling is not paused again. */
+  #applyAutoPause(nowMs) {
+    const { status, isAutoPaused, workout, stepIndex, power, cadence } = this.store.getState();
+    const change = this.#detectPedallingChange(power.value, cadence.value, nowMs);
+    if (change === 'pedalling' && isAutoPaused) {
+      this.resume();
+    } else if (change === 'stopped' && status === 'running' && !canRampEnd(workout, stepIndex)) {
+      this.pause({ isAutomatic: true });
     }
   }
 
@@ -216,6 +233,7 @@ export class RideSession {
       ...position,
       ...liveMetrics,
       status: this.#status,
+      isAutoPaused: this.#status === 'paused' && this.#isPauseAutomatic,
       workout,
       intensityPct,
       step,

@@ -65,6 +65,97 @@ describe('timing', () => {
   });
 });
 
+describe('auto-pause', () => {
+  const PEDALLING = { power: 200, cadence: 90 };
+  const STOPPED = { power: 0, cadence: 0 };
+
+  async function holdValues({ bluetooth }, values, durationS = 10) {
+    bluetooth.overrideRider(values);
+    await advanceSeconds(durationS);
+  }
+
+  async function startPedalling(options) {
+    const ride = await startSession(options);
+    await holdValues(ride, PEDALLING);
+    return ride;
+  }
+
+  async function stopPedalling(options) {
+    const ride = await startPedalling(options);
+    await holdValues(ride, STOPPED);
+    return ride;
+  }
+
+  test.each(['trainer', 'powerMeter', 'cadenceSensor'])(
+    'pauses when the %s shows that pedalling has stopped',
+    async deviceId => {
+      const { getState } = await stopPedalling({ deviceIds: [deviceId] });
+
+      expect(getState().status).toBe('paused');
+    },
+  );
+
+  test('resumes at the target when pedalling starts again', async () => {
+    const ride = await stopPedalling();
+
+    await holdValues(ride, PEDALLING);
+
+    expect(ride.getState().status).toBe('running');
+    expect(ride.trainer.targetPowerW).toBe(200);
+  });
+
+  test('keeps the resistance low while the rider spins up', async () => {
+    const ride = await stopPedalling();
+
+    await holdValues(ride, { power: 50, cadence: 45 });
+
+    expect(ride.trainer.targetPowerW).toBe(50);
+  });
+
+  test.each([
+    ['a stop of two seconds', STOPPED, 2],
+    ['0 rpm with power', { power: 200, cadence: 0 }, 10],
+    ['0 W with cadence', { power: 0, cadence: 90 }, 10],
+  ])('ignores %s', async (_, values, durationS) => {
+    const ride = await startPedalling();
+
+    await holdValues(ride, values, durationS);
+    await holdValues(ride, PEDALLING);
+
+    expect(ride.cues).not.toContainEqual({ type: 'autoPaused' });
+  });
+
+  test('ignores a dropout', async () => {
+    const { bluetooth, getState } = await startPedalling();
+
+    bluetooth.setDeviceMode('trainer', 'dropped');
+    await advanceSeconds(20);
+
+    expect(getState().status).toBe('running');
+  });
+
+  test.each([
+    ['pause', 'paused'],
+    ['finish', 'finished'],
+  ])('does not undo the rider’s %s', async (action, expectedStatus) => {
+    const ride = await stopPedalling();
+    ride.session[action]();
+
+    await holdValues(ride, PEDALLING);
+
+    expect(ride.getState().status).toBe(expectedStatus);
+  });
+
+  test('lets the rider resume without pedalling', async () => {
+    const { getState, session } = await stopPedalling();
+
+    session.resume();
+    await advanceSeconds(20);
+
+    expect(getState().status).toBe('running');
+  });
+});
+
 describe('ERG', () => {
   test('follows the steps', async () => {
     const { trainer } = await startSession({ steps: TWO_STEPS });
@@ -117,7 +208,7 @@ describe('ERG', () => {
     ['restores the target once cadence has recovered', [90, 30, 70], 200],
     ['ignores a trainer that always reports 0 rpm', [0, 0], 200],
   ])('%s', async (_, cadences, expectedW) => {
-    const { bluetooth, trainer } = await startSession();
+    const { bluetooth, trainer } = await startSession({ rider: { power: 200 } });
 
     for (const cadence of cadences) {
       bluetooth.overrideRider({ cadence });

@@ -21,9 +21,10 @@ export const THRESHOLDS_BY_TEST_KIND = {
 export const isRampStep = (workout, stepIndex) =>
   workout.testKind === 'ramp' && workout.steps[stepIndex]?.role === 'work';
 
-/** Returns whether enough of the ramp precedes `stepIndex` for a stop to count as exhaustion. */
-export function canRampEnd({ steps }, stepIndex) {
-  const completedSteps = steps.slice(0, stepIndex).filter(step => step.role === 'work');
+/** Returns whether `stepIndex` is far enough into a ramp for a stop to count as exhaustion. */
+export function canRampEnd(workout, stepIndex) {
+  if (!isRampStep(workout, stepIndex)) return false;
+  const completedSteps = workout.steps.slice(0, stepIndex).filter(step => step.role === 'work');
   return sumBy(completedSteps, 'durationS') >= MIN_RAMP_DURATION_S;
 }
 

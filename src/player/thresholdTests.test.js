@@ -50,6 +50,16 @@ describe('ramp test', () => {
     expect(getState().step.role).toBe('cooldown');
   });
 
+  test('treats a full stop as exhaustion and not as a pause', async () => {
+    const { getState } = await rideSegments(buildRampTest(), [
+      WARMUP,
+      { durationS: 190 },
+      { durationS: 15, power: 0, cadence: 0 },
+    ]);
+
+    expect(getState()).toMatchObject({ status: 'running', step: { role: 'cooldown' } });
+  });
+
   test('continues after a stop in the first three minutes', async () => {
     const { getState } = await rideSegments(buildRampTest(), [WARMUP, { durationS: 20, power: 0 }]);
 

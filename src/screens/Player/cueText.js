@@ -46,6 +46,7 @@ const FORMATTERS = {
     t('heartRateRestored', { sensor: i18n.t(`player:kinds.${kind}.noun`) }),
   powerLost: () => t('powerLost'),
   ergEased: () => t('ergEased'),
+  autoPaused: () => t('autoPaused'),
   finished: () => t('finished'),
 };
 

@@ -10,6 +10,7 @@ const HAPTICS_BY_CUE_TYPE = {
   heartRateLost: 'warning',
   powerLost: 'warning',
   ergEased: 'warning',
+  autoPaused: 'warning',
   finished: 'success',
 };
 

@@ -1,6 +1,7 @@
 import { find, some } from 'lodash-es';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import HeartOff from 'lucide-react-native/icons/heart-off';
+import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 
 import { RECOVERY_CADENCE_RPM } from '../../../player/cadenceCollapse';
@@ -13,6 +14,7 @@ export function useRideAlert(session, sensors) {
   const { t } = useTranslation('player');
   const availabilityAlert = useAvailabilityAlert(sensors);
   const hasSaveFailed = useObservedState(session, state => state.hasSaveFailed);
+  const isAutoPaused = useObservedState(session, state => state.isAutoPaused);
   const isErgEased = useObservedState(session, state => state.isErgEased);
   const heartRateLoss = useObservedState(session, state => state.heartRateLoss);
   const hasErgFault = useObservedState(sensors, state => some(state.connections, 'hasErgFault'));
@@ -30,6 +32,7 @@ export function useRideAlert(session, sensors) {
 
   if (hasSaveFailed) return { tone: 'error', ...describeAlert('saveFailed') };
   if (availabilityAlert) return availabilityAlert;
+  if (isAutoPaused) return { icon: Pause, ...describeAlert('autoPaused') };
   if (isErgEased) return describeAlert('ergEased', { cadence: RECOVERY_CADENCE_RPM });
   if (droppedKind && !isCoveredByFallback) {
     return { icon: BluetoothSearching, ...describeAlert('dropped', { kind: droppedKind }) };
