@@ -8,6 +8,7 @@ import { createCollapseDetector } from './cadenceCollapse';
 import { listCues } from './cues';
 import { createLiveMetricsReader } from './liveMetrics';
 import { createPedallingDetector } from './pedalling';
+import { createPowerMatch } from './powerMatch';
 import { METRICS, SensorSelection } from './sensorSelection';
 import { computeTargets } from './targets';
 import { canRampEnd, createExhaustionDetector, extendRamp, isRampStep } from './thresholdTests';
@@ -37,6 +38,7 @@ export class RideSession {
   #unsubscribeFromReadings;
   #selection = new SensorSelection();
   #readLiveMetrics = createLiveMetricsReader(this.#selection);
+  #powerMatch = createPowerMatch();
   #detectCollapse = createCollapseDetector();
   #detectExhaustion = createExhaustionDetector();
   #detectPedallingChange = createPedallingDetector();
@@ -145,6 +147,7 @@ export class RideSession {
     if (this.#recordSamples(nowMs) > 0) {
       this.#autosave.saveIfDue();
       this.#refresh();
+      this.#matchPower(nowMs);
       this.#superviseRamp();
     } else if (this.#isRefreshDue(nowMs)) {
       this.#refresh();
@@ -189,6 +192,11 @@ export class RideSession {
       this.recording.samples.push(sample);
     }
     return seconds.length;
+  }
+
+  #matchPower(nowMs) {
+    const { power } = this.store.getState();
+    this.#powerMatch.addSample(power.value, this.#selection.getTrainerPower(nowMs));
   }
 
   /** Continues a ramp test until the rider is exhausted, and then moves on to the cool-down. */
@@ -249,6 +257,7 @@ export class RideSession {
 
   #getTrainerTarget({ status, targets, isErgEased }) {
     if (!this.#isErgEnabled || status === 'ready' || targets.ergPowerW === null) return null;
-    return status === 'running' && !isErgEased ? targets.ergPowerW : EASY_POWER_W;
+    if (status !== 'running' || isErgEased) return EASY_POWER_W;
+    return this.#powerMatch.convertTarget(targets.ergPowerW);
   }
 }

@@ -1,3 +1,5 @@
+import { meanBy } from 'lodash-es';
+
 import { buildPlayerStep } from '../../testing/builders/player';
 import { advanceSeconds, startSession } from '../../testing/rideSession';
 
@@ -172,6 +174,18 @@ describe('ERG', () => {
     await advanceSeconds(0);
 
     expect(trainer.targetPowerW).toBe(220);
+  });
+
+  test.each(['powerMeter', 'trainer'])('holds the power of the %s on target', async sourceId => {
+    const { recording } = await startSession({
+      steps: [buildPlayerStep({ durationS: 300, powerW: 200 })],
+      deviceIds: ['trainer', 'powerMeter'],
+      settings: { powerSourceId: sourceId },
+    });
+
+    await advanceSeconds(180);
+
+    expect(meanBy(recording.samples.slice(-60), 'power')).toBeCloseTo(200, 0);
   });
 
   test.each(['pause', 'finish'])('eases on %s', async action => {

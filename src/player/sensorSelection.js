@@ -53,6 +53,12 @@ export class SensorSelection {
     return computeValue(this.#findActiveSource(metric, nowMs), metric, nowMs, windowMs);
   }
 
+  /** Returns the trainer's own mean power, whichever sensor is chosen, or null. */
+  getTrainerPower(nowMs) {
+    const trainer = [...this.#sources.power.values()].find(({ kind }) => kind === 'trainer');
+    return computeValue(trainer, 'power', nowMs, MAX_AVERAGING_WINDOW_MS);
+  }
+
   /** Returns the latest values of every sensor, as `{[sensorId]: {[metric]: value}}`. */
   getValuesBySensor(nowMs) {
     const values = {};
