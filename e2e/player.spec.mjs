@@ -13,6 +13,65 @@ test('a workout ridden to its end opens its ride and is done', async ({ page, pl
   await expect.poll(() => rider.get(`/workouts/${workout.id}`)).toMatchObject({ status: 'done' });
 });
 
+test('a trainer without target-power control gets no ERG switch', async ({ page, player }) => {
+  await player.openWorkout();
+  await player.setErgSupport(false);
+
+  await player.startRide();
+
+  await expect(page.getByRole('button', { name: 'Sensors: Trainer · Watch' })).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'ERG' })).toBeHidden();
+});
+
+test('a trainer gets its target back after a dropout', async ({ page, player }) => {
+  await player.openWorkout();
+  await player.startRide();
+  await expect.poll(player.getTrainerTarget).not.toBeNull();
+  const targetW = await player.getTrainerTarget();
+  await player.setDeviceMode('trainer', 'dropped');
+  await page.getByText('Smart trainer disconnected').waitFor();
+
+  await player.setDeviceMode('trainer', 'sending');
+
+  await expect.poll(player.getTrainerTarget).toBe(targetW);
+});
+
+test('the ride is paused for as long as pedalling stops', async ({ page, player }) => {
+  await player.openWorkout();
+  await player.startRide();
+
+  await player.overrideRider({ cadence: 0 });
+  await player.fastForward(10);
+  await expect(page.getByText('Pedal to carry on.')).toBeVisible();
+
+  await player.overrideRider({ cadence: 90 });
+  await player.fastForward(5);
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+});
+
+test('a workout is completed by the timer alone when Bluetooth is denied', async ({ player }) => {
+  const { rider, workout } = await player.openWorkout();
+  await player.setAvailability('denied');
+  await player.pressButton('Start with timer only');
+
+  await player.fastForward(workout.durationS);
+
+  await expect.poll(() => rider.get(`/workouts/${workout.id}`)).toMatchObject({ status: 'done' });
+});
+
+test('a strength session is completed without a ride', async ({ player }) => {
+  const { rider, workout } = await player.openWorkout({
+    profile: { strengthEnabled: true },
+    isMatch: ({ type }) => type === 'strength',
+  });
+  await player.pressButton('Start session');
+
+  await player.fastForward(workout.durationS);
+
+  await expect.poll(() => rider.get(`/workouts/${workout.id}`)).toMatchObject({ status: 'done' });
+  expect(await listRides(rider)).toEqual([]);
+});
+
 test('a ride that ends offline is uploaded on reconnection', async ({ app, player }) => {
   const { rider } = await player.openWorkout();
   await player.overrideRider({ power: 200 });

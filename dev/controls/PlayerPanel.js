@@ -11,13 +11,14 @@ const DEVICE_IDS = {
   'Power meter': 'powerMeter',
   'Crank sensor': 'cadenceSensor',
 };
-const CADENCES = { Auto: null, '30 rpm': 30, '78 rpm': 78, '90 rpm': 90, '110 rpm': 110 };
+const ERG_SUPPORT = { Supported: true, Unsupported: false };
+const CADENCES = { Auto: null, Stop: 0, '30 rpm': 30, '78 rpm': 78, '90 rpm': 90, '110 rpm': 110 };
 const POWERS = { Auto: null, '80 W': 80, '350 W': 350 };
 const SPEEDS = { '1×': 1, '10×': 10, '60×': 60 };
 
 export function PlayerPanel() {
   const { bluetooth, rideClock, speech } = useServices();
-  const { availability, deviceModes, overrides } = useSyncExternalStore(
+  const { availability, deviceModes, overrides, supportsErg } = useSyncExternalStore(
     bluetooth.store.subscribe,
     bluetooth.store.getState,
   );
@@ -46,6 +47,12 @@ export function PlayerPanel() {
           onChange={mode => bluetooth.setDeviceMode(deviceId, mode)}
         />
       ))}
+      <ChoiceRow
+        label="Trainer ERG"
+        options={ERG_SUPPORT}
+        value={supportsErg}
+        onChange={bluetooth.setErgSupport}
+      />
       <ChoiceRow
         label="Cadence"
         options={CADENCES}

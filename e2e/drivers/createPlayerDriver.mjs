@@ -15,6 +15,10 @@ export function createPlayerDriver({ page, app, server }) {
       app.control(({ bluetooth }, value) => bluetooth.setAvailability(value), availability),
     setDeviceMode: (...args) =>
       app.control(({ bluetooth }, value) => bluetooth.setDeviceMode(...value), args),
+    setErgSupport: supportsErg =>
+      app.control(({ bluetooth }, value) => bluetooth.setErgSupport(value), supportsErg),
+    getTrainerTarget: () =>
+      app.control(({ bluetooth }) => bluetooth.peripherals.trainer.targetPowerW),
     listUtterances: () => app.control(({ speech }) => speech.listUtterances()),
 
     /** Opens the player on a new rider's first planned workout that `isMatch` accepts. */

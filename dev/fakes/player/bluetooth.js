@@ -1,8 +1,9 @@
 import { mapValues, once } from 'lodash-es';
 
+import { CHARACTERISTICS } from '../../../src/bluetooth/uuids';
 import { createObservableState } from '../../../src/observableState';
 import { createFakeConnection } from './connection';
-import { createPeripherals } from './peripherals';
+import { createPeripherals, MACHINE_FEATURES } from './peripherals';
 import { createSimulatedRider } from './simulatedRider';
 
 /**
@@ -15,6 +16,7 @@ export function createFakeBluetooth(rideClock) {
   const connections = new Map();
   const store = createObservableState({
     availability: 'on',
+    supportsErg: true,
     deviceModes: mapValues(peripherals, () => 'sending'),
     overrides: { power: null, heartRate: null, cadence: null },
   });
@@ -80,6 +82,15 @@ export function createFakeBluetooth(rideClock) {
         peripherals[deviceId].resetState?.();
         disconnect(deviceId);
       }
+    },
+    /** Drops the trainer's connection, because the app reads its features only on connecting. */
+    setErgSupport(supportsErg) {
+      const { withErg, withoutErg } = MACHINE_FEATURES;
+      const { trainer } = peripherals;
+      trainer.values[CHARACTERISTICS.machineFeature] = supportsErg ? withErg : withoutErg;
+      trainer.resetState();
+      store.updateState({ supportsErg });
+      disconnect('trainer');
     },
     /** Fixes any of `{power, heartRate, cadence}`. null returns a value to the simulation. */
     overrideRider: values =>

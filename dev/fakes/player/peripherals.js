@@ -6,6 +6,12 @@ import { FRAME_MS } from './rideClock';
 const TRAINER_HEART_RATE_OFFSET = -3;
 const POWER_METER_OFFSET_W = 4;
 
+// Both measure cadence and power. The second advertises only a resistance target.
+export const MACHINE_FEATURES = {
+  withErg: [0x02, 0x44, 0, 0, 0x0c, 0x20, 0, 0],
+  withoutErg: [0x02, 0x44, 0, 0, 0x04, 0, 0, 0],
+};
+
 const encodeUint16 = value => [value & 0xff, (value >> 8) & 0xff];
 
 /** Returns a function that advances a crank by one frame and encodes its latest revolution. */
@@ -33,7 +39,7 @@ function createTrainer() {
     name: 'KICKR CORE 5D21',
     serviceUuids: [SERVICES.fitnessMachine],
     values: {
-      [CHARACTERISTICS.machineFeature]: [0x02, 0x44, 0, 0, 0x0c, 0x20, 0, 0],
+      [CHARACTERISTICS.machineFeature]: MACHINE_FEATURES.withErg,
       [CHARACTERISTICS.supportedPowerRange]: [25, 2000, 1].flatMap(encodeUint16),
       [CHARACTERISTICS.controlPoint]: [],
       [CHARACTERISTICS.machineStatus]: [],
