@@ -44,7 +44,6 @@ export function OutboxScreen() {
       <ConfirmSheet
         isOpen={itemToDiscard !== undefined}
         onClose={() => setDiscardId(null)}
-        overline={t('outbox.statuses.rejected')}
         title={t('outbox.discardTitle')}
         message={t('outbox.discardMessage', { title: itemToDiscard?.title })}
         confirmLabel={t('outbox.discardConfirm')}

@@ -74,6 +74,12 @@ test('rides with the timer and a settings link when Bluetooth is denied', async 
   expect(screen.getByText('0:10 ridden')).toBeOnTheScreen();
 });
 
+test('counts the sensors once their names no longer fit', async () => {
+  await startRide({ sensorNames: ['KICKR CORE 5D21', 'Assioma 41877', 'Cadence 8C0E'] });
+
+  expect(screen.getByText('3 sensors')).toBeOnTheScreen();
+});
+
 test('offers no ERG switch without a controllable trainer', async () => {
   await startRide({ sensorNames: ['Assioma 41877'] });
 

@@ -41,20 +41,27 @@ function RecoverySheet({ recording, onResolved }) {
   const showToast = useToast();
   // A dismissed prompt returns the next time that the tabs gain focus.
   const [openSheet, setOpenSheet] = useState('recovery');
+  const [isSaving, setIsSaving] = useState(false);
 
   const { id, startAt, workout, progress, samples } = recording;
   const context = workout.type;
   const isResumable = canResume(recording, clock.now());
 
   const handleSave = async () => {
+    setIsSaving(true);
     try {
       const nextRoute = await saveRecording(recording);
       if (nextRoute) navigation.navigate(nextRoute.name, nextRoute.params);
       onResolved();
     } catch {
       showToast({ tone: 'error', message: t('end.saveFailedMessage') });
+      setIsSaving(false);
     }
   };
+  const handleDiscard = () =>
+    deleteRecording(id).then(onResolved, () =>
+      showToast({ tone: 'error', message: t('discard.failed') }),
+    );
 
   return (
     <>
@@ -69,17 +76,20 @@ function RecoverySheet({ recording, onResolved }) {
             {isResumable && (
               <ActionButton
                 label={t('recovery.resume', { context })}
+                isDisabled={isSaving}
                 onPress={() => navigation.navigate('Player', { recordingId: id })}
               />
             )}
             <ActionButton
               label={t('end.save', { context })}
               variant={isResumable ? 'secondary' : 'primary'}
+              isLoading={isSaving}
               onPress={handleSave}
             />
             <ActionButton
               label={t('end.discard')}
               variant="textMuted"
+              isDisabled={isSaving}
               onPress={() => setOpenSheet('discard')}
             />
           </>
@@ -100,7 +110,7 @@ function RecoverySheet({ recording, onResolved }) {
       <DiscardSheet
         isOpen={openSheet === 'discard'}
         workout={workout}
-        onConfirm={() => deleteRecording(id).then(onResolved)}
+        onConfirm={handleDiscard}
         onClose={() => setOpenSheet('recovery')}
       />
     </>

@@ -31,6 +31,16 @@ describe('after a kill during a ride', () => {
     expect(server.getRequests('POST /rides')).toMatchObject([{ body: { durationS: 40 } }]);
   });
 
+  test('a discard that fails says so', async () => {
+    const { pressButton, storage } = await restartMidRide();
+    jest.spyOn(storage, 'removeItem').mockRejectedValue(new Error('Database locked'));
+
+    await pressButton('Discard');
+    await pressButton('Discard for good');
+
+    expect(screen.getByText('We couldn’t discard it. Try again.')).toBeOnTheScreen();
+  });
+
   test('the ride can be resumed where it stopped', async () => {
     const { getCurrentRoute, pressButton, storage } = await restartMidRide();
     await pressButton('Resume ride');

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { find } from 'lodash-es';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +14,12 @@ import {
   TimeInZoneBar,
   ValueText,
 } from '../../components';
+import { listZoneSets } from '../../components/account/zoneSets';
 import { useRider } from '../../data/rider';
 import { useStyles, useTheme } from '../../theme';
 import { formatTarget } from './formatTarget';
 
 const MODES = ['power', 'hr', 'rpe'];
-const TEST_KINDS_BY_MODE = { power: 'ramp', hr: 'threshold_hr' };
 
 function StepGroupRow({ group, mode }) {
   const { zoneColors } = useTheme();
@@ -47,13 +48,18 @@ function StepGroupRow({ group, mode }) {
 export function WorkoutTargets({ workout }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
-  const { thrHr } = useRider();
+  const rider = useRider();
   const styles = useStyles(createStyles);
   const [mode, setMode] = useState(workout.targetMode);
 
-  const lacksThreshold = (mode === 'power' && !workout.ftpW) || (mode === 'hr' && !thrHr);
+  const lacksThreshold = (mode === 'power' && !workout.ftpW) || (mode === 'hr' && !rider.thrHr);
   const zoneMode = lacksThreshold ? 'rpe' : mode;
   const hasShortStep = zoneMode === 'hr' && workout.stepGroups.some(group => !group.targets.hr);
+
+  const openTest = () => {
+    const { testKind } = find(listZoneSets(rider), { mode });
+    navigation.navigate('Player', { testKind });
+  };
 
   return (
     <View style={styles.sections}>
@@ -70,9 +76,7 @@ export function WorkoutTargets({ workout }) {
           title={t(`targets.missing.${mode}`)}
           message={t('targets.missing.message')}
           actionLabel={t('targets.missing.action')}
-          onActionPress={() =>
-            navigation.navigate('Player', { testKind: TEST_KINDS_BY_MODE[mode] })
-          }
+          onActionPress={openTest}
         />
       )}
       <View>

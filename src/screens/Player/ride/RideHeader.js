@@ -15,6 +15,8 @@ import { useObservedState } from '../useObservedState';
 import { IsCompactContext } from './IsCompactContext';
 import { RideText } from './RideText';
 
+const MAX_NAMED_SENSOR_COUNT = 2;
+
 export function RideHeader({ session, sensors, onSensorsPress }) {
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
@@ -61,7 +63,9 @@ function SensorsButton({ sensors, onPress }) {
   const summary =
     joinDetails(uniq(connected.map(({ kind }) => t(`kinds.${kind}.shortName`)))) ||
     t('sensors.none');
-  const pairedTone = connected.length === connections.length ? 'success' : 'warning';
+  const count = connected.length;
+  const label = count > MAX_NAMED_SENSOR_COUNT ? t('sensors.count', { count }) : summary;
+  const pairedTone = count === connections.length ? 'success' : 'warning';
 
   return (
     <Touchable
@@ -71,7 +75,7 @@ function SensorsButton({ sensors, onPress }) {
     >
       <Icon icon={Bluetooth} size={18} tone={connections.length > 0 ? pairedTone : 'muted'} />
       <RideText variant="headline" weight="bold" style={styles.shrinkable}>
-        {isCompact && connected.length > 1 ? connected.length : summary}
+        {isCompact && count > 1 ? count : label}
       </RideText>
     </Touchable>
   );

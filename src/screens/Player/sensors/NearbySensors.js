@@ -1,7 +1,7 @@
 import { differenceBy } from 'lodash-es';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 
 import { ListGroup, ListRow, StatusBanner, Text } from '../../../components';
 import { useTheme } from '../../../theme';
@@ -26,7 +26,7 @@ export function NearbySensors({ sensors, pairedSensors, onPair }) {
       <StatusBanner
         tone="error"
         title={t('sensors.scanFailedTitle')}
-        message={t('sensors.scanFailedMessage')}
+        message={t('sensors.scanFailedMessage', { context: Platform.OS })}
         actionLabel={t('common:actions.retry')}
         onActionPress={() => sensors.startScan()}
       />
