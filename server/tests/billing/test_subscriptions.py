@@ -105,3 +105,27 @@ def test_store_without_credentials_is_unavailable(store, rider, settings):
     setattr(settings.stores, store.name, None)
 
     assert store.present_purchase(rider, store.create_purchase(rider)).status_code == 503
+
+
+def test_mistyped_product_id_does_not_end_a_paid_period(
+    store, rider, settings, clock, run_periodic_jobs
+):
+    store.subscribe_rider(rider)
+    settings.stores.product_id = "mistyped"
+
+    clock.advance_time(hours=12)
+    run_periodic_jobs()
+
+    assert get_tier(rider) == "premium"
+
+
+def test_unrecognised_purchase_expires_after_its_period(
+    store, rider, settings, clock, run_periodic_jobs
+):
+    store.subscribe_rider(rider)
+    settings.stores.product_id = "another.product"
+
+    clock.advance_time(days=31)
+    run_periodic_jobs()
+
+    assert rider.get("/entitlement").json()["subscription"]["state"] == "expired"

@@ -67,17 +67,18 @@ def record_status(context: Context, status: StoreStatus, claimant: User | None =
         )
     )
     if status.replaced_purchase_id:
-        expire_subscription(context, status.store, status.replaced_purchase_id)
+        _expire_subscription(context, status.store, status.replaced_purchase_id)
     for user in {owner, previous_owner or owner}:
         _update_tier(context, user)
 
 
-def expire_subscription(context: Context, store: Store, purchase_id: str) -> None:
-    subscription = context.session.get(Subscription, (store, purchase_id))
-    if subscription and (user := lock_user(context, subscription.user_id)):
-        subscription.state = SubscriptionState.EXPIRED
-        subscription.next_check_at = None
-        _update_tier(context, user)
+def record_unknown_purchase(context: Context, store: Store, purchase_id: str) -> None:
+    """Expire it only after its paid period: a mistyped setting makes every purchase unknown."""
+    expires_at = context.session.scalar(
+        select(Subscription.expires_at).filter_by(store=store, purchase_id=purchase_id)
+    )
+    if expires_at is None or expires_at + RENEWAL_LEEWAY <= context.now:
+        _expire_subscription(context, store, purchase_id)
 
 
 def claim_due_subscriptions(context: Context, batch_size: int) -> list[Subscription]:
@@ -103,6 +104,14 @@ def set_premium_until(context: Context, user: User, premium_until: datetime | No
     publish_update(context, user.id, "plan", "rides", "fitness", "coach")
     if user.has_device_connection:
         context.enqueue_job(DEVICE_SYNC_JOB_NAME, user.id)
+
+
+def _expire_subscription(context: Context, store: Store, purchase_id: str) -> None:
+    subscription = context.session.get(Subscription, (store, purchase_id))
+    if subscription and (user := lock_user(context, subscription.user_id)):
+        subscription.state = SubscriptionState.EXPIRED
+        subscription.next_check_at = None
+        _update_tier(context, user)
 
 
 def _update_tier(context: Context, user: User) -> None:

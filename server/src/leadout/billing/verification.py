@@ -1,5 +1,6 @@
 """Asks the stores about a purchase: when a rider presents it, on a notification, and regularly."""
 
+import logging
 from contextlib import suppress
 
 from leadout.accounts.tokens import authenticate_token
@@ -15,8 +16,8 @@ from leadout.billing.store_client import (
 )
 from leadout.billing.subscriptions import (
     claim_due_subscriptions,
-    expire_subscription,
     record_status,
+    record_unknown_purchase,
 )
 from leadout.core.context import open_context
 from leadout.core.rate_limits import enforce_rate_limit
@@ -26,6 +27,8 @@ CHECK_JOB_NAME = "billing.check_due_subscriptions"
 CHECK_BATCH_SIZE = 20
 MAX_VERIFICATIONS_PER_HOUR = 30
 GOOGLE_PLAY_WEBHOOK_PATH = "/webhooks/google-play"
+
+logger = logging.getLogger(__name__)
 
 
 def fetch_purchase_status(
@@ -69,8 +72,9 @@ def refresh_subscription(services: Services, store: Store, purchase_id: str) -> 
     try:
         status = _create_client(services, store).fetch_status(purchase_id)
     except InvalidPurchaseError:
+        logger.warning("A purchase is unknown to store=%s under the current settings", store)
         with open_context(services) as context:
-            expire_subscription(context, store, purchase_id)
+            record_unknown_purchase(context, store, purchase_id)
     else:
         with open_context(services) as context:
             record_status(context, status)
