@@ -25,3 +25,10 @@ def test_three_variables_enable_one_platform(settings, monkeypatch):
 def test_a_platform_without_a_webhook_secret_stops_the_server(settings):
     with pytest.raises(ValidationError, match="webhook_secret"):
         read_settings(settings)
+
+
+def test_trailing_slash_of_an_address_is_ignored(settings, monkeypatch):
+    monkeypatch.setenv("PLATFORMS__STRAVA__WEBHOOK_SECRET", "a" * 32)
+    monkeypatch.setenv("PLATFORMS__STRAVA__API_URL", "https://strava.example/")
+
+    assert read_settings(settings).platforms.strava.api_url == "https://strava.example"

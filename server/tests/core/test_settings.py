@@ -2,6 +2,7 @@ import pytest
 from pydantic import ValidationError
 
 from leadout.main import create_production_app
+from leadout.settings import Settings
 
 
 @pytest.mark.parametrize("name", ["signing_secret", "encryption_secret"])
@@ -14,3 +15,9 @@ def test_production_refuses_to_start_without_a_secret(monkeypatch, name):
 
 def test_production_app_has_no_development_routes(client):
     assert client.get("/dev/clock").status_code == 404
+
+
+def test_trailing_slash_of_the_public_url_is_ignored(settings):
+    fields = settings.model_dump() | {"public_url": "https://leadout.example/"}
+
+    assert Settings(**fields).public_url == "https://leadout.example"

@@ -5,6 +5,7 @@ from typing import Literal
 from pydantic import BaseModel, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from leadout.settings.fields import BaseUrl
 from leadout.settings.language_model import LanguageModelSettings
 from leadout.settings.platforms import PlatformSettings
 from leadout.settings.stores import StoreSettings
@@ -31,7 +32,7 @@ class Settings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=1, le=30)
     redis_url: str
     redis_key_prefix: str = "leadout:"
-    public_url: str
+    public_url: BaseUrl
     cors_origins: list[str] = []
     signing_secret: SecretStr = Field(min_length=32)
     encryption_secret: SecretStr = Field(min_length=32)

@@ -1,10 +1,12 @@
 from pydantic import BaseModel, Field, SecretStr
 
+from leadout.settings.fields import BaseUrl
+
 
 class LanguageModelSettings(BaseModel):
     """url is the base of an OpenAI-compatible API, such as http://host:8080/v1."""
 
-    url: str | None = None
+    url: BaseUrl | None = None
     name: str = "default"
     api_key: SecretStr | None = None
     timeout_s: float = Field(default=10, gt=0, le=60)

@@ -2,6 +2,8 @@
 
 from pydantic import BaseModel, SecretStr
 
+from leadout.settings.fields import BaseUrl
+
 
 class AppStoreSettings(BaseModel):
     issuer_id: str
@@ -11,8 +13,8 @@ class AppStoreSettings(BaseModel):
     root_certificates: str
     # App Review and TestFlight buy in the sandbox, at no charge.
     accepts_sandbox: bool = False
-    api_url: str = "https://api.storekit.apple.com"
-    sandbox_api_url: str = "https://api.storekit-sandbox.apple.com"
+    api_url: BaseUrl = "https://api.storekit.apple.com"
+    sandbox_api_url: BaseUrl = "https://api.storekit-sandbox.apple.com"
 
 
 class GooglePlaySettings(BaseModel):
@@ -21,7 +23,7 @@ class GooglePlaySettings(BaseModel):
     # The service account that signs Pub/Sub's push requests.
     push_email: str
     token_url: str = "https://oauth2.googleapis.com/token"
-    api_url: str = "https://androidpublisher.googleapis.com/androidpublisher/v3"
+    api_url: BaseUrl = "https://androidpublisher.googleapis.com/androidpublisher/v3"
     jwks_url: str = "https://www.googleapis.com/oauth2/v3/certs"
 
 
