@@ -137,6 +137,17 @@ def test_a_platform_account_serves_one_rider(create_rider, strava, connect):
     assert connect_platform(create_rider(), "strava").json()["code"] == "account_in_use"
 
 
+def test_refused_second_rider_leaves_the_first_one_connected(
+    rider, create_rider, platform, connect, advance_time
+):
+    connect(platform)
+
+    connect_platform(create_rider(), platform.provider)
+    advance_time(days=2)
+
+    assert get_connection(rider, platform)["status"] == "connected"
+
+
 def test_connecting_another_account_revokes_the_previous_one(rider, strava, connect):
     connect(strava)
 

@@ -104,3 +104,14 @@ def test_a_malformed_activity_id_is_refused(client, strava, webhooks, object_id)
     [(path, body)] = webhooks
 
     assert client.post(path, json=body | {"object_id": object_id}).status_code == 422
+
+
+def test_garmin_file_with_a_null_type_is_imported(rider, garmin, connect, webhooks, run_until_idle):
+    connect(garmin)
+    garmin.add_ride()
+    [(_, body)] = webhooks
+    body["activityFiles"][0]["activityType"] = None
+
+    run_until_idle()
+
+    assert len(list_rides(rider)) == 1

@@ -83,16 +83,18 @@ def _save_grant(context: Context, user: User, account: AuthorizedAccount) -> Pla
     )
     if grant is None:
         grant = PlatformGrant(provider=account.provider, account_id=account.account_id)
-    elif _is_connected_to_another_rider(context, user, grant):
+        context.session.add(grant)
+    grant.encrypted_tokens = encrypt_tokens(context, account.tokens)
+    grant.granted_scope = account.granted_scope
+    grant.revocation_due_at = None
+    if _is_connected_to_another_rider(context, user, grant):
+        # The code exchange can invalidate that rider's tokens, so the new ones are kept.
+        context.commit()
         name = PROVIDER_NAMES[account.provider]
         raise ConflictError(
             "account_in_use",
             f"This {name} account is connected to another Leadout account. Disconnect it there.",
         )
-    grant.encrypted_tokens = encrypt_tokens(context, account.tokens)
-    grant.granted_scope = account.granted_scope
-    grant.revocation_due_at = None
-    context.session.add(grant)
     return grant
 
 

@@ -51,8 +51,7 @@ class GarminActivityFile(GarminUser):
     callback_url: PlatformText = Field(alias="callbackURL")
     start_at: AwareDatetime | None = Field(default=None, alias="startTimeInSeconds")
     activity_name: PlatformText | None = None
-    # Without a type, the sport in the file decides.
-    activity_type: str = "CYCLING"
+    activity_type: str | None = None
 
     def build_reference(self) -> ActivityReference:
         external_id = self.summary_id.removesuffix("-file")
@@ -68,7 +67,8 @@ class GarminWebhook(GarminModel):
         activity_events = [
             ActivityEvent(file.user_id, file.build_reference())
             for file in self.activity_files
-            if file.activity_type in CYCLING_ACTIVITY_TYPES
+            # Without a type, the sport in the file decides.
+            if file.activity_type is None or file.activity_type in CYCLING_ACTIVITY_TYPES
         ]
         changed_users = self.deregistrations + self.user_permissions_change
         return [*activity_events, *(AccessEvent(user.user_id) for user in changed_users)]
