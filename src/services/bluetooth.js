@@ -1,7 +1,8 @@
-import { noop, once } from 'lodash-es';
+import { once } from 'lodash-es';
 import { AppState, Linking, Platform } from 'react-native';
 import { BleManager, ScanMode, State } from 'react-native-ble-plx';
 
+import { createSerialQueue } from '../serialQueue';
 import { hasBluetoothPermission, requestBluetoothPermission } from './bluetoothPermission';
 
 const AVAILABILITY_BY_STATE = {
@@ -13,7 +14,7 @@ const AVAILABILITY_BY_STATE = {
 
 const ANDROID_CONNECT_TIMEOUT_MS = 6000;
 
-let lastAndroidAttempt = Promise.resolve();
+const enqueueAndroidAttempt = createSerialQueue();
 
 // Creating the manager shows the iOS permission prompt, so it waits until the player opens.
 const getManager = once(() => new BleManager());
@@ -85,11 +86,9 @@ function connectToDevice(deviceId) {
 
   // On Android the library runs one attempt at a time, and an absent sensor blocks the others for
   // about 30 s. Its timeout includes that wait, so the attempts are queued here.
-  const attempt = lastAndroidAttempt.then(() =>
+  return enqueueAndroidAttempt(() =>
     getManager().connectToDevice(deviceId, { timeout: ANDROID_CONNECT_TIMEOUT_MS }),
   );
-  lastAndroidAttempt = attempt.catch(noop);
-  return attempt;
 }
 
 async function connect(deviceId) {

@@ -8,6 +8,7 @@ import notifee, {
 import { AppState, Linking } from 'react-native';
 
 import { i18n } from '../i18n';
+import { createSerialQueue } from '../serialQueue';
 
 /**
  * @typedef {object} PushMessage
@@ -24,9 +25,11 @@ const TRIGGER_OPTIONS = {
   alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
 };
 
+// Interleaved updates of the schedule would leave duplicates.
+const enqueueScheduleUpdate = createSerialQueue();
+
 let messageListener = null;
 let unhandledMessage = null;
-let scheduleUpdate = Promise.resolve();
 
 function emitMessage(message) {
   unhandledMessage = messageListener ? null : message;
@@ -107,12 +110,7 @@ export const push = {
   },
 
   /** Replaces every scheduled reminder. A reminder is a PushMessage with a `timestamp`. */
-  schedule(reminders) {
-    // Interleaved updates would leave duplicates.
-    const runUpdate = () => replaceReminders(reminders);
-    scheduleUpdate = scheduleUpdate.then(runUpdate, runUpdate);
-    return scheduleUpdate;
-  },
+  schedule: reminders => enqueueScheduleUpdate(() => replaceReminders(reminders)),
 
   /** Removes the scheduled and the displayed notifications. */
   async clear() {

@@ -1,6 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { difference, omit, times } from 'lodash-es';
 
+import { createSerialQueue } from '../../serialQueue';
+
 // The calendar of a 52-week plan with a ride every day has about 3 million characters.
 export const MAX_CACHE_LENGTH = 6_000_000;
 export const CHUNK_KEY_PREFIX = 'cache/';
@@ -60,8 +62,9 @@ async function writeEntries(storage, queries, storedEntries) {
  * response has keys of its own, so that a small response does not rewrite a large one.
  */
 export function createCacheStorage(storage) {
+  // Interleaved writes would delete each other's chunks.
+  const enqueueTask = createSerialQueue();
   let storedEntries = [];
-  let lastWrite = Promise.resolve();
 
   // In this order, a kill at any point leaves an index whose chunks all exist.
   async function writeCache(key, { _persist, queries = {} }) {
@@ -84,11 +87,6 @@ export function createCacheStorage(storage) {
       return { _persist, queries };
     },
 
-    setItem(key, cache) {
-      // Interleaved writes would delete each other's chunks.
-      const runWrite = () => writeCache(key, cache);
-      lastWrite = lastWrite.then(runWrite, runWrite);
-      return lastWrite;
-    },
+    setItem: (key, cache) => enqueueTask(() => writeCache(key, cache)),
   };
 }

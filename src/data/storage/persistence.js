@@ -1,6 +1,7 @@
 import { max, orderBy } from 'lodash-es';
 import { createMigrate, createTransform, persistReducer, REHYDRATE } from 'redux-persist';
 
+import { createSerialQueue } from '../../serialQueue';
 import { CACHE_LIFETIME_S } from '../api';
 import { createCacheStorage } from './cacheStorage';
 import { STATE_MIGRATIONS, STATE_VERSION } from './stateMigrations';
@@ -65,13 +66,15 @@ export function persistCache(services, apiReducer) {
 
 /** `onWrite` receives the promise of each write, because redux-persist's flush never rejects. */
 export function persistState(services, rootReducer, onWrite) {
+  // Android runs concurrent writes on a thread pool, where an older state can be written last.
+  const enqueueTask = createSerialQueue();
   const config = {
     ...createBaseConfig(services),
     storage: {
       getItem: key => services.storage.getItem(key),
       removeItem: key => services.storage.removeItem(key),
       setItem(key, value) {
-        const write = services.storage.setItem(key, value);
+        const write = enqueueTask(() => services.storage.setItem(key, value));
         onWrite(write);
         return write;
       },

@@ -4,6 +4,7 @@ import { advanceTime, NO_RESPONSE, startStore } from '../../../testing';
 import { createMemoryStorage } from '../../../testing/createTestServices';
 import { api, CACHE_LIFETIME_S } from '../api';
 import { enqueueWrite } from '../outbox/commands';
+import { valueStored } from '../persistedState';
 import { signOut } from '../session/auth';
 import { CHUNK_KEY_PREFIX, MAX_CACHE_LENGTH } from './cacheStorage';
 
@@ -133,6 +134,23 @@ test('deletes a response that a newer one replaces', async () => {
   await fetchText(app, 'plan', 'Recovery');
 
   expect(await readStoredText(app, CHUNK_KEY_PREFIX)).toBe('"Recovery"');
+});
+
+test('stores the newest state when an earlier write is slow', async () => {
+  const app = await startStore();
+  const { storage } = app.services;
+  const { setItem } = storage;
+  jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, value) => {
+    await new Promise(resolve => setTimeout(resolve, WRITE_DELAY_MS));
+    await setItem(key, value);
+  });
+
+  app.store.dispatch(valueStored({ key: 'draft', value: 'older' }));
+  await advanceTime(10);
+  app.store.dispatch(valueStored({ key: 'draft', value: 'newer' }));
+  await advanceTime(WRITE_DELAY_MS);
+
+  expect(await readStoredText(app, 'persist:state')).toContain('newer');
 });
 
 test('reports stored state that cannot be read', async () => {
