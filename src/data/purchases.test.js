@@ -29,9 +29,14 @@ async function checkIsFinished({ services }) {
   return (await services.billing.entitlement()).purchase.isFinished;
 }
 
-test('finishes a purchase only after the server has verified it', async () => {
+test('does not finish a purchase that the server has not verified', async () => {
   const context = await startWithPaidPurchase({ 'POST /purchases': NO_RESPONSE });
+
   expect(await checkIsFinished(context)).toBe(false);
+});
+
+test('finishes a purchase once the server is reachable again', async () => {
+  const context = await startWithPaidPurchase({ 'POST /purchases': NO_RESPONSE });
 
   context.server.setRoutes(buildBillingRoutes());
   await advanceTime(millisecondsInHour);
@@ -50,15 +55,22 @@ test('verifies an unfinished purchase at the next start', async () => {
   });
 });
 
-test('leaves the purchase of another account unfinished, without retries', async () => {
-  const context = await startWithPaidPurchase({
-    'POST /purchases': buildErrorResponse(409, 'purchase_in_use'),
+describe('the purchase of another account', () => {
+  const routes = { 'POST /purchases': buildErrorResponse(409, 'purchase_in_use') };
+
+  test('is left unfinished', async () => {
+    const context = await startWithPaidPurchase(routes);
+
+    expect(await checkIsFinished(context)).toBe(false);
   });
 
-  await advanceTime(millisecondsInHour);
+  test('is not retried', async () => {
+    const { server } = await startWithPaidPurchase(routes);
 
-  expect(context.server.getRequests('POST /purchases')).toHaveLength(1);
-  expect(await checkIsFinished(context)).toBe(false);
+    await advanceTime(millisecondsInHour);
+
+    expect(server.getRequests('POST /purchases')).toHaveLength(1);
+  });
 });
 
 test('does not verify the finished purchase of a Premium rider again', async () => {

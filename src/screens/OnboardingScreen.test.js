@@ -58,18 +58,20 @@ test('saves unanswered thresholds as unknown', async () => {
   });
 });
 
-test.each([
-  ['shows why the plan could not be created', NO_RESPONSE, /couldn’t reach Leadout/],
-  [
-    'continues when an earlier attempt created the plan',
-    buildErrorResponse(402, 'plan_limit'),
-    'Your plan is ready',
-  ],
-])('%s', async (_, result, expectedText) => {
-  const { pressControl } = await chooseGoal(/General fitness/, { 'POST /plans': result });
-
+async function submitFitnessGoal(planResult) {
+  const { pressControl } = await chooseGoal(/General fitness/, { 'POST /plans': planResult });
   await pressControl('checkbox');
   await pressControl('button', 'Build my plan');
+}
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+test('shows why the plan could not be created', async () => {
+  await submitFitnessGoal(NO_RESPONSE);
+
+  expect(await screen.findByText(/couldn’t reach Leadout/)).toBeOnTheScreen();
+});
+
+test('continues when an earlier attempt created the plan', async () => {
+  await submitFitnessGoal(buildErrorResponse(402, 'plan_limit'));
+
+  expect(await screen.findByText('Your plan is ready')).toBeOnTheScreen();
 });
