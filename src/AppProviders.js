@@ -3,14 +3,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { useThemePreference } from './data/preferences';
+import { useSessionStage } from './data/session/useSessionStage';
 import { i18n } from './i18n';
 import { ServicesContext } from './ServicesContext';
 import { ThemeProvider } from './theme';
 
+/** Every screen before the tabs is dark, like the launch screen. */
 function PreferredThemeProvider({ children }) {
   const [preference] = useThemePreference();
 
-  return <ThemeProvider preference={preference}>{children}</ThemeProvider>;
+  const isOnboarded = useSessionStage() === 'onboarded';
+  return <ThemeProvider preference={isOnboarded ? preference : 'dark'}>{children}</ThemeProvider>;
 }
 
 export function AppProviders({ services, store, children }) {

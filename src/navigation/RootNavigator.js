@@ -1,5 +1,6 @@
 import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { View } from 'react-native';
 
 import { ErrorBoundary, OverlayProvider } from '../components';
 import { useSessionStage } from '../data/session/useSessionStage';
@@ -10,8 +11,8 @@ import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TermsScreen } from '../screens/TermsScreen';
-import { DarkScope, useTheme } from '../theme';
-import { screens } from './features';
+import { useStyles, useTheme } from '../theme';
+import { MAIN_SCREENS } from './mainScreens';
 import { LINK_PREFIX, navigationRef } from './navigationRef';
 import { SessionLayout } from './SessionLayout';
 import { Tabs } from './Tabs';
@@ -25,40 +26,39 @@ const useIsOnboarding = () => useSessionStage() === 'onboarding';
 const useIsConnecting = () => useSessionStage() === 'connecting';
 const useIsOnboarded = () => useSessionStage() === 'onboarded';
 
-function createDarkGroup(useIsActive, groupScreens) {
-  return {
-    if: useIsActive,
-    screenLayout: ({ children }) => <DarkScope>{children}</DarkScope>,
-    screens: groupScreens,
-  };
-}
-
 const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <OverlayProvider>{children}</OverlayProvider>,
   screenOptions: { headerShown: false, orientation: 'portrait' },
   groups: {
-    SignedOut: createDarkGroup(useIsSignedOut, {
-      SignIn: SignInScreen,
-      CodeEntry: CodeEntryScreen,
-      SignInTerms: TermsScreen,
-      SignInPrivacy: PrivacyScreen,
-    }),
-    AgeBlocked: createDarkGroup(useIsAgeBlocked, { AgeBlock: AgeBlockScreen }),
-    Onboarding: createDarkGroup(useIsOnboarding, {
-      OnboardingStep: {
-        screen: OnboardingScreen,
-        getId: ({ params }) => String(params?.stepIndex),
+    SignedOut: {
+      if: useIsSignedOut,
+      screens: {
+        SignIn: SignInScreen,
+        CodeEntry: CodeEntryScreen,
+        SignInTerms: TermsScreen,
+        SignInPrivacy: PrivacyScreen,
       },
-    }),
-    Connecting: createDarkGroup(useIsConnecting, {
-      OnboardingConnections: OnboardingConnectionsScreen,
-    }),
+    },
+    AgeBlocked: { if: useIsAgeBlocked, screens: { AgeBlock: AgeBlockScreen } },
+    Onboarding: {
+      if: useIsOnboarding,
+      screens: {
+        OnboardingStep: {
+          screen: OnboardingScreen,
+          getId: ({ params }) => String(params?.stepIndex),
+        },
+      },
+    },
+    Connecting: {
+      if: useIsConnecting,
+      screens: { OnboardingConnections: OnboardingConnectionsScreen },
+    },
     Main: {
       if: useIsOnboarded,
       screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
       screens: {
         Tabs: { screen: Tabs, layout: ({ children }) => <SessionLayout>{children}</SessionLayout> },
-        ...screens,
+        ...MAIN_SCREENS,
       },
     },
   },
@@ -73,10 +73,19 @@ function createNavigationTheme({ colors, isDark }) {
 
 export function RootNavigator() {
   const theme = useTheme();
+  const styles = useStyles(createStyles);
   const stage = useSessionStage();
 
-  if (stage === 'restoring') {
-    return null;
-  }
-  return <Navigation ref={navigationRef} linking={LINKING} theme={createNavigationTheme(theme)} />;
+  return (
+    <View style={styles.root}>
+      {stage !== 'restoring' && (
+        <Navigation ref={navigationRef} linking={LINKING} theme={createNavigationTheme(theme)} />
+      )}
+    </View>
+  );
 }
+
+const createStyles = ({ colors }) => ({
+  // Native transitions show what lies behind the screens.
+  root: { flex: 1, backgroundColor: colors.backgroundBase },
+});

@@ -1,5 +1,11 @@
 import { useGetRiderQuery } from '../data/rider';
-import { sessionComponents } from './features';
+import { ReminderScheduler } from '../screens/Notifications/ReminderScheduler';
+import { RejectionNotifier } from '../screens/Outbox/RejectionNotifier';
+import { BillingPrefetch } from '../screens/Paywall/BillingPrefetch';
+import { PlanPrefetch } from '../screens/Plan/PlanPrefetch';
+import { RecoveryPrompt } from '../screens/Player/RecoveryPrompt';
+import { ThresholdTestPrefetch } from '../screens/Player/ThresholdTestPrefetch';
+import { PushMessageHandler } from './PushMessageHandler';
 import { usePaywallRedirect } from './usePaywallRedirect';
 
 /** Wraps the tabs, which are mounted for as long as an onboarded rider is signed in. */
@@ -11,9 +17,13 @@ export function SessionLayout({ children }) {
   return (
     <>
       {children}
-      {sessionComponents.map((SessionComponent, index) => (
-        <SessionComponent key={index} />
-      ))}
+      <PlanPrefetch />
+      <BillingPrefetch />
+      <ThresholdTestPrefetch />
+      <PushMessageHandler />
+      <RejectionNotifier />
+      <ReminderScheduler />
+      <RecoveryPrompt />
     </>
   );
 }

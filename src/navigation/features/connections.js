@@ -1,5 +1,0 @@
-import { ConnectionsScreen } from '../../screens/ConnectionsScreen';
-
-export const connectionsNavigation = {
-  screens: { Connections: { screen: ConnectionsScreen, linking: 'connections' } },
-};
