@@ -65,7 +65,7 @@ test('dragging across the chart shows the time and power', async ({ page, app, s
   await page.getByRole('img', { name: 'Power over' }).first().hover();
   await page.mouse.down();
 
-  await expect(page.getByText(/^\d+:\d\d · 200 W$/)).toBeVisible();
+  await expect(page.getByText(/^\d+:\d\d · 200\sW$/)).toBeVisible();
 });
 
 test('a new name shows in the list', async ({ page, app, server }) => {
