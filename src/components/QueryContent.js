@@ -2,7 +2,7 @@ import { HttpStatusCode } from 'axios';
 
 import { useIsOnline } from '../data/connectivity';
 import { LoadingPlaceholder } from './feedback/LoadingPlaceholder';
-import { ErrorPlaceholder } from './feedback/ScreenPlaceholder';
+import { ErrorPlaceholder, LockedPlaceholder } from './feedback/ScreenPlaceholder';
 
 // The resource is deleted or no longer in the rider's tier, so its cached copy must not be shown.
 const REVOKED_STATUSES = [HttpStatusCode.NotFound, HttpStatusCode.PaymentRequired];
@@ -17,7 +17,7 @@ function selectVisibleData({ currentData, data, error }) {
 
 /**
  * Renders `children(data)` for the result of a query hook. Cached data takes precedence over the
- * offline, error and loading states, which `renderPlaceholder` can wrap in a screen of their own.
+ * loading, locked, offline and error states, which `renderPlaceholder` can wrap in a screen.
  */
 export function QueryContent({
   query,
@@ -35,6 +35,11 @@ export function QueryContent({
   }
   if (isOnline && !query.error) {
     return renderPlaceholder(skeleton);
+  }
+  if (query.error?.status === HttpStatusCode.PaymentRequired) {
+    return renderPlaceholder(
+      <LockedPlaceholder reason={query.error.code} message={query.error.message} />,
+    );
   }
   return renderPlaceholder(
     <ErrorPlaceholder

@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import { advanceTime, buildErrorResponse, NO_RESPONSE, renderScreen } from '../../testing';
 import { api } from '../data/api';
+import { navigationRef } from '../navigation/navigationRef';
 import { QueryContent } from './QueryContent';
 
 const { useGetNoteQuery } = api.injectEndpoints({
@@ -74,6 +75,15 @@ test('replaces cached content with the reason when the resource is deleted', asy
   await refetchNote(server, buildErrorResponse(404, 'not_found', 'That note was deleted.'));
 
   expect(screen.getByText('That note was deleted.')).toBeOnTheScreen();
+});
+
+test('offers Premium again after the rider closes the Paywall of a 402 response', async () => {
+  const { getCurrentRoute, user } = await renderNote(buildErrorResponse(402, 'full_plan'));
+  await act(async () => navigationRef.goBack());
+
+  await user.press(screen.getByRole('button', { name: 'See Premium' }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Paywall', params: { reason: 'full_plan' } });
 });
 
 test('opens the Paywall with the code of a 402 response', async () => {

@@ -95,5 +95,6 @@ export { Text } from './text/Text';
 export { ErrorBoundary } from './ErrorBoundary';
 export { OfflineBanner } from './OfflineBanner';
 export { QueryContent } from './QueryContent';
+export { SectionContent } from './SectionContent';
 export { useFileDownload } from './useFileDownload';
 export { useFilePicker } from './useFilePicker';

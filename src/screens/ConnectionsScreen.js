@@ -9,11 +9,11 @@ import { CalendarFeedGroup } from './Connections/CalendarFeedGroup';
 export function ConnectionsScreen() {
   const { t } = useTranslation('connections');
   const rider = useRider();
-  const { refetch } = useListConnectionsQuery();
+  const { data: connections, refetch } = useListConnectionsQuery();
 
   return (
     <Screen header={<StackHeader title={t('title')} />} onRefresh={refetch}>
-      <OfflineBanner message={t('offline')} />
+      {connections && <OfflineBanner message={t('offline')} />}
       <Introduction title={t('headline')} message={t('introduction')} />
       {rider.externalPlan && (
         <StatusBanner

@@ -37,7 +37,7 @@ export function FitnessScreen() {
 
   return (
     <Screen background={<Glow />} onRefresh={handleRefresh}>
-      <OfflineBanner message={t('offlineMessage')} />
+      {query.data && <OfflineBanner message={t('offlineMessage')} />}
       <TabHeader
         title={t('title')}
         actions={

@@ -25,7 +25,7 @@ export function PlanScreen() {
 
   return (
     <Screen onRefresh={refetch} contentStyle={styles.content}>
-      <OfflineBanner />
+      {query.data && <OfflineBanner />}
       <ExpiredConnectionBanner />
       <PlanHeader plan={query.data?.plan} />
       <QueryContent

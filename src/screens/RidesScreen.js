@@ -53,7 +53,9 @@ export function RidesScreen() {
           <RideRow ride={item} previousDate={rides[index - 1]?.date} />
         )}
         ListHeaderComponent={
-          <ImportStatus banner={<OfflineBanner message={t('list.offlineMessage')} />} />
+          <ImportStatus
+            banner={ridesQuery.data && <OfflineBanner message={t('list.offlineMessage')} />}
+          />
         }
         ListEmptyComponent={
           <QueryContent query={ridesQuery} errorTitle={t('list.errorTitle')}>

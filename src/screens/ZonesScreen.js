@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import {
   HeroCard,
   IconButton,
-  QueryContent,
   Screen,
+  SectionContent,
   SectionHeader,
   SegmentedControl,
   StackHeader,
@@ -64,9 +64,9 @@ export function ZonesScreen() {
         </>
       )}
       <SectionHeader title={t('zones.history')} />
-      <QueryContent query={historyQuery} errorTitle={t('zones.historyError')}>
+      <SectionContent query={historyQuery}>
         {({ items }) => <ThresholdHistory entries={items} units={rider.units} />}
-      </QueryContent>
+      </SectionContent>
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -54,6 +56,22 @@ export function EmptyPlaceholder({
   );
 }
 
+/** `reason` is the code of the tier limit, which the Paywall leads with. */
+export function LockedPlaceholder({ reason, message }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <EmptyPlaceholder
+      icon={Lock}
+      title={t('premium.lockedTitle')}
+      message={message}
+      actionLabel={t('premium.action')}
+      onActionPress={() => navigation.navigate('Paywall', { reason })}
+    />
+  );
+}
+
 /** With `isOffline`, the offline wording replaces `title` and `message`. */
 export function ErrorPlaceholder({ title, message, isOffline, onRetry, isRetrying }) {
   const { t } = useTranslation();
@@ -85,7 +103,7 @@ export function ErrorPlaceholder({ title, message, isOffline, onRetry, isRetryin
 }
 
 const createStyles = ({ spacing }) => ({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing[24] },
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing[24], paddingTop: spacing[8] },
   labels: { gap: spacing[8], marginTop: spacing[8] },
   title: { maxWidth: 280 },
   actions: { gap: spacing[8] },

@@ -73,7 +73,8 @@ export function GapIllustration({ icon, tone }) {
 
 const createStyles = ({ colors, radii, shadows, spacing, zoneColors }) => ({
   chart: { flex: 1, flexDirection: 'row', gap: spacing[6] },
-  glow: { top: -100, bottom: -70, left: -spacing.screenInset, right: -spacing.screenInset },
+  // A glow that reached higher would be cut off by the top of the scroll view.
+  glow: { top: '-15%', bottom: '-40%', left: -spacing.screenInset, right: -spacing.screenInset },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing[8] },
   bar: {
     alignSelf: 'stretch',

@@ -5,3 +5,14 @@ const MIN_REGULAR_WIDTH = 360;
 export function useIsNarrowScreen() {
   return useWindowDimensions().width < MIN_REGULAR_WIDTH;
 }
+
+/** Returns the window's width in text points, which shrinks as the system font grows. */
+export function useTextWidth() {
+  const { fontScale, width } = useWindowDimensions();
+  return width / fontScale;
+}
+
+/** True on a narrow screen, and on any screen whose large text leaves as little room. */
+export function useHasShortLines() {
+  return useTextWidth() < MIN_REGULAR_WIDTH;
+}

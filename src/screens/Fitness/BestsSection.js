@@ -1,4 +1,4 @@
-import { SectionContent } from '../../components/fitness/SectionContent';
+import { SectionContent } from '../../components';
 import { useListPersonalBestsQuery } from '../../data/fitness';
 import { BestsCard } from './BestsCard';
 import { FitnessSection } from './FitnessSection';

@@ -4,9 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '../../components';
+import { ActionButton, SectionContent } from '../../components';
 import { EmptyCard } from '../../components/fitness/EmptyCard';
-import { SectionContent } from '../../components/fitness/SectionContent';
 import { AddRideSheet } from '../../components/rides/imports/AddRideSheet';
 import { ImportStatus } from '../../components/rides/imports/ImportStatus';
 import { useFileImport } from '../../components/rides/imports/useFileImport';

@@ -3,10 +3,16 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChartCanvas, getScrubIndex, LockedCard, Text } from '../../components';
+import {
+  Card,
+  ChartCanvas,
+  getScrubIndex,
+  LockedCard,
+  SectionContent,
+  Text,
+} from '../../components';
 import { EmptyCard } from '../../components/fitness/EmptyCard';
 import { toBalancePercent } from '../../components/fitness/powerText';
-import { SectionContent } from '../../components/fitness/SectionContent';
 import { formatNumber, formatTimer } from '../../format';
 import { useStyles } from '../../theme';
 import { BALANCE_PLOT_HEIGHT, BalancePlot } from './BalancePlot';

@@ -29,7 +29,11 @@ export function Breakthroughs({ breakthroughs, hasModel }) {
             message={t('breakthroughs.empty')}
           />
         ) : (
-          <EmptyCard message={t('breakthroughs.noModel')} />
+          <EmptyCard
+            icon={Zap}
+            title={t('breakthroughs.noModelTitle')}
+            message={t('breakthroughs.noModel')}
+          />
         )}
       </FitnessSection>
     );

@@ -44,7 +44,7 @@ export function PowerCurve({ points, model }) {
       {points.length > 0 ? (
         <CurveCard points={points} model={model} />
       ) : (
-        <EmptyCard message={t('curve.empty')} />
+        <EmptyCard title={t('curve.emptyTitle')} message={t('curve.empty')} />
       )}
     </FitnessSection>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SectionContent } from '../../../components/fitness/SectionContent';
+import { SectionContent } from '../../../components';
 import { useGetPowerAnalyticsQuery } from '../../../data/fitness';
 import { useStyles } from '../../../theme';
 import { BestsSection } from '../BestsSection';

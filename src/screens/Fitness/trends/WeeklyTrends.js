@@ -2,9 +2,8 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl, TimeInZoneBar } from '../../../components';
+import { SectionContent, SegmentedControl, TimeInZoneBar } from '../../../components';
 import { EmptyCard } from '../../../components/fitness/EmptyCard';
-import { SectionContent } from '../../../components/fitness/SectionContent';
 import { useListWeeklyTotalsQuery } from '../../../data/fitness';
 import { formatDate, joinDetails } from '../../../format';
 import { ChartCard } from '../ChartCard';

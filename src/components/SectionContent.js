@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Skeleton, SkeletonGroup, StatusBanner } from '..';
-import { useTheme } from '../../theme';
+import { useTheme } from '../theme';
+import { Skeleton, SkeletonGroup } from './feedback/Skeleton';
+import { StatusBanner } from './feedback/StatusBanner';
 
 const SKELETON_HEIGHT = 160;
 
 /** QueryContent for one section of a screen: its placeholders take the space of a card. */
 export function SectionContent({ query, children }) {
-  const { t } = useTranslation('fitness');
+  const { t } = useTranslation();
   const { radii } = useTheme();
 
   if (query.data) {
@@ -16,9 +17,9 @@ export function SectionContent({ query, children }) {
   if (query.error) {
     return (
       <StatusBanner
-        title={t('sectionErrorTitle')}
+        title={t('loadError.sectionTitle')}
         message={query.error.message}
-        actionLabel={t('common:actions.retry')}
+        actionLabel={t('actions.retry')}
         onActionPress={() => query.refetch()}
       />
     );
