@@ -70,7 +70,7 @@ export { ScreenList } from './layout/ScreenList';
 export { SectionHeader } from './layout/SectionHeader';
 export { StackHeader } from './layout/StackHeader';
 export { TabHeader } from './layout/TabHeader';
-export { useIsNarrowScreen } from './layout/useIsNarrowScreen';
+export { useHasShortLines, useIsNarrowScreen, useTextWidth } from './layout/useIsNarrowScreen';
 export { useMeasuredSize } from './layout/useMeasuredSize';
 
 export { AnimatedRow } from './lists/AnimatedRow';
@@ -90,7 +90,7 @@ export { Sheet } from './sheets/Sheet';
 export { Introduction } from './text/Introduction';
 export { Overline } from './text/Overline';
 export { Headline, RichText } from './text/RichText';
-export { Text } from './text/Text';
+export { DENSE_MAX_FONT_SCALE, Text } from './text/Text';
 
 export { ErrorBoundary } from './ErrorBoundary';
 export { OfflineBanner } from './OfflineBanner';

@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FormNumberField } from '..';
 import { useStyles } from '../../theme';
+
+const MIN_FIELD_WIDTH = 154;
 
 /** The fields of createThresholdSchema. */
 export function ThresholdFields({ control, units }) {
   const { t } = useTranslation('account');
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+
+  const fieldStyle = [styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
 
   const renderOptionalField = (name, unit) => (
     <FormNumberField
@@ -16,7 +21,7 @@ export function ThresholdFields({ control, units }) {
       label={t(`fields.${name}`)}
       placeholder={t('fields.unknown')}
       unit={unit}
-      style={styles.field}
+      style={fieldStyle}
     />
   );
 
@@ -29,7 +34,7 @@ export function ThresholdFields({ control, units }) {
           label={t('fields.weightKg')}
           quantity="weight"
           units={units}
-          style={styles.field}
+          style={fieldStyle}
         />
         {renderOptionalField('ftpW', t('common:units.watts'))}
       </View>
@@ -43,5 +48,5 @@ export function ThresholdFields({ control, units }) {
 
 const createStyles = ({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing[12], rowGap: spacing[16] },
-  field: { flexGrow: 1, flexBasis: 154 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

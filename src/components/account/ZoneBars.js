@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Overline, Text, ValueText } from '..';
+import { DENSE_MAX_FONT_SCALE, Overline, Text, ValueText } from '..';
 import { formatNumber } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 
@@ -50,10 +50,16 @@ export function ZoneBars({ zoneSet: { mode, threshold, unit, zones } }) {
                 },
               ]}
             />
-            <Text variant="captionSmall" weight="bold">
+            <Text variant="captionSmall" weight="bold" maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
               {t('zones.shortName', { number: index + 1 })}
             </Text>
-            <Text variant="captionSmall" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="captionSmall"
+              tone="muted"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+            >
               {t('zones.openRange', { low })}
             </Text>
           </View>

@@ -3,14 +3,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, QueryContent, Skeleton, SkeletonGroup, Text } from '..';
+import { DENSE_MAX_FONT_SCALE, Icon, QueryContent, Skeleton, SkeletonGroup, Text } from '..';
 import { useGetTiersQuery } from '../../data/billing';
 import { useStyles } from '../../theme';
 import { buildComparisonRows } from './comparisonRows';
 
 const FREE_COLUMN_WIDTH = 80;
 const PREMIUM_COLUMN_WIDTH = 96;
-const MAX_CELL_FONT_SCALE = 1.25;
 const ROW_HEIGHT = 36;
 const SKELETON_HEIGHT = 9 * ROW_HEIGHT;
 
@@ -27,7 +26,7 @@ function Cell({ value, isPremium }) {
           tone={tone}
           weight={isPremium ? 'bold' : 'medium'}
           align="center"
-          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
         >
           {value}
         </Text>
@@ -94,10 +93,22 @@ export function TierComparison({ highlightedRowKey }) {
         <View style={styles.table}>
           <View style={styles.premiumColumn} />
           <View aria-hidden style={styles.header}>
-            <Text variant="overline" tone="muted" align="center" style={styles.freeCell}>
+            <Text
+              variant="overline"
+              tone="muted"
+              align="center"
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+              style={styles.freeCell}
+            >
               {t('tiers.free')}
             </Text>
-            <Text variant="overline" tone="brand" align="center" style={styles.premiumCell}>
+            <Text
+              variant="overline"
+              tone="brand"
+              align="center"
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+              style={styles.premiumCell}
+            >
               {t('tiers.premium')}
             </Text>
           </View>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
-import { Text } from '../text/Text';
+import { DENSE_MAX_FONT_SCALE, Text } from '../text/Text';
 import { Touchable } from './Touchable';
 
 /** Each of `links` has a `label`, and the props of a Touchable. */
@@ -12,7 +12,7 @@ export function LinkRow({ links }) {
     <View style={styles.row}>
       {links.map(({ label, ...touchableProps }) => (
         <Touchable key={label} style={styles.link} {...touchableProps}>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
             {label}
           </Text>
         </Touchable>

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { formatDuration } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 import { Dot } from '../icons/Dot';
+import { useHasShortLines } from '../layout/useIsNarrowScreen';
 import { Text } from '../text/Text';
 
 const DOT_SIZE = 7;
-// A legend with more zones wraps, and is aligned in three columns.
+// A legend with more zones wraps, and is aligned in columns.
 const MAX_SINGLE_ROW_ZONE_COUNT = 4;
 
 /** `secondsByZone` and the optional `zoneNames` are indexed by zone. Empty zones are omitted. */
@@ -15,6 +16,7 @@ export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
   const { t } = useTranslation();
   const { zoneColors } = useTheme();
   const styles = useStyles(createStyles);
+  const hasShortLines = useHasShortLines();
 
   const zones = secondsByZone
     .map((durationS, index) => ({
@@ -26,7 +28,8 @@ export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
       }),
     }))
     .filter(zone => zone.durationS > 0);
-  const isGrid = zones.length > MAX_SINGLE_ROW_ZONE_COUNT;
+  const isGrid = hasShortLines || zones.length > MAX_SINGLE_ROW_ZONE_COUNT;
+  const gridCellStyle = hasShortLines ? styles.half : styles.third;
 
   return (
     <View style={[styles.container, style]}>
@@ -38,9 +41,9 @@ export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
           />
         ))}
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, !isGrid && styles.singleRow]}>
         {zones.map(({ label, color, durationS }) => (
-          <View key={label} accessible style={isGrid && styles.gridCell}>
+          <View key={label} accessible style={isGrid && gridCellStyle}>
             <View style={styles.legendTitle}>
               <Dot color={color} size={DOT_SIZE} />
               <Text variant="captionSmall" tone="muted">
@@ -61,8 +64,10 @@ const createStyles = ({ spacing }) => ({
   container: { gap: spacing[10] },
   bar: { height: spacing[14], flexDirection: 'row', gap: spacing[2] },
   segment: { width: spacing[4], borderRadius: spacing[4] },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing[14], rowGap: spacing[10] },
-  gridCell: { minWidth: '30%' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing[10] },
+  singleRow: { columnGap: spacing[14] },
+  half: { minWidth: '50%' },
+  third: { minWidth: '33.3%' },
   legendTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing[4] },
   duration: { marginLeft: DOT_SIZE + spacing[4] },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStyles, useTheme } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
+import { useHasShortLines } from '../layout/useIsNarrowScreen';
 import { Text } from '../text/Text';
 import { TONE_ICONS } from './toneIcons';
 
@@ -17,10 +18,13 @@ export function StatusBanner({
 }) {
   const { tones } = useTheme();
   const styles = useStyles(createStyles);
+  const hasShortLines = useHasShortLines();
+
+  const hasRoomForIcon = !(hasShortLines && actionLabel);
 
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
-      {icon && <Icon icon={icon} tone={tone} />}
+      {icon && hasRoomForIcon && <Icon icon={icon} tone={tone} />}
       <View accessible role="alert" aria-live="polite" style={styles.labels}>
         <Text variant="headline" tone={tone}>
           {title}

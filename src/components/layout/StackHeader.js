@@ -6,9 +6,7 @@ import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
-import { Text } from '../text/Text';
-
-const MAX_TITLE_FONT_SCALE = 1.2;
+import { DENSE_MAX_FONT_SCALE, Text } from '../text/Text';
 
 /** A back or close button, then `title` or `children`, then `actions`. */
 export function StackHeader({ title, actions, onBack, isModal, buttonVariant, children }) {
@@ -31,7 +29,7 @@ export function StackHeader({ title, actions, onBack, isModal, buttonVariant, ch
             variant="headline"
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
           >
             {title}
           </Text>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '..';
+import { DENSE_MAX_FONT_SCALE, Text } from '..';
 import { useStyles } from '../../theme';
 
 const MARK_SIZE = 18;
@@ -18,7 +18,12 @@ export function PriorityMark({ priority }) {
       accessibilityLabel={t('event.priorityLabel', { priority })}
       style={[styles.mark, isHighest && styles.highestMark]}
     >
-      <Text variant="captionSmall" weight="extraBold" tone={isHighest ? 'inverse' : 'default'}>
+      <Text
+        variant="captionSmall"
+        weight="extraBold"
+        tone={isHighest ? 'inverse' : 'default'}
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+      >
         {priority}
       </Text>
     </View>

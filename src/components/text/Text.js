@@ -8,6 +8,9 @@ const MAX_FONT_SCALE = 2;
 // Large headings and numbers are already legible, and overflow the screen beyond this size.
 const MAX_SCALED_FONT_SIZE = 36;
 
+/** The `maxFontSizeMultiplier` of text in fixed columns, badges and pinned bars. */
+export const DENSE_MAX_FONT_SCALE = 1.2;
+
 const IsNestedContext = createContext(false);
 
 function computeMaxFontScale(fontSize) {

@@ -1,8 +1,8 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Text as NativeText, StyleSheet, TextInput, View } from 'react-native';
 
-import { IconButton, Text } from '../../components';
+import { DENSE_MAX_FONT_SCALE, IconButton, Text } from '../../components';
 import { DRAFT_KEY } from '../../data/coachOutbox';
 import { zMessageRequest } from '../../data/generated/schemas';
 import { usePersistedState } from '../../data/persistedState';
@@ -30,9 +30,13 @@ export function Composer({ onSend }) {
       <View style={styles.box}>
         <View style={styles.field}>
           {/* A hidden copy sizes the input, also when the draft is cleared or restored by code. */}
-          <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={[styles.text, styles.hidden]}>
+          <NativeText
+            aria-hidden
+            numberOfLines={MAX_LINE_COUNT}
+            style={[styles.text, styles.hidden]}
+          >
             {draft + ZERO_WIDTH_SPACE}
-          </Text>
+          </NativeText>
           <TextInput
             multiline
             accessibilityLabel={t('composer.label')}
@@ -54,7 +58,13 @@ export function Composer({ onSend }) {
           onPress={handleSend}
         />
       </View>
-      <Text variant="captionSmall" weight="medium" tone="muted" align="center">
+      <Text
+        variant="captionSmall"
+        weight="medium"
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+      >
         {t('composer.disclaimer')}
       </Text>
     </View>

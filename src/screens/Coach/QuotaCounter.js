@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StepProgress, Text, Touchable } from '../../components';
+import { DENSE_MAX_FONT_SCALE, StepProgress, Text, Touchable } from '../../components';
 import { formatDate } from '../../format';
 import { useStyles } from '../../theme';
 
@@ -19,7 +19,12 @@ export function QuotaCounter({ quota: { weeklyCount, remainingCount, resetsAt } 
         onPress={() => navigation.navigate('Paywall', { reason: 'message_limit' })}
         style={styles.spent}
       >
-        <Text variant="caption" tone="muted" align="center">
+        <Text
+          variant="caption"
+          tone="muted"
+          align="center"
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        >
           {t('quota.spent', { day: formatDate(resetsAt, 'weekday') })}{' '}
           <Text tone="brand" weight="bold">
             {t('quota.upgrade')}
@@ -35,7 +40,13 @@ export function QuotaCounter({ quota: { weeklyCount, remainingCount, resetsAt } 
         completedCount={remainingCount}
         accessibilityLabel={label}
       />
-      <Text aria-hidden variant="caption" tone="muted" style={styles.label}>
+      <Text
+        aria-hidden
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

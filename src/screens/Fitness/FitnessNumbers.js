@@ -2,13 +2,10 @@ import { daysInWeek } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Overline, Text, useIsNarrowScreen } from '../../components';
+import { DENSE_MAX_FONT_SCALE, Overline, Text, useIsNarrowScreen } from '../../components';
 import { formatNumber, formatSigned } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 import { getFormBand } from './formBands';
-
-// A caption that wrapped would move the chart during a drag.
-const MAX_CAPTION_FONT_SCALE = 1.2;
 
 const CHANGE_DAYS = { fitness: 28, fatigue: 7 };
 
@@ -32,8 +29,9 @@ function Metric({ name, color, value, caption }) {
       <Text
         variant={isNarrowScreen ? 'captionSmall' : 'caption'}
         tone="muted"
+        // A caption that wrapped would move the chart during a drag.
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
       >
         {caption}
       </Text>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Stat, useIsNarrowScreen } from '../../components';
+import { Card, Stat, useHasShortLines } from '../../components';
 import { useRider } from '../../data/rider';
 import { formatDuration, formatNumber } from '../../format';
 import { useStyles } from '../../theme';
@@ -9,7 +9,7 @@ import { getChannelUnit, listRideStats } from './statValues';
 
 function StatGrid({ title, stats }) {
   const styles = useStyles(createStyles);
-  const isNarrow = useIsNarrowScreen();
+  const hasShortLines = useHasShortLines();
 
   if (stats.length === 0) {
     return null;
@@ -22,7 +22,7 @@ function StatGrid({ title, stats }) {
           <Stat
             key={stat.label}
             variant="title2"
-            style={isNarrow ? styles.half : styles.third}
+            style={hasShortLines ? styles.half : styles.third}
             {...stat}
           />
         ))}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text, ValueText } from '../../components';
+import { DENSE_MAX_FONT_SCALE, Text, ValueText } from '../../components';
 import { useRider } from '../../data/rider';
 import { formatDuration, formatNumber, formatQuantity } from '../../format';
 import { useStyles, useTheme } from '../../theme';
@@ -25,7 +25,12 @@ export function ClimbRow({ climb, number, advice }) {
   return (
     <View accessible style={styles.row}>
       <View style={[styles.number, { backgroundColor: zoneColors[zoneIndex] }]}>
-        <Text variant="caption" weight="extraBold" color={colors.backgroundHero}>
+        <Text
+          variant="caption"
+          weight="extraBold"
+          color={colors.backgroundHero}
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        >
           {number}
         </Text>
       </View>

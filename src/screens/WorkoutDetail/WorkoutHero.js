@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { Headline, IntervalChart, StatRow, useIsNarrowScreen } from '../../components';
+import { Headline, IntervalChart, StatRow, useHasShortLines } from '../../components';
 import { buildWorkoutStats } from '../../components/plan/workoutStats';
 import { formatNumber } from '../../format';
 
 function RideSummary({ workout }) {
   const { t } = useTranslation('plan');
-  const isNarrow = useIsNarrowScreen();
+  const hasShortLines = useHasShortLines();
 
   const threshold = workout.ftpW && {
     height: 1,
     label: t('workout.ftp', { watts: formatNumber(workout.ftpW) }),
   };
   const powerStat = workout.weightedPower && {
-    label: isNarrow ? t('workout.weightedPowerShort') : t('common:metrics.weightedPower'),
+    label: hasShortLines ? t('workout.weightedPowerShort') : t('common:metrics.weightedPower'),
     value: formatNumber(workout.weightedPower),
     unit: t('common:units.watts'),
   };
@@ -21,7 +21,10 @@ function RideSummary({ workout }) {
   return (
     <>
       <IntervalChart steps={workout.steps} threshold={threshold} />
-      <StatRow stats={[...buildWorkoutStats(workout), powerStat]} />
+      <StatRow
+        stats={[...buildWorkoutStats(workout), powerStat]}
+        variant={hasShortLines ? 'title2' : 'numericMedium'}
+      />
     </>
   );
 }

@@ -1,15 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Divider, HeroCard, Overline, StatRow, Text, Touchable } from '../../components';
+import {
+  Divider,
+  HeroCard,
+  Overline,
+  StatRow,
+  Text,
+  Touchable,
+  useTextWidth,
+} from '../../components';
 import { ZoneBars } from '../../components/account/ZoneBars';
 import { listZoneSets } from '../../components/account/zoneSets';
 import { useRider } from '../../data/rider';
 import { formatNumber, formatQuantityParts } from '../../format';
 import { useStyles } from '../../theme';
 
-const MIN_WINDOW_WIDTH_PER_STAT = 93;
+const MIN_TEXT_WIDTH_PER_STAT = 93;
 
 function UnknownThresholdSummary() {
   const { t } = useTranslation('account');
@@ -28,7 +36,7 @@ export function ZonesCard() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { width } = useWindowDimensions();
+  const textWidth = useTextWidth();
   const rider = useRider();
 
   const knownZoneSets = listZoneSets(rider).filter(zoneSet => zoneSet.threshold !== null);
@@ -47,7 +55,7 @@ export function ZonesCard() {
     },
     { label: t('fields.maxHr'), value: formatNumber(rider.maxHr), unit: bpm },
   ].filter(Boolean);
-  const visibleStats = stats.slice(0, Math.floor(width / MIN_WINDOW_WIDTH_PER_STAT));
+  const visibleStats = stats.slice(0, Math.floor(textWidth / MIN_TEXT_WIDTH_PER_STAT));
 
   return (
     <Touchable accessibilityHint={t('zones.title')} onPress={() => navigation.navigate('Zones')}>
