@@ -30,6 +30,7 @@ body,
 #root {
   display: flex;
   flex-direction: column;
+  font-synthesis: none;
   -webkit-font-smoothing: antialiased;
 }
 

@@ -98,3 +98,4 @@ export { QueryContent } from './QueryContent';
 export { SectionContent } from './SectionContent';
 export { useFileDownload } from './useFileDownload';
 export { useFilePicker } from './useFilePicker';
+export { useOpenLink } from './useOpenLink';

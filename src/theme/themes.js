@@ -4,9 +4,9 @@ import { radii } from './radii';
 import { shadows } from './shadows';
 import { sizes } from './sizes';
 import { spacing } from './spacing';
-import { fonts, typography } from './typography';
+import { fonts, svgFontWeights, typography } from './typography';
 
-const sharedTokens = { fonts, motion, radii, shadows, sizes, spacing, typography };
+const sharedTokens = { fonts, motion, radii, shadows, sizes, spacing, svgFontWeights, typography };
 
 export const lightTheme = {
   ...sharedTokens,

@@ -8,6 +8,15 @@ export const fonts = {
   extraBold: 'Inter-ExtraBold',
 };
 
+/** On iOS, react-native-svg ignores the weight in a font's name, so SVG text also sets this. */
+export const svgFontWeights = {
+  [fonts.regular]: '400',
+  [fonts.medium]: '500',
+  [fonts.semiBold]: '600',
+  [fonts.bold]: '700',
+  [fonts.extraBold]: '800',
+};
+
 function createTextStyle(fontFamily, fontSize, lineHeight, letterSpacing) {
   return { fontFamily, fontSize, lineHeight, letterSpacing };
 }

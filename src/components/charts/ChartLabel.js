@@ -11,10 +11,10 @@ export function ChartLabel({
   tone = 'muted',
   color,
   weight,
-  children,
+  ...textProps
 }) {
-  const { fonts, tones, typography } = useTheme();
-  const { fontFamily, fontSize } = typography[variant];
+  const { fonts, svgFontWeights, tones, typography } = useTheme();
+  const fontFamily = weight ? fonts[weight] : typography[variant].fontFamily;
 
   return (
     <SvgText
@@ -22,10 +22,10 @@ export function ChartLabel({
       y={y}
       textAnchor={anchor}
       fill={color ?? tones[tone].foreground}
-      fontFamily={weight ? fonts[weight] : fontFamily}
-      fontSize={fontSize}
-    >
-      {children}
-    </SvgText>
+      fontFamily={fontFamily}
+      fontSize={typography[variant].fontSize}
+      fontWeight={svgFontWeights[fontFamily]}
+      {...textProps}
+    />
   );
 }

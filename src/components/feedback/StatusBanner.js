@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
+import { joinDetails } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { useHasShortLines } from '../layout/useIsNarrowScreen';
 import { Text } from '../text/Text';
 import { TONE_ICONS } from './toneIcons';
+import { useAlertProps } from './useAlertProps';
 
 export function StatusBanner({
   tone = 'warning',
@@ -19,13 +21,14 @@ export function StatusBanner({
   const { tones } = useTheme();
   const styles = useStyles(createStyles);
   const hasShortLines = useHasShortLines();
+  const alertProps = useAlertProps(tone === 'error' && joinDetails([title, message]));
 
   const hasRoomForIcon = !(hasShortLines && actionLabel);
 
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
       {icon && hasRoomForIcon && <Icon icon={icon} tone={tone} />}
-      <View accessible role="alert" aria-live="polite" style={styles.labels}>
+      <View accessible style={styles.labels} {...alertProps}>
         <Text variant="headline" tone={tone}>
           {title}
         </Text>

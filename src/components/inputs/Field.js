@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
+import { useAlertProps } from '../feedback/useAlertProps';
 import { Text } from '../text/Text';
 
 /** Puts `label` above an input, and `error` or else `hint` below it. */
 export function Field({ label, error, hint, style, children }) {
   const styles = useStyles(createStyles);
+  const alertProps = useAlertProps(error);
 
   return (
     <View style={[styles.field, style]}>
@@ -16,7 +18,7 @@ export function Field({ label, error, hint, style, children }) {
       )}
       {children}
       {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="caption" tone="error">
+        <Text variant="caption" tone="error" {...alertProps}>
           {error}
         </Text>
       )}

@@ -3,21 +3,15 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Overline, Text, Touchable, useToast } from '../../components';
-import { useServices } from '../../ServicesContext';
+import { Icon, Overline, Text, Touchable, useOpenLink } from '../../components';
 import { useStyles } from '../../theme';
 
 function Source({ title, url }) {
-  const { t } = useTranslation('coach');
-  const { links } = useServices();
-  const showToast = useToast();
+  const openLink = useOpenLink();
   const styles = useStyles(createStyles);
 
-  const openSource = () =>
-    links.openUrl(url).catch(() => showToast({ tone: 'error', message: t('message.linkError') }));
-
   const Container = url ? Touchable : View;
-  const linkProps = url && { role: 'link', onPress: openSource };
+  const linkProps = url && { role: 'link', onPress: () => openLink(url) };
 
   return (
     <Container style={styles.source} {...linkProps}>

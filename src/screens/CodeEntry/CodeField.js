@@ -48,7 +48,6 @@ export function CodeField({ value, onChange, error }) {
           onChangeText={text => onChange(extractCode(text))}
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           inputMode="numeric"
           keyboardAppearance="dark"
           style={[StyleSheet.absoluteFill, styles.input]}

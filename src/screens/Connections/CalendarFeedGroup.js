@@ -9,6 +9,7 @@ import {
   ListGroup,
   ListRow,
   SwitchRow,
+  useOpenLink,
   useResultToast,
   useToast,
 } from '../../components';
@@ -23,6 +24,7 @@ export function CalendarFeedGroup() {
   const { t } = useTranslation('connections');
   const { links } = useServices();
   const showToast = useToast();
+  const openLink = useOpenLink();
   const reportResult = useResultToast();
   const feed = useGetCalendarFeedQuery().data;
   const [enableFeed] = useEnableCalendarFeedMutation();
@@ -30,8 +32,6 @@ export function CalendarFeedGroup() {
   const [isConfirming, setIsConfirming] = useState(false);
 
   const isEnabled = Boolean(feed?.url);
-
-  const showError = message => showToast({ tone: 'error', message });
 
   const handleEnable = () => reportResult(enableFeed());
 
@@ -42,11 +42,12 @@ export function CalendarFeedGroup() {
 
   // The webcal scheme makes a calendar app subscribe, where https would import the entries once.
   const handleSubscribe = () =>
-    links
-      .openUrl(feed.url.replace(/^https?/, 'webcal'))
-      .catch(() => showError(t('feed.noCalendarApp')));
+    openLink(feed.url.replace(/^https?/, 'webcal'), t('feed.noCalendarApp'));
 
-  const handleShare = () => links.shareUrl(feed.url).catch(() => showError(t('feed.shareFailed')));
+  const handleShare = () =>
+    links
+      .shareUrl(feed.url)
+      .catch(() => showToast({ tone: 'error', message: t('feed.shareFailed') }));
 
   if (!feed) {
     return null;

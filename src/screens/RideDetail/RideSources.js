@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
-import { Badge, ListGroup, ListRow } from '../../components';
+import { Badge, ListGroup, ListRow, useOpenLink } from '../../components';
 import { Section } from './Section';
 
 const STRAVA_ACTIVITY_URL = 'https://www.strava.com/activities/';
@@ -9,13 +8,14 @@ const STRAVA_ACTIVITY_URL = 'https://www.strava.com/activities/';
 /** Every copy of the ride. Strava's terms require a link to the activity. */
 export function RideSources({ ride }) {
   const { t } = useTranslation('rides');
+  const openLink = useOpenLink();
 
   const hasDuplicates = ride.recordings.length > 1;
 
   const buildStravaLink = externalId => ({
     role: 'link',
     title: t('sources.viewOnStrava'),
-    onPress: () => Linking.openURL(STRAVA_ACTIVITY_URL + encodeURIComponent(externalId)),
+    onPress: () => openLink(STRAVA_ACTIVITY_URL + encodeURIComponent(externalId)),
   });
 
   return (

@@ -14,7 +14,7 @@ const LABEL_OFFSET_RATIO = 0.3;
 
 export function ProfileRadar({ abilities }) {
   const { t } = useTranslation('fitness');
-  const { colors, typography } = useTheme();
+  const { colors, svgFontWeights, typography } = useTheme();
 
   const names = abilities.map(({ durationS }) => t(`profile.abilities.${durationS}`));
   const scores = abilities.map(ability => ability.score);
@@ -39,7 +39,7 @@ export function ProfileRadar({ abilities }) {
         labelsPositionOffset={maxValue * LABEL_OFFSET_RATIO}
         labelConfig={{
           ...typography.caption,
-          fontWeight: 'normal',
+          fontWeight: svgFontWeights[typography.caption.fontFamily],
           stroke: colors.foregroundMuted,
         }}
         gridConfig={{
