@@ -52,7 +52,9 @@ export function CoachScreen() {
     unsentItems.length > 0 ? (
       thread
     ) : (
-      <ScrollView contentContainerStyle={styles.placeholder}>{placeholder}</ScrollView>
+      <ScrollView style={styles.placeholder} contentContainerStyle={styles.placeholderContent}>
+        {placeholder}
+      </ScrollView>
     );
 
   return (
@@ -80,5 +82,10 @@ export function CoachScreen() {
 }
 
 const createStyles = ({ spacing }) => ({
-  placeholder: { flexGrow: 1, paddingBottom: spacing[16] },
+  placeholder: { marginHorizontal: -spacing.screenInset },
+  placeholderContent: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.screenInset,
+    paddingBottom: spacing[16],
+  },
 });

@@ -50,6 +50,6 @@ export function Thread({ query, unsentItems, onSend }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  // In an inverted list, flex-end aligns a short thread to the top.
-  content: { justifyContent: 'flex-end', gap: spacing[16] },
+  // In an inverted list, flex-end aligns a short thread to the top, and paddingTop is below it.
+  content: { justifyContent: 'flex-end', gap: spacing[16], paddingTop: spacing[8] },
 });

@@ -93,7 +93,7 @@ export function ThreadFooter({ newestMessage, unsentItems, onSend }) {
 
 const createStyles = ({ colors, radii, spacing }) => ({
   indicator: { gap: spacing[6] },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8], paddingBottom: spacing[4] },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
   option: {
     maxWidth: '100%',
     borderWidth: 1,
@@ -101,7 +101,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderRadius: radii.hero,
     backgroundColor: colors.backgroundBase,
   },
-  idle: { gap: spacing[16], paddingBottom: spacing[8] },
+  idle: { gap: spacing[16] },
   suggestions: { flexGrow: 0, marginHorizontal: -spacing.screenInset },
   suggestionsContent: {
     gap: spacing[8],

@@ -101,7 +101,7 @@ export function ActiveCall({ session, state, voice }) {
 const createStyles = ({ spacing }) => ({
   header: { alignItems: 'center', gap: spacing[2], paddingTop: spacing[4] },
   activity: { flexDirection: 'row', alignItems: 'center', gap: spacing[6] },
-  content: { gap: spacing[12], paddingBottom: spacing[12] },
+  content: { gap: spacing[12] },
   spacedDial: { marginTop: spacing[20] },
   pendingChanges: { marginTop: 'auto' },
   interrupt: { position: 'absolute', inset: 0, alignItems: 'center' },

@@ -32,5 +32,5 @@ export function Captions({ riderText, coachText, children }) {
 
 const createStyles = ({ spacing }) => ({
   captions: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing[8] },
+  content: { flexGrow: 1, gap: spacing[8], paddingBottom: spacing[12] },
 });

@@ -8,7 +8,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, computeSharedScale, Divider, Icon, IntervalChart, Text } from '../..';
+import { Badge, computeSharedScale, Icon, IntervalChart, Text } from '../..';
 import { useToday } from '../../../data/useToday';
 import { formatNearbyDate, formatRelativeDate } from '../../../format';
 import { useStyles } from '../../../theme';
@@ -89,8 +89,8 @@ export function WorkoutVersions({ row }) {
   );
 }
 
-/** `row` comes from buildDiffRows. */
-export function DiffRow({ row }) {
+/** `row` comes from buildDiffRows. `children` follow its workouts. */
+export function DiffRow({ row, children }) {
   const { t } = useTranslation('planChanges');
   const today = useToday();
   const styles = useStyles(createStyles);
@@ -106,8 +106,7 @@ export function DiffRow({ row }) {
         <Badge label={t(`diff.kinds.${row.kind}`, { day })} {...BADGES_BY_KIND[row.kind]} />
       </View>
       <WorkoutVersions row={row} />
-      <Divider />
-      <Text>{row.reason}</Text>
+      {children}
     </View>
   );
 }

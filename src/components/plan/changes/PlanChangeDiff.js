@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton, Card, Overline, StatusBanner, Text, TintedCard } from '../..';
+import { ActionButton, Card, Divider, Overline, StatusBanner, Text, TintedCard } from '../..';
 import { useStyles } from '../../../theme';
 import { DiffRow } from './DiffRow';
 import { buildDiffRows } from './diffRows';
@@ -14,6 +14,28 @@ import { RaceDayEffect } from './RaceDayEffect';
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 20;
 
+function CardRow({ row }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <Card style={styles.card}>
+      <DiffRow row={row}>
+        <Divider />
+        <Text>{row.reason}</Text>
+      </DiffRow>
+    </Card>
+  );
+}
+
+function InlineRow({ row, previousRow }) {
+  return (
+    <DiffRow row={row}>
+      {row.reason !== previousRow?.reason && <Text variant="caption">{row.reason}</Text>}
+      <Divider />
+    </DiffRow>
+  );
+}
+
 /** Shows a PlanChange's `diff`. `isInline` omits the cards, for use inside another card. */
 export function PlanChangeDiff({ diff, isInline }) {
   const { t } = useTranslation('planChanges');
@@ -22,6 +44,7 @@ export function PlanChangeDiff({ diff, isInline }) {
   const rows = useMemo(() => buildDiffRows(diff.items), [diff.items]);
 
   const hiddenRowCount = rows.length - visibleRowCount;
+  const Row = isInline ? InlineRow : CardRow;
   const Section = isInline ? View : Card;
   const RaceDaySection = isInline ? View : TintedCard;
   const sectionStyle = isInline ? styles.inlineSection : styles.card;
@@ -36,10 +59,8 @@ export function PlanChangeDiff({ diff, isInline }) {
           <Text>{t(diff.laterWeeks.length > 0 ? 'diff.onlyLaterWeeks' : 'diff.empty')}</Text>
         </Section>
       )}
-      {rows.slice(0, visibleRowCount).map(row => (
-        <Section key={row.id} style={sectionStyle}>
-          <DiffRow row={row} />
-        </Section>
+      {rows.slice(0, visibleRowCount).map((row, index) => (
+        <Row key={row.id} row={row} previousRow={rows[index - 1]} />
       ))}
       {hiddenRowCount > 0 && (
         <ActionButton
