@@ -85,6 +85,8 @@ const createStyles = ({ colors, radii, spacing }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.backgroundSheet,
+    // Outlines a dark sheet against a dark backdrop.
+    boxShadow: `0px -1px 0px ${colors.borderDefault}`,
   },
   header: {
     gap: spacing[16],

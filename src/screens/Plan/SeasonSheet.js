@@ -4,9 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ProgressBar, Sheet, StatusLabel, Text } from '../../components';
+import { ProgressBar, SectionHeader, Sheet, StatusLabel, Text } from '../../components';
 import { CalendarCard } from '../../components/plan/calendar/CalendarCard';
-import { formatWeekFocus } from '../../components/plan/calendar/weekText';
 import {
   formatDuration,
   formatNumber,
@@ -15,6 +14,7 @@ import {
   joinDetails,
 } from '../../format';
 import { useStyles, useTheme } from '../../theme';
+import { groupAdjacent } from './seasonLayout';
 
 const LOAD_COLUMN_WIDTH = 76;
 
@@ -40,7 +40,7 @@ function WeekLoad({ week, maxLoad, isPast }) {
   );
 }
 
-/** Lists every week of the plan. Pressing one opens it. */
+/** Lists the plan's weeks by phase. Pressing one opens it. */
 export function SeasonSheet({ weeks, today, isOpen, onClose }) {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
@@ -54,6 +54,25 @@ export function SeasonSheet({ weeks, today, isOpen, onClose }) {
     navigation.navigate('PlanWeek', { date: startDate === monday ? today : startDate });
   };
 
+  const renderWeek = week => (
+    <CalendarCard
+      key={week.startDate}
+      variant={week.startDate === monday ? 'selected' : 'filled'}
+      title={formatWeekRange(week.startDate)}
+      details={joinDetails([week.isRecovery && t('week.recovery'), formatDuration(week.durationS)])}
+      status={
+        week.hasGoalEvent ? (
+          <StatusLabel icon={Flag} tone="brand" label={t('season.raceWeek')} />
+        ) : (
+          week.isLocked && <StatusLabel icon={Lock} label={t('common:premium.name')} />
+        )
+      }
+      trailing={<WeekLoad week={week} maxLoad={maxLoad} isPast={week.startDate < monday} />}
+      isMuted={week.startDate < monday}
+      onPress={() => openWeek(week)}
+    />
+  );
+
   return (
     <Sheet
       isOpen={isOpen}
@@ -61,26 +80,19 @@ export function SeasonSheet({ weeks, today, isOpen, onClose }) {
       overline={t('season.weekCount', { count: weeks.length })}
       title={t('season.title')}
     >
-      <View style={styles.weeks}>
-        {weeks.map(week => (
-          <CalendarCard
-            key={week.startDate}
-            variant={week.startDate === monday ? 'selected' : 'filled'}
-            title={formatWeekRange(week.startDate)}
-            details={joinDetails([formatWeekFocus(week), formatDuration(week.durationS)])}
-            status={
-              week.hasGoalEvent ? (
-                <StatusLabel icon={Flag} tone="brand" label={t('season.raceWeek')} />
-              ) : (
-                week.isLocked && <StatusLabel icon={Lock} label={t('common:premium.name')} />
-              )
+      {groupAdjacent(weeks, week => week.phase).map(phaseWeeks => (
+        <View key={phaseWeeks[0].startDate} style={styles.weeks}>
+          <SectionHeader
+            title={t(`phases.${phaseWeeks[0].phase}`)}
+            trailing={
+              <Text variant="caption" tone="muted">
+                {t('season.weekCount', { count: phaseWeeks.length })}
+              </Text>
             }
-            trailing={<WeekLoad week={week} maxLoad={maxLoad} isPast={week.startDate < monday} />}
-            isMuted={week.startDate < monday}
-            onPress={() => openWeek(week)}
           />
-        ))}
-      </View>
+          {phaseWeeks.map(renderWeek)}
+        </View>
+      ))}
     </Sheet>
   );
 }

@@ -30,18 +30,22 @@ export function layOutBars(weeks, width, height) {
   }));
 }
 
-/** Returns one `{weeks, x, width, progress}` for each run of `bars` in the same phase. */
-export function layOutPhases(bars, today) {
+/** Splits `items` into runs of neighbours for which `getKey` returns the same value. */
+export function groupAdjacent(items, getKey) {
   const runs = [];
-  for (const bar of bars) {
-    if (runs.at(-1)?.[0].week.phase === bar.week.phase) {
-      runs.at(-1).push(bar);
+  for (const [index, item] of items.entries()) {
+    if (index > 0 && getKey(items[index - 1]) === getKey(item)) {
+      runs.at(-1).push(item);
     } else {
-      runs.push([bar]);
+      runs.push([item]);
     }
   }
+  return runs;
+}
 
-  return runs.map(run => {
+/** Returns one `{weeks, x, width, progress}` for each run of `bars` in the same phase. */
+export function layOutPhases(bars, today) {
+  return groupAdjacent(bars, bar => bar.week.phase).map(run => {
     const elapsedDayCount = countDaysBetween(run[0].week.startDate, today) + 1;
     return {
       weeks: run.map(bar => bar.week),

@@ -56,6 +56,7 @@ export function EffortBars({ chart, width, topY, baselineY, selectedIndex }) {
           width={width}
           label={t(`charts.threshold.${mode}`, { value: formatNumber(threshold) })}
           labelAnchor={selectThresholdAnchor(chart)}
+          haloColor={colors.backgroundBase}
         />
       )}
     </>

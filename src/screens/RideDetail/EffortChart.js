@@ -7,20 +7,21 @@ import { Path } from 'react-native-svg';
 
 import { ChartCanvas, getScrubIndex, Icon, Text, useMeasuredSize } from '../../components';
 import { formatSpokenDuration, formatTimer, joinDetails } from '../../format';
-import { useStyles, useTheme } from '../../theme';
+import { DarkScope, useStyles, useTheme } from '../../theme';
 import { EffortBars } from './EffortBars';
 import { selectMarkedEffort } from './effortLayout';
 import { formatChannelValue } from './statValues';
 import { TIME_AXIS_HEIGHT, TimeAxis } from './TimeAxis';
 
 const CALLOUT_HEIGHT = 22;
+const GOLD_ZONE_INDEX = 3;
 const BARS_TOP_Y = 26;
 const BASELINE_Y = 148;
 export const EFFORT_CHART_HEIGHT = BASELINE_Y + TIME_AXIS_HEIGHT;
 
 /** A pill centred at `fraction` of the chart's width, and kept inside it. */
-function Callout({ fraction, chartWidth, color, icon, children }) {
-  const { colors } = useTheme();
+function Callout({ fraction, chartWidth, tone, icon, children }) {
+  const { colors, tones } = useTheme();
   const styles = useStyles(createStyles);
   const { width, onLayout } = useMeasuredSize();
 
@@ -30,7 +31,7 @@ function Callout({ fraction, chartWidth, color, icon, children }) {
     <View
       aria-hidden
       onLayout={onLayout}
-      style={[styles.callout, { left, backgroundColor: color }]}
+      style={[styles.callout, { left, backgroundColor: tones[tone].foreground }]}
     >
       {icon && <Icon icon={icon} size={13} strokeWidth={2.5} color={colors.backgroundBase} />}
       <Text variant="captionSmall" weight="bold" color={colors.backgroundBase} isTabular>
@@ -41,12 +42,12 @@ function Callout({ fraction, chartWidth, color, icon, children }) {
 }
 
 function Bracket({ startX, endX }) {
-  const { colors } = useTheme();
+  const { zoneColors } = useTheme();
   return (
     <Path
       d={`M${startX},${CALLOUT_HEIGHT} V${CALLOUT_HEIGHT / 2} H${endX} V${CALLOUT_HEIGHT}`}
       fill="none"
-      stroke={colors.warningForeground}
+      stroke={zoneColors[GOLD_ZONE_INDEX]}
       strokeWidth={1.5}
     />
   );
@@ -55,7 +56,6 @@ function Bracket({ startX, endX }) {
 /** The ride's power or heart rate as zone-coloured bars, with a new best bracketed. */
 export function EffortChart({ ride, analysis: { effortChart, recordedS, bestEfforts } }) {
   const { t } = useTranslation('rides');
-  const { colors } = useTheme();
   const { width: chartWidth, onLayout } = useMeasuredSize();
   const [scrubIndex, setScrubIndex] = useState(null);
 
@@ -95,21 +95,20 @@ export function EffortChart({ ride, analysis: { effortChart, recordedS, bestEffo
         )}
       </ChartCanvas>
       {markedEffort && (
-        <Callout
-          fraction={(markedEffort.startS + markedEffort.endS) / 2 / recordedS}
-          chartWidth={chartWidth}
-          color={colors.warningForeground}
-          icon={Trophy}
-        >
-          {formatChannelValue(mode, markedEffort.watts)}
-        </Callout>
+        // The dark theme's amber reads as gold, and the light theme's as brown.
+        <DarkScope>
+          <Callout
+            fraction={(markedEffort.startS + markedEffort.endS) / 2 / recordedS}
+            chartWidth={chartWidth}
+            tone="warning"
+            icon={Trophy}
+          >
+            {formatChannelValue(mode, markedEffort.watts)}
+          </Callout>
+        </DarkScope>
       )}
       {scrubIndex !== null && (
-        <Callout
-          fraction={(scrubIndex + 0.5) / bars.length}
-          chartWidth={chartWidth}
-          color={colors.foregroundDefault}
-        >
+        <Callout fraction={(scrubIndex + 0.5) / bars.length} chartWidth={chartWidth} tone="default">
           {joinDetails([
             formatTimer(scrubIndex * bucketS),
             formatChannelValue(mode, bars[scrubIndex]?.value),

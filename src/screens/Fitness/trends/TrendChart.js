@@ -12,6 +12,7 @@ const PLOT_HEIGHT = 120;
 const AXIS_HEIGHT = 20;
 const EMPTY_BAR_HEIGHT = 2;
 const BAR_PADDING_RATIO = 0.24;
+const OUTLINE_INSET = 0.5;
 const PLOT_TOP = 6;
 const WEEKS_PER_LABEL = 3;
 
@@ -74,13 +75,13 @@ export function TrendChart({ weeks, metric, average, selectedIndex, onSelect }) 
         return (
           <>
             <Rect
-              x={selectedIndex * scaleX.step()}
-              y={0}
-              width={scaleX.step()}
+              x={selectedIndex * scaleX.step() + OUTLINE_INSET}
+              y={OUTLINE_INSET}
+              width={scaleX.step() - 2 * OUTLINE_INSET}
               height={PLOT_HEIGHT + spacing[4]}
               rx={spacing[8]}
-              fill={colors.chartNeutral}
-              fillOpacity={0.6}
+              fill="none"
+              stroke={colors.borderInput}
             />
             {weeks.map((week, index) => (
               <G key={week.startDate}>
