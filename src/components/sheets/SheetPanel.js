@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import { Easing, ReduceMotion } from 'react-native-reanimated';
 
-import { useStyles, useTheme } from '../../theme';
+import { useReducedMotion, useStyles, useTheme } from '../../theme';
 import { useMeasuredSize } from '../layout/useMeasuredSize';
 import { useScreenInsets } from '../layout/useScreenInsets';
 import {
@@ -13,6 +13,10 @@ import {
   SheetFooter,
   SheetHeader,
 } from './sheetSlots';
+
+// When Reduce Motion skips its opening animation, BottomSheet stops following the size of its
+// content and the window. An animation of one frame avoids that.
+const REDUCED_MOTION_DURATION_MS = 1;
 
 function useAndroidBackButton(isEnabled, onPress) {
   const handlePress = useEffectEvent(onPress);
@@ -34,9 +38,10 @@ function SheetLayout({ sheetRef, canSwipeToClose, onClosed, slotProps, children 
   const styles = useStyles(createStyles);
   const insets = useScreenInsets();
   const { height: footerHeight, onLayout: onFooterLayout } = useMeasuredSize();
+  const duration = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : motion.sheetMs;
   const animationConfigs = useMemo(
-    () => ({ duration: motion.sheetMs, easing: Easing.out(Easing.cubic) }),
-    [motion],
+    () => ({ duration, easing: Easing.out(Easing.cubic) }),
+    [duration],
   );
 
   const paddingBottom = (slotProps.footer ? footerHeight : insets.bottom) + spacing[8];
@@ -50,6 +55,7 @@ function SheetLayout({ sheetRef, canSwipeToClose, onClosed, slotProps, children 
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={animationConfigs}
+        overrideReduceMotion={ReduceMotion.Never}
         topInset={insets.top}
         enablePanDownToClose={canSwipeToClose}
         enableBlurKeyboardOnGesture

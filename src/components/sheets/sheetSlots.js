@@ -11,7 +11,7 @@ import { ScrollFade } from '../layout/ScrollFade';
 import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
 import { useScreenInsets } from '../layout/useScreenInsets';
 import { Overline } from '../text/Overline';
-import { Text } from '../text/Text';
+import { DENSE_MAX_FONT_SCALE, Text } from '../text/Text';
 
 // BottomSheet takes these slots as component types, so their props arrive through a context.
 export const SheetContext = createContext(null);
@@ -48,7 +48,12 @@ export function SheetHeader() {
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           {Boolean(overline) && <Overline dotColor={tones[tone].foreground}>{overline}</Overline>}
-          <Text role="heading" variant={isNarrow ? 'numericMedium' : 'title1'} numberOfLines={3}>
+          <Text
+            role="heading"
+            variant={isNarrow ? 'numericMedium' : 'title1'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+          >
             {title}
           </Text>
         </View>
@@ -104,7 +109,7 @@ const createStyles = ({ colors, radii, spacing }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing[12] },
   titles: { flex: 1, gap: spacing[6] },
   footer: {
-    gap: spacing[6],
+    gap: spacing[8],
     paddingHorizontal: spacing.screenInset,
     paddingTop: spacing[8],
     backgroundColor: colors.backgroundSheet,
