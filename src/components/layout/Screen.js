@@ -1,10 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
+import { createContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
 import { ScrollFade } from './ScrollFade';
 import { useRefreshControl } from './useRefreshControl';
 import { useScreenInsets } from './useScreenInsets';
+
+/** The bottom padding of a Screen that does not scroll, for a list to scroll through. */
+export const BottomInsetContext = createContext(0);
 
 /**
  * The root of every screen. `header` and `footer` are pinned, and the footer stays above the
@@ -61,7 +65,7 @@ export function Screen({
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.fill, { paddingBottom: bottomInset }, contentStyle]}>
-            {children}
+            <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>
           </View>
         )}
         {footer && (

@@ -1,19 +1,27 @@
+import { useContext } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { useStyles } from '../../theme';
+import { useStyles, useTheme } from '../../theme';
+import { BottomInsetContext } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
 
 /** A virtualised list for a Screen with `isScrollable={false}`. It scrolls from edge to edge. */
 export function ScreenList({ onRefresh, style, contentContainerStyle, ...listProps }) {
+  const { spacing } = useTheme();
   const styles = useStyles(createStyles);
+  const bottomInset = useContext(BottomInsetContext);
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, { marginBottom: -bottomInset }, style]}>
       <FlatList
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={[styles.content, contentContainerStyle]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: bottomInset + spacing[12] },
+          contentContainerStyle,
+        ]}
         {...listProps}
       />
     </View>
@@ -26,6 +34,5 @@ const createStyles = ({ spacing }) => ({
     flexGrow: 1,
     gap: spacing.listGap,
     paddingHorizontal: spacing.screenInset,
-    paddingBottom: spacing[12],
   },
 });
