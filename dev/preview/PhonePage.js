@@ -1,6 +1,7 @@
 import { App } from '../../src/App';
 import { selectIsRestored } from '../../src/data/session/sessionState';
 import { createDevApp } from '../createDevApp';
+import { setFontScale } from './fontScale';
 import { browserServices } from './services';
 
 function waitUntilRestored(store) {
@@ -26,6 +27,7 @@ await signInFromAddress(devApp);
 
 // For the browser tests, and for the dev controls in the parent window.
 window.devApp = devApp;
+window.setFontScale = setFontScale;
 window.frameElement?.dispatchEvent(new CustomEvent('appstart', { detail: devApp }));
 
 export function PhonePage() {

@@ -19,6 +19,7 @@ test('sign-in', async ({ page, app, server, capture }) => {
   await app.open(rider);
   await rider.post('/auth/sign-out');
   await app.restart();
+  await page.getByText('Please sign in again').waitFor();
   await capture('sign-in-expired');
 });
 
@@ -51,6 +52,7 @@ test('age block', async ({ page, app, server, capture }) => {
   await app.open(await server.signIn());
   await chooseDate(page, 'Birth date', subYears(START_TIME, 17));
   await pressContinue(page);
+  await page.getByText('You must be 18').waitFor();
   await capture('onboarding-age-block');
 });
 
@@ -84,9 +86,11 @@ test('profile and zones', async ({ page, app, server, capture }) => {
   await page.getByRole('textbox', { name: 'FTP' }).fill('2500');
   await pressButton(page, 'Save');
   await capture('profile');
+  await pressButton(page, 'Back');
+  await capture('profile-discard');
 });
 
-test('riders without power', async ({ app, server, capture }) => {
+test('riders without power', async ({ page, app, server, capture }) => {
   const rider = await server.createRider({
     name: 'Maximiliane Oberhauser-Villanueva',
     ftpW: null,
@@ -95,6 +99,7 @@ test('riders without power', async ({ app, server, capture }) => {
   await app.open(rider, '/you');
   await capture('you-heart-rate');
   await rider.put('/me', { name: null, thrHr: null, maxHr: null });
+  await page.getByText('Training by feel').waitFor();
   await capture('you-feel');
   await app.navigate('Zones');
   await capture('zones-unknown');
@@ -141,7 +146,7 @@ test('notice and crash', async ({ app, server, capture }) => {
       link: 'leadout://coach',
     }),
   );
-  await capture('notice');
+  await capture('notice', { hasToast: true });
   await app.restart();
   // The screen throws without its parameters.
   await app.navigate('WorkoutDetail');

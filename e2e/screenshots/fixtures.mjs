@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '../fixtures.mjs';
 import { auditScreen } from './auditScreen.mjs';
 import { scaleText } from './scaleText.mjs';
+import { waitForIdleDom } from './waitForIdleDom.mjs';
 
 // The default viewport and theme come last, so that a scenario continues in them.
 const VIEWPORTS = [
@@ -10,38 +11,67 @@ const VIEWPORTS = [
 const COLOR_SCHEMES = ['dark', 'light'];
 const LARGE_FONT_SCALE = 1.5;
 
-// Longer than the sheet and chart animations, which run in JavaScript and emit no event.
-const ANIMATION_WAIT_MS = 600;
+// Chromium encodes a JPEG about three times as fast as a PNG.
+const JPEG_QUALITY = 95;
 
-async function captureVariant(page, fileName) {
-  await page.screenshot({ path: `screenshots/${fileName}.png` });
+/** Options of `capture` that add both viewports in landscape. */
+export const WITH_LANDSCAPE = {
+  viewports: [
+    ...VIEWPORTS.map(({ width, height }) => ({ width: height, height: width })),
+    ...VIEWPORTS,
+  ],
+};
+
+/** Returns options of `capture` that show the first `height` points of a scrolling screen. */
+export const buildTallViewports = height => ({
+  viewports: VIEWPORTS.map(({ width }) => ({ width, height })),
+});
+
+async function captureVariant(page, name, variant) {
+  const fileName = `${name}.${variant}.${page.viewportSize().width}.jpg`;
+  await page.screenshot({ path: `screenshots/${fileName}`, quality: JPEG_QUALITY });
   expect.soft(await page.evaluate(auditScreen), `Violations in ${fileName}`).toEqual([]);
 }
 
+async function captureThemes(page, name) {
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await captureVariant(page, name, colorScheme);
+  }
+}
+
 async function captureLargeText(page, name) {
+  const setFontScale = fontScale => page.evaluate(value => window.setFontScale(value), fontScale);
+
+  await setFontScale(LARGE_FONT_SCALE);
   const animations = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
-  await page.waitForTimeout(ANIMATION_WAIT_MS);
-  await captureVariant(page, `${name}.large-text.${page.viewportSize().width}`);
+  await page.evaluate(waitForIdleDom);
+  await captureVariant(page, name, 'large-text');
   await animations.evaluate(list => list.forEach(animation => animation.cancel()));
+  await setFontScale(1);
 }
 
 export const test = baseTest.extend({
   /**
-   * `capture(name)` writes and audits screenshots/NAME.VARIANT.WIDTH.png for each theme and
-   * viewport, and once with large text.
+   * `capture(name)` writes and audits screenshots/NAME.VARIANT.WIDTH.jpg for each viewport, in
+   * both themes and with large text. It first waits for loading to end, unless `isLoading`,
+   * and for a toast to leave, unless `hasToast`.
    */
   async capture({ page }, use) {
-    await use(async (name, { viewports = VIEWPORTS } = {}) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await use(async (name, { viewports = VIEWPORTS, isLoading = false, hasToast = false } = {}) => {
+      const busyElement = page.locator('[aria-busy=true]:visible').first();
+      await page.evaluate(waitForIdleDom);
+      await expect(busyElement).toBeVisible({ visible: isLoading });
+      await expect(page.getByTestId('toast')).toBeVisible({ visible: hasToast });
+
       for (const viewport of viewports) {
         await page.setViewportSize(viewport);
-        await page.waitForTimeout(ANIMATION_WAIT_MS);
-        for (const colorScheme of COLOR_SCHEMES) {
-          await page.emulateMedia({ colorScheme });
-          await page.evaluate(() => new Promise(requestAnimationFrame));
-          await captureVariant(page, `${name}.${colorScheme}.${viewport.width}`);
-        }
+        await page.evaluate(waitForIdleDom);
+        await captureThemes(page, name);
+        await captureLargeText(page, name);
       }
-      await captureLargeText(page, name);
     });
   },
 });

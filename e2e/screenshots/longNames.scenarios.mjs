@@ -1,3 +1,5 @@
+import { kebabCase } from 'lodash-es';
+
 import { expect, test } from './fixtures.mjs';
 
 const RIDER_NAME = 'Maximiliane Anastasia Oberhauser-Villanueva de la Cruz';
@@ -38,7 +40,7 @@ test('long rider, event and ride names', async ({ page, app, plan, server, captu
 
   for (const [screenName, params] of Object.entries(paramsByScreen)) {
     await app.navigate(screenName, params);
-    await capture(`long-name-${screenName.toLowerCase()}`);
+    await capture(`long-name-${kebabCase(screenName)}`);
   }
 
   await app.navigate('Events');

@@ -1,3 +1,5 @@
+import { kebabCase } from 'lodash-es';
+
 import { connectPlatform, createPlatformControls } from '../drivers/platforms.mjs';
 import { expect, test } from './fixtures.mjs';
 
@@ -53,7 +55,7 @@ test('mid-season', async ({ page, app, plan, server, capture }) => {
   await capture('plan-connection-expired');
 });
 
-test('without a plan', async ({ page, app, plan, server, capture }) => {
+test('without a plan', async ({ app, plan, server, capture }) => {
   await app.open(await server.createRider());
   await expect(plan.getButton('Create plan')).toBeVisible();
   await capture('plan-empty');
@@ -62,13 +64,20 @@ test('without a plan', async ({ page, app, plan, server, capture }) => {
   await plan.pressButtons('Close', 'My plan lives in another app');
   await capture('plan-external-empty');
 
-  const pendingRoutes = [];
-  await page.route('**/api/plan-overview', route => pendingRoutes.push(route));
-  await app.open(await server.createRider());
-  await capture('plan-loading');
-  await page.route('**/api/plan-overview', route => route.abort());
-  await Promise.all(pendingRoutes.map(route => route.abort()));
-  await capture('plan-error');
+  for (const screenName of ['Events', 'PlanHistory', 'Plans', 'UnavailablePeriods']) {
+    await app.navigate(screenName);
+    await capture(`${kebabCase(screenName)}-empty`);
+  }
+});
+
+test('a workout beyond the free tier', async ({ app, plan, server, capture }) => {
+  const rider = await plan.createRider({ tier: 'premium' });
+  const [workout] = await plan.listWorkouts(rider, 21, 27);
+  await server.setTier(rider.email, 'free');
+  await app.open(rider);
+  await app.navigate('WorkoutDetail', { workoutId: workout.id });
+  await plan.pressButtons('Close');
+  await capture('workout-locked');
 });
 
 test('repairs', async ({ app, plan, capture }) => {
@@ -135,6 +144,10 @@ test('workout edits', async ({ page, app, plan, capture }) => {
   await app.open(rider, `/workouts/${workouts.find(workout => workout.isKey).id}`);
   await page.getByRole('radio', { name: 'Heart rate' }).click();
   await capture('workout-no-threshold');
+
+  await plan.pressButtons('Change workout');
+  await capture('workout-menu');
+  await plan.pressButtons('Close');
 
   for (const label of ['Move', 'Swap', 'Shorten']) {
     await plan.pressButtons('Change workout', new RegExp(`^${label}`));

@@ -1,14 +1,5 @@
 import { TRAINER, WATCH } from '../drivers/createPlayerDriver.mjs';
-import { test } from './fixtures.mjs';
-
-const WITH_LANDSCAPE = {
-  viewports: [
-    { width: 568, height: 320 },
-    { width: 844, height: 390 },
-    { width: 320, height: 568 },
-    { width: 390, height: 844 },
-  ],
-};
+import { test, WITH_LANDSCAPE } from './fixtures.mjs';
 
 const isSecondInterval = step =>
   step.role === 'work' && step.repeatIndex === 2 && step.zoneIndex > 2 && step.durationS >= 180;

@@ -1,26 +1,32 @@
 /**
- * Emulates the phone's text size setting, which browsers lack, and returns the animations to
- * cancel afterwards. Runs in the page.
+ * Resizes text as the phone's text size setting does, which browsers lack, and returns the
+ * animations to cancel afterwards. Runs in the page.
  */
 export function scaleText(fontScale) {
+  const scaleByElement = new Map();
+
   // react-native-web omits the props that limit scaling from the DOM, so they are read from React.
-  function findMaxScale(fiber) {
-    if (!fiber) {
-      return Infinity;
-    }
+  function collectScales(fiber, parentScale) {
     const { allowFontScaling = true, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-    return allowFontScaling ? (maxFontSizeMultiplier ?? findMaxScale(fiber.return)) : 1;
+    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? parentScale) : 1;
+    scaleByElement.set(fiber.stateNode, scale);
+    for (let child = fiber.child; child; child = child.sibling) {
+      collectScales(child, scale);
+    }
   }
 
   function computeScaledStyle(element) {
-    const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'));
-    const scale = Math.min(fontScale, findMaxScale(element[fiberKey]));
+    const scale = scaleByElement.get(element);
     const { fontSize, lineHeight } = getComputedStyle(element);
     return {
       fontSize: `calc(${fontSize} * ${scale})`,
       lineHeight: lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`,
     };
   }
+
+  const container = document.getElementById('root');
+  const fiberKey = Object.keys(container).find(key => key.startsWith('__reactContainer'));
+  collectScales(container[fiberKey].stateNode.current, fontScale);
 
   const elements = [...document.querySelectorAll('[dir=auto], [dir=auto] span')];
   const scaledStyles = elements.map(computeScaledStyle);

@@ -26,6 +26,7 @@ function Toast({ message, details, tone = 'success', action, onDismiss }) {
 
   return (
     <Animated.View
+      testID="toast"
       entering={FadeInUp}
       exiting={FadeOut}
       pointerEvents="box-none"
