@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { secondsInMinute } from 'date-fns/constants';
 import { isEqual } from 'lodash-es';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,6 +15,7 @@ import {
   StackHeader,
   StatusBanner,
 } from '../components';
+import { formatAvailableMinutes } from '../components/availability/formatAvailableMinutes';
 import { PlanChangeSheet } from '../components/plan/changes/PlanChangeSheet';
 import { ProposalButtons } from '../components/plan/changes/ProposalButtons';
 import { useProposal } from '../components/plan/changes/useProposal';
@@ -24,7 +24,7 @@ import { useListOverridesQuery } from '../data/plan';
 import { planEdits } from '../data/planEdits';
 import { useRider } from '../data/rider';
 import { useToday } from '../data/useToday';
-import { formatDuration, formatRelativeDate } from '../format';
+import { formatRelativeDate } from '../format';
 
 function OverrideList() {
   const { t } = useTranslation('plan');
@@ -42,11 +42,7 @@ function OverrideList() {
           <ListRow
             key={override.date}
             title={formatRelativeDate(override.date, today)}
-            value={
-              override.maxMinutes > 0
-                ? formatDuration(override.maxMinutes * secondsInMinute)
-                : t('day.rest')
-            }
+            value={formatAvailableMinutes(override.maxMinutes)}
             onPress={() => setEditedOverride(override)}
           />
         ))}

@@ -20,6 +20,7 @@ export function ChipGroup({ options, value, onChange, label, hint, error }) {
             icon={option.icon}
             isSelected={option.value === value}
             onPress={() => selectValue(option.value)}
+            style={styles.chip}
           />
         ))}
       </View>
@@ -29,4 +30,5 @@ export function ChipGroup({ options, value, onChange, label, hint, error }) {
 
 const createStyles = ({ spacing }) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[8] },
+  chip: { minWidth: '30%', flexGrow: 1, paddingHorizontal: spacing[8] },
 });

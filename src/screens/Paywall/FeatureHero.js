@@ -24,9 +24,7 @@ export function FeatureHero({ feature: { key, chart } }) {
 
   return (
     <View style={styles.hero}>
-      <Headline variant={isNarrow ? 'numericMedium' : 'title1'} style={styles.title}>
-        {t(`features.${key}.title`, textOptions)}
-      </Headline>
+      <Headline style={styles.title}>{t(`features.${key}.title`, textOptions)}</Headline>
       <FeatureChart {...chart} height={isNarrow ? NARROW_CHART_HEIGHT : CHART_HEIGHT} />
       <View style={styles.legend}>
         {freeCount > 0 && (

@@ -6,7 +6,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, IconButton, TabHeader, Text, Touchable } from '../../components';
+import {
+  DENSE_MAX_FONT_SCALE,
+  Icon,
+  IconButton,
+  TabHeader,
+  Text,
+  Touchable,
+} from '../../components';
 import { AddToPlanMenu } from '../../components/plan/calendar/AddToPlanMenu';
 import { PriorityMark } from '../../components/plan/PriorityMark';
 import { useToday } from '../../data/useToday';
@@ -29,10 +36,21 @@ function GoalLink({ event }) {
       ) : (
         <Icon icon={TrendingUp} size={16} strokeWidth={2.5} />
       )}
-      <Text variant="caption" weight="bold" numberOfLines={1} style={styles.goalName}>
+      <Text
+        variant="caption"
+        weight="bold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        style={styles.goalName}
+      >
         {event ? event.name : t('generalFitness.name')}
       </Text>
-      <Text variant="caption" tone={event ? 'muted' : 'brand'} style={styles.goalDetail}>
+      <Text
+        variant="caption"
+        tone={event ? 'muted' : 'brand'}
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        style={styles.goalDetail}
+      >
         {event ? formatDate(event.date) : t('generalFitness.setTarget')}
       </Text>
     </Touchable>

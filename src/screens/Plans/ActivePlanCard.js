@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { clamp } from 'lodash-es';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,12 +17,12 @@ function GoalProgress({ plan: { startDate, goalEvent }, today }) {
   return (
     <View style={styles.group}>
       <ProgressBar
-        progress={clamp(countDaysBetween(startDate, today) / dayCount, 0, 1)}
+        progress={countDaysBetween(startDate, today) / dayCount}
         accessibilityLabel={t('plans.progress')}
       />
       <View style={styles.dates}>
         <Text variant="caption" tone="muted">
-          {formatDate(startDate, 'dayMonth')}
+          {formatDate(startDate)}
         </Text>
         <Text variant="caption" weight="bold">
           {formatDate(goalEvent.date)}

@@ -7,13 +7,12 @@ import {
   Glow,
   Headline,
   IntervalChart,
-  ListGroup,
-  ListRow,
   Overline,
   Screen,
   StackHeader,
   Text,
 } from '../../components';
+import { ExerciseList } from '../../components/plan/ExerciseList';
 import { formatDuration, joinDetails } from '../../format';
 import { isStrengthSession } from '../../player/recording';
 import { THRESHOLDS_BY_TEST_KIND } from '../../player/thresholdTests';
@@ -69,11 +68,10 @@ export function RideSetup({ session, sensors }) {
         </Text>
       </View>
       {isStrengthSession(workout) ? (
-        <ListGroup title={t('setup.rounds', { count: workout.exercises[0].setCount })}>
-          {workout.exercises.map(({ name, cue, repetitions }) => (
-            <ListRow key={name} title={name} subtitle={cue} value={repetitions} />
-          ))}
-        </ListGroup>
+        <ExerciseList
+          title={t('setup.rounds', { count: workout.exercises[0].setCount })}
+          exercises={workout.exercises}
+        />
       ) : (
         <>
           <IntervalChart steps={workout.steps} height={CHART_HEIGHT} />

@@ -1,9 +1,5 @@
-import {
-  formatHoursMinutes,
-  formatNumber,
-  formatQuantity,
-  formatQuantityParts,
-} from '../../format';
+import { buildTimeStat } from '../../components/plan/workoutStats';
+import { formatNumber, formatQuantity, formatQuantityParts } from '../../format';
 import { i18n } from '../../i18n';
 
 const CHANNEL_UNIT_KEYS = { power: 'watts', hr: 'bpm', cadence: 'rpm' };
@@ -28,11 +24,7 @@ function buildStat(values, field, { unit, quantity, units }) {
 
 /** Returns Load, after the two values that it comes from. */
 export function listLoadStats(ride) {
-  const time = {
-    label: i18n.t('metrics.time'),
-    value: formatHoursMinutes(ride.durationS),
-    unit: i18n.t('units.hours'),
-  };
+  const time = buildTimeStat(ride.durationS);
   const weightedPower = buildStat(ride, 'weightedPower', { unit: getChannelUnit('power') });
   const avgHr = buildStat(ride, 'avgHr', { unit: getChannelUnit('hr') });
   const inputsBySource = {

@@ -2,16 +2,15 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { HeroScreen, IconButton, Text, TintedCard } from '../../components';
+import { HeroScreen, IconButton, Text, TintedCard, useTextWidth } from '../../components';
 import { SendToDeviceButton } from '../../components/connections/SendToDeviceButton';
 import { SendToDeviceSheet } from '../../components/connections/SendToDeviceSheet';
+import { ExerciseList } from '../../components/plan/ExerciseList';
 import { isPending } from '../../components/plan/workoutTraits';
 import { useToday } from '../../data/useToday';
 import { formatRelativeDate } from '../../format';
 import { EnterRideRow } from './EnterRideRow';
-import { ExerciseList } from './ExerciseList';
 import { WorkoutEditSheets } from './WorkoutEditSheets';
 import { WorkoutFooter } from './WorkoutFooter';
 import { WorkoutHero } from './WorkoutHero';
@@ -25,9 +24,9 @@ export function WorkoutDetail({ workout }) {
   const { t } = useTranslation('plan');
   const today = useToday();
   const [openSheet, setOpenSheet] = useState(null);
-  const { fontScale, width } = useWindowDimensions();
+  const textWidth = useTextWidth();
 
-  const isWide = width / fontScale >= MIN_TWO_BUTTON_WIDTH;
+  const isWide = textWidth >= MIN_TWO_BUTTON_WIDTH;
   const sendButton = workout.type !== 'strength' && !workout.rideId && (
     <SendToDeviceButton onPress={() => setOpenSheet('send')} />
   );
@@ -54,7 +53,7 @@ export function WorkoutDetail({ workout }) {
     >
       <WorkoutStatusBanner workout={workout} onMovePress={() => setOpenSheet('move')} />
       {workout.type === 'strength' ? (
-        <ExerciseList exercises={workout.exercises} />
+        <ExerciseList title={t('workout.eachRound')} exercises={workout.exercises} />
       ) : (
         <WorkoutTargets workout={workout} />
       )}

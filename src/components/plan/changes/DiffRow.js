@@ -8,7 +8,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, computeSharedScale, Icon, IntervalChart, Text } from '../..';
+import { Badge, computeSharedScale, DENSE_MAX_FONT_SCALE, Icon, IntervalChart, Text } from '../..';
 import { useToday } from '../../../data/useToday';
 import { formatNearbyDate, formatRelativeDate } from '../../../format';
 import { useStyles } from '../../../theme';
@@ -57,7 +57,12 @@ function WorkoutVersion({ workout, scale, isReplaced, isNameKept }) {
           >
             {workout.name}
           </Text>
-          <Text variant="caption" tone="muted" style={isNameKept && styles.replaced}>
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+            style={isNameKept && styles.replaced}
+          >
             {formatTimeAndLoad(workout)}
           </Text>
         </View>

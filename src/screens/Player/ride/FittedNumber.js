@@ -16,6 +16,7 @@ function estimateWidth(text, fontSize) {
 /**
  * Draws `text` at the size of `variant`, or smaller where the layout leaves less room. `accessory`
  * follows the number, and `reservedWidth` is the part of the row that the number must not use.
+ * The size leaves room for at least `minDigitCount` digits.
  */
 export function FittedNumber({
   variant,
@@ -23,6 +24,7 @@ export function FittedNumber({
   tone,
   accessory,
   reservedWidth = 0,
+  minDigitCount = 0,
   isCentered,
   style,
 }) {
@@ -35,7 +37,8 @@ export function FittedNumber({
   const { width, height, onLayout } = useMeasuredSize();
 
   const fullHeight = lineHeight + 2 * marginVertical;
-  const widthScale = (width - reservedWidth) / estimateWidth(text, fontSize);
+  const widthScale =
+    (width - reservedWidth) / estimateWidth(text.padStart(minDigitCount), fontSize);
   const scale = width > reservedWidth ? Math.min(1, height / fullHeight, widthScale) : 1;
 
   return (

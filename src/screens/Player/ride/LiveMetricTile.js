@@ -13,11 +13,13 @@ import { RangeIcon } from './RangeIcon';
 import { RideText } from './RideText';
 
 const ICON_SIZES = { small: 22, medium: 30, large: 48 };
+const MAX_USUAL_DIGIT_COUNT = 3;
 
 function getIconSize({ rangeStatus, digitCount, isNarrow, isCompact }) {
   if (!rangeStatus) return 0;
   if (isNarrow) return ICON_SIZES.small;
-  const isLargeArrow = rangeStatus !== 'inRange' && digitCount < 3 && !isCompact;
+  const isLargeArrow =
+    rangeStatus !== 'inRange' && digitCount < MAX_USUAL_DIGIT_COUNT && !isCompact;
   return isLargeArrow ? ICON_SIZES.large : ICON_SIZES.medium;
 }
 
@@ -53,6 +55,7 @@ export function LiveMetricTile({ session, metric, isNarrow }) {
         text={valueText}
         tone={value === null ? 'muted' : tone}
         reservedWidth={iconSize}
+        minDigitCount={isNarrow ? MAX_USUAL_DIGIT_COUNT : 0}
         accessory={
           rangeStatus && (
             <RangeIcon

@@ -10,7 +10,7 @@ const COMPACT_VARIANTS = {
   title2: 'headline',
   headline: 'caption',
 };
-// The ride does not scroll, and its text is already larger than the rest of the app's.
+// The ride does not scroll, and its text is already large, so only the labels grow.
 export const MAX_FONT_SCALE = 1.2;
 
 /** One line of Text, a size smaller on a short screen. */
@@ -21,7 +21,7 @@ export function RideText({ variant = 'title2', style, ...textProps }) {
     <Text
       variant={isCompact ? COMPACT_VARIANTS[variant] : variant}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'headline' ? MAX_FONT_SCALE : 1}
       style={[styles.text, style]}
       {...textProps}
     />

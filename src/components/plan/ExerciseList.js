@@ -1,25 +1,28 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { ListGroup, ListRow, Text } from '../../components';
+import { DENSE_MAX_FONT_SCALE, ListGroup, ListRow, Text } from '..';
 import { useStyles } from '../../theme';
 
 const MAX_REPETITIONS_WIDTH = 88;
 
-export function ExerciseList({ exercises }) {
-  const { t } = useTranslation('plan');
+export function ExerciseList({ title, exercises }) {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
 
   return (
-    <ListGroup title={t('workout.eachRound')}>
+    <ListGroup title={title}>
       {exercises.map(({ name, cue, repetitions }, index) => (
         <ListRow
           key={name}
           accessible
           leading={
             <View style={styles.number}>
-              <Text variant="caption" weight="extraBold" tone="brand">
+              <Text
+                variant="caption"
+                weight="extraBold"
+                tone="brand"
+                maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+              >
                 {index + 1}
               </Text>
             </View>
