@@ -61,7 +61,7 @@ export function CoachScreen() {
     <Screen
       isScrollable={false}
       background={<Glow preset="coach" />}
-      header={<CoachHeader />}
+      header={<CoachHeader hasThread={Boolean(messagesQuery.data) || unsentItems.length > 0} />}
       footer={
         <>
           {quota?.weeklyCount > 0 && <QuotaCounter quota={quota} />}

@@ -3,15 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import {
-  Glow,
-  IconButton,
-  LoadingPlaceholder,
-  OfflineBanner,
-  QueryContent,
-  Screen,
-  TabHeader,
-} from '../components';
+import { Glow, IconButton, OfflineBanner, QueryContent, Screen, TabHeader } from '../components';
 import { api } from '../data/api';
 import { useGetFitnessQuery } from '../data/fitness';
 import { useRider } from '../data/rider';
@@ -20,6 +12,7 @@ import { PremiumAnalytics } from './Fitness/analytics/PremiumAnalytics';
 import { BestsSection } from './Fitness/BestsSection';
 import { FitnessGuideSheet } from './Fitness/FitnessGuideSheet';
 import { FitnessOverview } from './Fitness/FitnessOverview';
+import { FitnessSkeleton } from './Fitness/FitnessSkeleton';
 import { RecentRides } from './Fitness/RecentRides';
 import { WeeklyTrends } from './Fitness/trends/WeeklyTrends';
 
@@ -48,11 +41,7 @@ export function FitnessScreen() {
           />
         }
       />
-      <QueryContent
-        query={query}
-        errorTitle={t('errorTitle')}
-        skeleton={<LoadingPlaceholder variant="dashboard" />}
-      >
+      <QueryContent query={query} errorTitle={t('errorTitle')} skeleton={<FitnessSkeleton />}>
         {fitness => (
           <>
             <FitnessOverview fitness={fitness} />

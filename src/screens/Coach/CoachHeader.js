@@ -3,13 +3,22 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, IconButton, OfflineBanner, TabHeader } from '../../components';
+import { ActionButton, IconButton, OfflineBanner, TabHeader, useTextWidth } from '../../components';
 import { useRider } from '../../data/rider';
 
-export function CoachHeader() {
+const MIN_LABELLED_BUTTON_WIDTH = 250;
+
+export function CoachHeader({ hasThread }) {
   const { t } = useTranslation('coach');
   const navigation = useNavigation();
   const { tier } = useRider();
+  const hasRoomForLabel = useTextWidth() >= MIN_LABELLED_BUTTON_WIDTH;
+
+  const memoryProps = {
+    variant: 'translucent',
+    icon: NotebookText,
+    onPress: () => navigation.navigate('Memory'),
+  };
 
   const openCall = () =>
     tier === 'premium'
@@ -22,13 +31,11 @@ export function CoachHeader() {
         title={t('name')}
         actions={
           <>
-            <ActionButton
-              variant="translucent"
-              size="medium"
-              icon={NotebookText}
-              label={t('memory.title')}
-              onPress={() => navigation.navigate('Memory')}
-            />
+            {hasRoomForLabel ? (
+              <ActionButton size="medium" label={t('memory.title')} {...memoryProps} />
+            ) : (
+              <IconButton accessibilityLabel={t('memory.title')} {...memoryProps} />
+            )}
             <IconButton
               variant="translucent"
               icon={Phone}
@@ -38,7 +45,7 @@ export function CoachHeader() {
           </>
         }
       />
-      <OfflineBanner message={t('thread.offline')} />
+      {hasThread && <OfflineBanner message={t('thread.offline')} />}
     </>
   );
 }

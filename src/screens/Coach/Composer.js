@@ -35,7 +35,7 @@ export function Composer({ onSend }) {
             numberOfLines={MAX_LINE_COUNT}
             style={[styles.text, styles.hidden]}
           >
-            {draft + ZERO_WIDTH_SPACE}
+            {(draft || t('composer.label')) + ZERO_WIDTH_SPACE}
           </NativeText>
           <TextInput
             multiline
