@@ -27,6 +27,7 @@ export { useSvgId } from './charts/useSvgId';
 export { VerticalGradient } from './charts/VerticalGradient';
 
 export { LoadingPlaceholder } from './feedback/LoadingPlaceholder';
+export { PlaceholderScrollView } from './feedback/PlaceholderScrollView';
 export {
   EmptyPlaceholder,
   ErrorPlaceholder,

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Glow, QueryContent, Screen, useResultToast } from '../components';
+import { Glow, PlaceholderScrollView, QueryContent, Screen, useResultToast } from '../components';
 import {
   useGetCoachStatusQuery,
   useListMessagesInfiniteQuery,
@@ -12,7 +12,6 @@ import {
 } from '../data/coach';
 import { sendMessage } from '../data/coachOutbox';
 import { useServices } from '../ServicesContext';
-import { useStyles } from '../theme';
 import { CoachHeader } from './Coach/CoachHeader';
 import { Composer } from './Coach/Composer';
 import { QuotaCounter } from './Coach/QuotaCounter';
@@ -25,7 +24,6 @@ export function CoachScreen() {
   const dispatch = useDispatch();
   const { haptics } = useServices();
   const reportResult = useResultToast();
-  const styles = useStyles(createStyles);
   const isFocused = useIsFocused();
   const messagesQuery = useListMessagesInfiniteQuery();
   const { data: status } = useGetCoachStatusQuery();
@@ -49,13 +47,7 @@ export function CoachScreen() {
 
   const thread = <Thread query={messagesQuery} unsentItems={unsentItems} onSend={handleSend} />;
   const renderPlaceholder = placeholder =>
-    unsentItems.length > 0 ? (
-      thread
-    ) : (
-      <ScrollView style={styles.placeholder} contentContainerStyle={styles.placeholderContent}>
-        {placeholder}
-      </ScrollView>
-    );
+    unsentItems.length > 0 ? thread : <PlaceholderScrollView>{placeholder}</PlaceholderScrollView>;
 
   return (
     <Screen
@@ -80,12 +72,3 @@ export function CoachScreen() {
     </Screen>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  placeholder: { marginHorizontal: -spacing.screenInset },
-  placeholderContent: {
-    flexGrow: 1,
-    paddingHorizontal: spacing.screenInset,
-    paddingBottom: spacing[16],
-  },
-});

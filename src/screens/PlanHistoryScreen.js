@@ -14,6 +14,7 @@ import {
   EmptyPlaceholder,
   Overline,
   PagedList,
+  PlaceholderScrollView,
   QueryContent,
   Screen,
   StackHeader,
@@ -66,7 +67,13 @@ export function PlanHistoryScreen() {
 
   return (
     <Screen isScrollable={false} header={<StackHeader title={t('history.title')} />}>
-      <QueryContent query={query} errorTitle={t('history.errorTitle')}>
+      <QueryContent
+        query={query}
+        errorTitle={t('history.errorTitle')}
+        renderPlaceholder={placeholder => (
+          <PlaceholderScrollView>{placeholder}</PlaceholderScrollView>
+        )}
+      >
         {data => (
           <PagedList
             query={query}

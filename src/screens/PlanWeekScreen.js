@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent, Screen } from '../components';
+import { PlaceholderScrollView, QueryContent, Screen } from '../components';
 import { useWeek } from '../data/planCalendar';
 import { useToday } from '../data/useToday';
 import { getMonday } from '../format';
@@ -26,7 +26,13 @@ export function PlanWeekScreen() {
   return (
     <Screen isScrollable={false} contentStyle={styles.content}>
       <WeekHeader monday={monday} onChange={selectWeek} />
-      <QueryContent query={query} errorTitle={t('week.errorTitle')}>
+      <QueryContent
+        query={query}
+        errorTitle={t('week.errorTitle')}
+        renderPlaceholder={placeholder => (
+          <PlaceholderScrollView>{placeholder}</PlaceholderScrollView>
+        )}
+      >
         {week => (
           <>
             <WeekSummary week={week} today={today} selectedDate={date} onSelectDate={selectDate} />
