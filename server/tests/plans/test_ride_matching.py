@@ -50,6 +50,12 @@ def test_ride_from_the_player_completes_the_workout_that_it_ran(rider, workout):
     assert reload_workout(rider, thursday)["status"] == "done"
 
 
+def test_false_start_in_the_player_leaves_the_workout_open(rider, workout):
+    upload_power(rider, workout["date"], [180] * 83, workoutId=workout["id"])
+
+    assert reload_workout(rider, workout) == workout
+
+
 def test_ride_of_a_workout_that_no_longer_exists_is_stored(rider, workout):
     ride = upload_power(rider, workout["date"], COMMUTE_POWER_W, workoutId=str(uuid4()))
 

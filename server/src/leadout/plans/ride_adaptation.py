@@ -26,7 +26,7 @@ from leadout.plans.ride_links import (
 )
 from leadout.rides.models import Ride
 from leadout.training.dates import get_monday
-from leadout.training.planner import WorkoutStatus, match_ride
+from leadout.training.planner import WorkoutStatus, is_false_start, match_ride
 from leadout.training.planner.state import PENDING_STATUSES
 
 
@@ -78,7 +78,8 @@ def release_rides(context: Context, user: User, rides: Sequence[Ride]) -> None:
 def _link_played_workout(context: Context, user: User, ride: Ride, workout_id: UUID) -> None:
     """The plan may have dropped workout_id while the ride waited offline. That is no error."""
     for workout in list_linkable_workouts(context, user, ride):
-        if workout.id == workout_id and workout.manual_ride_id != ride.id:
+        is_played = workout.id == workout_id and workout.manual_ride_id != ride.id
+        if is_played and not is_false_start(ride.duration_s, workout.duration_s):
             link_ride(context, user, ride, workout)
             workout.manual_ride_id = ride.id
 

@@ -22,7 +22,7 @@ from leadout.training.planner.edits import (
 )
 from leadout.training.planner.events import ClubEffort, Discipline, Event, EventKind, Priority
 from leadout.training.planner.forecast import compute_planned_loads
-from leadout.training.planner.matching import match_ride
+from leadout.training.planner.matching import is_false_start, match_ride
 from leadout.training.planner.outline import Phase, WeekOutline, compute_plan_end, outline_weeks
 from leadout.training.planner.progression import (
     Outcome,
@@ -81,6 +81,7 @@ __all__ = [
     "compute_race_day_effect",
     "ease_workout",
     "find_race_week_event",
+    "is_false_start",
     "is_overbooked",
     "lighten_week",
     "list_alternatives",

@@ -8,6 +8,7 @@ from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import ThresholdTestKind
 
 MIN_DURATION_RATIO = 0.6
+MIN_ATTEMPT_DURATION_RATIO = 0.25
 MIN_RAMP_TEST_S = 900
 MIN_RAMP_INTENSITY_RATIO = 0.8
 # The least intensity, relative to a hard workout's, that counts as an attempt at it. Heart rate
@@ -29,6 +30,11 @@ def match_ride(ride: RideSummary, workouts: Iterable[ScheduledWorkout]) -> Sched
         ),
         default=None,
     )
+
+
+def is_false_start(ride_duration_s: int, workout_duration_s: int) -> bool:
+    """Return whether a ride in the player ended too soon to count as an attempt at its workout."""
+    return ride_duration_s < workout_duration_s * MIN_ATTEMPT_DURATION_RATIO
 
 
 def _is_match(ride: RideSummary, workout: ScheduledWorkout) -> bool:
