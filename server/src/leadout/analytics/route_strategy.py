@@ -15,12 +15,12 @@ from leadout.plans.schemas.events import MAX_EVENT_DURATION_S, MIN_EVENT_DURATIO
 from leadout.training.analytics.critical_power import estimate_power_model
 from leadout.training.load import compute_power_load
 from leadout.training.route.climbs import Climb, detect_climbs
-from leadout.training.route.conditions import PacedRider, build_paced_rider, estimate_ftp
+from leadout.training.route.conditions import PacedRider, build_paced_rider
 from leadout.training.route.fuel import plan_fuel
 from leadout.training.route.pacing import PacedClimb, Pacing, plan_pacing
 from leadout.training.route.profile import RouteProfile, select_chart_indexes
 from leadout.training.route.targets import convert_power_target
-from leadout.training.thresholds import TYPICAL_WEIGHT_KG, TargetMode
+from leadout.training.thresholds import TYPICAL_WEIGHT_KG, TargetMode, estimate_ftp
 from leadout.training.workouts.steps import MIN_HR_STEP_S
 from leadout.training.zones import get_zone_index
 
@@ -60,7 +60,7 @@ def _build_rider(context: Context, user: User, event: Event) -> PacedRider:
     today = user.get_local_date(context.now)
     bests = load_ride_history(context, user, today).power.compute_bests(today)
     weight_kg = user.weight_kg or TYPICAL_WEIGHT_KG
-    ftp_w = user.ftp_w or estimate_ftp(weight_kg, user.recent_weekly_hours)
+    ftp_w = estimate_ftp(user.thresholds, user.recent_weekly_hours)
     return build_paced_rider(ftp_w, weight_kg, event.discipline, estimate_power_model(bests, ftp_w))
 
 

@@ -23,7 +23,7 @@ from leadout.plans.schemas.workouts import (
 from leadout.rides.models import Ride
 from leadout.training import workouts
 from leadout.training.planner import WorkoutStatus
-from leadout.training.thresholds import TargetMode, Thresholds
+from leadout.training.thresholds import TargetMode, Thresholds, estimate_ftp
 from leadout.training.workouts import Prescription, Step, StepGroup, ThresholdTestKind
 
 CONTENT_CACHE_SIZE = 2048
@@ -57,7 +57,14 @@ def build_workout_response(context: Context, user: User, row: Workout) -> Workou
 
 
 def build_content(user: User, prescription: Prescription) -> WorkoutContentResponse:
-    return _build_content(prescription, user.thresholds, user.target_mode)
+    content = workouts.build_workout(prescription)
+    thresholds, mode = user.thresholds, user.target_mode
+    if content.test_kind is ThresholdTestKind.RAMP:
+        thresholds = replace(thresholds, ftp_w=estimate_ftp(thresholds, user.recent_weekly_hours))
+        mode = TargetMode.POWER
+    elif not content.is_ride:
+        thresholds, mode = Thresholds(), TargetMode.RPE
+    return _build_content(prescription, thresholds, mode)
 
 
 @lru_cache(maxsize=CONTENT_CACHE_SIZE)
@@ -65,11 +72,6 @@ def _build_content(
     prescription: Prescription, thresholds: Thresholds, mode: TargetMode
 ) -> WorkoutContentResponse:
     content = workouts.build_workout(prescription)
-    if content.test_kind is ThresholdTestKind.RAMP:
-        thresholds = replace(thresholds, ftp_w=workouts.estimate_ramp_ftp(thresholds))
-        mode = TargetMode.POWER
-    elif not content.is_ride:
-        thresholds, mode = Thresholds(), TargetMode.RPE
     return WorkoutContentResponse(
         type=content.type,
         name=content.name,

@@ -3,10 +3,14 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
+import numpy as np
+
 # FTP is this percentage of the best power over FTP_TEST_DURATION_S.
 FTP_PERCENT_OF_TEST_POWER = 95
 FTP_TEST_DURATION_S = 1200
 TYPICAL_WEIGHT_KG = 75
+TYPICAL_FTP_WEEKLY_HOURS = (2, 6, 12)
+TYPICAL_FTP_W_PER_KG = (2.1, 2.7, 3.4)
 
 
 class TargetMode(StrEnum):
@@ -38,3 +42,9 @@ def select_target_mode(thresholds: Thresholds, preferred: TargetMode | None) -> 
     """Return preferred if thresholds support it, else the most precise mode that they support."""
     modes = list_target_modes(thresholds)
     return preferred if preferred is not None and preferred in modes else modes[0]
+
+
+def estimate_ftp(thresholds: Thresholds, weekly_hours: float) -> float:
+    """Return the FTP, or without one, a typical value for the weight and weekly_hours."""
+    w_per_kg = float(np.interp(weekly_hours, TYPICAL_FTP_WEEKLY_HOURS, TYPICAL_FTP_W_PER_KG))
+    return thresholds.ftp_w or round((thresholds.weight_kg or TYPICAL_WEIGHT_KG) * w_per_kg)

@@ -2,8 +2,6 @@
 
 from dataclasses import dataclass
 
-import numpy as np
-
 from leadout.training.analytics.critical_power import PowerModel
 from leadout.training.planner import Discipline
 from leadout.training.route.power_speed import Resistance
@@ -12,8 +10,6 @@ from leadout.training.thresholds import TYPICAL_WEIGHT_KG
 BIKE_AND_KIT_KG = 10
 # 15 kJ at an FTP of 250 W, a little below the mean of trained riders.
 DEFAULT_W_PRIME_J_PER_W = 60
-WEEKLY_HOURS = (2, 6, 12)
-TYPICAL_FTP_W_PER_KG = (2.1, 2.7, 3.4)
 
 
 @dataclass(frozen=True)
@@ -54,8 +50,3 @@ def build_paced_rider(
     )
     power_model = power_model or PowerModel(ftp_w, ftp_w * DEFAULT_W_PRIME_J_PER_W)
     return PacedRider(ftp_w, power_model, resistance, conditions.max_speed_mps)
-
-
-def estimate_ftp(weight_kg: float, weekly_hours: float) -> float:
-    """Return a rough FTP, which only times the route of a rider who has none."""
-    return weight_kg * float(np.interp(weekly_hours, WEEKLY_HOURS, TYPICAL_FTP_W_PER_KG))

@@ -12,11 +12,7 @@ from leadout.training.workouts.structure import (
     Prescription,
     WorkoutType,
 )
-from leadout.training.workouts.threshold_tests import (
-    TEST_PRESCRIPTIONS,
-    ThresholdTestKind,
-    estimate_ramp_ftp,
-)
+from leadout.training.workouts.threshold_tests import TEST_PRESCRIPTIONS, ThresholdTestKind
 from leadout.training.workouts.workout import Workout, build_workout, get_min_duration
 
 __all__ = [
@@ -36,6 +32,5 @@ __all__ = [
     "Workout",
     "WorkoutType",
     "build_workout",
-    "estimate_ramp_ftp",
     "get_min_duration",
 ]

@@ -2,7 +2,6 @@
 
 from enum import StrEnum
 
-from leadout.training.thresholds import TYPICAL_WEIGHT_KG, Thresholds
 from leadout.training.workouts.intervals import build_cooldown, build_warmup
 from leadout.training.workouts.steps import EASY, NATURAL_RPM, Effort, Step, StepRole, sum_durations
 from leadout.training.workouts.structure import MAX_LEVEL, MIN_LEVEL, Prescription
@@ -38,12 +37,6 @@ RAMP_POWER_PCT = range(58, 203, 6)
 RAMP_BASE_STEP_COUNT = 15
 MIN_RAMP_EASY_S = 300
 RAMP_MAX_HR_PCT = 108
-TYPICAL_FTP_W_PER_KG = 2.5
-
-
-def estimate_ramp_ftp(thresholds: Thresholds) -> float:
-    """Return the watts that scale a ramp test: the FTP, or a recreational rider's without one."""
-    return thresholds.ftp_w or (thresholds.weight_kg or TYPICAL_WEIGHT_KG) * TYPICAL_FTP_W_PER_KG
 
 
 def build_test_steps(kind: ThresholdTestKind, prescription: Prescription) -> list[Step]:
