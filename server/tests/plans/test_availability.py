@@ -97,6 +97,17 @@ def test_illness_proposal_names_the_club_ride_that_the_return_leaves_out(rider):
     ]
 
 
+@pytest.mark.usefixtures("illness")
+def test_plan_that_starts_during_the_return_leaves_out_the_club_ride(rider, clock, change_tier):
+    apply_change(rider, propose_event(rider, WEDNESDAY, kind="club", repeatsWeekly=True))
+    clock.advance_time(days=7)
+    change_tier(rider, "premium")
+
+    create_plan(rider, goal_day_index=40)
+
+    assert get_overview(rider)["days"][WEDNESDAY]["events"] == []
+
+
 def test_early_recovery_brings_workouts_back(rider, illness):
     body = ILLNESS | {"endDate": format_day(TUESDAY)}
 

@@ -9,6 +9,7 @@ from leadout.plans.edits import MoveWorkout
 from leadout.plans.models import ChangeOrigin
 from leadout.plans.proposals import propose_change
 from leadout.plans.workouts import list_visible_workouts
+from leadout.training.load import compute_rpe_load
 from tests.support.plans import (
     FRIDAY,
     MONDAY,
@@ -24,6 +25,7 @@ from tests.support.plans import (
     format_day,
     get_workout_on,
     list_changes,
+    list_workouts,
     post_decision,
     post_workout_edit,
     propose_event,
@@ -167,6 +169,16 @@ def test_event_proposal_is_stale_once_a_workout_moves_onto_its_day(rider, workou
     assert read_error(post_decision(rider, event_change, "apply")) == (409, "plan_change_stale")
 
 
+def test_undo_is_refused_if_it_restores_strength_after_it_was_turned_off(create_rider):
+    rider = create_rider(strengthEnabled=True)
+    create_plan(rider)
+    session = next(each for each in list_workouts(rider) if each["type"] == "strength")
+    skip = apply_workout_edit(rider, session, "skip")
+    rider.put("/me", json={"strengthEnabled": False})
+
+    assert read_error(post_decision(rider, skip, "undo")) == (409, "undo_unavailable")
+
+
 @pytest.mark.parametrize(
     ("method", "path", "body"),
     [
@@ -201,6 +213,32 @@ def test_undo_is_refused_after_a_later_change_to_the_workout(rider, workout):
     apply_workout_edit(rider, workout, "skip")
 
     assert read_error(post_decision(rider, change, "undo")) == (409, "undo_unavailable")
+
+
+def test_undo_is_refused_if_it_puts_a_hard_workout_in_a_return_from_illness(rider, workout):
+    skip = apply_workout_edit(rider, workout, "skip")
+    illness = {"startDate": format_day(MONDAY), "endDate": format_day(WEDNESDAY), "reason": "ill"}
+    apply_change(rider, read_json(rider.post("/unavailable-periods", json=illness)))
+
+    assert read_error(post_decision(rider, skip, "undo")) == (409, "undo_unavailable")
+
+
+def test_undo_restores_a_workout_with_the_load_of_the_current_target_mode(rider, workout):
+    skip = apply_workout_edit(rider, workout, "skip")
+    rider.put("/me", json={"preferredTargetMode": "rpe"})
+
+    undo_change(rider, skip)
+
+    expected_load = compute_rpe_load(workout["durationS"], workout["expectedRpe"])
+    assert reload_workout(rider, workout)["plannedLoad"] == pytest.approx(expected_load, abs=0.1)
+
+
+def test_skip_can_be_undone_on_a_day_with_two_rides(rider, workout):
+    long_ride = get_workout_on(rider, SUNDAY)
+    apply_workout_edit(rider, workout, "move", date=long_ride["date"])
+    skip = apply_workout_edit(rider, long_ride, "skip")
+
+    assert undo_change(rider, skip)["state"] == "undone"
 
 
 def test_changes_can_be_undone_in_reverse_order(rider, workout):

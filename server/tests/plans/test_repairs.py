@@ -12,6 +12,7 @@ from tests.support.plans import (
     THURSDAY,
     TUESDAY,
     apply_change,
+    build_availability,
     create_plan,
     format_day,
     get_overview,
@@ -81,6 +82,18 @@ def test_travelling_west_restores_a_workout_whose_day_is_not_over(rider, clock):
 
     assert get_overview(rider)["pendingChange"] is None
     assert get_workout_on(rider, TUESDAY)["status"] == "planned"
+
+
+def test_travelling_west_skips_a_workout_whose_day_has_lost_the_time(rider, clock):
+    create_plan(rider)
+    workout = get_workout_on(rider, TUESDAY)
+    clock.advance_time(days=2)
+    get_overview(rider)
+    rider.put("/me", json={"availability": build_availability(30, TUESDAY)})
+
+    rider.put("/me", json={"timeZone": "Pacific/Honolulu"})
+
+    assert reload_workout(rider, workout)["status"] == "skipped"
 
 
 def test_race_day_withdraws_the_repair_of_its_taper(rider, clock):

@@ -4,10 +4,12 @@ import pytest
 
 from tests.support.plans import (
     MONDAY,
+    SATURDAY,
     THURSDAY,
     TUESDAY,
     apply_change,
     apply_workout_edit,
+    build_availability,
     create_plan,
     format_day,
     get_workout_on,
@@ -146,3 +148,29 @@ def test_reopened_workout_is_skipped_if_its_day_has_lost_the_time(rider, workout
     rider.delete(f"/rides/{ride['id']}")
 
     assert reload_workout(rider, workout)["status"] == "skipped"
+
+
+def test_reopened_workout_that_a_repair_moved_is_skipped_if_its_day_lost_the_time(
+    premium_rider, clock
+):
+    create_plan(premium_rider)
+    clock.advance_time(days=5)
+    workout = get_workout_on(premium_rider, SATURDAY)
+    ride = ride_workout(premium_rider, workout)
+    premium_rider.put("/me", json={"availability": build_availability(30, SATURDAY)})
+
+    premium_rider.delete(f"/rides/{ride['id']}")
+
+    reopened = reload_workout(premium_rider, workout)
+    assert (reopened["movedFrom"], reopened["status"]) == (format_day(TUESDAY), "skipped")
+
+
+def test_reopened_workout_stays_on_the_rest_day_that_the_rider_chose(rider):
+    create_plan(rider)
+    apply_workout_edit(rider, get_workout_on(rider, TUESDAY), "move", date=format_day(MONDAY))
+    workout = get_workout_on(rider, MONDAY)
+    ride = ride_workout(rider, workout)
+
+    rider.delete(f"/rides/{ride['id']}")
+
+    assert reload_workout(rider, workout) == workout

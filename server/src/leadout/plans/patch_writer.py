@@ -89,5 +89,8 @@ def _write_workouts(context: Context, user: User, patch: Patch) -> None:
 def _build_row(user: User, workout: ScheduledWorkout) -> dict[str, Any]:
     columns = vars(workout) | vars(workout.prescription)
     del columns["prescription"]
+    if workout.is_pending:
+        # The patch can be older than the rider's target mode.
+        columns["planned_load"] = workout.content.get_load(user.target_mode)
     sync_state = get_unsent_state(user) if workout.is_pending else DeviceSyncState.OFF
     return columns | {"user_id": user.id, "device_sync_state": sync_state}

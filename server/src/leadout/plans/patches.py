@@ -10,7 +10,6 @@ from leadout.plans.inputs import Inputs, capture_inputs, replace_inputs
 from leadout.plans.models import PlanChange
 from leadout.training.dates import get_monday
 from leadout.training.planner import (
-    Calendar,
     Candidate,
     DiffItem,
     PlannerState,
@@ -18,12 +17,11 @@ from leadout.training.planner import (
     ScheduledWorkout,
     Violation,
     WorkoutStatus,
+    compare_violations,
     compute_diff,
     compute_race_day_effect,
     list_event_conflicts,
-    validate_schedule,
 )
-from leadout.training.planner.validation import Rule
 from leadout.training.thresholds import list_target_modes
 
 
@@ -79,12 +77,13 @@ def create_patch(state: PlannerState, candidate: Candidate) -> Patch:
     before, after = capture_inputs(state), capture_inputs(candidate.state)
     totals_before, totals_after = _sum_weeks(state), _sum_weeks(candidate.state)
     week_starts = sorted({get_monday(workout.date) for workout in list_versions(items)})
+    violations, undo_violations = compare_violations(state, candidate.state)
     return Patch(
         items=items,
         removed=before - after,
         added=after - before,
-        violations=_list_violations(state, candidate.state),
-        undo_violations=_list_violations(candidate.state, state),
+        violations=violations,
+        undo_violations=undo_violations,
         weeks=[WeekChange(week, totals_before[week], totals_after[week]) for week in week_starts],
         race_day=compute_race_day_effect(state, candidate),
         event_conflicts=list_event_conflicts(state, candidate),
@@ -125,38 +124,12 @@ def is_applicable(patch: Patch, state: PlannerState) -> bool:
         return False
     result = _apply_patch(patch, state)
     before, after = capture_inputs(state), capture_inputs(result)
-    conflict_dates = {violation.date for violation in patch.violations}
+    violations, _ = compare_violations(state, result)
     return (
         (before - after, after - before) == (patch.removed, patch.added)
         and not _has_orphaned_workout(result)
-        and _list_newly_blocked_dates(state, result) <= conflict_dates
-        and set(_list_violations(state, result)) <= set(patch.violations)
+        and set(violations) <= set(patch.violations)
     )
-
-
-def _list_violations(state: PlannerState, result: PlannerState) -> list[Violation]:
-    """Rule.HISTORY is left out, because undoing a repair returns a workout to a past day."""
-    violations = validate_schedule(state, Candidate(result, reasons={}))
-    return [violation for violation in violations if violation.rule is not Rule.HISTORY]
-
-
-def _list_newly_blocked_dates(state: PlannerState, result: PlannerState) -> set[date]:
-    """Return the dates on which result puts an event or an unavailable period over a workout.
-
-    The validator misses those on a rest day, where the workout exceeded availability already.
-    """
-
-    def is_blocked(calendar: Calendar, day: date) -> bool:
-        return bool(calendar.list_events(day) or calendar.find_unavailable_period(day))
-
-    dates = {workout.date for workout in result.workouts if workout.is_pending}
-    return {
-        day
-        for day in dates
-        if day >= state.today
-        and is_blocked(result.calendar, day)
-        and not is_blocked(state.calendar, day)
-    }
 
 
 def _has_orphaned_workout(state: PlannerState) -> bool:

@@ -21,6 +21,7 @@ from leadout.plans.queries import (
 from leadout.rides.daily_fitness import get_starting_fitness
 from leadout.rides.models import Ride
 from leadout.training import planner
+from leadout.training.planner.calendar import MAX_RETURN_DAYS
 
 
 def load_planner_state(
@@ -57,6 +58,8 @@ def build_rider(context: Context, user: User) -> planner.Rider:
 
 
 def load_calendar(context: Context, user: User, start_date: date) -> planner.Calendar:
+    # A period that has ended can still have return days.
+    periods = list_periods_from(context, user, start_date - timedelta(days=MAX_RETURN_DAYS))
     return planner.Calendar(
         plans=tuple(
             planner.Plan(row.id, row.start_date, row.end_date, row.goal_event_id)
@@ -66,9 +69,7 @@ def load_calendar(context: Context, user: User, start_date: date) -> planner.Cal
         overrides={
             row.date: row.max_minutes for row in list_overrides_from(context, user, start_date)
         },
-        unavailable_periods=tuple(
-            map(convert_period, list_periods_from(context, user, start_date))
-        ),
+        unavailable_periods=tuple(map(convert_period, periods)),
     )
 
 

@@ -14,6 +14,7 @@ from leadout.plans.models import ChangeKind, PlanChange, Workout
 from leadout.plans.patches import is_applicable, read_patch
 from leadout.plans.planner_state import load_planner_state
 from leadout.plans.queries import list_workouts_between
+from leadout.plans.reopening import restore_pending_status
 from leadout.training.dates import ONE_DAY
 from leadout.training.planner import WorkoutStatus
 from leadout.training.planner.state import PENDING_STATUSES
@@ -38,7 +39,7 @@ def restore_unexpired_workouts(context: Context, user: User) -> None:
     today = user.get_local_date(context.now)
     for workout in list_workouts_between(context, user, today, today + ONE_DAY):
         if workout.status is WorkoutStatus.MISSED:
-            workout.status = workout.pending_status
+            restore_pending_status(context, user, workout)
 
 
 def repair_missed_workouts(context: Context, user: User, missed_ids: Sequence[UUID]) -> None:

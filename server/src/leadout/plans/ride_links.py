@@ -8,14 +8,15 @@ from leadout.core.context import Context
 from leadout.notifications.updates import publish_update
 from leadout.plans.adjustments import list_recent_changes
 from leadout.plans.changes import revert_plan_change
-from leadout.plans.device_sync import get_unsent_state, request_device_sync
+from leadout.plans.device_sync import request_device_sync
 from leadout.plans.models import ChangeKind, ChangeState, PlanChange, Workout
 from leadout.plans.patches import read_patch
-from leadout.plans.planner_state import convert_ride, convert_workout, load_planner_state
+from leadout.plans.planner_state import convert_ride, convert_workout
+from leadout.plans.reopening import restore_pending_status
 from leadout.plans.repairs import repair_missed_workouts
 from leadout.plans.workouts import list_visible_workouts
 from leadout.rides.models import Ride
-from leadout.training.planner import ScheduledWorkout, WorkoutStatus, is_overbooked, match_ride
+from leadout.training.planner import ScheduledWorkout, WorkoutStatus, match_ride
 
 LINK_WINDOW = timedelta(days=7)
 
@@ -70,23 +71,14 @@ def unlink_ride(context: Context, user: User, ride: Ride) -> None:
 
 
 def reopen_workout(context: Context, user: User, workout: Workout) -> None:
-    """Make a done workout pending again, unless its day has passed or is too short for it now."""
+    """Make a done workout pending again, or missed if its day has passed."""
     today = user.get_local_date(context.now)
     if workout.date < today:
         workout.status = WorkoutStatus.MISSED
         repair_missed_workouts(context, user, [workout.id])
-    elif _exceeds_availability(context, user, workout):
-        workout.status = WorkoutStatus.SKIPPED
     else:
-        workout.status = workout.pending_status
-        workout.device_sync_state = get_unsent_state(user)
+        restore_pending_status(context, user, workout)
     _publish_status(context, user)
-
-
-def _exceeds_availability(context: Context, user: User, workout: Workout) -> bool:
-    """Replanning leaves a done workout alone. A moved one may exceed its day by choice."""
-    state = load_planner_state(context, user, workout.date)
-    return workout.moved_from is None and is_overbooked(state, workout.date)
 
 
 def _list_repaired_workouts(context: Context, user: User) -> list[ScheduledWorkout]:

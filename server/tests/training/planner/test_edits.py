@@ -53,6 +53,12 @@ def test_third_hard_day_is_a_conflict():
     assert "The week of Monday 8 March would have 3 hard days, and your limit is 2." in conflicts
 
 
+def test_hard_workout_on_an_easy_day_is_a_conflict():
+    conflicts = list_conflicts(move_workout(STATE, KEY.id, get_date(53)))
+
+    assert "Friday 23 April is meant to be an easy day." in conflicts
+
+
 def test_changing_a_done_workout_is_a_violation():
     state = set_status(STATE, [KEY], WorkoutStatus.DONE)
 

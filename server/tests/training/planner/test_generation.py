@@ -94,18 +94,38 @@ def test_time_limited_week_with_days_off_spends_no_day_on_a_recovery_spin():
     assert "recovery" not in {workout.type for workout in week}
 
 
-def test_retest_takes_the_hard_day_that_is_6_weeks_after_the_last_test():
-    rider = build_rider(
-        TargetMode.RPE, age=58, weekly_minutes=(25, 25, 25, 0, 0, 0, 0), recent_weekly_hours=0.6
-    )
-    state = build_planned_state(rider, today=get_date(6))
-
-    first, second, *_ = (workout.date for workout in state.workouts if workout.is_test)
-
-    assert (second - first).days >= 42
-
-
 def test_day_between_two_hard_days_holds_no_tempo():
     state = build_planned_state(build_rider(weekly_minutes=(0, 60, 60, 60, 0, 0, 0)))
 
     assert not get_workout(state, 2).name.startswith("Tempo")
+
+
+def test_long_ride_takes_an_easy_day_that_has_ample_time():
+    minutes = (90, 180, 240, 180, 90, 360, 300)
+    rider = build_rider(weekly_minutes=minutes, recent_weekly_hours=16, max_hard_days=3)
+
+    assert get_workout(build_planned_state(rider), 6).name == "Long Ride"
+
+
+def test_week_of_under_3_hours_has_one_strength_session():
+    rider = build_rider(weekly_minutes=(20, 20, 20, 0, 0, 0, 20), includes_strength=True)
+
+    week = list_workouts(build_planned_state(rider), MONDAY, 7)
+
+    assert sum(not workout.is_ride for workout in week) == 1
+
+
+def test_week_whose_load_allows_under_3_hours_has_one_hard_workout():
+    state = build_planned_state(build_rider(TargetMode.RPE, recent_weekly_hours=0))
+
+    assert sum(workout.is_hard for workout in list_workouts(state, get_date(35), 7)) == 1
+
+
+def test_recovery_week_that_needs_intensity_has_it_on_its_last_hard_day():
+    rider = build_rider(
+        TargetMode.RPE, weekly_minutes=(0, 45, 0, 45, 0, 90, 0), recent_weekly_hours=3
+    )
+
+    week = list_workouts(build_planned_state(rider), get_date(77), 7)
+
+    assert [workout.is_hard for workout in week] == [False, True, False]

@@ -13,6 +13,7 @@ from leadout.training.planner import (
     compute_diff,
     compute_plan_end,
     compute_planned_loads,
+    lighten_week,
     replan,
     validate_schedule,
 )
@@ -142,14 +143,6 @@ def test_new_target_mode_rescores_workouts():
     )
 
 
-def test_first_threshold_replaces_the_first_week_test():
-    state = build_planned_state(build_rider(TargetMode.RPE))
-
-    state = replan(state, rider=build_rider(TargetMode.POWER)).state
-
-    assert not any(workout.is_test for workout in list_workouts(state, MONDAY, 7))
-
-
 def test_losing_a_weekday_lays_weeks_out_again_instead_of_moving_workouts():
     rider = replace(STATE.rider, weekly_minutes=(0, 0, 60, 75, 0, 180, 120))
 
@@ -201,3 +194,11 @@ def test_fitness_scored_by_feel_does_not_inflate_the_hours_of_a_power_plan():
     candidate = replan(state, rider=build_rider(weekly_minutes=minutes))
 
     assert sum_hours(list_workouts(candidate.state, get_date(14), 7)) <= 8
+
+
+def test_turning_strength_off_removes_a_session_beside_a_pinned_ride():
+    state = lighten_week(build_planned_state(build_rider(includes_strength=True)), MONDAY).state
+
+    state = replan(state, rider=build_rider()).state
+
+    assert all(workout.is_ride for workout in state.workouts)

@@ -25,7 +25,6 @@ from leadout.training.planner.forecast import compute_planned_loads
 from leadout.training.planner.matching import is_false_start, match_ride
 from leadout.training.planner.outline import Phase, WeekOutline, compute_plan_end, outline_weeks
 from leadout.training.planner.progression import (
-    Outcome,
     adjust_levels,
     assess_outcome,
     update_levels,
@@ -45,7 +44,11 @@ from leadout.training.planner.state import (
     ScheduledWorkout,
     WorkoutStatus,
 )
-from leadout.training.planner.validation import Violation, is_overbooked, validate_schedule
+from leadout.training.planner.validation import (
+    Violation,
+    compare_violations,
+    validate_schedule,
+)
 
 __all__ = [
     "HISTORY_DAYS",
@@ -57,7 +60,6 @@ __all__ = [
     "Discipline",
     "Event",
     "EventKind",
-    "Outcome",
     "Phase",
     "Plan",
     "PlannerState",
@@ -75,6 +77,7 @@ __all__ = [
     "adjust_levels",
     "assess_outcome",
     "auto_ease_week",
+    "compare_violations",
     "compute_diff",
     "compute_plan_end",
     "compute_planned_loads",
@@ -82,7 +85,6 @@ __all__ = [
     "ease_workout",
     "find_race_week_event",
     "is_false_start",
-    "is_overbooked",
     "lighten_week",
     "list_alternatives",
     "list_event_conflicts",

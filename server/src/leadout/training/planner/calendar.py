@@ -7,7 +7,7 @@ from enum import StrEnum
 from functools import cached_property
 from uuid import UUID
 
-from leadout.training.dates import ONE_DAY
+from leadout.training.dates import ONE_DAY, ONE_WEEK, list_dates
 from leadout.training.planner.events import Event, Priority
 
 MIN_RETURN_DAYS = 3
@@ -54,6 +54,10 @@ class Plan:
     start_date: date
     end_date: date
     goal_event_id: UUID | None = None
+
+    @property
+    def first_week_dates(self) -> list[date]:
+        return list_dates(self.start_date, self.start_date + ONE_WEEK - ONE_DAY)
 
 
 @dataclass(frozen=True)

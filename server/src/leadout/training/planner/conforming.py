@@ -8,7 +8,6 @@ from leadout.training.planner.days import MIN_RIDE_S, Day
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.events import Event
 from leadout.training.planner.fitting import fit_to_limits
-from leadout.training.planner.generation.strength import is_race_week
 from leadout.training.planner.relocation import SPACING_REASON, relocate_workout
 from leadout.training.planner.state import ScheduledWorkout
 from leadout.training.planner.validation import Rule, validate_schedule
@@ -34,13 +33,8 @@ def conform_schedule(previous: Draft, draft: Draft) -> None:
         day = draft.get_day(workout_date)
         if _is_tighter(previous.get_day(workout_date), day):
             _conform_day(draft, day)
-    for workout in draft.list_upcoming():
-        if (
-            not workout.is_ride
-            and is_race_week(draft, workout.date)
-            and not is_race_week(previous, workout.date)
-        ):
-            draft.remove(workout, "Keeps your legs fresh in race week.")
+        if previous.get_day(workout_date).allows_strength and not day.allows_strength:
+            _remove_strength_sessions(draft, workout_date)
 
 
 def resolve_hard_days(previous: Draft, draft: Draft) -> None:
@@ -77,6 +71,16 @@ def _conform_day(draft: Draft, day: Day) -> None:
         if fitted:
             used_s += draft.prescribe(workout, fitted, reason).duration_s
         elif not _save_key_workout(draft, day, workout, lack_of_time):
+            draft.remove(workout, reason)
+
+
+def _remove_strength_sessions(draft: Draft, day: date) -> None:
+    is_enabled = draft.rider.includes_strength
+    reason = (
+        "Keeps your legs fresh in race week." if is_enabled else "You turned strength sessions off."
+    )
+    for workout in draft.list_upcoming([day]):
+        if not workout.is_ride:
             draft.remove(workout, reason)
 
 

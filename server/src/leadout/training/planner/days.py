@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
+from leadout.training.dates import DAYS_PER_WEEK
 from leadout.training.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE, format_duration
 from leadout.training.planner.calendar import Calendar, UnavailablePeriod
 from leadout.training.planner.events import Event, Priority
@@ -50,6 +51,7 @@ class Day:
     easy: EasyDay | None
     taper_event: Event | None
     has_openers: bool
+    allows_strength: bool
 
     @property
     def has_hard_event(self) -> bool:
@@ -106,6 +108,7 @@ def resolve_day(rider: Rider, calendar: Calendar, day: date) -> Day:
         easy=easy,
         taper_event=find_upcoming_event(calendar, day, TAPER_DAYS, Priority.A),
         has_openers=find_upcoming_event(calendar, day, 1, Priority.A, Priority.B) is not None,
+        allows_strength=rider.includes_strength and not _is_race_week(calendar, day),
     )
 
 
@@ -119,6 +122,14 @@ def find_upcoming_event(
         if 0 < (event.date - day).days <= within_days and event.has_priority(*priorities)
     ]
     return min(upcoming, key=lambda event: event.date, default=None)
+
+
+def _is_race_week(calendar: Calendar, day: date) -> bool:
+    """Return whether day is in the 7 days before a one-off race or event, or in its ISO week."""
+    return any(
+        -day.weekday() <= (event.date - day).days <= DAYS_PER_WEEK and event.has_priority(*Priority)
+        for event in calendar.events
+    )
 
 
 def _list_event_easy_days(rider: Rider, calendar: Calendar, day: date) -> Iterator[EasyDay]:

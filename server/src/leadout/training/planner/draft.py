@@ -83,6 +83,12 @@ class Draft:
     def list_adjacent_hard_dates(self, day: date) -> list[date]:
         return [other for other in (day - ONE_DAY, day + ONE_DAY) if self.is_hard_day(other)]
 
+    def is_open_to_hard_work(self, day: date) -> bool:
+        """Return whether the calendar, without its workouts, allows a hard workout on day."""
+        return self.get_day(day).allows_hard_ride and not any(
+            self.get_day(other).has_hard_event for other in (day - ONE_DAY, day + ONE_DAY)
+        )
+
     def accepts_hard_workout(self, day: date) -> bool:
         return (
             self.get_day(day).allows_hard_ride
@@ -148,7 +154,7 @@ class Draft:
             status=WorkoutStatus.PLANNED if day == original_date else WorkoutStatus.MOVED,
             moved_from=None if day == original_date else original_date,
         )
-        return self.put(moved, reason)
+        return self.prescribe(moved, moved.prescription, reason)
 
     def remove(self, workout: ScheduledWorkout, reason: str = "") -> None:
         del self._workouts[workout.date][workout.id]

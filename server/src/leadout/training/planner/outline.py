@@ -25,7 +25,6 @@ PEAK_FRACTION = 0.2
 MAX_BUILD_WEEKS = 16
 MAX_PEAK_WEEKS = 6
 MIN_WEEKS_WITH_BASE = 5
-NOVICE_WEEKLY_HOURS = 2
 NOVICE_BASE_WEEKS = 3
 # A week belongs to the phase that holds its Thursday, and so most of its days.
 THURSDAY = 3
@@ -82,7 +81,7 @@ def outline_weeks(rider: Rider, calendar: Calendar, plan: Plan) -> list[WeekOutl
     if goal:
         phases = _list_event_phases(plan, goal, week_count)
         last_index = phases.index(Phase.TAPER) - 1
-        if rider.recent_weekly_hours < NOVICE_WEEKLY_HOURS:
+        if rider.is_novice:
             base_count = min(NOVICE_BASE_WEEKS, last_index + 1)
             phases[:base_count] = [Phase.BASE] * base_count
         # The taper is a rest already, so a recovery week just before it comes a week earlier.

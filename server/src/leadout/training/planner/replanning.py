@@ -7,7 +7,7 @@ from leadout.training.planner.breaks import MIN_BREAK_DAYS, resume_after_break
 from leadout.training.planner.calendar import Calendar
 from leadout.training.planner.conforming import assign_plans, conform_schedule, resolve_hard_days
 from leadout.training.planner.draft import Candidate, Draft
-from leadout.training.planner.generation.selection import select_test
+from leadout.training.planner.generation.threshold_tests import select_test
 from leadout.training.planner.rebuilding import rebuild_changed_weeks
 from leadout.training.planner.state import PlannerState, Rider
 from leadout.training.thresholds import TargetMode

@@ -19,6 +19,7 @@ from leadout.training.workouts import (
 )
 
 HISTORY_DAYS = 63
+NOVICE_WEEKLY_HOURS = 2
 WEEKLY_HOURS_PER_STARTING_LEVEL = 3
 MAX_STARTING_LEVEL = 5
 
@@ -50,6 +51,10 @@ class Rider:
     @property
     def has_threshold(self) -> bool:
         return self.thresholds.ftp_w is not None or self.thresholds.thr_hr is not None
+
+    @property
+    def is_novice(self) -> bool:
+        return self.recent_weekly_hours < NOVICE_WEEKLY_HOURS
 
     def get_level(self, workout_type: WorkoutType) -> int:
         starting_level = MIN_LEVEL + int(self.recent_weekly_hours / WEEKLY_HOURS_PER_STARTING_LEVEL)

@@ -1,7 +1,7 @@
 """The one validator of the schedule's invariants."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date
 from enum import StrEnum
 
@@ -17,6 +17,8 @@ class Rule(StrEnum):
     SHARED_DAY = "shared_day"
     HARD_DAY_SPACING = "hard_day_spacing"
     HARD_DAY_COUNT = "hard_day_count"
+    EASY_DAY = "easy_day"
+    STRENGTH = "strength"
     HISTORY = "history"
 
 
@@ -26,7 +28,7 @@ class Violation:
 
     rule: Rule
     date: date
-    message: str
+    message: str = field(compare=False)
     excess: int = 1
 
 
@@ -35,28 +37,29 @@ def validate_schedule(state: PlannerState, candidate: Candidate) -> list[Violati
 
     One that state already has is a conflict that the rider accepted.
     """
+    added, _ = compare_violations(state, candidate.state)
     changed = set(state.workouts) ^ set(candidate.state.workouts)
-    has_same_limits = (state.rider, state.calendar) == (
-        candidate.state.rider,
-        candidate.state.calendar,
-    )
-    dates = _list_affected_dates(changed) if has_same_limits else None
-    accepted = {
-        (violation.rule, violation.date): violation.excess
-        for violation in _list_violations(state, dates)
-    }
-    added = [
-        violation
-        for violation in _list_violations(candidate.state, dates)
-        if violation.excess > accepted.get((violation.rule, violation.date), 0)
-    ]
     return [*added, *_check_history(changed, state.today)]
 
 
-def is_overbooked(state: PlannerState, day: date) -> bool:
-    """Return whether the pending and done workouts on day exceed its availability."""
-    draft = Draft(state)
-    return draft.sum_active_duration(day) > draft.get_day(day).available_s
+def compare_violations(
+    before: PlannerState, after: PlannerState
+) -> tuple[list[Violation], list[Violation]]:
+    """Return the violations of upcoming days that are worse in after, and those worse in before."""
+    dates = None
+    if (before.rider, before.calendar) == (after.rider, after.calendar):
+        dates = _list_affected_dates(set(before.workouts) ^ set(after.workouts))
+    old, new = _list_violations(before, dates), _list_violations(after, dates)
+    return _subtract_violations(new, old), _subtract_violations(old, new)
+
+
+def _subtract_violations(violations: list[Violation], accepted: list[Violation]) -> list[Violation]:
+    excesses = {(violation.rule, violation.date): violation.excess for violation in accepted}
+    return [
+        violation
+        for violation in violations
+        if violation.excess > excesses.get((violation.rule, violation.date), 0)
+    ]
 
 
 def _list_affected_dates(changed: set[ScheduledWorkout]) -> list[date]:
@@ -70,7 +73,13 @@ def _list_affected_dates(changed: set[ScheduledWorkout]) -> list[date]:
 def _list_violations(state: PlannerState, dates: list[date] | None) -> list[Violation]:
     draft = Draft(state)
     workouts = draft.list_upcoming(dates)
-    checks = (_check_availability, _check_shared_days, _check_spacing, _check_hard_day_counts)
+    checks = (
+        _check_availability,
+        _check_shared_days,
+        _check_spacing,
+        _check_hard_day_counts,
+        _check_workout_types,
+    )
     return [violation for check in checks for violation in check(draft, workouts)]
 
 
@@ -115,6 +124,17 @@ def _check_hard_day_counts(draft: Draft, workouts: list[ScheduledWorkout]) -> It
             week = f"The week of {format_date(monday)}"
             message = f"{week} would have {count} hard days, and your limit is {limit}."
             yield Violation(Rule.HARD_DAY_COUNT, monday, message, count - limit)
+
+
+def _check_workout_types(draft: Draft, workouts: list[ScheduledWorkout]) -> Iterator[Violation]:
+    for workout in workouts:
+        day = draft.get_day(workout.date)
+        if day.easy and workout.is_hard:
+            message = f"{format_date(day.date)} is meant to be an easy day."
+            yield Violation(Rule.EASY_DAY, day.date, message)
+        if not (day.allows_strength or workout.is_ride):
+            message = f"{format_date(day.date)} is meant to have no strength session."
+            yield Violation(Rule.STRENGTH, day.date, message)
 
 
 def _check_history(changed: set[ScheduledWorkout], today: date) -> Iterator[Violation]:

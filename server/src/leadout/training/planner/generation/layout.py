@@ -5,6 +5,7 @@ rides on those days are then left out, so the remaining days never absorb their 
 """
 
 from bisect import bisect_left
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
 from itertools import combinations
@@ -15,6 +16,10 @@ from leadout.training.fitness import LOAD_PER_HOUR
 from leadout.training.planner.days import MIN_RIDE_S
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.generation.budget import Budget
+from leadout.training.planner.generation.threshold_tests import (
+    find_novice_test_date,
+    list_test_dates,
+)
 from leadout.training.planner.outline import WeekOutline
 from leadout.training.workouts.variants import DURATION_STEP_S
 
@@ -48,7 +53,10 @@ def lay_out_week(draft: Draft, week: WeekOutline, budget: Budget) -> WeekLayout:
         for day in days
         if max(day.usual_s, day.available_s) >= MIN_RIDE_S and not day.has_club_ride
     }
-    hard_count = _count_hard_workouts(draft, week, capacity_s, budget.duration_s / SECONDS_PER_HOUR)
+    expected_s = min(
+        budget.duration_s, budget.load / LOAD_PER_HOUR[draft.rider.target_mode] * SECONDS_PER_HOUR
+    )
+    hard_count = _count_hard_workouts(draft, week, capacity_s, expected_s / SECONDS_PER_HOUR)
     hard_dates = _choose_hard_dates(draft, week, capacity_s, hard_count)
     easy_dates = sorted(
         (day for day in capacity_s if day not in hard_dates),
@@ -57,11 +65,12 @@ def lay_out_week(draft: Draft, week: WeekOutline, budget: Budget) -> WeekLayout:
     )
     ranked = [*hard_dates, *easy_dates]
     club_rides = [event for day in days for event in day.events if event.is_club_ride]
-    expected_s = min(
-        budget.duration_s, budget.load / LOAD_PER_HOUR[draft.rider.target_mode] * SECONDS_PER_HOUR
-    )
     ride_count = _count_rides([capacity_s[day] for day in ranked], expected_s, len(club_rides))
-    long_date = max([*easy_dates, *hard_dates], key=capacity_s.__getitem__, default=None)
+    long_date = max(
+        [*easy_dates, *hard_dates],
+        key=lambda day: min(capacity_s[day], AMPLE_LONG_RIDE_S),
+        default=None,
+    )
     if any(event.expected_duration_s >= MIN_LONG_RIDE_S for event in club_rides):
         long_date = None
     return WeekLayout({day: capacity_s[day] for day in ranked[:ride_count]}, hard_dates, long_date)
@@ -98,7 +107,7 @@ def _holds_a_event(draft: Draft, week: WeekOutline) -> bool:
 def _choose_hard_dates(
     draft: Draft, week: WeekOutline, capacity_s: dict[date, int], max_count: int
 ) -> tuple[date, ...]:
-    eligible = [day for day in capacity_s if _is_eligible_for_hard_work(draft, day)]
+    eligible = _list_eligible_dates(draft, capacity_s)
     options = [
         dates
         for count in range(max_count + 1)
@@ -109,13 +118,14 @@ def _choose_hard_dates(
             for first, second in combinations(dates, 2)
         )
     ]
-
+    test_dates = list_test_dates(draft, week)
     is_tapering = draft.get_day(week.start_date).taper_event is not None
 
     def rank_option(dates: tuple[date, ...]) -> tuple[int, ...]:
         days = [draft.get_day(day) for day in dates]
         longest_easy_s = max((capacity_s[day] for day in capacity_s if day not in dates), default=0)
         return (
+            any(day in test_dates for day in dates),
             len(dates),
             is_tapering and any(day >= draft.today for day in dates),
             sum(min(day.available_s, ADEQUATE_HARD_RIDE_S) for day in days),
@@ -127,9 +137,13 @@ def _choose_hard_dates(
     return max(options, key=rank_option)
 
 
-def _is_eligible_for_hard_work(draft: Draft, day: date) -> bool:
-    follows_hard_sunday = day.weekday() == 0 and draft.is_hard_day(day - ONE_DAY)
-    is_beside_event = any(
-        draft.get_day(other).has_hard_event for other in (day - ONE_DAY, day + ONE_DAY)
-    )
-    return draft.get_day(day).allows_hard_ride and not follows_hard_sunday and not is_beside_event
+def _list_eligible_dates(draft: Draft, dates: Iterable[date]) -> list[date]:
+    """Return the dates that may be hard days."""
+    first_date = find_novice_test_date(draft) or date.min
+    return [
+        day
+        for day in dates
+        if day >= first_date
+        and draft.is_open_to_hard_work(day)
+        and not (day.weekday() == 0 and draft.is_hard_day(day - ONE_DAY))
+    ]

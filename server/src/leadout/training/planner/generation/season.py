@@ -11,7 +11,6 @@ from leadout.training.dates import (
     ONE_DAY,
     ONE_WEEK,
     get_monday,
-    list_dates,
     list_week_dates,
 )
 from leadout.training.durations import SECONDS_PER_HOUR
@@ -37,11 +36,10 @@ from leadout.training.planner.state import PlannerState
 from leadout.training.workouts.variants import DURATION_STEP_S, resize_prescription
 
 # A fitter rider keeps more Load in a recovery week, or it would undo the block's gain.
-RECOVERY_FITNESS = (60, 160, 220)
-RECOVERY_LOAD_FRACTIONS = (0.59, 0.65, 0.675)
+RECOVERY_FITNESS = (30, 60, 160, 220)
+RECOVERY_LOAD_FRACTIONS = (0.55, 0.59, 0.65, 0.675)
 MIN_RECOVERY_LOAD_FRACTION = 0.55
 RECOVERY_TIME_FRACTION = 0.9
-MIN_TEST_INTERVAL = 6 * ONE_WEEK
 CONSOLIDATION_DAYS = 38
 MAX_LOAD_PER_FITNESS_BEFORE_EVENT = 1.45
 
@@ -105,24 +103,11 @@ class SeasonGenerator:
         if week.is_recovery:
             rides = designer.design_recovery_week()
         else:
-            rides = designer.design_loading_week(_find_test_due_date(draft, week))
+            rides = designer.design_loading_week()
         self._untapered_rides |= rides
         for day, prescription in [*sorted(rides.items()), *designer.strength_sessions.items()]:
             if not draft.is_settled(day) and (fitted := fit_to_day(draft, day, prescription)):
                 draft.add(day, fitted)
-
-
-def _find_test_due_date(draft: Draft, week: WeekOutline) -> date | None:
-    """Return the date from which a threshold test is due, or None if week needs none."""
-    if week.has_test:
-        earlier = draft.list_workouts(list_week_dates(week.start_date - MIN_TEST_INTERVAL))
-        due_dates = (workout.date + MIN_TEST_INTERVAL for workout in earlier if workout.is_test)
-        return max(due_dates, default=week.start_date)
-    if draft.rider.has_threshold or week.index > 1:
-        return None
-    dates = list_dates(week.start_date - ONE_WEEK, week.start_date + ONE_WEEK - ONE_DAY)
-    has_test = any(workout.is_test for day in dates for workout in draft.list_active(day))
-    return None if has_test else week.start_date
 
 
 def _sum_week(draft: Draft, monday: date) -> Budget:
@@ -171,7 +156,7 @@ def _hold_load(draft: Draft, week: WeekOutline, fitness: float, budget: Budget) 
 
 def _limit_first_week(draft: Draft, plan: Plan) -> None:
     """A plan's first 7 days span two ISO weeks, so neither week's budget bounds them."""
-    dates = list_dates(plan.start_date, plan.start_date + ONE_WEEK - ONE_DAY)
+    dates = plan.first_week_dates
     limit_s = compute_first_week_limit(draft.rider)
     while sum(workout.duration_s for workout in draft.list_upcoming(dates)) > limit_s:
         rides = [

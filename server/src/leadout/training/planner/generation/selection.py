@@ -6,15 +6,9 @@ from collections.abc import Sequence
 from leadout.training.planner.events import Discipline
 from leadout.training.planner.outline import Phase, WeekOutline
 from leadout.training.planner.state import Rider
-from leadout.training.thresholds import TargetMode
 from leadout.training.workouts import (
     MAX_LEVEL,
-    MIN_LEVEL,
-    TEST_PRESCRIPTIONS,
-    Prescription,
-    ThresholdTestKind,
     WorkoutType,
-    get_min_duration,
 )
 
 SWEETSPOT, THRESHOLD = WorkoutType.SWEETSPOT, WorkoutType.THRESHOLD
@@ -97,14 +91,3 @@ def list_hard_types(week: WeekOutline) -> tuple[WorkoutType, ...]:
             week.discipline
         ]
     return rotation[week.loading_index % len(rotation)]
-
-
-def select_test(rider: Rider, available_s: int) -> Prescription | None:
-    """Return the test for the rider's threshold. The ramp also serves where time is short."""
-    kinds = [ThresholdTestKind.RAMP]
-    if rider.thresholds.ftp_w is None or rider.target_mode is TargetMode.HR:
-        kinds.insert(0, ThresholdTestKind.THRESHOLD_HR)
-    for test in (TEST_PRESCRIPTIONS[kind] for kind in kinds):
-        if available_s >= get_min_duration(test.structure_key):
-            return Prescription(test.structure_key, MIN_LEVEL, min(test.duration_s, available_s))
-    return None

@@ -8,11 +8,7 @@ from leadout.training.planner.days import MIN_RIDE_S
 from leadout.training.planner.draft import Draft
 from leadout.training.planner.generation.budget import Budget
 from leadout.training.planner.generation.layout import MIN_LONG_RIDE_S, MIN_RIDE_COUNT, lay_out_week
-from leadout.training.planner.generation.selection import (
-    WorkoutSelector,
-    list_hard_types,
-    select_test,
-)
+from leadout.training.planner.generation.selection import WorkoutSelector, list_hard_types
 from leadout.training.planner.generation.sizing import (
     ENDURANCE,
     HARD,
@@ -26,6 +22,7 @@ from leadout.training.planner.generation.sizing import (
     sum_loads,
 )
 from leadout.training.planner.generation.strength import schedule_strength_sessions
+from leadout.training.planner.generation.threshold_tests import list_test_dates, select_test
 from leadout.training.planner.outline import WeekOutline
 from leadout.training.workouts import MIN_LEVEL, WorkoutType
 from leadout.training.workouts.library import LONG_RIDE_KEYS, TEMPO_KEYS, list_structure_keys
@@ -66,8 +63,7 @@ class WeekDesigner:
             if capacity_s - strength_s.get(day, 0) >= MIN_RIDE_S
         }
 
-    def design_loading_week(self, test_from: date | None) -> Rides:
-        """If test_from is given, a hard day holds a threshold test, preferably not before it."""
+    def design_loading_week(self) -> Rides:
         slots = self._build_easy_slots()
         for day, workout_type in zip(
             self._layout.hard_dates, list_hard_types(self._week), strict=False
@@ -75,7 +71,7 @@ class WeekDesigner:
             slots[day] = self._build_hard_slot(
                 day, workout_type, self._selector.get_level(workout_type)
             )
-        if test_from and (test_slot := self._build_test_slot(test_from)):
+        if test_slot := self._build_test_slot():
             slots[test_slot.date] = test_slot
         rides = self._size_rides(slots)
         is_time_limited = sum(self._capacity_s.values()) <= self._budget.duration_s
@@ -90,12 +86,12 @@ class WeekDesigner:
         return self._name_long_ride(rides)
 
     def design_recovery_week(self) -> Rides:
-        """Ride easy, and keep only as much intensity as the budget's Load calls for."""
+        """Ride easy, and add only the intensity that the Load calls for, late in the week."""
         slots = self._build_easy_slots()
         attempts = [slots]
         slots = self._replace_recovery_spin(slots)
         attempts += [slots, self._add_tempo(slots)]
-        for day in self._layout.hard_dates:
+        for day in reversed(self._layout.hard_dates):
             for key in RECOVERY_WEEK_HARD_KEYS:
                 slots = slots | {day: self._build_slot(day, HARD, key)}
                 attempts.append(slots)
@@ -163,8 +159,12 @@ class WeekDesigner:
             day, self._long_role if day == self._layout.long_date else HARD, key, level
         )
 
-    def _build_test_slot(self, test_from: date) -> Slot | None:
-        for day in sorted(self._layout.hard_dates, key=lambda day: day < test_from):
+    def _build_test_slot(self) -> Slot | None:
+        """A test that is due takes any hard day if none of its own dates is one."""
+        test_dates = list_test_dates(self._draft, self._week)
+        if not test_dates:
+            return None
+        for day in sorted(self._layout.hard_dates, key=lambda day: day not in test_dates):
             test = select_test(
                 self._draft.rider, min(self._capacity_s[day], self._draft.get_day(day).available_s)
             )
