@@ -1,7 +1,7 @@
 """Reads a rider's rows into the planner's dataclasses."""
 
 from collections.abc import Iterable
-from dataclasses import fields, replace
+from dataclasses import fields
 from datetime import date, timedelta
 
 from sqlalchemy import select
@@ -21,6 +21,8 @@ from leadout.plans.queries import (
 from leadout.rides.daily_fitness import get_starting_fitness
 from leadout.rides.models import Ride
 from leadout.training import planner
+from leadout.training.dates import ONE_DAY
+from leadout.training.fitness_history import BEFORE_FIRST_RIDE
 from leadout.training.planner.calendar import MAX_RETURN_DAYS
 
 
@@ -75,9 +77,18 @@ def load_calendar(context: Context, user: User, start_date: date) -> planner.Cal
 
 def get_planned_loads(context: Context, user: User, end_date: date) -> dict[date, float]:
     """Return the expected Load of each day from today, with today's rides included."""
-    state = load_planner_state(context, user, end_date)
-    if user.external_plan:
-        state = replace(state, workouts=())
+    today = user.get_local_date(context.now)
+    rows = () if user.external_plan else list_workouts_between(context, user, today, end_date)
+    # Planned Load depends on neither past days nor Fitness, so they are not read.
+    state = planner.PlannerState(
+        today=today,
+        rider=build_rider(context, user),
+        # An A event yesterday cancels a weekly club ride today.
+        calendar=load_calendar(context, user, today - ONE_DAY),
+        workouts=tuple(map(convert_workout, rows)),
+        fitness=BEFORE_FIRST_RIDE,
+        rides=_list_ride_summaries(context, user, today),
+    )
     return planner.compute_planned_loads(state, end_date)
 
 
