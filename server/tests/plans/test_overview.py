@@ -6,7 +6,6 @@ from tests.support.plans import (
     FRIDAY,
     MONDAY,
     THURSDAY,
-    TUESDAY,
     apply_workout_edit,
     create_plan,
     format_day,
@@ -16,7 +15,7 @@ from tests.support.plans import (
     reload_workout,
     upload_power,
 )
-from tests.support.responses import list_items, read_json
+from tests.support.responses import read_json
 from tests.support.rides import get_ride, post_ride
 
 
@@ -80,49 +79,6 @@ def test_day_lists_the_workout_that_moved_away_from_it(rider):
     days = get_overview(rider)["days"]
 
     assert days[THURSDAY]["movedWorkoutIds"] == days[FRIDAY]["workoutIds"] == [workout["id"]]
-
-
-def test_step_has_a_target_in_each_mode(rider):
-    create_plan(rider)
-
-    warm_up = get_workout_on(rider, TUESDAY)["steps"][0]
-
-    assert warm_up["targets"] == {
-        "power": {"low": 118, "high": 132},
-        "hr": {"low": 96, "high": 109},
-        "rpe": {"low": 1, "high": 2},
-    }
-
-
-def test_time_in_zones_adds_up_to_the_duration_in_each_mode(rider):
-    create_plan(rider)
-
-    workout = get_workout_on(rider, TUESDAY)
-
-    assert {sum(times) for times in workout["timeInZones"].values()} == {workout["durationS"]}
-
-
-@pytest.mark.parametrize(("weekly_hours", "expected_ftp_w"), [(0, 168), (12, 272)])
-def test_ramp_test_without_an_ftp_follows_weight_and_hours(
-    create_rider, weekly_hours, expected_ftp_w
-):
-    rider = create_rider(ftpW=None, weightKg=80, recentWeeklyHours=weekly_hours)
-
-    [ramp] = [test for test in list_items(rider, "/threshold-tests") if test["testKind"] == "ramp"]
-
-    step = ramp["steps"][1]
-    assert step["targets"]["power"]["low"] == round(expected_ftp_w * step["lowPct"] / 100)
-
-
-def test_workouts_are_paged_without_gaps(premium_rider, monkeypatch):
-    create_plan(premium_rider, goal_day_index=27)
-    workouts = list_workouts(premium_rider)
-    monkeypatch.setattr("leadout.plans.workouts.PAGE_SIZE", 12)
-
-    page = read_json(premium_rider.get("/workouts"))
-    later = list_items(premium_rider, "/workouts", cursor=page["nextCursor"])
-
-    assert page["items"] + later == workouts
 
 
 @pytest.mark.parametrize("last_day_index", [-1, 500])

@@ -4,7 +4,7 @@ from dataclasses import replace
 from datetime import date, timedelta
 from uuid import uuid4
 
-from leadout.training.fitness import FitnessDay, estimate_fitness
+from leadout.training.fitness import FitnessDay, estimate_fitness, project_fitness
 from leadout.training.planner import (
     Calendar,
     Discipline,
@@ -16,6 +16,7 @@ from leadout.training.planner import (
     Rider,
     RideSummary,
     compute_plan_end,
+    compute_planned_loads,
     replan,
 )
 from leadout.training.thresholds import TargetMode, Thresholds
@@ -90,6 +91,10 @@ def get_workout(state, offset):
     return workout
 
 
+def project_days(state, end_date):
+    return project_fitness(state.fitness, compute_planned_loads(state, end_date), end_date)
+
+
 def sum_load(workouts):
     return sum(workout.planned_load for workout in workouts)
 
@@ -114,6 +119,13 @@ def draw_rider(random):
         max_hard_days=random.choice((2, 2, 2, 3)),
         includes_strength=random.random() < 0.25,
     )
+
+
+def draw_rider_with_spare_time(random):
+    """Return a rider whose availability is at least 1.4 times their recent hours."""
+    rider = draw_rider(random)
+    hours = min(rider.recent_weekly_hours, sum(rider.weekly_minutes) / 60 / 1.4)
+    return replace(rider, recent_weekly_hours=hours)
 
 
 def draw_start_date(random):

@@ -7,11 +7,9 @@ from random import Random
 import numpy as np
 import pytest
 
-from leadout.training.fitness import project_fitness
 from leadout.training.planner import (
     Candidate,
     compute_diff,
-    compute_planned_loads,
     outline_weeks,
     replan,
     validate_schedule,
@@ -21,8 +19,10 @@ from tests.support.planner_states import (
     build_planned_state,
     draw_event_plan,
     draw_rider,
+    draw_rider_with_spare_time,
     draw_start_date,
     list_workouts,
+    project_days,
     sum_hours,
     sum_load,
 )
@@ -53,14 +53,9 @@ def draw_plan_with_spare_time(seed):
     Other riders can lose Fitness, which puts the taper's Load and its Form range in conflict.
     """
     random = Random(seed)
-    rider, today = draw_rider(random), draw_start_date(random)
-    hours = min(rider.recent_weekly_hours, sum(rider.weekly_minutes) / 60 / 1.4)
+    rider, today = draw_rider_with_spare_time(random), draw_start_date(random)
     goal = build_event(today + timedelta(days=random.randint(56, 140)))
-    return build_planned_state(replace(rider, recent_weekly_hours=hours), goal, today)
-
-
-def project_days(state, end_date):
-    return project_fitness(state.fitness, compute_planned_loads(state, end_date), end_date)
+    return build_planned_state(rider, goal, today)
 
 
 def test_new_plan_breaks_no_invariant(seed):

@@ -61,7 +61,9 @@ class AdjustProgression(WorkoutEdit):
         return planner.adjust_levels(state, self.workout_id)
 
     def format_title(self, state: PlannerState) -> str:
-        return f"Adjust your {TYPE_NAMES[self.get_workout(state).type]} workouts"
+        return (
+            f"Adjust your {TYPE_NAMES[planner.get_workout(state, self.workout_id).type]} workouts"
+        )
 
     def format_cause(self, state: PlannerState) -> str:
         return f"After {self.format_subject(state)}"

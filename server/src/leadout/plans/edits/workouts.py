@@ -9,7 +9,7 @@ from leadout.plans.edits.base import BaseEdit
 from leadout.plans.models import ChangeKind
 from leadout.training import planner
 from leadout.training.dates import format_date
-from leadout.training.planner import Candidate, PlannerState, PlanningError
+from leadout.training.planner import Candidate, PlannerState
 from leadout.training.workouts import Prescription
 
 
@@ -17,13 +17,8 @@ from leadout.training.workouts import Prescription
 class WorkoutEdit(BaseEdit):
     workout_id: UUID
 
-    def get_workout(self, state: PlannerState) -> planner.ScheduledWorkout:
-        if workout := state.find_workout(self.workout_id):
-            return workout
-        raise PlanningError("workout_not_editable", "That workout can no longer be changed.")
-
     def format_subject(self, state: PlannerState) -> str:
-        workout = self.get_workout(state)
+        workout = planner.get_workout(state, self.workout_id)
         return f"{workout.date:%A}’s {workout.name}"
 
 
@@ -36,7 +31,8 @@ class MoveWorkout(WorkoutEdit):
         return planner.move_workout(state, self.workout_id, self.target_date)
 
     def format_title(self, state: PlannerState) -> str:
-        return f"Move {self.get_workout(state).name} to {format_date(self.target_date)}"
+        workout = planner.get_workout(state, self.workout_id)
+        return f"Move {workout.name} to {format_date(self.target_date)}"
 
 
 @dataclass(frozen=True)

@@ -14,6 +14,7 @@ from leadout.training.planner.easing import auto_ease_week, lighten_week
 from leadout.training.planner.edits import (
     PlanningError,
     ease_workout,
+    get_workout,
     list_alternatives,
     move_workout,
     shorten_workout,
@@ -84,6 +85,7 @@ __all__ = [
     "compute_race_day_effect",
     "ease_workout",
     "find_race_week_event",
+    "get_workout",
     "is_false_start",
     "lighten_week",
     "list_alternatives",

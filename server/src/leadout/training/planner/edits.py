@@ -30,7 +30,7 @@ class PlanningError(Exception):
 def move_workout(state: PlannerState, workout_id: UUID, target_date: date) -> Candidate:
     """Move an upcoming or missed workout. Whatever target_date already holds stays there."""
     draft = Draft(state)
-    workout = _get_workout(state, workout_id)
+    workout = get_workout(state, workout_id)
     if workout.status != WorkoutStatus.MISSED:
         workout = _get_upcoming_workout(state, workout_id)
     if target_date < state.today:
@@ -68,7 +68,7 @@ def ease_workout(state: PlannerState, workout_id: UUID) -> Candidate:
 def swap_workout(state: PlannerState, workout_id: UUID, prescription: Prescription) -> Candidate:
     if prescription not in list_alternatives(state, workout_id):
         raise PlanningError("invalid_alternative", "Choose one of the workouts offered.")
-    workout = _get_workout(state, workout_id)
+    workout = get_workout(state, workout_id)
     return _replace_prescription(state, workout, prescription, "You chose this workout instead.")
 
 
@@ -97,14 +97,14 @@ def list_alternatives(state: PlannerState, workout_id: UUID) -> list[Prescriptio
     ]
 
 
-def _get_workout(state: PlannerState, workout_id: UUID) -> ScheduledWorkout:
+def get_workout(state: PlannerState, workout_id: UUID) -> ScheduledWorkout:
     if workout := state.find_workout(workout_id):
         return workout
     raise PlanningError("workout_not_editable", "That workout is no longer in your plan.")
 
 
 def _get_upcoming_workout(state: PlannerState, workout_id: UUID) -> ScheduledWorkout:
-    workout = _get_workout(state, workout_id)
+    workout = get_workout(state, workout_id)
     if not workout.is_pending or workout.date < state.today:
         raise PlanningError("workout_not_editable", "Only a workout still to be done can change.")
     return workout

@@ -1,47 +1,29 @@
 """Generates every plan's workouts from today on, one week after another."""
 
 from dataclasses import replace
-from datetime import date
-from statistics import mean
-
-import numpy as np
 
 from leadout.training.dates import (
-    DAYS_PER_WEEK,
     ONE_DAY,
     ONE_WEEK,
     get_monday,
     list_week_dates,
 )
-from leadout.training.durations import SECONDS_PER_HOUR
-from leadout.training.fitness import LOAD_PER_HOUR
 from leadout.training.planner.calendar import Plan
-from leadout.training.planner.days import MIN_RIDE_S, TAPER_DAYS, find_upcoming_event
+from leadout.training.planner.days import MIN_RIDE_S, TAPER_DAYS
 from leadout.training.planner.draft import Draft
-from leadout.training.planner.events import Priority
 from leadout.training.planner.fitting import fit_to_day
 from leadout.training.planner.generation.budget import (
-    STARTING_WEEK_COUNT,
-    Budget,
     compute_first_week_limit,
-    compute_loading_budget,
+    compute_week_budget,
 )
 from leadout.training.planner.generation.selection import WorkoutSelector
 from leadout.training.planner.generation.sizing import Rides
 from leadout.training.planner.generation.taper import Taper
-from leadout.training.planner.generation.week import WeekDesigner, sum_club_rides
+from leadout.training.planner.generation.week import WeekDesigner
 from leadout.training.planner.outline import WeekOutline, outline_calendar
 from leadout.training.planner.ramp import limit_ramp
 from leadout.training.planner.state import PlannerState
 from leadout.training.workouts.variants import DURATION_STEP_S, resize_prescription
-
-# A fitter rider keeps more Load in a recovery week, or it would undo the block's gain.
-RECOVERY_FITNESS = (30, 60, 160, 220)
-RECOVERY_LOAD_FRACTIONS = (0.55, 0.59, 0.65, 0.675)
-MIN_RECOVERY_LOAD_FRACTION = 0.55
-RECOVERY_TIME_FRACTION = 0.9
-CONSOLIDATION_DAYS = 38
-MAX_LOAD_PER_FITNESS_BEFORE_EVENT = 1.45
 
 
 def generate_season(state: PlannerState) -> Draft:
@@ -92,13 +74,7 @@ class SeasonGenerator:
 
     def _add_workouts(self, week: WeekOutline, fitness: float) -> None:
         draft = self._draft
-        budget = compute_loading_budget(draft.state, week, fitness)
-        if week.is_recovery:
-            budget = _compute_recovery_budget(draft, week, fitness, budget)
-        elif find_upcoming_event(
-            draft.state.calendar, week.start_date, CONSOLIDATION_DAYS, Priority.A
-        ):
-            budget = _hold_load(draft, week, fitness, budget)
+        budget = compute_week_budget(draft, week, fitness)
         designer = WeekDesigner(draft, week, budget, self._selector)
         if week.is_recovery:
             rides = designer.design_recovery_week()
@@ -108,50 +84,6 @@ class SeasonGenerator:
         for day, prescription in [*sorted(rides.items()), *designer.strength_sessions.items()]:
             if not draft.is_settled(day) and (fitted := fit_to_day(draft, day, prescription)):
                 draft.add(day, fitted)
-
-
-def _sum_week(draft: Draft, monday: date) -> Budget:
-    workouts, club = draft.list_workouts(list_week_dates(monday)), sum_club_rides(draft, monday)
-    return Budget(
-        load=club.load + sum(workout.planned_load for workout in workouts),
-        duration_s=club.duration_s + sum(workout.duration_s for workout in workouts),
-    )
-
-
-def _is_ordinary_week(draft: Draft, monday: date) -> bool:
-    days = [draft.get_day(day) for day in list_week_dates(monday)]
-    return all(day.plan_id and not (day.period or day.easy) for day in days)
-
-
-def _compute_recovery_budget(
-    draft: Draft, week: WeekOutline, fitness: float, loading_budget: Budget
-) -> Budget:
-    """Return a fraction of the two weeks before, or of a loading week if those were disrupted."""
-    mondays = [week.start_date - ONE_WEEK * count for count in (1, 2)]
-    references = [
-        _sum_week(draft, monday) for monday in mondays if _is_ordinary_week(draft, monday)
-    ]
-    if not references:
-        available_s = sum(draft.get_day(day).usual_s for day in list_week_dates(week.start_date))
-        duration_s = min(loading_budget.duration_s, available_s)
-        load = duration_s / SECONDS_PER_HOUR * LOAD_PER_HOUR[draft.rider.target_mode]
-        references = [Budget(min(load, loading_budget.load), duration_s)]
-    fraction = float(np.interp(fitness, RECOVERY_FITNESS, RECOVERY_LOAD_FRACTIONS))
-    latest = references[0]
-    load = fraction * min(latest.load, mean(reference.load for reference in references))
-    return Budget(
-        max(load, latest.load * MIN_RECOVERY_LOAD_FRACTION),
-        latest.duration_s * RECOVERY_TIME_FRACTION,
-    )
-
-
-def _hold_load(draft: Draft, week: WeekOutline, fitness: float, budget: Budget) -> Budget:
-    """Stop Load from growing far ahead of Fitness, which would leave Form low on race day."""
-    recent_load = max(_sum_week(draft, week.start_date - ONE_WEEK * count).load for count in (1, 2))
-    if week.index < STARTING_WEEK_COUNT or not recent_load:
-        return budget
-    limit = max(recent_load, fitness * DAYS_PER_WEEK * MAX_LOAD_PER_FITNESS_BEFORE_EVENT)
-    return replace(budget, load=min(budget.load, limit))
 
 
 def _limit_first_week(draft: Draft, plan: Plan) -> None:

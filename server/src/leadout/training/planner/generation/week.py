@@ -6,7 +6,7 @@ from datetime import date
 from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY, list_week_dates
 from leadout.training.planner.days import MIN_RIDE_S
 from leadout.training.planner.draft import Draft
-from leadout.training.planner.generation.budget import Budget
+from leadout.training.planner.generation.budget import Budget, sum_club_rides
 from leadout.training.planner.generation.layout import MIN_LONG_RIDE_S, MIN_RIDE_COUNT, lay_out_week
 from leadout.training.planner.generation.selection import WorkoutSelector, list_hard_types
 from leadout.training.planner.generation.sizing import (
@@ -213,17 +213,3 @@ class WeekDesigner:
         return rides | {
             day: replace(rides[day], structure_key=self._selector.select_structure(LONG_RIDE_KEYS))
         }
-
-
-def sum_club_rides(draft: Draft, week_date: date) -> Budget:
-    """Return the Load and time of the club rides in the week of week_date."""
-    events = [
-        event
-        for day in list_week_dates(week_date)
-        for event in draft.get_day(day).events
-        if event.is_club_ride
-    ]
-    return Budget(
-        load=sum(event.get_load(draft.rider.target_mode) for event in events),
-        duration_s=sum(event.expected_duration_s for event in events),
-    )
