@@ -14,16 +14,14 @@ def enqueue_due_imports(context: Context) -> None:
     due_connection_ids = select(RideImport.connection_id).where(RideImport.due_at <= context.now)
     has_due_ride = Connection.can_import_rides & Connection.id.in_(due_connection_ids)
     is_due = has_due_ride | (Connection.catch_up_due_at <= context.now)
-    for connection in _list_callable_connections(context, is_due):
+    for connection in _list_active_connections(context, is_due):
         context.enqueue_job(IMPORT_JOB_NAME, connection.id)
 
 
 def enqueue_due_calendar_syncs(context: Context) -> None:
     for user_id in context.session.scalars(select(DeviceSyncRequest.user_id)):
         context.enqueue_job(SYNC_JOB_NAME, user_id)
-    for connection in _list_callable_connections(
-        context, Connection.calendar_due_at <= context.now
-    ):
+    for connection in _list_active_connections(context, Connection.calendar_due_at <= context.now):
         context.enqueue_job(SYNC_JOB_NAME, connection.user_id)
 
 
@@ -33,9 +31,7 @@ def enqueue_due_revocations(context: Context) -> None:
         context.enqueue_job(REVOKE_JOB_NAME, grant_id)
 
 
-def _list_callable_connections(
-    context: Context, condition: ColumnElement[bool]
-) -> list[Connection]:
+def _list_active_connections(context: Context, condition: ColumnElement[bool]) -> list[Connection]:
     query = (
         select(Connection)
         .join(PlatformGrant)

@@ -55,7 +55,7 @@ def _schedule_next_sync(
         connection.calendar_due_at = hour_start_at + timedelta(hours=1)
         connection.calendar_failure_count = 0
     elif isinstance(error, RateLimitedError):
-        # The periodic job passes over a paused provider until the pause ends.
+        # The periodic job skips a paused provider until the pause ends.
         connection.calendar_due_at = context.now
     else:
         connection.calendar_failure_count += 1

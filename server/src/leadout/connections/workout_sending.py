@@ -1,18 +1,14 @@
-"""Send to device, and the workout files for riders without a device platform."""
+"""The Send to device action."""
 
-from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import update
 
 from leadout.accounts.models import User
-from leadout.connections.device_workouts import build_device_workout, require_ride
-from leadout.connections.exports.fit_workout import encode_fit_workout
-from leadout.connections.exports.zwo_workout import encode_zwo_workout
+from leadout.connections.device_workouts import require_ride
 from leadout.connections.models import CalendarEntry
 from leadout.connections.providers import PROVIDER_NAMES
 from leadout.connections.queries import list_device_connections
-from leadout.connections.schemas import ExportFormat
 from leadout.connections.tokens import is_grant_expired
 from leadout.core.context import Context
 from leadout.core.errors import ConflictError
@@ -24,13 +20,6 @@ from leadout.plans.workouts import get_visible_workout
 
 # Each send spends requests from a quota that all riders share.
 MAX_SEND_COUNT_PER_HOUR = 30
-
-
-@dataclass(frozen=True)
-class WorkoutFile:
-    name: str
-    media_type: str
-    content: bytes
 
 
 def send_workout(context: Context, user: User, workout_id: UUID) -> None:
@@ -54,19 +43,6 @@ def send_workout(context: Context, user: User, workout_id: UUID) -> None:
     workout.device_sync_state = DeviceSyncState.PENDING
     request_device_sync(context, user)
     publish_update(context, user.id, "plan")
-
-
-def build_workout_file(
-    context: Context, user: User, workout_id: UUID, export_format: ExportFormat
-) -> WorkoutFile:
-    workout = get_visible_workout(context, user, workout_id)
-    require_ride(workout)
-    device_workout = build_device_workout(workout, user)
-    name = f"leadout-{workout.date}-{workout.content.type}.{export_format}"
-    if export_format is ExportFormat.FIT:
-        content = encode_fit_workout(device_workout, context.now)
-        return WorkoutFile(name, "application/vnd.ant.fit", content)
-    return WorkoutFile(name, "application/xml", encode_zwo_workout(device_workout))
 
 
 def _require_device_grant_ids(context: Context, user: User) -> list[UUID]:

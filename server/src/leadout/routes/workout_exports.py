@@ -5,7 +5,8 @@ from fastapi import Query, Response
 
 from leadout.connections.calendar_feed import enable_feed, find_feed_url, render_feed, revoke_feed
 from leadout.connections.schemas import CalendarFeedResponse, ExportFormat
-from leadout.connections.workout_sending import build_workout_file, send_workout
+from leadout.connections.workout_files import build_workout_file
+from leadout.connections.workout_sending import send_workout
 from leadout.routes.http import CurrentUser, RequestContext, create_router
 
 router = create_router("workout exports")
