@@ -27,7 +27,7 @@ class OffsetClock:
 
 
 class FixedClock:
-    """Stands still until it is moved."""
+    """Returns the same instant until it is set or advanced."""
 
     def __init__(self, instant: datetime) -> None:
         self.instant = instant

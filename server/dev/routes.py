@@ -9,10 +9,11 @@ from dev.demo.riders import DEMO_RIDERS, DemoRider
 from dev.job_queue import InProcessJobQueue
 from dev.mailbox import ANY_RECIPIENT, Mailbox, ReceivedMail
 from dev.tiers import set_tier
+from dev.users import get_user_by_email
 from leadout.accounts.models import Tier
 from leadout.accounts.schemas import CodeRequest, Email, TokenResponse
 from leadout.accounts.tokens import create_session
-from leadout.accounts.users import find_user_by_email, get_or_create_user
+from leadout.accounts.users import get_or_create_user
 from leadout.core.errors import NotFoundError
 from leadout.core.schemas import ApiModel, ItemList
 from leadout.routes.http import AppServices, RequestContext, create_router
@@ -46,10 +47,7 @@ def get_mail(services: AppServices, to: str = ANY_RECIPIENT) -> ReceivedMail:
 
 @router.put("/dev/tier")
 def update_tier(context: RequestContext, body: TierUpdate) -> TierUpdate:
-    user = find_user_by_email(context, body.email)
-    if user is None:
-        raise NotFoundError("not_found", f"No rider has the email {body.email}.")
-    set_tier(context, user, body.tier)
+    set_tier(context, get_user_by_email(context, body.email), body.tier)
     return body
 
 

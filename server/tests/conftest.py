@@ -5,12 +5,14 @@ from datetime import UTC, datetime
 from itertools import count
 
 import pytest
+from fastapi import FastAPI
 from fastapi.testclient import TestClient
 
 from dev.clock import FixedClock
 from dev.database import add_database_suffix, delete_redis_keys, prepare_database
 from dev.job_queue import InProcessJobQueue
 from dev.settings import DATABASE_URL, create_dev_settings
+from dev.threaded_server import serve_in_thread
 from dev.tiers import set_tier
 from leadout.accounts.models import Tier
 from leadout.accounts.tokens import create_session
@@ -19,7 +21,9 @@ from leadout.core.context import open_context
 from leadout.core.database import Base
 from leadout.core.services import create_services
 from leadout.main import create_app
+from tests.support.platforms import mount_platforms
 from tests.support.riders import DEFAULT_PROFILE, RecordingMailer, RiderClient
+from tests.support.stores import mount_stores
 
 MONDAY_MORNING = datetime(2027, 4, 12, 9, tzinfo=UTC)
 
@@ -130,3 +134,34 @@ def rider(create_rider):
 @pytest.fixture
 def premium_rider(create_rider):
     return create_rider(tier="premium")
+
+
+@pytest.fixture(scope="session")
+def shared_stand_in_server():
+    app = FastAPI(openapi_url=None)
+    with serve_in_thread(app) as url:
+        yield app, url
+
+
+@pytest.fixture
+def stand_in_server(shared_stand_in_server):
+    """An app with no routes and its URL, so that the real clients reach stand-ins over HTTP."""
+    app, url = shared_stand_in_server
+    app.router.routes.clear()
+    return app, url
+
+
+@pytest.fixture
+def webhooks():
+    """The (path, body) of each webhook that a platform has sent and nobody has delivered."""
+    return []
+
+
+@pytest.fixture
+def platforms(stand_in_server, services, webhooks):
+    return mount_platforms(*stand_in_server, services, lambda *webhook: webhooks.append(webhook))
+
+
+@pytest.fixture
+def stores(stand_in_server, services, client):
+    return mount_stores(*stand_in_server, services, client)

@@ -52,17 +52,17 @@ class RideSimulator:
         )
 
     def _add_attacks(self, effort: Series) -> None:
-        self._add_maximal_effort(effort, LONG_EFFORTS, start_s=900, freshness=1)
-        self._add_maximal_effort(effort, SHORT_EFFORTS, start_s=3000, freshness=1)
+        self._add_maximal_effort(effort, LONG_EFFORTS, start_s=900, power_scale=1)
+        self._add_maximal_effort(effort, SHORT_EFFORTS, start_s=3000, power_scale=1)
         if len(effort) > LATE_EFFORT_START_S + max(LONG_EFFORTS):
-            self._add_maximal_effort(effort, LONG_EFFORTS, LATE_EFFORT_START_S, freshness=0.89)
+            self._add_maximal_effort(effort, LONG_EFFORTS, LATE_EFFORT_START_S, power_scale=0.89)
         effort *= 1 + 0.03 * self._generate_noise(len(effort), period_s=4)
 
     def _add_maximal_effort(
-        self, effort: Series, choices: dict[int, float], start_s: int, freshness: float
+        self, effort: Series, choices: dict[int, float], start_s: int, power_scale: float
     ) -> None:
         duration_s = int(self.generator.choice(list(choices)))
-        mean_effort = choices[duration_s] * freshness * self.generator.uniform(0.92, 1)
+        mean_effort = choices[duration_s] * power_scale * self.generator.uniform(0.92, 1)
         effort[start_s - 240 : start_s + duration_s + 360] = 0.5
         effort[start_s : start_s + duration_s] = mean_effort * np.linspace(1.04, 0.96, duration_s)
 

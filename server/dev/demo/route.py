@@ -1,5 +1,7 @@
 """Generates the GPX file of the Premium demo rider's event: 124 km over three passes."""
 
+from collections.abc import Mapping
+
 import numpy as np
 
 from leadout.training.track import EARTH_RADIUS_M
@@ -17,13 +19,21 @@ def build_route_gpx() -> bytes:
     distances_km = np.linspace(0, max(ALTITUDE_M_BY_KM), POINT_COUNT)
     altitudes_m = np.interp(distances_km, list(ALTITUDE_M_BY_KM), list(ALTITUDE_M_BY_KM.values()))
     altitudes_m += 7 * np.sin(distances_km * 1.7) + 2.5 * np.sin(distances_km * 4.3)
+    altitude_m_by_km = dict(zip(distances_km, altitudes_m.round(1), strict=True))
+    return encode_route_gpx(altitude_m_by_km, SUMMIT_NAME_BY_KM)
+
+
+def encode_route_gpx(
+    altitude_m_by_km: Mapping[float, float], waypoint_name_by_km: Mapping[float, str]
+) -> bytes:
+    """The route runs due north."""
     waypoints = "".join(
         f"<wpt {_format_position(distance_km)}><name>{name}</name></wpt>"
-        for distance_km, name in SUMMIT_NAME_BY_KM.items()
+        for distance_km, name in waypoint_name_by_km.items()
     )
     points = "".join(
-        f"<trkpt {_format_position(distance_km)}><ele>{altitude_m:.1f}</ele></trkpt>"
-        for distance_km, altitude_m in zip(distances_km, altitudes_m, strict=True)
+        f"<trkpt {_format_position(distance_km)}><ele>{altitude_m}</ele></trkpt>"
+        for distance_km, altitude_m in altitude_m_by_km.items()
     )
     return f"<gpx>{waypoints}<trk><trkseg>{points}</trkseg></trk></gpx>".encode()
 

@@ -26,7 +26,7 @@ from leadout.workflows.update_profile import update_profile
 NOMINAL_FTP_W = 200
 NOMINAL_THRESHOLD_HR = 160
 RIDE_START_TIME = time(9, 30)
-EVENING = time(20)
+UPLOAD_TIME = time(20)
 ATTENDANCE_RATE = 0.9
 
 
@@ -41,7 +41,7 @@ class WeeklyRide:
 
 class RiderTimeline:
     def __init__(self, services: Services, email: str, start_date: date) -> None:
-        self.clock = FixedClock(datetime.combine(start_date, EVENING, UTC))
+        self.clock = FixedClock(datetime.combine(start_date, UPLOAD_TIME, UTC))
         self.services = replace(services, clock=self.clock, job_queue=InProcessJobQueue())
         self.email = email
         self.generator = np.random.default_rng(list(email.encode()))
@@ -57,7 +57,7 @@ class RiderTimeline:
 
     def ride_without_plan(self, end_date: date, weekly_rides: list[WeeklyRide]) -> None:
         """Ride most of weekly_rides until end_date, then import them as history."""
-        days = list(self._advance_to(end_date))
+        days = list(self._iterate_days(end_date))
         with self.open_rider() as (context, user):
             recordings = [
                 self._record_road_ride(user, day, ride)
@@ -69,14 +69,14 @@ class RiderTimeline:
 
     def follow_plan(self, end_date: date, club_ride: WeeklyRide | None = None) -> None:
         """Ride every workout before end_date as written."""
-        for day in self._advance_to(end_date):
+        for day in self._iterate_days(end_date):
             with self.open_rider() as (context, user):
                 close_day_if_due(context, user)
                 self._ride_workouts(context, user, day)
                 if club_ride and club_ride.weekday == day.weekday():
                     ingest_ride(context, user, self._record_road_ride(user, day, club_ride))
 
-    def _advance_to(self, end_date: date) -> Iterator[date]:
+    def _iterate_days(self, end_date: date) -> Iterator[date]:
         while (day := self.clock.now().date()) < end_date:
             yield day
             self.clock.advance_time(days=1)

@@ -170,7 +170,11 @@ async def delete_schedule(account: TrainingAccount, schedule_id: int) -> None:
 
 
 def validate_workout(workout: Json) -> None:
+    if not has_valid_step_orders(workout):
+        raise HTTPException(400)
+
+
+def has_valid_step_orders(workout: Json) -> bool:
     blocks = workout["segments"][0]["steps"]
     orders = [step["stepOrder"] for block in blocks for step in [block, *block.get("steps", [])]]
-    if orders != list(range(1, len(orders) + 1)) or len(orders) > MAX_STEP_COUNT:
-        raise HTTPException(400)
+    return orders == list(range(1, len(orders) + 1)) and len(orders) <= MAX_STEP_COUNT

@@ -5,15 +5,15 @@ from typing import Literal
 import httpx2
 
 from dev.platforms.stand_in import Json
+from dev.users import get_user_by_email
 from leadout.accounts.schemas import Email
-from leadout.accounts.users import find_user_by_email
 from leadout.connections.grants import request_catch_up
 from leadout.connections.models import Connection
 from leadout.connections.platforms.registry import find_provider_settings
 from leadout.connections.providers import Provider
 from leadout.connections.queries import get_connection
 from leadout.core.context import Context
-from leadout.core.errors import ConflictError, NotFoundError
+from leadout.core.errors import ConflictError
 from leadout.routes.http import RequestContext, create_router
 
 router = create_router("dev")
@@ -21,7 +21,7 @@ router = create_router("dev")
 
 @router.get("/dev/platforms/{provider}/calendar")
 def get_platform_calendar(context: RequestContext, provider: Provider, email: Email) -> Json:
-    connection = get_rider_connection(context, provider, email)
+    connection = get_connection(context, get_user_by_email(context, email), provider)
     return call_control(context, connection, "GET", "calendar").json()
 
 
@@ -33,18 +33,11 @@ def run_platform_control(
     email: Email,
     body: Json | None = None,
 ) -> None:
-    connection = get_rider_connection(context, provider, email)
+    connection = get_connection(context, get_user_by_email(context, email), provider)
     call_control(context, connection, "POST", control, body or {})
     if control != "rides":
         # Leadout notices the change at once, instead of at its next call to the platform.
         request_catch_up(context, connection)
-
-
-def get_rider_connection(context: Context, provider: Provider, email: str) -> Connection:
-    user = find_user_by_email(context, email)
-    if user is None:
-        raise NotFoundError("not_found", f"No rider has the email {email}.")
-    return get_connection(context, user, provider)
 
 
 def call_control(

@@ -5,12 +5,12 @@ from fastapi import FastAPI
 
 from dev.demo.route import build_route_gpx
 from dev.platforms.app import create_platforms_app, create_stand_ins
-from dev.platforms.consent import connect_platform, start_authorization
 from dev.platforms.settings import build_platform_settings
 from dev.stores.settings import build_store_settings
 from dev.threaded_server import serve_in_thread
 from leadout.billing.models import Store
 from tests.support.coach import ask_coach
+from tests.support.oauth import connect_platform, start_authorization
 from tests.support.plans import apply_change, create_plan, format_day
 from tests.support.platforms import Platform
 from tests.support.responses import read_json

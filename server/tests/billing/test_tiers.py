@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.support.analytics import build_route_gpx
 from tests.support.coach import post_message
 from tests.support.plans import (
     TUESDAY,
@@ -21,11 +22,6 @@ from tests.support.rides import list_rides, post_ride
 
 ALLOWED = (200, None)
 GOAL_DAY_INDEX = 55
-ROUTE_GPX = """<gpx xmlns="http://www.topografix.com/GPX/1/1"><trk><trkseg>
-<trkpt lat="46.00" lon="8"><ele>500</ele></trkpt>
-<trkpt lat="46.02" lon="8"><ele>600</ele></trkpt>
-<trkpt lat="46.04" lon="8"><ele>550</ele></trkpt>
-</trkseg></trk></gpx>"""
 
 
 def parametrize_by_tier(name, *, free, premium):
@@ -112,7 +108,7 @@ def test_voice_call_needs_premium(rider, expected_result):
 def test_route_strategy_needs_premium(rider, expected_result):
     event_id = create_plan(rider, GOAL_DAY_INDEX)["goalEventId"]
 
-    response = rider.put(f"/events/{event_id}/route", files={"file": ("route.gpx", ROUTE_GPX)})
+    response = rider.put(f"/events/{event_id}/route", files={"file": build_route_gpx()})
 
     assert read_error(response) == expected_result
 

@@ -1,37 +1,7 @@
-"""Fixtures that run the real platform clients against the stand-ins, over local HTTP."""
-
 import pytest
-from fastapi import FastAPI
 
-from dev.platforms.app import create_platforms_app, create_stand_ins
-from dev.platforms.consent import connect_platform
-from dev.platforms.expected_calendar import list_upcoming_rides
-from dev.platforms.settings import build_platform_settings
-from dev.threaded_server import serve_in_thread
-from tests.support.platforms import Platform
-
-
-@pytest.fixture(scope="session")
-def stand_in_server():
-    app = FastAPI(openapi_url=None)
-    with serve_in_thread(app) as url:
-        yield app, url
-
-
-@pytest.fixture
-def webhooks():
-    """The (path, body) of each webhook that a stand-in has sent and nobody has delivered."""
-    return []
-
-
-@pytest.fixture
-def platforms(stand_in_server, settings, clock, webhooks):
-    app, url = stand_in_server
-    stand_ins = create_stand_ins(url, clock, lambda path, body: webhooks.append((path, body)))
-    app.router.routes.clear()
-    app.mount("", create_platforms_app(stand_ins))
-    settings.platforms = build_platform_settings(url)
-    return {provider: Platform(provider, stand_in) for provider, stand_in in stand_ins.items()}
+from tests.support.calendars import list_upcoming_rides
+from tests.support.oauth import connect_platform
 
 
 @pytest.fixture
@@ -86,12 +56,12 @@ def advance_time(clock, run_periodic_jobs, run_until_idle):
 
 
 @pytest.fixture
-def connect(rider, run_until_idle):
-    def connect(platform, **form):
+def connect_rider(rider, run_until_idle):
+    def connect_rider(platform, **form):
         connect_platform(rider, platform.provider, **form).raise_for_status()
         run_until_idle()
 
-    return connect
+    return connect_rider
 
 
 @pytest.fixture
@@ -99,3 +69,12 @@ def workout(rider):
     """The first workout of a new plan."""
     rider.post("/plans", json={}).raise_for_status()
     return list_upcoming_rides(rider)[0]
+
+
+@pytest.fixture
+def locked_workout(rider, workout, change_tier):
+    """A workout beyond the days that the free tier shows."""
+    change_tier(rider, "premium")
+    last_workout = list_upcoming_rides(rider)[-1]
+    change_tier(rider, "free")
+    return last_workout

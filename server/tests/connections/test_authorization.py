@@ -1,13 +1,13 @@
 import httpx2
 import pytest
 
-from dev.platforms.consent import (
+from dev.platforms.stand_in import Fault
+from tests.support.oauth import (
     connect_platform,
     open_callback,
     start_authorization,
     submit_consent,
 )
-from dev.platforms.stand_in import Fault
 from tests.support.platforms import get_connection
 
 
@@ -20,19 +20,24 @@ def redeem_ticket(rider, ticket):
     return rider.post("/connections/strava", json={"ticket": ticket})
 
 
-def test_consent_connects_the_platform(rider, platform, connect):
-    connect(platform)
+def test_consent_connects_the_platform(rider, platform, connect_rider):
+    connect_rider(platform)
 
     connection = get_connection(rider, platform)
     assert connection["status"] == "connected"
     assert connection["lastSyncAt"] == "2027-04-12T09:00:00Z"
 
 
-def test_a_platform_without_credentials_is_not_offered(rider, settings):
+def test_platform_without_credentials_is_not_offered(rider, settings):
     settings.platforms.garmin = None
 
     providers = [item["provider"] for item in rider.get("/connections").json()["items"]]
     assert providers == ["strava", "wahoo"]
+
+
+def test_platform_without_credentials_cannot_be_authorized(rider, settings):
+    settings.platforms.garmin = None
+
     assert rider.post("/connections/garmin/authorization").status_code == 404
 
 
@@ -63,36 +68,36 @@ def test_another_rider_cannot_redeem_the_ticket(rider, create_rider, client, str
     assert get_connection(other_rider, strava)["status"] == "disconnected"
 
 
-def test_the_state_does_not_work_as_a_ticket(rider, client, callback_url):
+def test_state_does_not_work_as_a_ticket(rider, client, callback_url):
     open_callback(client, callback_url)
 
     assert redeem_ticket(rider, httpx2.URL(callback_url).params["state"]).status_code == 404
 
 
-def test_a_state_works_once(client, callback_url):
+def test_state_works_once(client, callback_url):
     open_callback(client, callback_url)
 
     assert open_callback(client, callback_url) == {"provider": "strava", "error": "expired"}
 
 
-def test_a_state_expires_after_15_minutes(client, clock, callback_url):
+def test_state_expires_after_15_minutes(client, clock, callback_url):
     clock.advance_time(minutes=15)
 
     assert open_callback(client, callback_url)["error"] == "expired"
 
 
-def test_a_state_works_only_for_its_own_platform(client, callback_url):
+def test_state_works_only_for_its_own_platform(client, callback_url):
     assert open_callback(client, callback_url.replace("/strava/", "/wahoo/"))["error"] == "expired"
 
 
-def test_a_ticket_works_once(rider, client, callback_url):
+def test_ticket_works_once(rider, client, callback_url):
     ticket = open_callback(client, callback_url)["ticket"]
     redeem_ticket(rider, ticket).raise_for_status()
 
     assert redeem_ticket(rider, ticket).json()["code"] == "authorization_expired"
 
 
-def test_a_denied_consent_returns_to_the_app_with_its_reason(rider, client, strava):
+def test_denied_consent_returns_to_the_app_with_its_reason(rider, client, strava):
     callback_url = submit_consent(start_authorization(rider, "strava"), "strava", decision="deny")
 
     assert open_callback(client, callback_url) == {"provider": "strava", "error": "denied"}
@@ -106,16 +111,16 @@ def test_a_denied_consent_returns_to_the_app_with_its_reason(rider, client, stra
         ("garmin", ["ACTIVITY_EXPORT"], "missing_workout_permission"),
     ],
 )
-def test_a_withheld_permission_is_named(rider, platforms, provider, permissions, expected_code):
+def test_withheld_permission_is_named(rider, platforms, provider, permissions, expected_code):
     connection = connect_platform(rider, provider, permissions=permissions).json()
 
     assert (connection["status"], connection["errorCode"]) == ("error", expected_code)
 
 
-def test_a_permission_granted_later_on_garmin_clears_the_error(
-    rider, garmin, connect, run_until_idle
+def test_permission_granted_later_on_garmin_clears_the_error(
+    rider, garmin, connect_rider, run_until_idle
 ):
-    connect(garmin, permissions=["ACTIVITY_EXPORT"])
+    connect_rider(garmin, permissions=["ACTIVITY_EXPORT"])
 
     garmin.stand_in.change_permissions(garmin.account, ["ACTIVITY_EXPORT", "WORKOUT_IMPORT"])
     run_until_idle()
@@ -123,7 +128,7 @@ def test_a_permission_granted_later_on_garmin_clears_the_error(
     assert get_connection(rider, garmin)["status"] == "connected"
 
 
-def test_a_failed_code_exchange_is_reported(rider, strava):
+def test_failed_code_exchange_is_reported(rider, strava):
     strava.fail_once(Fault.SERVER_ERROR, "POST", "/oauth/token")
 
     response = connect_platform(rider, "strava")
@@ -131,16 +136,16 @@ def test_a_failed_code_exchange_is_reported(rider, strava):
     assert (response.status_code, response.json()["code"]) == (503, "platform_unavailable")
 
 
-def test_a_platform_account_serves_one_rider(create_rider, strava, connect):
-    connect(strava)
+def test_platform_account_serves_one_rider(create_rider, strava, connect_rider):
+    connect_rider(strava)
 
     assert connect_platform(create_rider(), "strava").json()["code"] == "account_in_use"
 
 
 def test_refused_second_rider_leaves_the_first_one_connected(
-    rider, create_rider, platform, connect, advance_time
+    rider, create_rider, platform, connect_rider, advance_time
 ):
-    connect(platform)
+    connect_rider(platform)
 
     connect_platform(create_rider(), platform.provider)
     advance_time(days=2)
@@ -148,10 +153,10 @@ def test_refused_second_rider_leaves_the_first_one_connected(
     assert get_connection(rider, platform)["status"] == "connected"
 
 
-def test_connecting_another_account_revokes_the_previous_one(rider, strava, connect):
-    connect(strava)
+def test_connecting_another_account_revokes_the_previous_one(rider, strava, connect_rider):
+    connect_rider(strava)
 
-    connect(strava, username="second")
+    connect_rider(strava, username="second")
 
     assert strava.account.refresh_token is None
     assert get_connection(rider, strava)["status"] == "connected"

@@ -15,12 +15,12 @@ from dev.platforms.settings import WEBHOOK_SECRET
         ("/webhooks/strava/%00%ff?hub.challenge=a", 401),
     ],
 )
-def test_a_malformed_address_gets_a_clear_answer(client, path, expected_status):
+def test_malformed_address_causes_no_server_error(client, path, expected_status):
     assert client.get(path, follow_redirects=False).status_code == expected_status
 
 
 @pytest.mark.parametrize("ticket", ['"\\u0000"', '"\\ud800"', "null", f'"{"a" * 2001}"'], ids=len)
-def test_a_malformed_ticket_is_refused(rider, ticket):
+def test_malformed_ticket_is_refused(rider, ticket):
     headers = {"Content-Type": "application/json"}
 
     response = rider.post("/connections/strava", content=f'{{"ticket": {ticket}}}', headers=headers)
@@ -31,8 +31,8 @@ def test_a_malformed_ticket_is_refused(rider, ticket):
 @pytest.mark.parametrize(
     "fields", [{"startTimeInSeconds": 10**20}, {"activityName": "\x00"}, {"callbackURL": None}]
 )
-def test_a_malformed_garmin_file_is_refused(client, garmin, connect, webhooks, fields):
-    connect(garmin)
+def test_malformed_garmin_file_is_refused(client, garmin, connect_rider, webhooks, fields):
+    connect_rider(garmin)
     garmin.add_ride()
     [(path, body)] = webhooks
     body["activityFiles"][0].update(fields)
@@ -40,12 +40,12 @@ def test_a_malformed_garmin_file_is_refused(client, garmin, connect, webhooks, f
     assert client.post(path, json=body).status_code == 422
 
 
-def test_a_garmin_webhook_of_another_kind_is_acknowledged(client):
+def test_garmin_webhook_of_another_kind_is_acknowledged(client):
     response = client.post(f"/webhooks/garmin/{WEBHOOK_SECRET}", json={"sleeps": [{"userId": "1"}]})
 
     assert response.status_code == 200
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("DELETE", ""), ("POST", "/sync")])
-def test_a_platform_that_is_not_connected_is_not_found(rider, method, suffix):
+def test_platform_that_is_not_connected_is_not_found(rider, method, suffix):
     assert rider.request(method, f"/connections/wahoo{suffix}").json()["code"] == "not_connected"

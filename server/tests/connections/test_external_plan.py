@@ -1,18 +1,21 @@
 import pytest
 
-from dev.platforms.expected_calendar import build_expected_calendar
-from tests.support.plans import apply_workout_edit
+from tests.support.calendars import build_expected_calendar
+from tests.support.plans import (
+    apply_workout_edit,
+    reload_workout,
+)
 from tests.support.rides import list_rides
 
 
 @pytest.fixture(autouse=True)
-def enable_external_plan(rider, workout, device, connect, run_until_idle):
-    connect(device)
+def enable_external_plan(rider, workout, device, connect_rider, run_until_idle):
+    connect_rider(device)
     rider.put("/me", json={"externalPlan": True}).raise_for_status()
     run_until_idle()
 
 
-def test_an_edited_workout_is_not_pushed(rider, workout, device, run_until_idle):
+def test_edited_workout_is_not_pushed(rider, workout, device, run_until_idle):
     device.stand_in.request_count = 0
 
     apply_workout_edit(rider, workout, "shorten", durationS=2400)
@@ -21,11 +24,11 @@ def test_an_edited_workout_is_not_pushed(rider, workout, device, run_until_idle)
     assert device.stand_in.request_count == 0
 
 
-def test_an_edited_workout_has_the_sync_state_off(rider, workout, device, run_until_idle):
+def test_edited_workout_has_the_sync_state_off(rider, workout, run_until_idle):
     apply_workout_edit(rider, workout, "shorten", durationS=2400)
     run_until_idle()
 
-    assert rider.get(f"/workouts/{workout['id']}").json()["deviceSyncState"] == "off"
+    assert reload_workout(rider, workout)["deviceSyncState"] == "off"
 
 
 def test_future_workouts_leave_the_calendar(device):

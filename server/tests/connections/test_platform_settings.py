@@ -22,7 +22,7 @@ def test_three_variables_enable_one_platform(settings, monkeypatch):
     assert (platforms.strava.client_id, platforms.garmin, platforms.wahoo) == ("123456", None, None)
 
 
-def test_a_platform_without_a_webhook_secret_stops_the_server(settings):
+def test_platform_without_a_webhook_secret_stops_the_server(settings):
     with pytest.raises(ValidationError, match="webhook_secret"):
         read_settings(settings)
 

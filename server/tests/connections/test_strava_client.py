@@ -16,7 +16,7 @@ def override_activity_fields(monkeypatch, fields):
 
 
 @pytest.mark.parametrize(("usage", "expected_s"), [("101,400", 600), ("12,1000", 6900)])
-def test_a_pause_lasts_until_the_exhausted_limit_resets(usage, expected_s):
+def test_pause_lasts_until_the_exhausted_limit_resets(usage, expected_s):
     headers = httpx2.Headers({"X-ReadRateLimit-Limit": "100,1000", "X-ReadRateLimit-Usage": usage})
     now = datetime(2027, 4, 12, 22, 5, tzinfo=UTC)
 
@@ -25,31 +25,31 @@ def test_a_pause_lasts_until_the_exhausted_limit_resets(usage, expected_s):
 
 @pytest.mark.parametrize("fields", [{"device_watts": False}, {"sport_type": "EBikeRide"}])
 def test_estimated_and_e_bike_power_set_no_personal_best(
-    rider, strava, connect, monkeypatch, fields
+    rider, strava, connect_rider, monkeypatch, fields
 ):
     override_activity_fields(monkeypatch, fields)
     strava.add_ride()
 
-    connect(strava)
+    connect_rider(strava)
 
     assert len(list_rides(rider)) == 1
     assert rider.get("/personal-bests").json()["items"] == []
 
 
-def test_a_ride_with_power_keeps_its_recorded_stops(rider, strava, connect, monkeypatch):
+def test_ride_with_power_keeps_its_recorded_stops(rider, strava, connect_rider, monkeypatch):
     override_activity_fields(monkeypatch, {"moving_time": 600})
     strava.add_ride(duration_s=900)
 
-    connect(strava)
+    connect_rider(strava)
 
     assert list_rides(rider)[0]["durationS"] == pytest.approx(900, abs=2)
 
 
-def test_a_manual_ride_is_imported_without_samples(rider, strava, connect):
+def test_manual_ride_is_imported_without_samples(rider, strava, connect_rider):
     ride_id = strava.add_ride(duration_s=1800)
     strava.account.activities[ride_id].streams.clear()
 
-    connect(strava)
+    connect_rider(strava)
 
     [ride] = list_rides(rider)
     assert (ride["durationS"], ride["avgPower"]) == (1800, None)

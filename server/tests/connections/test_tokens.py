@@ -19,15 +19,15 @@ def load_grant(services):
         return context.session.scalars(select(PlatformGrant)).one()
 
 
-def test_tokens_are_encrypted_at_rest(services, strava, connect):
-    connect(strava)
+def test_tokens_are_encrypted_at_rest(services, strava, connect_rider):
+    connect_rider(strava)
 
     assert strava.account.refresh_token.encode() not in load_grant(services).encrypted_tokens
 
 
-def test_tokens_are_not_logged(strava, connect, advance_time, caplog):
+def test_tokens_are_not_logged(strava, connect_rider, advance_time, caplog):
     caplog.set_level(logging.DEBUG, logger="leadout")
-    connect(strava)
+    connect_rider(strava)
     strava.fail_once(Fault.SERVER_ERROR, "GET", "/athlete")
 
     advance_time(days=1)
@@ -37,8 +37,8 @@ def test_tokens_are_not_logged(strava, connect, advance_time, caplog):
     assert not any(token in caplog.text for token in tokens)
 
 
-def test_rotating_tokens_keep_a_connection_working(rider, platform, connect, advance_time):
-    connect(platform)
+def test_rotating_tokens_keep_a_connection_working(rider, platform, connect_rider, advance_time):
+    connect_rider(platform)
     advance_time(days=2)
 
     platform.add_ride()
@@ -47,8 +47,10 @@ def test_rotating_tokens_keep_a_connection_working(rider, platform, connect, adv
     assert len(list_rides(rider)) == 1
 
 
-def test_an_access_token_that_is_refused_early_is_refreshed(rider, strava, connect, run_until_idle):
-    connect(strava)
+def test_access_token_that_is_refused_early_is_refreshed(
+    rider, strava, connect_rider, run_until_idle
+):
+    connect_rider(strava)
     strava.account.token_expiries.clear()
 
     strava.add_ride()
@@ -57,8 +59,8 @@ def test_an_access_token_that_is_refused_early_is_refreshed(rider, strava, conne
     assert len(list_rides(rider)) == 1
 
 
-def test_concurrent_jobs_share_one_refresh(services, clock, strava, connect):
-    connect(strava)
+def test_concurrent_jobs_share_one_refresh(services, clock, strava, connect_rider):
+    connect_rider(strava)
     grant = load_grant(services)
     clock.advance_time(hours=7)
 
@@ -68,8 +70,8 @@ def test_concurrent_jobs_share_one_refresh(services, clock, strava, connect):
     assert len(tokens) == 1
 
 
-def test_a_refused_refresh_token_expires_the_connection(rider, platform, connect, advance_time):
-    connect(platform)
+def test_refused_refresh_token_expires_the_connection(rider, platform, connect_rider, advance_time):
+    connect_rider(platform)
 
     platform.account.invalidate_tokens()
     advance_time(days=1)
@@ -78,10 +80,10 @@ def test_a_refused_refresh_token_expires_the_connection(rider, platform, connect
 
 
 @pytest.mark.parametrize("setting_name", ["client_id", "token_url"])
-def test_a_mistyped_setting_does_not_expire_the_connection(
-    rider, settings, platform, connect, advance_time, setting_name
+def test_mistyped_setting_does_not_expire_the_connection(
+    rider, settings, platform, connect_rider, advance_time, setting_name
 ):
-    connect(platform)
+    connect_rider(platform)
     provider_settings = getattr(settings.platforms, platform.provider)
 
     setattr(provider_settings, setting_name, getattr(provider_settings, setting_name) + "x")
@@ -90,8 +92,8 @@ def test_a_mistyped_setting_does_not_expire_the_connection(
     assert get_connection(rider, platform)["status"] == "connected"
 
 
-def test_a_new_encryption_secret_expires_the_connection(rider, settings, strava, connect):
-    connect(strava)
+def test_new_encryption_secret_expires_the_connection(rider, settings, strava, connect_rider):
+    connect_rider(strava)
 
     settings.encryption_secret = SecretStr("n" * 32)
 
@@ -99,9 +101,9 @@ def test_a_new_encryption_secret_expires_the_connection(rider, settings, strava,
 
 
 def test_restoring_the_encryption_secret_resumes_imports(
-    rider, settings, strava, connect, advance_time
+    rider, settings, strava, connect_rider, advance_time
 ):
-    connect(strava)
+    connect_rider(strava)
     original_secret = settings.encryption_secret
     settings.encryption_secret = SecretStr("n" * 32)
     strava.add_ride()
@@ -113,20 +115,20 @@ def test_restoring_the_encryption_secret_resumes_imports(
     assert len(list_rides(rider)) == 1
 
 
-def test_reconnecting_imports_the_rides_of_the_gap(rider, platform, connect, advance_time):
-    connect(platform)
+def test_reconnecting_imports_the_rides_of_the_gap(rider, platform, connect_rider, advance_time):
+    connect_rider(platform)
     platform.account.invalidate_tokens()
     advance_time(days=1)
     platform.add_ride(should_notify=False)
     advance_time(days=40)
 
-    connect(platform)
+    connect_rider(platform)
 
     assert len(list_rides(rider)) == 1
 
 
 def test_no_platform_call_holds_the_rider_lock(
-    rider, services, workout, platform, connect, advance_time
+    rider, services, workout, platform, connect_rider, advance_time
 ):
     is_unlocked_by_call = []
 
@@ -138,7 +140,7 @@ def test_no_platform_call_holds_the_rider_lock(
     platform.stand_in.choose_fault = record_lock_state
     platform.add_ride(should_notify=False)
 
-    connect(platform)
+    connect_rider(platform)
     rider.delete(f"/connections/{platform.provider}")
     advance_time(days=2)
 

@@ -11,7 +11,7 @@ def test_strava_receives_its_challenge_back(client):
     assert response.json() == {"hub.challenge": "abc"}
 
 
-def test_a_wrong_secret_is_refused(client, platform, webhooks):
+def test_wrong_secret_is_refused(client, platform, webhooks):
     platform.add_ride()
     [(path, body)] = webhooks
 
@@ -20,8 +20,8 @@ def test_a_wrong_secret_is_refused(client, platform, webhooks):
     assert response.status_code == 401
 
 
-def test_a_webhook_is_acknowledged_without_a_platform_call(client, platform, connect, webhooks):
-    connect(platform)
+def test_webhook_is_acknowledged_without_a_platform_call(client, platform, connect_rider, webhooks):
+    connect_rider(platform)
     platform.add_ride()
     platform.stand_in.request_count = 0
     [(path, body)] = webhooks
@@ -30,17 +30,17 @@ def test_a_webhook_is_acknowledged_without_a_platform_call(client, platform, con
     assert platform.stand_in.request_count == 0
 
 
-def test_a_webhook_for_an_unknown_account_is_acknowledged(client, platform, webhooks):
+def test_webhook_for_an_unknown_account_is_acknowledged(client, platform, webhooks):
     platform.add_ride()
     [(path, body)] = webhooks
 
     assert client.post(path, json=body).status_code == 200
 
 
-def test_a_webhook_survives_the_loss_of_its_job(
-    rider, client, services, platform, connect, webhooks, advance_time
+def test_webhook_survives_the_loss_of_its_job(
+    rider, client, services, platform, connect_rider, webhooks, advance_time
 ):
-    connect(platform)
+    connect_rider(platform)
     platform.add_ride()
     path, body = webhooks.pop()
     client.post(path, json=body)
@@ -51,8 +51,10 @@ def test_a_webhook_survives_the_loss_of_its_job(
     assert len(list_rides(rider)) == 1
 
 
-def test_a_repeated_webhook_imports_one_ride(rider, platform, connect, webhooks, run_until_idle):
-    connect(platform)
+def test_repeated_webhook_imports_one_ride(
+    rider, platform, connect_rider, webhooks, run_until_idle
+):
+    connect_rider(platform)
     platform.add_ride()
 
     webhooks *= 3
@@ -61,10 +63,10 @@ def test_a_repeated_webhook_imports_one_ride(rider, platform, connect, webhooks,
     assert len(list_rides(rider)) == 1
 
 
-def test_a_deletion_that_overtakes_its_creation_leaves_no_ride(
-    rider, strava, connect, webhooks, run_until_idle
+def test_deletion_that_arrives_before_its_creation_leaves_no_ride(
+    rider, strava, connect_rider, webhooks, run_until_idle
 ):
-    connect(strava)
+    connect_rider(strava)
     strava.stand_in.delete_activity(strava.account, strava.add_ride())
 
     webhooks.reverse()
@@ -73,11 +75,11 @@ def test_a_deletion_that_overtakes_its_creation_leaves_no_ride(
     assert list_rides(rider) == []
 
 
-def test_a_deletion_that_strava_does_not_confirm_removes_nothing(
-    rider, strava, connect, run_until_idle
+def test_deletion_that_strava_does_not_confirm_removes_nothing(
+    rider, strava, connect_rider, run_until_idle
 ):
     ride_id = strava.add_ride()
-    connect(strava)
+    connect_rider(strava)
 
     strava.stand_in.notify_activity(strava.account, ride_id, "delete")
     run_until_idle()
@@ -85,10 +87,10 @@ def test_a_deletion_that_strava_does_not_confirm_removes_nothing(
     assert len(list_rides(rider)) == 1
 
 
-def test_a_file_outside_the_platform_is_not_downloaded(
-    rider, device, strava, connect, run_until_idle
+def test_file_outside_the_platform_is_not_downloaded(
+    rider, device, strava, connect_rider, run_until_idle
 ):
-    connect(device)
+    connect_rider(device)
     device.stand_in.base_url = strava.stand_in.base_url
 
     device.add_ride()
@@ -99,15 +101,17 @@ def test_a_file_outside_the_platform_is_not_downloaded(
 
 
 @pytest.mark.parametrize("object_id", ["../athlete", "1?x=1", "", None, "1" * 101])
-def test_a_malformed_activity_id_is_refused(client, strava, webhooks, object_id):
+def test_malformed_activity_id_is_refused(client, strava, webhooks, object_id):
     strava.add_ride()
     [(path, body)] = webhooks
 
     assert client.post(path, json=body | {"object_id": object_id}).status_code == 422
 
 
-def test_garmin_file_with_a_null_type_is_imported(rider, garmin, connect, webhooks, run_until_idle):
-    connect(garmin)
+def test_garmin_file_with_a_null_type_is_imported(
+    rider, garmin, connect_rider, webhooks, run_until_idle
+):
+    connect_rider(garmin)
     garmin.add_ride()
     [(_, body)] = webhooks
     body["activityFiles"][0]["activityType"] = None

@@ -6,10 +6,17 @@ from leadout.settings import Settings
 
 
 @pytest.mark.parametrize("name", ["signing_secret", "encryption_secret"])
-def test_production_refuses_to_start_without_a_secret(monkeypatch, name):
+def test_secret_has_no_default(settings, monkeypatch, name):
     monkeypatch.delenv(name.upper(), raising=False)
 
     with pytest.raises(ValidationError, match=name):
+        Settings(**settings.model_dump(exclude={name}))
+
+
+def test_production_does_not_use_the_development_settings(monkeypatch):
+    monkeypatch.delenv("SIGNING_SECRET", raising=False)
+
+    with pytest.raises(ValidationError, match="signing_secret"):
         create_production_app()
 
 

@@ -35,7 +35,7 @@ def test_equal_power_is_not_a_new_best(rider):
     assert post_effort(rider, 200)["personalBests"] == []
 
 
-def test_stronger_late_upload_takes_the_badges_of_later_rides(rider):
+def test_stronger_late_upload_removes_the_bests_of_later_rides(rider):
     later_ride = post_effort(rider, 200)
 
     post_effort(rider, 240, "2027-04-01")
@@ -105,7 +105,7 @@ def test_accepting_ends_the_prompt(rider):
     assert list_prompts(rider) == []
 
 
-def test_dismissed_prompt_stays_away_for_a_weaker_ride(rider):
+def test_dismissed_prompt_stays_dismissed_for_a_weaker_ride(rider):
     post_effort(rider, 300, "2027-04-10")
     rider.delete("/ftp-prompt")
 

@@ -2,9 +2,9 @@
 
 import numpy as np
 
+from dev.demo.route import encode_route_gpx
 from leadout.training.power_curve import CURVE_DURATIONS_S
 from leadout.training.route.profile import build_profile
-from leadout.training.track import EARTH_RADIUS_M
 
 # Altitude in metres, by kilometre.
 TWO_CLIMB_ROUTE = {0: 200, 10: 220, 16: 580, 26: 240, 40: 260, 48: 820, 60: 200}
@@ -23,15 +23,4 @@ def build_route_profile(altitude_m_by_km):
 
 
 def build_route_gpx(altitude_m_by_km=TWO_CLIMB_ROUTE, waypoint_name_by_km=None):
-    def format_position(distance_km):
-        return f'lat="{10 + np.degrees(distance_km * 1000 / EARTH_RADIUS_M)}" lon="8"'
-
-    waypoints = "".join(
-        f"<wpt {format_position(distance_km)}><name>{name}</name></wpt>"
-        for distance_km, name in (waypoint_name_by_km or {}).items()
-    )
-    points = "".join(
-        f"<rtept {format_position(distance_km)}><ele>{altitude_m}</ele></rtept>"
-        for distance_km, altitude_m in altitude_m_by_km.items()
-    )
-    return f"<gpx>{waypoints}<rte>{points}</rte></gpx>".encode()
+    return encode_route_gpx(altitude_m_by_km, waypoint_name_by_km or {})

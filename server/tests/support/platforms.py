@@ -1,6 +1,9 @@
 from datetime import timedelta
 
 from dev.platforms.activities import PlatformActivity
+from dev.platforms.app import create_platforms_app, create_stand_ins
+from dev.platforms.settings import build_platform_settings
+from tests.support.responses import list_items
 
 
 class Platform:
@@ -32,6 +35,14 @@ class Platform:
         self.stand_in.choose_fault = choose_fault
 
 
+def mount_platforms(app, url, services, send_webhook):
+    """Add the stand-ins to app, which is served at url, and point the settings at them."""
+    stand_ins = create_stand_ins(f"{url}/platforms", services.clock, send_webhook)
+    app.mount("/platforms", create_platforms_app(stand_ins))
+    services.settings.platforms = build_platform_settings(f"{url}/platforms")
+    return {provider: Platform(provider, stand_in) for provider, stand_in in stand_ins.items()}
+
+
 def get_connection(rider, platform):
-    connections = rider.get("/connections").json()["items"]
+    connections = list_items(rider, "/connections")
     return next(item for item in connections if item["provider"] == platform.provider)

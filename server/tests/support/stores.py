@@ -1,6 +1,7 @@
 from dev.stores.app import create_stand_in
 from dev.stores.ledger import PurchaseOrder
-from leadout.billing.models import SubscriptionState
+from dev.stores.settings import build_store_settings
+from leadout.billing.models import Store, SubscriptionState
 
 
 class StoreDriver:
@@ -29,3 +30,12 @@ class StoreDriver:
 
     def send_notification(self, purchase):
         return self.client.post(**self.stand_in.build_notification(purchase))
+
+
+def mount_stores(app, url, services, client):
+    """Add the stand-ins to app, which is served at url, and point the settings at them."""
+    services.settings.stores = build_store_settings(url)
+    drivers = {name: StoreDriver(services, client, name) for name in Store}
+    for driver in drivers.values():
+        app.include_router(driver.stand_in.router)
+    return drivers

@@ -28,3 +28,7 @@ def build_expected_calendar(rider: httpx2.Client) -> list[CalendarItem]:
 def describe_step(step: Json) -> tuple[int, int, int]:
     target = step["targets"]["power"]
     return step["durationS"], target["low"], target["high"]
+
+
+def get_sync_states(rider: httpx2.Client) -> set[str]:
+    return {workout["deviceSyncState"] for workout in list_upcoming_rides(rider)}
