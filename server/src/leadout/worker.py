@@ -2,11 +2,11 @@
 
 import sys
 
-from celery import Celery
+from celery import Celery, Task
 
 from leadout.core.discovery import import_modules
 from leadout.core.jobs import Job, create_celery
-from leadout.core.logs import configure_logging
+from leadout.core.logs import configure_logging, current_request_id
 from leadout.core.services import Services, create_services
 from leadout.settings import Settings
 from leadout.tasks import list_jobs
@@ -21,10 +21,12 @@ def create_worker(services: Services) -> Celery:
 
 
 def register_job(celery: Celery, services: Services, job: Job) -> None:
-    def run_job(*args: str) -> None:
+    def run_job(task: Task, *args: str) -> None:
+        # A periodic job has no request, so its lines and those of its jobs take its task id.
+        current_request_id.set(task.request.get("request_id", task.request.id))
         job.run(services, *args)
 
-    task = celery.task(run_job, name=job.name, shared=False)
+    task = celery.task(run_job, name=job.name, bind=True, shared=False)
     if job.interval_s is not None:
         celery.add_periodic_task(job.interval_s, task.s(), name=job.name, expires=job.interval_s)
 

@@ -8,6 +8,7 @@ from typing import Protocol
 from celery import Celery
 from kombu.exceptions import OperationalError
 
+from leadout.core.logs import current_request_id
 from leadout.settings import Settings
 
 BROKER_TIMEOUT_S = 2
@@ -55,7 +56,7 @@ class CeleryJobQueue:
 
     def enqueue_job(self, name: str, *args: str) -> None:
         try:
-            self.celery.send_task(name, args)
+            self.celery.send_task(name, args, headers={"request_id": current_request_id.get()})
         except OperationalError:
             # The pending work is a row, which a periodic job enqueues again.
             logger.warning("Redis is unavailable; job %s was not enqueued", name)

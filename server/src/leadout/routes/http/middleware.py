@@ -20,10 +20,10 @@ class RequestLogMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        current_request_id.set(uuid4().hex)
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        current_request_id.set(uuid4().hex)
         start_s = time.perf_counter()
         status_code = None
 
