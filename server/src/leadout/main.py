@@ -40,7 +40,9 @@ def create_app(services: Services) -> FastAPI:
         lifespan=run_lifespan,
     )
     app.state.services = services
-    app.state.transaction_semaphore = anyio.Semaphore(services.settings.database_pool_size)
+    pool_size = services.settings.database_pool_size
+    app.state.transaction_semaphore = anyio.Semaphore(pool_size)
+    app.state.mail_semaphore = anyio.Semaphore(max(pool_size // 2, 1))
     for module in import_modules("routes/*.py"):
         app.include_router(module.router)
     add_error_handlers(app)

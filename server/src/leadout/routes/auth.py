@@ -1,4 +1,6 @@
-from fastapi import Depends
+from collections.abc import AsyncIterator
+
+from fastapi import Depends, Request
 
 from leadout.accounts import sign_in, tokens
 from leadout.accounts.schemas import CodeRequest, CodeVerification, TokenResponse
@@ -8,7 +10,17 @@ from leadout.routes.http.authentication import BearerToken, authenticate_request
 router = create_router("auth")
 
 
-@router.post("/auth/code", status_code=204, dependencies=[Depends(guard_sign_in)])
+async def limit_concurrent_mail(request: Request) -> AsyncIterator[None]:
+    """Keep a slow SMTP relay from occupying every transaction slot."""
+    async with request.app.state.mail_semaphore:
+        yield
+
+
+@router.post(
+    "/auth/code",
+    status_code=204,
+    dependencies=[Depends(limit_concurrent_mail), Depends(guard_sign_in)],
+)
 def request_code(context: RequestContext, body: CodeRequest) -> None:
     """Email a one-time code. The reply is the same for known and unknown addresses."""
     sign_in.send_code(context, body.email)
