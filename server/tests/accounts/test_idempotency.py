@@ -1,10 +1,19 @@
 from concurrent.futures import ThreadPoolExecutor
 
+from pydantic import SecretStr
+
+from tests.support.responses import read_error, read_json
+from tests.support.ride_files import build_fit
+
 HEADERS = {"Idempotency-Key": "key-1"}
 
 
 def update_ftp(rider, ftp_w):
     return rider.put("/me", json={"ftpW": ftp_w}, headers=HEADERS)
+
+
+def upload_ride(rider, content):
+    return rider.post("/rides/import", files={"file": content}, headers=HEADERS)
 
 
 def test_replay_returns_the_first_response(rider):
@@ -27,6 +36,26 @@ def test_key_of_a_different_request_is_a_conflict(rider):
     update_ftp(rider, 260)
 
     assert update_ftp(rider, 270).status_code == 409
+
+
+def test_replayed_upload_returns_the_first_ride(rider):
+    content = build_fit(power=200)
+    first_ride = read_json(upload_ride(rider, content))
+
+    assert read_json(upload_ride(rider, content)) == first_ride
+
+
+def test_key_of_a_different_file_is_a_conflict(rider):
+    upload_ride(rider, build_fit(power=200))
+
+    assert upload_ride(rider, build_fit(power=210)).status_code == 409
+
+
+def test_replay_after_a_change_of_encryption_secret_is_a_conflict(rider, settings):
+    update_ftp(rider, 260)
+    settings.encryption_secret = SecretStr("n" * 32)
+
+    assert read_error(update_ftp(rider, 260)) == (409, "already_applied")
 
 
 def test_riders_do_not_share_keys(create_rider):

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
+from cryptography.fernet import InvalidToken
 from sqlalchemy import delete
 
 from leadout.accounts.models import IdempotencyRecord, User
@@ -50,7 +51,11 @@ def find_response(context: Context, request: IdempotentRequest) -> StoredRespons
         raise ConflictError(
             "idempotency_key_reused", "This Idempotency-Key was used for a different request."
         )
-    body = create_cipher(context.settings).decrypt(record.encrypted_body)
+    try:
+        body = create_cipher(context.settings).decrypt(record.encrypted_body)
+    except InvalidToken as error:
+        # ENCRYPTION_SECRET has changed since the first request.
+        raise ConflictError("already_applied", "This was already saved.") from error
     return StoredResponse(record.status_code, body)
 
 

@@ -5,6 +5,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request, Response
+from fastapi.concurrency import run_in_threadpool
 
 from leadout.accounts import idempotency
 from leadout.core.context import Context
@@ -30,11 +31,18 @@ async def compute_fingerprint(request: Request) -> str | None:
     """Return text that identifies the content of a write with a key, else None."""
     if not is_write(request) or not request.headers.get(HEADER_NAME):
         return None
-    # A multipart body has a new boundary on every retry, so only JSON bodies are compared.
-    is_json = request.headers.get("Content-Type", "").startswith("application/json")
-    body = await request.body() if is_json else b""
     url = request.url
-    return f"{request.method} {url.path}?{url.query} {hashlib.sha256(body).hexdigest()}"
+    return f"{request.method} {url.path}?{url.query} {await _compute_content_digest(request)}"
+
+
+async def _compute_content_digest(request: Request) -> str:
+    # A multipart body has a new boundary on every retry, so its file is compared instead.
+    if upload := getattr(request.state, "upload", None):
+        digest = await run_in_threadpool(hashlib.file_digest, upload.file, "sha256")
+        await upload.seek(0)
+        return digest.hexdigest()
+    is_json = request.headers.get("Content-Type", "").startswith("application/json")
+    return hashlib.sha256(await request.body() if is_json else b"").hexdigest()
 
 
 Fingerprint = Annotated[str | None, Depends(compute_fingerprint)]

@@ -43,5 +43,6 @@ class UploadReceiver:
                 raise InvalidInputError("invalid_input", f"{FIELD_NAME}: a file is required")
             # React Native percent-encodes file names.
             upload.filename = unquote(upload.filename or "")
+            request.state.upload = upload
             async with self._semaphore:
                 yield upload
