@@ -80,6 +80,12 @@ def test_manual_ride_at_the_start_of_another_is_a_conflict(rider):
     assert rider.post("/rides/manual", json=MANUAL_RIDE).json()["code"] == "ride_exists"
 
 
+def test_manual_ride_dated_tomorrow_is_refused(rider):
+    response = rider.post("/rides/manual", json=MANUAL_RIDE | {"startAt": "2027-04-13T06:00Z"})
+
+    assert response.json()["code"] == "invalid_start"
+
+
 def test_recorded_ride_cannot_be_replaced(rider):
     ride = post_ride(rider, power=200)
 

@@ -69,6 +69,7 @@ def finish_archive(
 def delete_archive(context: Context, user: User, archive_id: UUID) -> None:
     """Remove the archive and its results, which stops a running import. Its rides stay."""
     context.session.delete(get_owned_row(context, RideArchive, archive_id, user.id))
+    publish_update(context, user.id, "rides")
 
 
 def enqueue_stalled_archives(context: Context) -> None:

@@ -7,6 +7,7 @@ from leadout.coach.insights.delivery import react_to_rating
 from leadout.core.context import Context
 from leadout.core.errors import ConflictError
 from leadout.plans.ride_adaptation import adapt_to_ride
+from leadout.rides.errors import InvalidStartError
 from leadout.rides.history import recompute_history
 from leadout.rides.inputs import build_manual_input
 from leadout.rides.models import Ride, RideSource
@@ -31,7 +32,7 @@ def edit_ride(context: Context, user: User, ride_id: UUID, update: RideUpdate) -
 
 
 def add_manual_ride(context: Context, user: User, body: ManualRideInput) -> Ride:
-    _check_start_is_free(context, user, body, edited_ride=None)
+    _validate_start(context, user, body, edited_ride=None)
     return ingest_ride(context, user, build_manual_input(body, external_id=str(uuid4())))
 
 
@@ -39,14 +40,16 @@ def edit_manual_ride(context: Context, user: User, ride_id: UUID, body: ManualRi
     ride = get_ride(context, user, ride_id)
     if ride.source is not RideSource.MANUAL:
         raise ConflictError("ride_is_recorded", "A recorded ride’s time and distance can’t change.")
-    _check_start_is_free(context, user, body, edited_ride=ride)
+    _validate_start(context, user, body, edited_ride=ride)
     ride.custom_name = ride.rpe = None
     return ingest_ride(context, user, build_manual_input(body, ride.external_id))
 
 
-def _check_start_is_free(
+def _validate_start(
     context: Context, user: User, body: ManualRideInput, edited_ride: Ride | None
 ) -> None:
-    """Merged as a duplicate, what the rider typed would disappear behind the other ride."""
+    if user.get_local_date(body.start_at) > user.get_local_date(context.now):
+        raise InvalidStartError
+    # Merged as a duplicate, what the rider typed would disappear behind the other ride.
     if set(list_rides_starting_near(context, user, body.start_at)) - {edited_ride}:
         raise ConflictError("ride_exists", "You already have a ride that starts at that time.")

@@ -162,6 +162,7 @@ def _lock_archive(
     with open_context(services) as context:
         archive = context.session.get(RideArchive, archive_id)
         user = lock_user(context, archive.user_id) if archive else None
+        # The archive can change or be deleted while this job waits for the lock.
         archive = context.session.get(RideArchive, archive_id, populate_existing=True)
         if user is None or archive is None or archive.status is not ArchiveStatus.IMPORTING:
             raise ObsoleteJobError
