@@ -160,3 +160,9 @@ def test_e_bike_power_is_not_the_riders():
 def test_file_of_another_type_is_refused(file_type, error_class):
     with pytest.raises(error_class):
         read_activity(encode_fit(build_records(range(60), distance=1), file_type))
+
+
+def test_repeated_session_counts_once():
+    content = build_fit()
+
+    assert summarize_file(content * 2).duration_s == summarize_file(content).duration_s

@@ -34,8 +34,9 @@ def read_fit(content: bytes) -> Activity:
     file_id = read_file_id(content)
     _check_file_type(file_id)
     fit = decode_fit(content)
+    sessions = _remove_repeated_sessions(fit.messages_by_name["session"])
     # A file that was cut off has no session, but usually opens with a sport message.
-    legs = fit.messages_by_name["session"] or fit.messages_by_name["sport"][:1] or [{}]
+    legs = sessions or fit.messages_by_name["sport"][:1] or [{}]
     ride_legs = _select_ride_legs(legs)
     points = fit.records.build_points()
     if ride_legs != legs:
@@ -64,6 +65,10 @@ def _check_file_type(file_id: Message) -> None:
         raise RouteFileError
     if file_type != "activity":
         raise NotActivityError
+
+
+def _remove_repeated_sessions(sessions: list[Message]) -> list[Message]:
+    return list({repr(session): session for session in sessions}.values())
 
 
 def _get_sport_labels(leg: Message) -> tuple[str, str]:
