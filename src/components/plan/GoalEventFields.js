@@ -47,6 +47,7 @@ export function GoalEventFields({ control }) {
         control={control}
         name="event.name"
         label={t('goalEvent.name')}
+        placeholder={t('goalEvent.namePlaceholder')}
         icon={Flag}
         autoCapitalize="words"
         maxLength={zEventRequest.shape.name.maxLength}

@@ -88,6 +88,7 @@ export function EventFields({ control }) {
         control={control}
         name="name"
         label={t('event.name')}
+        placeholder={t('goalEvent.namePlaceholder', { context: kind })}
         icon={EVENT_ICONS[kind]}
         autoCapitalize="words"
         maxLength={zEventRequest.shape.name.maxLength}
