@@ -33,9 +33,12 @@ const TEXT_PROPS = [
 ];
 const TEST_FILES = ['**/*.test.js', 'testing/**'];
 
-const ICON_INDEX_PATTERN = {
-  regex: '^lucide-react-native$',
-  message: 'Metro bundles every icon of the index. Import lucide-react-native/icons/NAME.',
+// Hermes lacks these, wholly or in part, which no test in Node or Chromium would notice.
+const UNSUPPORTED_GLOBALS = ['crypto', 'Intl', 'localStorage', 'structuredClone'];
+
+const PACKAGE_INDEX_PATTERN = {
+  regex: '^(date-fns|lucide-react-native)$',
+  message: 'Metro bundles a whole index. Import date-fns/NAME or lucide-react-native/icons/NAME.',
 };
 const DEV_CODE_PATTERN = createDirectoryPattern(
   ['dev', 'testing'],
@@ -57,7 +60,7 @@ function restrictImports(files, patterns) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [ICON_INDEX_PATTERN, DEV_CODE_PATTERN, ...patterns] },
+        { patterns: [PACKAGE_INDEX_PATTERN, DEV_CODE_PATTERN, ...patterns] },
       ],
     },
   };
@@ -117,6 +120,7 @@ export default [
     rules: {
       'i18next/no-literal-string': 'error',
       'no-console': 'error',
+      'no-restricted-globals': ['error', ...UNSUPPORTED_GLOBALS],
       'no-restricted-syntax': [
         'error',
         {

@@ -1,4 +1,5 @@
-import { differenceInYears, subYears } from 'date-fns';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { subYears } from 'date-fns/subYears';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { differenceInMinutes, parseISO } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { parseISO } from 'date-fns/parseISO';
 
 const MIN_TIMESTAMP_GAP_MINUTES = 60;
 

@@ -1,4 +1,8 @@
-import { max, startOfDay, startOfHour, subHours, subSeconds } from 'date-fns';
+import { max } from 'date-fns/max';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfHour } from 'date-fns/startOfHour';
+import { subHours } from 'date-fns/subHours';
+import { subSeconds } from 'date-fns/subSeconds';
 import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 

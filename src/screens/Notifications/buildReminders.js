@@ -1,4 +1,4 @@
-import { parse } from 'date-fns';
+import { parse } from 'date-fns/parse';
 
 import { isPending } from '../../components/plan/workoutTraits';
 import { formatDuration, formatNumber, parseLocalDate } from '../../format';
