@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { toIsoDate } from '../format';
 import { useServices } from '../ServicesContext';
 
-// Polling also notices a change of time zone, which a timer set for midnight would miss.
+// Polling also notices a change of the phone's clock, which a timer set for midnight would miss.
 const POLL_INTERVAL_MS = 30_000;
 
 function subscribeToTime(onChange) {
