@@ -6,7 +6,7 @@ import { retryRequested, selectIsServerReachable, useIsOnline } from '../data/co
 import { StatusBanner } from './feedback/StatusBanner';
 
 /** Draws nothing while the phone is online and the server answers. */
-export function OfflineBanner({ message, style }) {
+export function OfflineBanner({ message }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
@@ -22,7 +22,6 @@ export function OfflineBanner({ message, style }) {
       message={message ?? t('offline.bannerMessage')}
       actionLabel={isOnline ? t('offline.retry') : undefined}
       onActionPress={() => dispatch(retryRequested())}
-      style={style}
     />
   );
 }

@@ -67,7 +67,7 @@ function WeekTotal({ minutesByWeekday }) {
 }
 
 /** Edits `value`, an array of `{weekday, maxMinutes}`. `onChange` receives all seven weekdays. */
-export function AvailabilityEditor({ value, onChange, error, style }) {
+export function AvailabilityEditor({ value, onChange, error }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { height: windowHeight } = useWindowDimensions();
@@ -91,7 +91,7 @@ export function AvailabilityEditor({ value, onChange, error, style }) {
   };
 
   return (
-    <View style={[styles.editor, style]}>
+    <View style={styles.editor}>
       <WeekTotal minutesByWeekday={minutesByWeekday} />
       <View style={styles.sliders}>
         {minutesByWeekday.map((minutes, weekday) => (

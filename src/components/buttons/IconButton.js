@@ -11,7 +11,6 @@ export function IconButton({
   icon,
   variant = 'card',
   size,
-  isIconFilled,
   isLoading,
   isDisabled,
   style,
@@ -35,7 +34,7 @@ export function IconButton({
       {isLoading ? (
         <ActivityIndicator color={color} />
       ) : (
-        <Icon icon={icon} color={color} size={iconSize} isFilled={isIconFilled} />
+        <Icon icon={icon} color={color} size={iconSize} />
       )}
     </Touchable>
   );

@@ -5,11 +5,11 @@ import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import { Card } from './Card';
 
-export function LockedCard({ label, style, ...cardProps }) {
+export function LockedCard({ label, ...cardProps }) {
   const styles = useStyles(createStyles);
 
   return (
-    <Card variant="dashed" style={[styles.card, style]} {...cardProps}>
+    <Card variant="dashed" style={styles.card} {...cardProps}>
       <Icon icon={Lock} size={15} tone="muted" />
       <Text variant="caption" tone="muted" style={styles.label}>
         {label}

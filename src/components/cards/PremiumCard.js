@@ -6,7 +6,7 @@ import { ActionButton } from '../buttons/ActionButton';
 import { Text } from '../text/Text';
 import { TintedCard } from './TintedCard';
 
-export function PremiumCard({ title, message, actionLabel, onPress, style }) {
+export function PremiumCard({ title, message, onPress, style }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
@@ -16,11 +16,7 @@ export function PremiumCard({ title, message, actionLabel, onPress, style }) {
         {title}
       </Text>
       <Text tone="muted">{message}</Text>
-      <ActionButton
-        label={actionLabel ?? t('premium.action')}
-        onPress={onPress}
-        style={styles.action}
-      />
+      <ActionButton label={t('premium.action')} onPress={onPress} style={styles.action} />
     </TintedCard>
   );
 }

@@ -41,7 +41,6 @@ export function ChartCanvas({
   accessibilityLabel,
   isAnimated = true,
   onScrub,
-  style,
   children,
 }) {
   const { width: measuredWidth, onLayout } = useMeasuredSize();
@@ -62,7 +61,7 @@ export function ChartCanvas({
       role="img"
       accessibilityLabel={accessibilityLabel}
       onLayout={fixedWidth ? undefined : onLayout}
-      style={[{ width: fixedWidth, height }, style]}
+      style={{ width: fixedWidth, height }}
     >
       {onScrub ? (
         <ScrubArea width={width} onScrub={onScrub}>

@@ -138,18 +138,14 @@ export function IntervalChart({
   size = 'hero',
   width,
   height = SIZES[size].height,
-  accessibilityLabel,
-  style,
   ...plotProps
 }) {
   const { t } = useTranslation();
 
-  const summary =
-    accessibilityLabel ??
-    t('charts.intervalSummary', {
-      count: steps.length,
-      duration: formatSpokenDuration(sumDurations(steps)),
-    });
+  const summary = t('charts.intervalSummary', {
+    count: steps.length,
+    duration: formatSpokenDuration(sumDurations(steps)),
+  });
 
   return (
     <ChartCanvas
@@ -157,7 +153,6 @@ export function IntervalChart({
       height={height}
       isAnimated={size === 'hero'}
       accessibilityLabel={summary}
-      style={style}
     >
       {plotWidth =>
         steps.length > 0 && (

@@ -18,12 +18,11 @@ function computePoints(values, width, height) {
   return values.map((value, index) => ({ x: xScale(index), y: yScale(value) }));
 }
 
-export function Sparkline({ values, height = 40, color, accessibilityLabel, style }) {
-  const { colors } = useTheme();
-  const lineColor = color ?? colors.chartFitness;
+export function Sparkline({ values, height = 40, accessibilityLabel }) {
+  const lineColor = useTheme().colors.chartFitness;
 
   return (
-    <ChartCanvas height={height} accessibilityLabel={accessibilityLabel} style={style}>
+    <ChartCanvas height={height} accessibilityLabel={accessibilityLabel}>
       {width => {
         const points = computePoints(values, width, height);
         return (

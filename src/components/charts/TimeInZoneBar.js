@@ -11,8 +11,8 @@ const DOT_SIZE = 7;
 // A legend with more zones wraps, and is aligned in columns.
 const MAX_SINGLE_ROW_ZONE_COUNT = 4;
 
-/** `secondsByZone` and the optional `zoneNames` are indexed by zone. Empty zones are omitted. */
-export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
+/** `secondsByZone` is indexed by zone. Empty zones are omitted. */
+export function TimeInZoneBar({ secondsByZone }) {
   const { t } = useTranslation();
   const { zoneColors } = useTheme();
   const styles = useStyles(createStyles);
@@ -24,7 +24,7 @@ export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
       color: zoneColors[index],
       label: t('charts.zoneLabel', {
         number: index + 1,
-        name: zoneNames?.[index] ?? t(`zones.${index}`),
+        name: t(`zones.${index}`),
       }),
     }))
     .filter(zone => zone.durationS > 0);
@@ -32,7 +32,7 @@ export function TimeInZoneBar({ secondsByZone, zoneNames, style }) {
   const gridCellStyle = hasShortLines ? styles.half : styles.third;
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View aria-hidden style={styles.bar}>
         {zones.map(({ label, color, durationS }) => (
           <View

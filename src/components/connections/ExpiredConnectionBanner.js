@@ -5,7 +5,7 @@ import { useConnections } from '../../data/connections';
 import { StatusBanner } from '..';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
-export function ExpiredConnectionBanner({ style }) {
+export function ExpiredConnectionBanner() {
   const { t } = useTranslation('connections');
   const navigation = useNavigation();
   const expiredConnections = useConnections().filter(({ status }) => status === 'expired');
@@ -23,7 +23,6 @@ export function ExpiredConnectionBanner({ style }) {
       })}
       actionLabel={t('reconnect.action')}
       onActionPress={() => navigation.navigate('Connections')}
-      style={style}
     />
   );
 }

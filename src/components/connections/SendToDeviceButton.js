@@ -3,16 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '..';
 
-export function SendToDeviceButton({ onPress, style }) {
+export function SendToDeviceButton({ onPress }) {
   const { t } = useTranslation('connections');
 
   return (
-    <ActionButton
-      variant="secondary"
-      icon={Watch}
-      label={t('send.title')}
-      onPress={onPress}
-      style={style}
-    />
+    <ActionButton variant="secondary" icon={Watch} label={t('send.title')} onPress={onPress} />
   );
 }

@@ -23,12 +23,12 @@ export function Logo({ size = 26 }) {
   );
 }
 
-export function Wordmark({ style }) {
+export function Wordmark() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Logo />
       <Text variant="numericMedium" allowFontScaling={false}>
         {t('appName')}

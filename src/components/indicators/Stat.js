@@ -25,11 +25,11 @@ export function Stat({ label, style, ...valueProps }) {
 }
 
 /** `stats` holds the props of each Stat. Falsy entries are skipped. */
-export function StatRow({ stats, variant, style }) {
+export function StatRow({ stats, variant }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {stats.filter(Boolean).map(stat => (
         <Stat key={stat.label} variant={variant} {...stat} />
       ))}

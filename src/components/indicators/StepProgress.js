@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
 
-export function StepProgress({ count, completedCount, accessibilityLabel, style }) {
+export function StepProgress({ count, completedCount, accessibilityLabel }) {
   const styles = useStyles(createStyles);
 
   return (
@@ -13,7 +13,7 @@ export function StepProgress({ count, completedCount, accessibilityLabel, style 
       aria-valuemin={0}
       aria-valuemax={count}
       aria-valuenow={completedCount}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={[styles.segment, index < completedCount && styles.completed]} />

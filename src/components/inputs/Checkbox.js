@@ -1,27 +1,24 @@
 import { useStyles } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
-import { Field } from './Field';
 import { SelectionMark } from './SelectionMark';
 
-export function Checkbox({ label, value, onChange, error, style }) {
+export function Checkbox({ label, value, onChange }) {
   const styles = useStyles(createStyles);
   const isChecked = Boolean(value);
 
   return (
-    <Field error={error} style={style}>
-      <Touchable
-        role="checkbox"
-        aria-checked={isChecked}
-        onPress={() => onChange(!isChecked)}
-        style={styles.row}
-      >
-        <SelectionMark isSelected={isChecked} />
-        <Text weight="medium" style={styles.label}>
-          {label}
-        </Text>
-      </Touchable>
-    </Field>
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}
+    >
+      <SelectionMark isSelected={isChecked} />
+      <Text weight="medium" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 

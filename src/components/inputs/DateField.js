@@ -17,6 +17,8 @@ import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import { Field, useInputBoxStyle } from './Field';
 
+const INITIAL_TIME = '09:00';
+
 function PickerField({ label, icon, text, placeholder, error, hint, style, onClear, pickerProps }) {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
@@ -104,8 +106,8 @@ export function DateField({
   );
 }
 
-/** `value` is 'HH:mm'. Without it, the picker opens at `initialTime`. */
-export function TimeField({ value, onChange, initialTime = '09:00', isOptional, ...fieldProps }) {
+/** `value` is 'HH:mm'. Without it, the picker opens at INITIAL_TIME. */
+export function TimeField({ value, onChange, isOptional, ...fieldProps }) {
   const { t } = useTranslation();
   const { clock } = useServices();
 
@@ -117,7 +119,7 @@ export function TimeField({ value, onChange, initialTime = '09:00', isOptional, 
       onClear={isOptional && (() => onChange(null))}
       pickerProps={{
         mode: 'time',
-        value: parse(value || initialTime, 'HH:mm', clock.now()),
+        value: parse(value || INITIAL_TIME, 'HH:mm', clock.now()),
         onChange: date => onChange(formatDate(date, 'time')),
       }}
       {...fieldProps}

@@ -13,13 +13,13 @@ const RPE_ROWS = [
 ];
 
 /** `value` is a rating of perceived exertion from 1 to 10, or null. */
-export function RpeSelector({ value, onChange, style }) {
+export function RpeSelector({ value, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const selectValue = useSelectionHandler(value, onChange);
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <SectionHeader
         title={t('rpe.title')}
         trailing={

@@ -11,20 +11,13 @@ import { useSelectionHandler } from './useSelectionHandler';
 const MAX_LABEL_FONT_SCALE = 1.3;
 
 /** Each of `options` is `{value, label, isLocked}`. A locked one calls `onLockedPress(value)`. */
-export function SegmentedControl({
-  options,
-  value,
-  onChange,
-  onLockedPress,
-  accessibilityLabel,
-  style,
-}) {
+export function SegmentedControl({ options, value, onChange, onLockedPress, accessibilityLabel }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const selectValue = useSelectionHandler(value, onChange);
 
   return (
-    <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={[styles.track, style]}>
+    <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.track}>
       {options.map(({ value: optionValue, label, isLocked }) => {
         const isSelected = optionValue === value;
         return (

@@ -34,7 +34,6 @@ export function TextField({
   label,
   value,
   onChange,
-  onFocus,
   onBlur,
   error,
   hint,
@@ -51,10 +50,6 @@ export function TextField({
 
   const Input = isInSheet ? SheetInput : TextInput;
 
-  const handleFocus = event => {
-    setIsFocused(true);
-    onFocus?.(event);
-  };
   const handleBlur = event => {
     setIsFocused(false);
     onBlur?.(event);
@@ -69,7 +64,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           value={value ?? ''}
           onChangeText={onChange}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.foregroundMuted}

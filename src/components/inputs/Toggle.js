@@ -9,7 +9,7 @@ const TRACK_PADDING = 3;
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
-export function Toggle({ value, onChange, isDisabled, accessibilityLabel }) {
+export function Toggle({ value, onChange, accessibilityLabel }) {
   const { pressMs } = useTheme().motion;
   const styles = useStyles(createStyles);
   const thumbStyle = useAnimatedStyle(() => ({
@@ -21,13 +21,10 @@ export function Toggle({ value, onChange, isDisabled, accessibilityLabel }) {
       role="switch"
       aria-checked={value}
       accessibilityLabel={accessibilityLabel}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       style={styles.target}
     >
-      <View
-        style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabledTrack]}
-      >
+      <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </Touchable>
@@ -43,7 +40,6 @@ const createStyles = ({ colors, radii, sizes }) => ({
     backgroundColor: colors.borderInput,
   },
   checkedTrack: { backgroundColor: colors.brandFill },
-  disabledTrack: { opacity: 0.5 },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

@@ -9,7 +9,7 @@ import { useScreenInsets } from './useScreenInsets';
 const GLOW_HEIGHT = 320;
 
 /** A stack screen that starts with a dark panel, `hero`, which scrolls under a pinned header. */
-export function HeroScreen({ title, actions, onBack, hero, children, ...screenProps }) {
+export function HeroScreen({ title, actions, hero, children, ...screenProps }) {
   const { sizes, spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useScreenInsets();
@@ -23,12 +23,7 @@ export function HeroScreen({ title, actions, onBack, hero, children, ...screenPr
       <View style={[styles.header, { height: headerHeight, paddingTop: insets.top }]}>
         <DarkScope>
           {glow}
-          <StackHeader
-            title={title}
-            actions={actions}
-            onBack={onBack}
-            buttonVariant="translucent"
-          />
+          <StackHeader title={title} actions={actions} buttonVariant="translucent" />
         </DarkScope>
       </View>
       <Screen hasDarkTop bounces={false} {...screenProps}>

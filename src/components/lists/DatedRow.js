@@ -7,14 +7,14 @@ import { DENSE_MAX_FONT_SCALE, Text } from '../text/Text';
 const DATE_WIDTH = 36;
 
 /** Shows the day and weekday of `date` beside that day's cards. */
-export function DatedRow({ date, tone, style, children, ...viewProps }) {
+export function DatedRow({ date, tone, children, ...viewProps }) {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
 
   const width = DATE_WIDTH * Math.min(fontScale, DENSE_MAX_FONT_SCALE);
 
   return (
-    <View style={[styles.row, style]} {...viewProps}>
+    <View style={styles.row} {...viewProps}>
       <View accessible accessibilityLabel={formatDate(date)} style={[styles.date, { width }]}>
         <Text variant="numericMedium" tone={tone} maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
           {formatDate(date, 'day')}

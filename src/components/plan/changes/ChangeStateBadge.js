@@ -15,8 +15,8 @@ const BADGES_BY_STATE = {
   superseded: { icon: RefreshCw, tone: 'muted' },
 };
 
-export function ChangeStateBadge({ state, style }) {
+export function ChangeStateBadge({ state }) {
   const { t } = useTranslation('planChanges');
 
-  return <Badge label={t(`states.${state}`)} style={style} {...BADGES_BY_STATE[state]} />;
+  return <Badge label={t(`states.${state}`)} {...BADGES_BY_STATE[state]} />;
 }
