@@ -64,6 +64,30 @@ test('a workout ridden and rated after a cold start offline reaches the server',
   await expect.poll(() => listRides(rider)).toContainEqual(expect.objectContaining({ rpe: 7 }));
 });
 
+async function rideOffline({ player }, durationS) {
+  await player.pressButton(/^Start/);
+  await player.startRide([]);
+  await player.fastForward(durationS);
+  await player.saveRide();
+  await player.pressButton('Back');
+}
+
+test('a workout ridden offline is done on Plan at once', async ({ page, app, plan, player }) => {
+  const { workout } = await startOfflineNextWeek({ page, app, plan });
+
+  await rideOffline({ player }, workout.durationS * 0.9);
+
+  await expect(page.getByRole('button', { name: /^Today/i }).first()).toContainText('Done');
+});
+
+test('a false start offline leaves the workout to ride', async ({ page, app, plan, player }) => {
+  await startOfflineNextWeek({ page, app, plan });
+
+  await rideOffline({ player }, 60);
+
+  await expect(page.getByRole('button', { name: 'Start', exact: true })).toBeVisible();
+});
+
 test('Plan is drawn from the cache before the server answers', async ({ page, app, plan }) => {
   const countdown = page.getByRole('heading', { name: 'weeks to go' });
   await app.open(await plan.createRider());

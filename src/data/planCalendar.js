@@ -1,8 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
-import { find, keyBy, sortBy, uniqBy } from 'lodash-es';
+import { filter, find, keyBy, sortBy, uniqBy } from 'lodash-es';
 import { useMemo } from 'react';
 
 import { shiftDate } from '../format';
+import { useOutboxItems } from './outbox';
 import {
   useGetCalendarQuery,
   useGetEventQuery,
@@ -16,15 +17,18 @@ const CACHE_OPTIONS = { refetchOnMountOrArgChange: false };
 
 /**
  * Combines Calendar responses, of which the earlier takes precedence, and gives each day its
- * `workouts` and `movedWorkouts`.
+ * `workouts` and `movedWorkouts`. The workouts in `completedIds` get the status done.
  */
-function mergeCalendars(calendars) {
+function mergeCalendars(calendars, completedIds = []) {
   const mergeLists = (name, key) =>
     uniqBy(
       calendars.flatMap(calendar => calendar?.[name] ?? []),
       key,
     );
-  const workoutsById = keyBy(mergeLists('workouts', 'id'), 'id');
+  const workouts = mergeLists('workouts', 'id').map(workout =>
+    completedIds.includes(workout.id) ? { ...workout, status: 'done' } : workout,
+  );
+  const workoutsById = keyBy(workouts, 'id');
   const days = mergeLists('days', 'date').map(day => ({
     ...day,
     workouts: day.workoutIds.map(id => workoutsById[id]),
@@ -47,12 +51,20 @@ export function useCachedOverview() {
   return useGetPlanOverviewQuery(undefined, CACHE_OPTIONS).data;
 }
 
-/** Returns the part of the calendar that is available offline. */
+function listCompletedWorkoutIds(outboxItems) {
+  return filter(outboxItems, { status: 'queued' }).map(item => item.meta?.completedWorkoutId);
+}
+
+/** Returns the part of the calendar that is available offline, with its queued completions. */
 export function useCachedCalendar() {
   const overview = useCachedOverview();
   const { data: calendar } = useGetCalendarQuery(undefined, CACHE_OPTIONS);
+  const outboxItems = useOutboxItems();
 
-  return useMemo(() => mergeCalendars([overview, calendar]), [overview, calendar]);
+  return useMemo(
+    () => mergeCalendars([overview, calendar], listCompletedWorkoutIds(outboxItems)),
+    [overview, calendar, outboxItems],
+  );
 }
 
 function toCachedResult(data) {

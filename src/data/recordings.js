@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { buildRideUpload, isStrengthSession } from '../player/recording';
+import { buildRideUpload, isStrengthSession, isWorkoutCompleted } from '../player/recording';
 import { createRecordingStorage } from '../player/recordingStorage';
 import { useServices } from '../ServicesContext';
 import { useOutbox } from './outbox';
@@ -53,8 +53,14 @@ export function useQueueRecording() {
 
   return async function queueRecording(recording) {
     const { id, workout } = recording;
+    const meta = { completedWorkoutId: isWorkoutCompleted(recording) ? workout.id : null };
     // The shared id makes a second save harmless if the app is killed between these two steps.
-    const { error } = await enqueueWrite({ id, title: workout.name, ...buildWrite(recording) });
+    const { error } = await enqueueWrite({
+      id,
+      title: workout.name,
+      meta,
+      ...buildWrite(recording),
+    });
     if (error) {
       throw new Error(`Recording ${id} could not be queued: ${error.code}.`);
     }

@@ -3,6 +3,7 @@ import { sumBy } from 'lodash-es';
 import { METRICS } from './sensorSelection';
 
 const MAX_RESUME_AGE_MS = 12 * 60 * 60 * 1000;
+const MIN_COMPLETED_SHARE = 0.5;
 
 /**
  * @typedef {object} Recording
@@ -24,6 +25,11 @@ export function createRecording(id, workout) {
 export function canResume({ startAt, workout, progress, samples }, nowMs) {
   const isUnfinished = samples.length + progress.skippedS < sumBy(workout.steps, 'durationS');
   return isUnfinished && nowMs - Date.parse(startAt) < MAX_RESUME_AGE_MS;
+}
+
+/** Returns whether the plan can show the workout as done before the server has confirmed it. */
+export function isWorkoutCompleted({ workout, samples }) {
+  return isStrengthSession(workout) || samples.length >= workout.durationS * MIN_COMPLETED_SHARE;
 }
 
 /** Returns the body of POST /rides. It leaves out each metric that no sensor supplied. */

@@ -27,7 +27,7 @@ export function WorkoutDetail({ workout }) {
   const textWidth = useTextWidth();
 
   const isWide = textWidth >= MIN_TWO_BUTTON_WIDTH;
-  const sendButton = workout.type !== 'strength' && !workout.rideId && (
+  const sendButton = workout.type !== 'strength' && workout.status !== 'done' && (
     <SendToDeviceButton onPress={() => setOpenSheet('send')} />
   );
 
