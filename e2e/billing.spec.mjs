@@ -94,6 +94,25 @@ for (const { screenName, role = 'button', controlName, heading } of LIMITS) {
   });
 }
 
+test('an expiry returns Fitness to the free window without opening the Paywall', async ({
+  page,
+  app,
+  billing,
+  server,
+}) => {
+  await app.open(await server.createRiderWithPlan(), '/fitness');
+  await page.getByRole('radio', { name: '1 year' }).click();
+  await billing.startPurchase();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('radio', { name: '1 year' }).click();
+  await page.waitForLoadState('networkidle');
+
+  await billing.changePurchaseState('expired');
+
+  await expect(page.getByRole('radio', { name: '7 days' })).toBeChecked();
+  expect(await app.getScreenName()).toBe('Fitness');
+});
+
 test('a purchase survives an outage and a restart', async ({ page, app, billing, server }) => {
   const rider = await server.createRider();
   await app.open(rider, '/premium');
