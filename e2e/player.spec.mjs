@@ -42,7 +42,7 @@ test('the ride is paused for as long as pedalling stops', async ({ page, player 
 
   await player.overrideRider({ cadence: 0 });
   await player.fastForward(10);
-  await expect(page.getByText('Pedal to carry on.')).toBeVisible();
+  await expect(page.getByText('Pedal to carry on')).toBeVisible();
 
   await player.overrideRider({ cadence: 90 });
   await player.fastForward(5);

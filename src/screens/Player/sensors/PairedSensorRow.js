@@ -22,7 +22,8 @@ export function PairedSensorRow({ session, sensors, sensor, onForget }) {
 
   const { kind } = connection ?? sensor;
   const metric = METRICS_BY_KIND[kind];
-  const valueText = t(`metrics.${metric}.value`, { value: formatNumber(values?.[metric] ?? null) });
+  const value = values?.[metric] ?? null;
+  const valueText = value !== null && t(`metrics.${metric}.value`, { value: formatNumber(value) });
   const name = getSensorName(sensor);
   const isConnected = connection?.status === 'connected';
 
