@@ -13,6 +13,17 @@ test('a workout ridden to its end opens its ride and is done', async ({ page, pl
   await expect.poll(() => rider.get(`/workouts/${workout.id}`)).toMatchObject({ status: 'done' });
 });
 
+test('a false start leaves its workout planned', async ({ player }) => {
+  const { rider, workout } = await player.openWorkout();
+  await player.startRide();
+  await player.fastForward(60);
+
+  await player.saveRide();
+
+  await expect.poll(() => listRides(rider)).toHaveLength(1);
+  expect(await rider.get(`/workouts/${workout.id}`)).toMatchObject({ status: 'planned' });
+});
+
 test('a trainer without target-power control gets no ERG switch', async ({ page, player }) => {
   await player.openWorkout();
   await player.setErgSupport(false);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { selectHasErgTrainer } from '../../../bluetooth/sensorManager';
-import { Icon, Toggle, Touchable } from '../../../components';
+import { Icon, Toggle, Touchable, useHasShortLines } from '../../../components';
 import { usePlayerSettings } from '../../../data/player';
 import { joinDetails } from '../../../format';
 import { isStrengthSession } from '../../../player/recording';
@@ -57,6 +57,7 @@ function SensorsButton({ sensors, onPress }) {
   const { t } = useTranslation('player');
   const styles = useStyles(createStyles);
   const isCompact = useContext(IsCompactContext);
+  const hasShortLines = useHasShortLines();
   const connections = Object.values(useObservedState(sensors, state => state.connections));
 
   const connected = connections.filter(({ status }) => status === 'connected');
@@ -75,7 +76,7 @@ function SensorsButton({ sensors, onPress }) {
     >
       <Icon icon={Bluetooth} size={18} tone={connections.length > 0 ? pairedTone : 'muted'} />
       <RideText variant="headline" weight="bold" style={styles.shrinkable}>
-        {isCompact && count > 1 ? count : label}
+        {(isCompact || hasShortLines) && count > 1 ? count : label}
       </RideText>
     </Touchable>
   );
