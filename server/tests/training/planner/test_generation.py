@@ -129,3 +129,12 @@ def test_recovery_week_that_needs_intensity_has_it_on_its_last_hard_day():
     week = list_workouts(build_planned_state(rider), get_date(77), 7)
 
     assert [workout.is_hard for workout in week] == [False, True, False]
+
+
+@pytest.mark.parametrize("goal_offset", [11, 12, 13])
+def test_short_plan_tapers_with_no_ride_under_25_minutes(goal_offset):
+    rider = build_rider(weekly_minutes=(0, 90, 60, 75, 75, 90, 180))
+
+    state = build_planned_state(rider, build_event(get_date(goal_offset)))
+
+    assert min(workout.duration_s for workout in state.workouts) >= 25 * 60

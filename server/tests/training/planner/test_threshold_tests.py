@@ -4,6 +4,7 @@ from leadout.training.planner import replan
 from leadout.training.thresholds import TargetMode
 from tests.support.planner_states import (
     MONDAY,
+    build_event,
     build_planned_state,
     build_rider,
     get_date,
@@ -53,6 +54,17 @@ def test_retest_takes_the_hard_day_that_is_6_weeks_after_the_last_test():
     first, second, *_ = (workout.date for workout in state.workouts if workout.is_test)
 
     assert (second - first).days >= 42
+
+
+def test_retest_is_within_8_weeks_when_the_hard_days_change():
+    rider = build_rider(
+        weekly_minutes=(45, 0, 0, 0, 0, 47, 0), recent_weekly_hours=1, includes_strength=True
+    )
+    state = build_planned_state(rider, build_event(get_date(140)), today=get_date(4))
+
+    first, second = (workout.date for workout in state.workouts if workout.is_test)
+
+    assert (second - first).days <= 56
 
 
 def test_first_threshold_replaces_the_first_week_test():

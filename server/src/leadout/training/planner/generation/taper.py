@@ -155,8 +155,9 @@ class Taper:
             for other, ride in self._untapered.items()
             if self._has_build_up or other == day
         ]
-        max_s = min(self._draft.get_day(day).available_s, max([SHORT_DAY_S, *normal_durations_s]))
-        min_s = compute_reduced_min_duration(self._templates[day].structure_key, max_s)
+        available_s = self._draft.get_day(day).available_s
+        max_s = min(available_s, max([SHORT_DAY_S, *normal_durations_s]))
+        min_s = compute_reduced_min_duration(self._templates[day].structure_key, available_s)
         return self._list_options(day, min_s, max_s)
 
     def _list_options(self, day: date, min_s: int, max_s: int) -> list[Prescription | None]:

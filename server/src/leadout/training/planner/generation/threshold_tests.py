@@ -17,6 +17,7 @@ from leadout.training.workouts import (
 from leadout.training.workouts.threshold_tests import MIN_TEST_DURATION_S
 
 MIN_TEST_INTERVAL = 6 * ONE_WEEK
+MAX_TEST_INTERVAL = 8 * ONE_WEEK
 MAX_NOVICE_TEST_S = 2700
 
 
@@ -39,9 +40,7 @@ def list_test_dates(draft: Draft, week: WeekOutline) -> list[date]:
     """Return the dates of week that suit its test, or none if it needs no test."""
     dates = list_week_dates(week.start_date)
     if week.has_test:
-        earlier = draft.list_workouts(list_week_dates(week.start_date - MIN_TEST_INTERVAL))
-        due_dates = (workout.date + MIN_TEST_INTERVAL for workout in earlier if workout.is_test)
-        return list_dates(max(due_dates, default=dates[0]), dates[-1])
+        return _list_retest_dates(draft, dates) or dates
     if not _needs_first_test(draft, week):
         return []
     novice_date = find_novice_test_date(draft)
@@ -68,6 +67,19 @@ def find_novice_test_date(draft: Draft) -> date | None:
     adequate_s = MIN_TEST_DURATION_S[ThresholdTestKind.THRESHOLD_HR]
     best = max(options, key=lambda day: (day.available_s >= adequate_s, day.date), default=None)
     return best.date if best else None
+
+
+def _list_retest_dates(draft: Draft, dates: list[date]) -> list[date]:
+    """Return those of dates that are 6 to 8 weeks after a test."""
+    earlier = draft.list_workouts(
+        list_dates(dates[0] - MAX_TEST_INTERVAL, dates[-1] - MIN_TEST_INTERVAL)
+    )
+    test_dates = [workout.date for workout in earlier if workout.is_test]
+    return [
+        day
+        for day in dates
+        if any(MIN_TEST_INTERVAL <= day - other <= MAX_TEST_INTERVAL for other in test_dates)
+    ]
 
 
 def _needs_first_test(draft: Draft, week: WeekOutline) -> bool:
