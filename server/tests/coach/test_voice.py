@@ -106,6 +106,14 @@ def test_dropped_call_resumes_at_the_cost_of_one_heartbeat_timeout(premium_rider
     assert (resumed["id"], resumed["secondsUsed"]) == (call["id"], 20)
 
 
+def test_status_of_a_dropped_call_shows_the_time_that_resuming_leaves(premium_rider, call, clock):
+    clock.advance_time(seconds=40)
+
+    remaining_s = get_status(premium_rider)["voice"]["remainingS"]
+
+    assert start_call(premium_rider)["remainingS"] == remaining_s
+
+
 def test_abandoned_call_leaves_an_unread_recap(premium_rider, call, clock, run_periodic_jobs):
     clock.advance_time(hours=1)
 

@@ -20,11 +20,15 @@ def meter_call(call: VoiceCall, now: datetime, *, is_dropped: bool = False) -> N
     A dropped call stops costing after HEARTBEAT_TIMEOUT_S. Silence shows a drop only once the
     client has sent a heartbeat, so a client that sends none pays for all the time.
     """
-    elapsed_s = max(int((now - call.metered_at).total_seconds()), 0)
+    elapsed_s = compute_unmetered_seconds(call, now)
     call.metered_at += timedelta(seconds=elapsed_s)
     if is_dropped or call.has_heartbeat:
         elapsed_s = min(elapsed_s, HEARTBEAT_TIMEOUT_S)
     call.seconds_used = min(call.seconds_used + elapsed_s, call.allowance_s)
+
+
+def compute_unmetered_seconds(call: VoiceCall, now: datetime) -> int:
+    return max(int((now - call.metered_at).total_seconds()), 0)
 
 
 def get_voice_allowance(context: Context, user: User) -> VoiceAllowance:
@@ -41,12 +45,16 @@ def get_voice_allowance(context: Context, user: User) -> VoiceAllowance:
         )
     )
     monthly_s = get_limits(context, user).monthly_voice_s
+    open_call = latest if latest and latest.ended_at is None else None
+    # Resuming an open call charges this much, so it is not part of the remaining time.
+    unmetered_s = compute_unmetered_seconds(open_call, context.now) if open_call else 0
+    pending_s = min(unmetered_s, HEARTBEAT_TIMEOUT_S)
     return VoiceAllowance(
         month=month,
         monthly_s=monthly_s,
-        remaining_s=max(monthly_s - (used_s or 0), 0),
+        remaining_s=max(monthly_s - (used_s or 0) - pending_s, 0),
         resets_at=resets_at,
-        open_call_id=latest.id if latest and latest.ended_at is None else None,
+        open_call_id=open_call.id if open_call else None,
         last_call_id=latest.id if latest and latest.ended_at else None,
     )
 

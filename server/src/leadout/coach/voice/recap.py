@@ -10,7 +10,7 @@ from leadout.coach.thread import find_current_change, list_messages
 from leadout.coach.wording import format_count
 from leadout.core.context import Context
 from leadout.plans.models import ChangeState, PlanChange
-from leadout.training.durations import format_duration
+from leadout.training.durations import SECONDS_PER_MINUTE, format_duration
 
 SENTENCE_END = re.compile(r"(?<=[.!?]) ")
 SUMMARY_SENTENCE_COUNT = 2
@@ -31,9 +31,11 @@ def write_recap(context: Context, user: User, call: VoiceCall) -> str:
     points = dict.fromkeys(point for reply in replies for point in list_points(reply))
     changes = list_call_changes(context, user, call)
     open_count = sum(change.state is ChangeState.PROPOSED for change in changes)
+    is_brief = call.seconds_used < SECONDS_PER_MINUTE
+    duration = "under a minute" if is_brief else format_duration(call.seconds_used)
     return "\n".join(
         [
-            f"We talked for {format_duration(call.seconds_used)}.",
+            f"We talked for {duration}.",
             *(f"• {point}" for point in points),
             f"You have {format_count(open_count, 'proposed change')} to confirm."
             if open_count
