@@ -34,6 +34,12 @@ def test_review_reports_a_fade(premium_rider):
     assert "220 W in the first half and 180 W in the second" in get_review(premium_rider, ride)
 
 
+def test_review_finds_no_fade_in_an_unplanned_interval_ride(premium_rider):
+    ride = post_ride(premium_rider, power=[270] * 1200 + [115] * 600 + [250] * 1200 + [115] * 1200)
+
+    assert "A mix of efforts and easier riding" in get_review(premium_rider, ride)
+
+
 def test_review_praises_intervals_ridden_as_prescribed(premium_rider, clock):
     clock.advance_time(days=TUESDAY)
 
@@ -52,9 +58,12 @@ def test_review_flags_an_easy_ride_ridden_hard(premium_rider):
     assert "Only 0% of this easy ride" in get_review(premium_rider, ride)
 
 
+def test_review_of_a_ride_without_sensors_asks_for_a_rating(premium_rider):
+    assert "Rate how hard" in get_review(premium_rider, post_ride(premium_rider))
+
+
 def test_review_follows_a_new_rating(premium_rider):
     ride = post_ride(premium_rider)
-    assert "Rate how hard" in get_review(premium_rider, ride)
 
     update_ride(premium_rider, ride, rpe=7)
 

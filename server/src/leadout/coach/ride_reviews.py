@@ -26,6 +26,7 @@ from leadout.training.workouts import HARD_TYPES, Workout
 
 MIN_INTERVAL_FADE = 0.04
 MIN_HALF_DIFFERENCE = 0.07
+MAX_STEADY_VARIABILITY = 1.08
 MIN_PACING_SAMPLE_COUNT = 1200
 EASY_ZONE_COUNT = 2
 MAX_EXCESS_FRACTION = 0.3
@@ -82,7 +83,7 @@ def describe_execution(ride: Ride, workout: Workout | None) -> str | None:
         results = compare_intervals(channel, workout.steps)
         if text := describe_intervals(results, UNITS_BY_MODE[channel.mode]):
             return text
-    return describe_pacing(channel)
+    return describe_variability(ride) or describe_pacing(channel)
 
 
 def compute_easy_fraction(ride: Ride) -> float | None:
@@ -136,6 +137,17 @@ def describe_intervals(results: Sequence[IntervalResult], unit: str) -> str | No
     if average < top_target:
         return f"{summary}. If that was all you had, look at sleep and fuel first."
     return f"{summary}. Aim to make the efforts more even."
+
+
+def describe_variability(ride: Ride) -> str | None:
+    """The halves of a ride with intervals or hills differ by design, and show no fade."""
+    weighted_w, average_w = ride.weighted_power, ride.avg_power
+    if not (weighted_w and average_w) or weighted_w <= MAX_STEADY_VARIABILITY * average_w:
+        return None
+    return (
+        f"A mix of efforts and easier riding, with a Weighted Power of {round_half_up(weighted_w)} "
+        f"W against an average of {round_half_up(average_w)} W."
+    )
 
 
 def describe_pacing(channel: ScoredChannel) -> str | None:
