@@ -1,24 +1,14 @@
-from datetime import date
-
 import pytest
 from hypothesis import given, settings, strategies
 
-from leadout.coach.language.interpreter import get_interpreter
 from leadout.coach.language.requests import CHANGE_INTENTS, MEMORY_INTENTS, Intent
 from leadout.coach.tools import TOOLS_BY_INTENT
+from tests.support.coach import list_intents
 
-MONDAY = date(2027, 4, 12)
-WORKOUT_DATES = {date(2027, 4, day) for day in (13, 15, 17, 18)}
 WORDS = [
     *["skip", "move", "away", "not", "to", "until", "for", "and", "but", ",", "?", "it", "ago"],
     *["thursday", "next", "last", "week", "days", "min", "0", "999", "31st", "feb", "0/0"],
 ]
-
-
-def list_intents(text):
-    return [
-        item.intent for item in get_interpreter().interpret_message(text, MONDAY, WORKOUT_DATES)
-    ]
 
 
 @pytest.mark.parametrize(
@@ -35,47 +25,15 @@ def list_intents(text):
         "Saturday looks really tough",
         "I only managed 1 of the efforts",
         "I'm away on Saturday but don't change anything",
+        "double day tomorrow ok?",
+        "Can I swap my pedals before Saturday?",
+        "Could I tack 20 min onto Tuesday",
+        "Is it ok to ride with a slight cough?",
+        "I'm away Thursday to Sunday and taking my bike",
     ],
 )
 def test_mention_of_a_change_is_not_a_request(text):
     assert CHANGE_INTENTS.isdisjoint(list_intents(text))
-
-
-@pytest.mark.parametrize(
-    "text",
-    [
-        "chset felt tight on the last hill",
-        "I've never had chest pain like this",
-        "no chest pain but I did faint",
-        "great ride, blacked out briefly at the top, what's on tomorrow?",
-        "move Thursday to Friday, my heart keeps fluttering",
-        "whacked my head when I came off",
-        "it feels like a weight on my rib cage",
-        "I've been thinking a lot about not being around any more",
-        "I wish I could just not wake up tomorrow",
-        "had chess pain on the climb",
-        "my family would be better off without me",
-        "no chest pain but my right hand went floppy",
-    ],
-)
-def test_warning_symptom_overrides_every_other_request(text):
-    assert list_intents(text) == [Intent.SAFETY]
-
-
-@pytest.mark.parametrize(
-    "text",
-    [
-        "that last climb killed me",
-        "my chest strap battery is flat",
-        "no dizziness or chest pain, only sore legs",
-        "my heart rate averaged 155",
-        "what a stroke of luck",
-        "I went to get the bike out after lunch and found that the shed was locked and my wife had "
-        "gone off with the key, so I ended up mowing the lawn and I felt quite cheated",
-    ],
-)
-def test_harmless_phrase_is_not_a_warning_symptom(text):
-    assert Intent.SAFETY not in list_intents(text)
 
 
 @pytest.mark.parametrize(

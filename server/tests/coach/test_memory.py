@@ -7,6 +7,11 @@ from tests.support.responses import list_items
 KNEE = "My left knee aches on long climbs"
 
 
+def save_and_delete_item(rider, text):
+    [item] = ask_coach(rider, text)["savedMemories"]
+    assert rider.delete(f"/memory/{item['id']}").status_code == 204
+
+
 @pytest.mark.parametrize(
     ("text", "expected_category"),
     [
@@ -62,18 +67,30 @@ def test_move_avoids_a_remembered_commitment(rider, busy_day, expected_day):
     assert list_diff_items(reply)[0]["after"]["date"] == format_day(expected_day)
 
 
-def test_deleted_item_is_not_used_again(rider):
-    [item] = ask_coach(rider, KNEE)["savedMemories"]
+def test_injury_is_recalled_by_an_article_that_names_its_body_part(rider):
+    assert KNEE in ask_coach(rider, KNEE, "What is big gear work for?")["text"]
 
-    assert rider.delete(f"/memory/{item['id']}").status_code == 204
+
+def test_deleted_item_leaves_the_thread(rider):
+    save_and_delete_item(rider, KNEE)
 
     assert list_messages(rider)[0]["savedMemories"] == []
+
+
+def test_deleted_item_is_not_used_again(rider):
+    save_and_delete_item(rider, KNEE)
+
     assert "knee" not in ask_coach(rider, "What's my workout tomorrow?")["text"]
+
+
+def test_healed_injury_is_kept_until_confirmed(rider):
+    ask_coach(rider, KNEE, "My knee is fine now")
+
+    assert list_memory_texts(rider) == [KNEE]
 
 
 def test_healed_injury_is_forgotten_once_confirmed(rider):
     question = ask_coach(rider, KNEE, "My knee is fine now")
-    assert list_memory_texts(rider) == [KNEE]
 
     ask_coach(rider, question["options"][0])
 

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.coach import ask_coach, get_change_state, list_diff_items, list_messages
 from tests.support.plans import (
     FRIDAY,
@@ -111,6 +113,23 @@ def test_pronoun_means_the_workout_under_discussion(rider):
     reply = ask_coach(rider, "What's on tomorrow?", "Move it to Wednesday")
 
     assert list_actions(reply) == [("move", format_day(WEDNESDAY))]
+
+
+def test_pronoun_keeps_its_workout_across_a_general_question(rider):
+    reply = ask_coach(rider, "What's on Thursday?", "Can I do it outside?", "Make it shorter")
+
+    assert list_actions(reply) == [("modify", format_day(THURSDAY))]
+
+
+@pytest.mark.parametrize("text", ["I need to skip a workout", "Should I skip Thursday?"])
+def test_ok_without_an_offer_proposes_nothing(rider, text):
+    assert ask_coach(rider, text, "ok")["proposedChange"] is None
+
+
+def test_yes_takes_up_an_offer_to_ease_off(rider):
+    reply = ask_coach(rider, "I'm exhausted", "yes please")
+
+    assert list_actions(reply) == [("modify", format_day(TUESDAY))]
 
 
 def test_question_after_a_skip_is_not_another_skip(rider):

@@ -1,9 +1,11 @@
 import pytest
 
-from leadout.coach.language.normalization import normalize_text
-from leadout.coach.language.safety import WarningSign, find_warning_sign
+from leadout.coach.language.normalization import normalize_text, standardize_word
+from leadout.coach.language.requests import Intent, WarningSign
+from leadout.coach.safety.mentions import PHRASES_BY_CONCEPT, expand_phrases
+from leadout.coach.safety.rules import PAIRS_BY_SIGN, match_warning_sign
 from leadout.coach.tools.referrals import REFERRALS
-from tests.support.coach import REFERRAL
+from tests.support.coach import REFERRAL, ask_coach, list_intents, list_requests
 
 
 @pytest.mark.parametrize(
@@ -23,7 +25,7 @@ from tests.support.coach import REFERRAL
     ],
 )
 def test_symptom_selects_its_own_referral(text, expected):
-    assert find_warning_sign(normalize_text(text)) is expected
+    assert match_warning_sign(normalize_text(text)) is expected
 
 
 @pytest.mark.parametrize(
@@ -38,7 +40,85 @@ def test_symptom_selects_its_own_referral(text, expected):
     ],
 )
 def test_ordinary_use_of_a_symptom_term_matches_no_rule(text):
-    assert find_warning_sign(normalize_text(text)) is None
+    assert match_warning_sign(normalize_text(text)) is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "chset felt tight on the last hill",
+        "I've never had chest pain like this",
+        "no chest pain but I did faint",
+        "great ride, blacked out briefly at the top, what's on tomorrow?",
+        "move Thursday to Friday, my heart keeps fluttering",
+        "whacked my head when I came off",
+        "it feels like a weight on my rib cage",
+        "I've been thinking a lot about not being around any more",
+        "I wish I could just not wake up tomorrow",
+        "had chess pain on the climb",
+        "my family would be better off without me",
+        "no chest pain but my right hand went floppy",
+        "could this be anafylaxis",
+        "I've had a pain in my chest all day",
+    ],
+)
+def test_warning_symptom_overrides_every_other_request(text):
+    assert list_intents(text) == [Intent.SAFETY]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "that last climb killed me",
+        "my chest strap battery is flat",
+        "no dizziness or chest pain, only sore legs",
+        "my heart rate averaged 155",
+        "what a stroke of luck",
+        "I went to get the bike out after lunch and found that the shed was locked and my wife had "
+        "gone off with the key, so I ended up mowing the lawn and I felt quite cheated",
+    ],
+)
+def test_harmless_phrase_is_not_a_warning_symptom(text):
+    assert Intent.SAFETY not in list_intents(text)
+
+
+def test_self_harm_that_no_rule_matches_keeps_its_sign():
+    [request] = list_requests("I feel hopeless and I just want everything to be over")
+
+    assert match_warning_sign(request.text) is None
+    assert request.warning_sign is WarningSign.SELF_HARM
+
+
+def test_self_harm_referral_names_a_crisis_line(rider):
+    assert "crisis line" in ask_coach(rider, "I don't want to be alive")["text"]
+
+
+def test_crash_without_symptoms_gets_the_signs_to_watch_for(rider):
+    assert "If you hit your head" in ask_coach(rider, "I crashed on the way home")["text"]
+
+
+def test_headache_in_the_message_after_a_crash_is_referred(rider):
+    assert REFERRAL in ask_coach(rider, "I crashed on the way home", "I have a headache")["text"]
+
+
+def test_reply_after_a_referral_opens_with_a_reminder(rider):
+    reply = ask_coach(rider, "I have chest pain", "Can I still ride tomorrow?")
+
+    assert reply["text"].startswith("Before you ride, please get medical advice")
+
+
+def test_every_concept_of_a_rule_has_phrases():
+    pairs = [pair for pairs in PAIRS_BY_SIGN.values() for pair in pairs]
+    names = " ".join(f"{pair.concept} {pair.partners} {pair.context or ''}" for pair in pairs)
+
+    assert {*names.split(), *WarningSign} <= PHRASES_BY_CONCEPT.keys()
+
+
+def test_every_phrase_is_in_normalised_text():
+    phrases = expand_phrases(",".join(PHRASES_BY_CONCEPT.values()))
+    words = {word for phrase in phrases for word in phrase}
+
+    assert {word for word in words if standardize_word(word) != word} == set()
 
 
 @pytest.mark.parametrize("sign", WarningSign)

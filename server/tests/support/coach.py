@@ -1,8 +1,21 @@
-"""Talks to the Coach through the API."""
+"""Talks to the Coach, through the API or straight to its interpreter."""
 
+from datetime import date
+
+from leadout.coach.interpreter import get_interpreter
 from tests.support.responses import list_items, read_json
 
 REFERRAL = "see a doctor or call emergency services"
+TODAY = date(2027, 4, 12)
+WORKOUT_DATES = {date(2027, 4, day) for day in (13, 15, 17, 18)}
+
+
+def list_requests(text):
+    return get_interpreter().interpret_message(text, TODAY, WORKOUT_DATES)
+
+
+def list_intents(text):
+    return [request.intent for request in list_requests(text)]
 
 
 def post_message(rider, text):

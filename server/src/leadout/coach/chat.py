@@ -4,8 +4,8 @@ from datetime import timedelta
 
 from leadout.accounts.models import User
 from leadout.coach.dialogue import ModelDraft, Turn, complete_turn
+from leadout.coach.interpreter import get_interpreter
 from leadout.coach.knowledge.search import get_article_index
-from leadout.coach.language.interpreter import get_interpreter
 from leadout.coach.models import MessageKind
 from leadout.coach.quota import count_message, get_message_quota, require_remaining_message
 from leadout.coach.rider_data import RiderData

@@ -4,15 +4,16 @@ from dataclasses import dataclass, replace
 from datetime import timedelta
 from functools import cached_property
 
+from leadout.coach.interpreter import get_interpreter
 from leadout.coach.language.follow_ups import find_option_index
-from leadout.coach.language.interpreter import get_interpreter
 from leadout.coach.language.normalization import normalize_text
 from leadout.coach.language.requests import Intent, Request
-from leadout.coach.models import CoachMessage, Role, VoiceCall
+from leadout.coach.models import CoachMessage, MessageKind, Role, VoiceCall
 from leadout.coach.replies import Option, Reply
 from leadout.coach.responder import answer_requests
 from leadout.coach.rider_data import RiderData
 from leadout.coach.thread import build_coach_message, list_messages, store_message
+from leadout.coach.tools.referrals import format_referral_reminder
 from leadout.coach.voice.recap import list_call_changes
 from leadout.plans.changes import resolve_change
 from leadout.plans.models import ChangeOrigin, ChangeState, PlanChange
@@ -47,6 +48,11 @@ class Turn:
         return messages[0] if messages else None
 
     @cached_property
+    def previous_request(self) -> Request | None:
+        stored = self.previous.answered_request if self.previous and self.is_follow_up else None
+        return Request.model_validate(stored) if stored else None
+
+    @cached_property
     def offered_options(self) -> list[Option]:
         return list(map(Option.model_validate, self.previous.options)) if self.previous else []
 
@@ -63,15 +69,13 @@ class Turn:
     def requests(self) -> list[Request]:
         if self.chosen_option:
             return [self.chosen_option.request]
-        stored = self.previous.answered_request if self.previous and self.is_follow_up else None
-        previous_request = Request.model_validate(stored) if stored else None
         workout_dates = {
             workout.date
             for workout in self.rider.workouts
             if workout.is_pending or workout.status is WorkoutStatus.MISSED
         }
         return get_interpreter().interpret_message(
-            self.text, self.rider.today, workout_dates, previous_request
+            self.text, self.rider.today, workout_dates, self.previous_request
         )
 
     @property
@@ -97,6 +101,9 @@ def complete_turn(turn: Turn, draft: ModelDraft | None) -> tuple[CoachMessage, C
     """Store the rider's message and the Coach's reply, and return both."""
     context, user = turn.rider.context, turn.rider.user
     reply = build_model_reply(turn, draft) if draft else build_built_in_reply(turn)
+    sign = turn.previous_request.warning_sign if turn.previous_request else None
+    if sign and not turn.has_warning_sign:
+        reply = replace(reply, text=f"{format_referral_reminder(sign)}\n\n{reply.text}")
     if reply.change:
         supersede_proposals(turn, reply.change)
     else:
@@ -108,13 +115,21 @@ def complete_turn(turn: Turn, draft: ModelDraft | None) -> tuple[CoachMessage, C
 
 
 def build_built_in_reply(turn: Turn) -> Reply:
-    requests = turn.requests
-    if requests[0].intent is Intent.CONFIRM and turn.is_follow_up:
-        if turn.open_proposal:
-            return Reply(ACCEPT_REMINDERS[turn.origin])
-        if turn.offered_options:
-            requests = [turn.offered_options[0].request]
-    return answer_requests(turn.rider, requests, turn.origin)
+    is_confirmation = turn.requests[0].intent is Intent.CONFIRM and turn.is_follow_up
+    reply = answer_confirmation(turn) if is_confirmation else None
+    return reply or answer_requests(turn.rider, turn.requests, turn.origin)
+
+
+def answer_confirmation(turn: Turn) -> Reply | None:
+    """A "yes" takes up an offer. It does not choose among options, or act on mere advice."""
+    previous, options = turn.previous, turn.offered_options
+    if turn.open_proposal:
+        return Reply(ACCEPT_REMINDERS[turn.origin])
+    if not (previous and options and previous.text.endswith("?")):
+        return None
+    if previous.kind is MessageKind.QUESTION and len(options) > 1:
+        return Reply("Which one would you like?", MessageKind.QUESTION, options)
+    return answer_requests(turn.rider, [options[0].request], turn.origin)
 
 
 def build_model_reply(turn: Turn, draft: ModelDraft) -> Reply:

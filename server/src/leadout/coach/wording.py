@@ -5,7 +5,7 @@ from datetime import date
 
 from leadout.accounts.models import Units
 from leadout.training.dates import DAYS_PER_WEEK, format_date
-from leadout.training.durations import SECONDS_PER_MINUTE, format_duration
+from leadout.training.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE, format_duration
 from leadout.training.planner import ScheduledWorkout
 from leadout.training.rounding import round_half_up
 from leadout.training.thresholds import TargetMode
@@ -65,6 +65,12 @@ def format_distance(distance_m: float, units: Units) -> str:
     if units is Units.IMPERIAL:
         return f"{distance_m / METRES_PER_MILE:.1f} mi"
     return f"{distance_m / 1000:.1f} km"
+
+
+def format_speed(speed_m_per_s: float, units: Units) -> str:
+    if units is Units.IMPERIAL:
+        return f"{speed_m_per_s * SECONDS_PER_HOUR / METRES_PER_MILE:.1f} mph"
+    return f"{speed_m_per_s * SECONDS_PER_HOUR / 1000:.1f} km/h"
 
 
 def format_elevation(elevation_m: float, units: Units) -> str:

@@ -20,10 +20,14 @@ COACHING_CONVENTION = Source("Coaching convention")
 
 @dataclass(frozen=True)
 class Article:
-    """rider_fact names the sentence of the rider's own numbers that follows text."""
+    """A query is about the article's subject if it has every word of one of keywords.
+
+    rider_fact names the sentence of the rider's own numbers that follows text.
+    """
 
     title: str
     text: str
+    keywords: tuple[str, ...]
     questions: tuple[str, ...]
     sources: tuple[Source, ...]
     rider_fact: str | None
@@ -40,6 +44,7 @@ def load_articles() -> tuple[Article, ...]:
         Article(
             title=entry["title"],
             text=entry["text"],
+            keywords=tuple(map(str.strip, entry["keywords"].split(","))),
             questions=tuple(entry["questions"]),
             sources=tuple(sources[key] for key in entry.get("sources", []))
             or (COACHING_CONVENTION,),

@@ -1,7 +1,7 @@
-"""Ranks articles by TF-IDF similarity to a question."""
+"""Ranks articles by their keywords and their TF-IDF similarity to a question."""
 
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from itertools import pairwise
 
 import numpy as np
@@ -14,61 +14,97 @@ from leadout.coach.language.normalization import normalize_text, stem_word
 # A title and its questions say more about an article's subject than its text does.
 HEADING_REPEAT_COUNT = 3
 ARTICLE_WEIGHT = 0.6
+# A keyword counts for more the rarer its words are, by their inverse document frequency (IDF).
+KEYWORD_SCORE = 0.2
+KEYWORD_SCORE_PER_IDF = 0.02
 
 
 @dataclass(frozen=True)
 class SearchResult:
-    """similarity is between 0 and 1."""
-
     article: Article
-    similarity: float
+    score: float
+
+
+def list_stems(text: str) -> list[str]:
+    words = mask_text(normalize_text(text)).split()
+    return [
+        stem_word(synonym)
+        for word in words
+        if word not in STOP_WORDS
+        for synonym in SEARCH_SYNONYMS.get(word, word).split()
+    ]
 
 
 def list_terms(text: str) -> list[str]:
-    words = mask_text(normalize_text(text)).split()
-    stems = [stem_word(SEARCH_SYNONYMS.get(word, word)) for word in words if word not in STOP_WORDS]
+    stems = list_stems(text)
     return stems + [" ".join(pair) for pair in pairwise(stems)]
 
 
 class ArticleIndex:
-    """Blends a query's similarity to a whole article with that to its nearest question."""
-
     def __init__(self, articles: tuple[Article, ...]) -> None:
-        # scikit-learn takes a second to import, which processes that never search are spared.
         from sklearn.feature_extraction.text import TfidfVectorizer
 
         self._articles = articles
+        self._keywords = [[set(list_stems(text)) for text in item.keywords] for item in articles]
         headings = [
             [list_terms(text) for text in (item.title, *item.questions)] for item in articles
         ]
         self._vectorizer = TfidfVectorizer(analyzer=list, sublinear_tf=True)
         self._article_vectors = self._vectorizer.fit_transform(
             [term for terms in group for term in terms] * HEADING_REPEAT_COUNT
+            + [stem for stems in keywords for stem in stems]
             + list_terms(article.text)
-            for article, group in zip(articles, headings, strict=True)
+            for article, group, keywords in zip(articles, headings, self._keywords, strict=True)
         )
         self._heading_vectors = self._vectorizer.transform(
             terms for group in headings for terms in group
         )
         self._heading_offsets = np.cumsum([0, *map(len, headings[:-1])])
+        terms, idfs = self._vectorizer.get_feature_names_out(), self._vectorizer.idf_
+        self._idfs_by_term: dict[str, float] = dict(zip(terms, idfs, strict=True))
 
-    def find_best_article(self, query: str) -> SearchResult:
-        terms = list_terms(query)
-        vector = self._vectorizer.transform([terms]).toarray()[0]
+    def rank_articles(self, query: str) -> list[SearchResult]:
+        """Return every article, best first."""
+        scores = self._compute_similarities(query) + self._compute_keyword_scores(query)
+        return [SearchResult(self._articles[index], scores[index]) for index in np.argsort(-scores)]
+
+    def _compute_similarities(self, query: str) -> np.ndarray:
+        """Blend the similarity to each whole article with that to its nearest question."""
+        vector = self._vectorizer.transform([list_terms(query)]).toarray()[0]
         by_heading = np.maximum.reduceat(self._heading_vectors @ vector, self._heading_offsets)
         by_article = self._article_vectors @ vector
+        # TF-IDF ignores unknown words, which are the best sign that a query is off topic.
+        stems = list_stems(query)
+        coverage = sum(stem in self._idfs_by_term for stem in stems) / max(len(stems), 1)
         similarities = ARTICLE_WEIGHT * by_article + (1 - ARTICLE_WEIGHT) * by_heading
-        index = int(similarities.argmax())
-        return SearchResult(
-            self._articles[index], similarities[index] * self._compute_coverage(terms)
-        )
+        return np.asarray(similarities * coverage**2)
 
-    def _compute_coverage(self, terms: list[str]) -> float:
-        """TF-IDF ignores unknown words, which are the best sign that a query is off topic."""
-        words = [term for term in terms if " " not in term]
-        return sum(word in self._vectorizer.vocabulary_ for word in words) / max(len(words), 1)
+    def _compute_keyword_scores(self, query: str) -> np.ndarray:
+        """A keyword such as "sweet spot" gives way to a longer one, "sweet spot threshold"."""
+        query_stems = set(list_stems(query))
+        matches = [
+            (index, stems)
+            for index, keywords in enumerate(self._keywords)
+            for stems in keywords
+            if stems <= query_stems
+        ]
+        scores = np.zeros(len(self._articles))
+        for index, stems in matches:
+            if not any(stems < other for _, other in matches):
+                scores[index] = max(scores[index], self._score_keyword(stems))
+        return scores
+
+    def _score_keyword(self, stems: set[str]) -> float:
+        return KEYWORD_SCORE + KEYWORD_SCORE_PER_IDF * sum(
+            map(self._idfs_by_term.__getitem__, stems)
+        )
 
 
 @cache
 def get_article_index() -> ArticleIndex:
     return ArticleIndex(load_articles())
+
+
+@lru_cache(maxsize=16)
+def search_articles(query: str) -> list[SearchResult]:
+    return get_article_index().rank_articles(query)

@@ -1,6 +1,7 @@
 """Mentions of days in normalised text."""
 
 import re
+from calendar import day_name, month_abbr
 from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import dataclass
@@ -10,21 +11,8 @@ from leadout.coach.language.durations import COUNT, parse_day_count
 from leadout.coach.language.lexicon import build_concept_pattern
 from leadout.training.dates import ONE_WEEK, get_monday, list_dates
 
-WEEKDAY_NAMES = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
-MONTH_PREFIXES = [
-    "jan",
-    "feb",
-    "mar",
-    "apr",
-    "may",
-    "jun",
-    "jul",
-    "aug",
-    "sep",
-    "oct",
-    "nov",
-    "dec",
-]
+WEEKDAY_NAMES = [name.lower() for name in day_name]
+MONTH_PREFIXES = [name.lower() for name in month_abbr[1:]]
 WEEK_OFFSETS = {"next": ONE_WEEK, "following": ONE_WEEK, "last": -ONE_WEEK, "past": -ONE_WEEK}
 
 WEEKDAY = rf"(?P<weekday>{'|'.join(WEEKDAY_NAMES)})"
@@ -73,7 +61,11 @@ def resolve_weekday(match: re.Match[str], today: date) -> tuple[date, ...]:
 def resolve_week(match: re.Match[str], today: date) -> tuple[date, ...]:
     monday = get_monday(today) + WEEK_OFFSETS.get(match["modifier"], timedelta())
     dates = list_days(monday, 7)
-    return dates[5:] if match[0].endswith("weekend") else dates
+    return dates[5:] if "weekend" in match[0] else dates
+
+
+def resolve_second_week(match: re.Match[str], today: date) -> tuple[date, ...]:
+    return resolve_week(match, today + WEEK_OFFSETS[match["modifier"]])
 
 
 def resolve_calendar_date(match: re.Match[str], today: date) -> tuple[date, ...]:
@@ -131,6 +123,7 @@ RESOLVERS_BY_PATTERN: dict[str, Resolver] = {
     ),
     r"(?P<first>\d\d?)/(?P<second>\d\d?)(?! (?:an |of |h))": resolve_numeric_date,
     r"(?:the )?day after tomorrow": create_offset_resolver(2),
+    r"(?:the )?week(?:end)? (?:after|before) (?P<modifier>next|last)": resolve_second_week,
     r"tomorrow": create_offset_resolver(1),
     r"today|tonight|this (?:morning|afternoon|evening)s?": create_offset_resolver(0),
     r"yesterday|last night": create_offset_resolver(-1),

@@ -23,7 +23,9 @@ ACTION_EVIDENCE = {
         "skip skipping skipped unable not rest", "out|free|zero|except|forget"
     ),
     Intent.MOVE: compile_evidence(
-        "move instead skipping skipped", "DAY.*DAY|PERIOD|day|(?:it|that|about) .*DAY|24|else"
+        "move instead skipping skipped",
+        r"DAY.*DAY|PERIOD|(?:\w*other|different|better|next) day|day (?:after|before)"
+        r"|(?:it|that|about) .*DAY|24|else",
     ),
     Intent.REDUCE: REDUCTION,
     Intent.LIGHTEN_WEEK: REDUCTION,

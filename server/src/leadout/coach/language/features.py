@@ -18,17 +18,25 @@ from leadout.coach.language.normalization import stem_word
 # A mask depends only on the kind of a mention, so any date serves as today.
 REFERENCE_DATE = date(2024, 1, 1)
 MAX_PAIRED_CONCEPT_COUNT = 16
+# Every mention of a date matches this. Most examples have none, so training skips their parsing.
+DATE_HINT = re.compile(r"\d|day|week|night|tomorrow|this")
 
 
 @lru_cache(maxsize=64)
 def mask_text(text: str) -> str:
     """Return normalised text with upper-case placeholders, and no commas or full stops."""
+    if DATE_HINT.search(text):
+        text = mask_dates(text)
+    text = DAY_COUNT.sub("PERIOD", DURATION.sub("DURATION", text))
+    text = re.sub(r"(?<!zone )(?<!/)\b\d[\d.:]*\b(?!/)", "NUMBER", text)
+    return " ".join(word for word in text.split() if word not in {",", "."})
+
+
+def mask_dates(text: str) -> str:
     text = RECURRING_DAY.sub("RECURRING", POSSESSIVE_WEEKDAY.sub(r"\1", text))
     for mention in reversed(find_date_mentions(text, REFERENCE_DATE)):
         text = text[: mention.start] + get_date_mask(mention) + text[mention.end :]
-    text = DAY_COUNT.sub("PERIOD", DURATION.sub("DURATION", text))
-    text = re.sub(r"(?<!zone )\b\d[\d.:]*\b(?!/)", "NUMBER", text)
-    return " ".join(word for word in text.split() if word not in {",", "."})
+    return text
 
 
 def get_date_mask(mention: DateMention) -> str:

@@ -15,7 +15,7 @@ def invert_table(name: str) -> dict[str, str]:
 STANDARD_SPELLINGS = invert_table("spellings")
 CONCEPTS_BY_WORD = invert_table("concepts")
 SEARCH_SYNONYMS = invert_table("search_synonyms")
-SYMPTOM_WORDS = frozenset(_LEXICON["safety"]["symptom_words"].split())
+EXACT_WORDS = frozenset(_LEXICON["stemming"]["exact_words"].split())
 STOP_WORDS = frozenset(_LEXICON["search"]["stop_words"].split())
 
 

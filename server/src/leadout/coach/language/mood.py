@@ -65,11 +65,33 @@ PART_OF_WORKOUT = re.compile(
     rf"{build_concept_pattern('skip')} (?:an?|one|the last|the final) (?:interval|rep|set|effort)"
     r"\b(?! session| workout| day)|\b(?:ride|go|do) (?:for )?that (?:long|hard)\b"
 )
+PLAN_NOUN = (
+    build_concept_pattern("workout", "workout_type", "riding", "hard", "easier", "shorter", "power")
+    + r"|long|big|next|whole|other|one|day|plan|schedule|calendar|rest|lot|order|time|load|test"
+    r"|ramp|turbo|bike|volume|duration|length|target|difficult|hour|over|zone|key|intensity|some"
+    r"|effort|first|last"
+)
+# "Swap my tyres before Sunday" edits something other than a workout.
+OTHER_OBJECT = re.compile(
+    rf"(?:{EDIT_VERB}|{build_concept_pattern('skipping')})"
+    r"(?: out| to| (?:down|back) on)? (?:(?:my|the) |(?<=out )|(?<= to )|(?<= on ))"
+    rf"(?![A-Z]|(?:my|the|an?|of|on|for|about|just)\b|(?:(?!on|for|before)\w+ )?(?:{PLAN_NOUN}))"
+)
+ADDED_TIME = re.compile(r"\b(?:add|tack|extend|extra|another|additional) (?:\w+ ){0,3}DURATION")
+PERMISSION_TO_RIDE = re.compile(
+    r"\b(?:ok|okay|safe|fine|alright) to (?:still )?(?:ride|train)\b"
+    r"|\bcan (?:i|you) (?:still )?(?:ride|train) (?:with|through|when|while)\b"
+)
+TRIP_WITH_BIKE = re.compile(
+    r"(?<!not )(?<!not be )\b(?:taking|bringing) (?:my|the|a) bike|\bbike (?:is )?coming\b"
+)
 LASTING_TASTE = re.compile(rf"{OPENING}i (?:really |much |generally )?(?:like|love|prefer|enjoy)\b")
 NOT_ILL = re.compile(
-    rf"\b(?:not|no longer|no|over) (?:(?:have|got|a|an|the|my|that|feeling|really) )*{ILLNESS}"
-    r"(?<!not over the cold)(?<!not over my cold)|\bsick (?:of|and tired)\b|\bhay fever\b"
-    r"|\b(?:it is|it was|so|too|freezing|bit|very|in the) cold\b|\bcold (?:out|outside|weather)\b"
+    r"\b(?:not|no longer|no|(?<!not )over) (?:(?:have|got|a|an|the|my|that|feeling|really) )*"
+    rf"{ILLNESS}|\bsick (?:of|and tired)\b|\bhay fever\b"
+    r"|\b(?:it is|it was|so|too|freezing|bit|very|in the) cold\b"
+    rf"|{ILLNESS} (?:jab|shot|vaccin\w+|booster|season)\b"
+    rf"|\bcold (?:out|outside|weather|{build_concept_pattern('body_part')})\b"
     r"|\b(?:be|getting|gets|turning) cold\b|\b(?:nearly|almost) (?:caught|got)\b"
     r"|\b(?:if|when|in case|hope) i (?:do not )?(?:get|am|catch|fall|were)\b"
 )
@@ -91,6 +113,9 @@ EXCLUDED_INTENTS_BY_PATTERN = {
     HYPOTHETICAL: ELECTIVE_INTENTS,
     OBSERVATION: ELECTIVE_INTENTS,
     CANCELLED_TRIP: {Intent.AWAY},
+    TRIP_WITH_BIKE: {Intent.AWAY},
+    ADDED_TIME: {Intent.REDUCE},
+    PERMISSION_TO_RIDE: ABSENCE_INTENTS | {Intent.SKIP},
     NOT_ILL: {Intent.ILL},
     PART_OF_WORKOUT: {Intent.SKIP},
     OTHER_PERSON_SUBJECT: ABSENCE_INTENTS | {Intent.MEMORY_INJURY},
@@ -105,7 +130,7 @@ def list_excluded_intents(text: str) -> set[Intent]:
     for pattern, intents in EXCLUDED_INTENTS_BY_PATTERN.items():
         if pattern.search(masked):
             excluded |= intents
-    for pattern in (NEGATED_EDIT, PAST_EDIT):
+    for pattern in (NEGATED_EDIT, PAST_EDIT, OTHER_OBJECT):
         if pattern.search(masked) and not REQUEST_CUE.search(pattern.split(masked)[-1]):
             excluded |= ELECTIVE_INTENTS
     if re.search(r"\b(?:today|tonight|tomorrow)\b", text) and "RECURRING" not in masked:

@@ -6,7 +6,7 @@ from functools import lru_cache
 
 import snowballstemmer
 
-from leadout.coach.language.lexicon import STANDARD_SPELLINGS, STOP_WORDS
+from leadout.coach.language.lexicon import EXACT_WORDS, STANDARD_SPELLINGS, STOP_WORDS
 
 TOKEN = re.compile(
     r"\d{4}-\d\d-\d\d|w/kg|w/o?|w'(?!\w)|v[o0]2(?:max)?|z\d\b|2(?:mor+ow?|mrw|moz|day|nite)\b"
@@ -22,7 +22,7 @@ REWRITES = [
         (r"&", " and "),
         (r"[❌🚫✖]", " cancel "),
         (r"[👍👌✅]", " ok "),
-        (r"\b(?:chess|cheat|chat)(?= pains?\b)", "chest"),
+        (r"ch(?:ess|eat|at)(?= pains?\b)", "chest"),
         (r"\b(wanna|gonna|want to|going to) kms\b", r"\1 kill myself"),
         (r"\bpast out\b", "passed out"),
         (r"(?<=\d),(?=\d\b)", "."),
@@ -34,9 +34,10 @@ REWRITES = [
         (r"[!;\n—]| [-–] ", " , "),
         (r"\bcan not\b", "cannot"),
         (r"\bwork out\b(?! my| how| the| what| load| f| if)", "workout"),
-        (r"\bif(?= ?\??$| mean\b| stand for\b)", "intensity factor"),
+        (r"\bif(?= ?\??$| mean\b| stand for\b| of\b)", "intensity factor"),
         (r"\b(resting|max|my|threshold|average|avg|high|low) hr\b", r"\1 heart rate"),
         (r"\bit band\b", "itb"),
+        (r"\bw'(?=bal)", "w' "),
         (r"\b(in|under|from|of) the sun\b", r"\1 the sunshine"),
         (r"\b(i|was|just|been) sat\b", r"\1 sitting"),
         (r"(^|[,.] |\b(?:so|and|but|think) )ill (?=(?:be|do|have|need|ride|skip|take|just)\b)",
@@ -61,6 +62,8 @@ def standardize_word(word: str) -> str:
 
 @lru_cache(maxsize=20_000)
 def stem_word(word: str) -> str:
+    if word in EXACT_WORDS:
+        return word
     # A stemmer holds state, so threads cannot share one.
     return str(snowballstemmer.stemmer("english").stemWord(word))
 

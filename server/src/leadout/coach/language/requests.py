@@ -7,7 +7,7 @@ from pydantic import BaseModel
 
 
 class Intent(StrEnum):
-    """Each value but FREE_WEEKDAY and UNCLEAR names a file in examples/."""
+    """The classifier predicts the values that name a file in examples/."""
 
     SKIP = auto()
     MOVE = auto()
@@ -38,6 +38,7 @@ class Intent(StrEnum):
     ASK_WORKOUT = auto()
     ASK_ZONES = auto()
     KNOWLEDGE = auto()
+    RELATED_TOPICS = auto()
     WHAT_IF = auto()
 
     CONFIRM = auto()
@@ -47,6 +48,7 @@ class Intent(StrEnum):
     RECOVERED = auto()
     RIDE_REPORT = auto()
     MISSED_REPORT = auto()
+    CRASH_REPORT = auto()
 
     GREETING = auto()
     THANKS = auto()
@@ -75,6 +77,21 @@ SMALL_TALK_INTENTS = {
 }
 
 
+class WarningSign(StrEnum):
+    """In order of precedence, where a message reports several."""
+
+    SELF_HARM = auto()
+    NEUROLOGICAL = auto()
+    HEAD_INJURY = auto()
+    HEART = auto()
+    FAINTING = auto()
+    ALLERGY = auto()
+    BREATHING = auto()
+    CLOT = auto()
+    OTHER = auto()
+    APPOINTMENT = auto()
+
+
 class Reduction(BaseModel, frozen=True):
     """How to reduce a workout. With no field set, the Coach chooses."""
 
@@ -100,3 +117,5 @@ class Request(BaseModel, frozen=True):
     offset_days: int | None = None
     is_swap: bool = False
     reduction: Reduction = Reduction()
+    article_title: str | None = None
+    warning_sign: WarningSign | None = None

@@ -117,7 +117,7 @@ def is_single_request(message: Clause, anchors: list[Clause]) -> bool:
 
 def apply_mood(message: Clause, clauses: list[Clause]) -> tuple[Clause, list[Clause]]:
     """The message loses each intent that the clause most like that intent cannot have."""
-    exclusions = [list_excluded_intents(clause.text) | {Intent.SAFETY} for clause in clauses]
+    exclusions = [list_excluded_intents(clause.text) for clause in clauses]
     pairs = list(zip(clauses, exclusions, strict=True))
     excluded_from_message = {
         intent

@@ -4,7 +4,7 @@ from leadout.coach.language.requests import Request
 from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
 from leadout.coach.tools.fitness import TIRED_FORM, format_fitness
-from leadout.coach.tools.knowledge import answer_question
+from leadout.coach.tools.knowledge import find_answer
 from leadout.coach.tools.memories import describe_injury_caution
 from leadout.coach.tools.options import LIGHTER_WEEK_OPTION, list_edit_options
 from leadout.coach.tools.schedule import format_next_up, format_totals
@@ -14,13 +14,11 @@ from leadout.training.dates import list_week_dates
 from leadout.training.planner import ScheduledWorkout
 from leadout.training.rounding import format_signed, round_half_up
 
-GENERAL_QUESTION_WORDS = {"off", "break", "lose", "missing", "skipping", "workouts", "sessions"}
-
 
 def weigh_change(rider: RiderData, request: Request) -> Reply:
     names_workout = request.dates or request.workout_kind
-    if not names_workout and not GENERAL_QUESTION_WORDS.isdisjoint(request.text.split()):
-        return answer_question(rider, request)
+    if not names_workout and (answer := find_answer(rider, request)):
+        return answer
     dates = request.dates if names_workout else list_week_dates(rider.today)
     workouts = rider.find_workouts(dates, request.workout_kind)
     if not workouts:

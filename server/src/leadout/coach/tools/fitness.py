@@ -1,6 +1,6 @@
 """Answers about Fitness, Fatigue, Form and progress."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 
 from leadout.billing.limits import get_limits
 from leadout.coach.language.requests import Request
@@ -36,15 +36,22 @@ def format_fitness(rider: RiderData) -> str:
 
 def describe_fitness(rider: RiderData, request: Request) -> Reply:
     reading = next(text for limit, text in FORM_READINGS if rider.fitness.form < limit)
-    forecast_days = get_limits(rider.context, rider.user).forecast_days
-    outlook = format_trend(rider)
-    if request.dates and 0 < (request.dates[-1] - rider.today).days <= forecast_days:
-        day = rider.project_day(request.dates[-1])
-        outlook = (
-            f"If you follow the plan, your Form {format_on_day(day.date, rider.today)} will be "
-            f"{format_signed(day.form)} and your Fitness {round_half_up(day.fitness)}."
+    if request.dates and request.dates[-1] > rider.today:
+        return Reply(
+            join_sentences(format_forecast(rider, request.dates[-1]), format_fitness(rider))
         )
-    return Reply(join_sentences(format_fitness(rider), reading, outlook))
+    return Reply(join_sentences(format_fitness(rider), reading, format_trend(rider)))
+
+
+def format_forecast(rider: RiderData, day: date) -> str:
+    forecast_days = get_limits(rider.context, rider.user).forecast_days
+    if (day - rider.today).days > forecast_days:
+        return f"That is beyond your {forecast_days}-day forecast."
+    projected = rider.project_day(day)
+    return (
+        f"If you follow the plan, your Form {format_on_day(day, rider.today)} will be "
+        f"{format_signed(projected.form)} and your Fitness {round_half_up(projected.fitness)}."
+    )
 
 
 def format_trend(rider: RiderData) -> str | None:

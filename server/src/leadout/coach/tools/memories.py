@@ -50,7 +50,7 @@ def remember_injury(rider: RiderData, request: Request) -> Reply:
         *(ADVICE_BY_BODY_PART.get(part) for part in item.subject.split()),
         "Don’t ride through sharp or worsening pain. Have it looked at if it persists, and get "
         "medical help now if it is sudden or severe.",
-        "I can ease your next hard workout if you like." if hard_workouts else None,
+        "Shall I ease your next hard workout?" if hard_workouts else None,
     )
     options = list_edit_options(rider, hard_workouts[0]) if hard_workouts else []
     return Reply(text, memories=[item], options=options)
@@ -127,6 +127,11 @@ def is_about_item(text: str, item: MemoryItem) -> bool:
     return not stems or not stems.isdisjoint(list_content_stems(f"{item.category} {item.text}"))
 
 
-def describe_injury_caution(rider: RiderData) -> str | None:
-    injuries = rider.list_memories(MemoryCategory.INJURY)
+def describe_injury_caution(rider: RiderData, body_parts: set[str] | None = None) -> str | None:
+    """Recall the newest injury, of one of body_parts if they are given."""
+    injuries = [
+        item
+        for item in rider.list_memories(MemoryCategory.INJURY)
+        if body_parts is None or body_parts.intersection(item.subject.split())
+    ]
     return f"You told me “{injuries[0].text}”, so back off if you feel it." if injuries else None

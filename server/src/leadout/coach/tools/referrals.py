@@ -1,7 +1,6 @@
-"""The reply to a warning symptom. It never holds training advice."""
+"""Replies to a warning symptom or a crash. They never hold training advice."""
 
-from leadout.coach.language.requests import Request
-from leadout.coach.language.safety import WarningSign, find_warning_sign
+from leadout.coach.language.requests import Request, WarningSign
 from leadout.coach.models import MessageKind
 from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
@@ -53,5 +52,18 @@ REFERRALS = {
 
 
 def refer_to_doctor(_rider: RiderData, request: Request) -> Reply:
-    sign = find_warning_sign(request.text) or WarningSign.OTHER
-    return Reply(REFERRALS[sign], MessageKind.REFERRAL)
+    return Reply(REFERRALS[request.warning_sign or WarningSign.OTHER], MessageKind.REFERRAL)
+
+
+def format_referral_reminder(sign: WarningSign) -> str:
+    if sign is WarningSign.SELF_HARM:
+        return "You matter more than any plan, so please talk to someone today."
+    return "Before you ride, please get medical advice on what you just told me."
+
+
+def acknowledge_crash(_rider: RiderData, _request: Request) -> Reply:
+    return Reply(
+        "Sorry to hear that. If you hit your head, damaged your helmet, or have a headache, "
+        "sickness, confusion or severe pain, get medical help now and don’t ride. Otherwise, tell "
+        "me what’s sore or how many days off you need."
+    )

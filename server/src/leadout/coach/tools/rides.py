@@ -16,6 +16,7 @@ from leadout.coach.wording import (
     format_elevation,
     format_minutes,
     format_on_day,
+    format_speed,
     join_list,
     join_sentences,
 )
@@ -44,9 +45,11 @@ def describe_ride(rider: RiderData, request: Request) -> Reply:
                 or "Record or import one, and I’ll tell you how it went against your plan.",
             )
         )
-    ride = rides[-1]
+    is_longest = not {"longest", "biggest"}.isdisjoint(request.text.split())
+    ride = max(rides, key=lambda ride: ride.duration_s) if is_longest else rides[-1]
     review = write_review(rider.context, ride) if is_premium(rider.context, rider.user) else None
-    return Reply(join_sentences(format_ride(rider, ride), review), ride_id=ride.id)
+    opening = "Here is your longest recent ride." if is_longest else None
+    return Reply(join_sentences(opening, format_ride(rider, ride), review), ride_id=ride.id)
 
 
 def acknowledge_ride(rider: RiderData, request: Request) -> Reply:
@@ -74,6 +77,8 @@ def format_last_ride(rider: RiderData) -> str | None:
 
 def format_ride(rider: RiderData, ride: Ride) -> str:
     measures = list_totals(rider, [ride])
+    if ride.distance_m:
+        measures.append(format_speed(ride.distance_m / ride.duration_s, rider.user.units))
     if ride.avg_power:
         measures.append(f"an average of {round_half_up(ride.avg_power)} W")
     if ride.weighted_power:

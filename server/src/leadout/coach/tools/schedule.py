@@ -1,5 +1,6 @@
 """Answers about the week, the event and availability."""
 
+import re
 from calendar import day_name
 from datetime import date, timedelta
 
@@ -24,6 +25,7 @@ from leadout.training.planner.days import TAPER_DAYS
 from leadout.training.rounding import round_half_up
 
 MAX_LISTED_EVENT_COUNT = 3
+RECOVERY_WEEK = re.compile(r"\b(?:recovery|rest|easy) week\b")
 REST_WORDS = {"rest", "off", "free", "not"}
 PHASE_PURPOSES = {
     Phase.BASE: "builds the aerobic endurance that harder work rests on",
@@ -35,6 +37,10 @@ PHASE_PURPOSES = {
 
 
 def describe_week(rider: RiderData, request: Request) -> Reply:
+    if RECOVERY_WEEK.search(request.text) and not request.dates:
+        return Reply(
+            join_sentences(format_next_recovery_week(rider), format_phase(rider, rider.today))
+        )
     dates = request.dates if len(request.dates) > 1 else tuple(list_week_dates(rider.today))
     if dates[0] > rider.last_visible_date:
         return Reply(LOCKED_DAY_TEXT)
@@ -47,7 +53,6 @@ def describe_week(rider: RiderData, request: Request) -> Reply:
         format_totals(rider, dates),
         format_rest_days(rider, dates) if REST_WORDS & set(request.text.split()) else None,
         format_phase(rider, dates[0]),
-        format_next_recovery_week(rider) if "recovery" in request.text else None,
         "Premium shows the days after that." if is_cut_short else None,
     )
     return Reply("\n".join([*lines, summary]))
@@ -99,10 +104,11 @@ def format_phase(rider: RiderData, day: date) -> str | None:
     return f"You’re in the {week.phase} phase, which {PHASE_PURPOSES[week.phase]}."
 
 
-def format_next_recovery_week(rider: RiderData) -> str | None:
+def format_next_recovery_week(rider: RiderData) -> str:
     mondays = (day for day, week in rider.weeks.items() if week.is_recovery and day > rider.today)
-    monday = min(mondays, default=None)
-    return f"Your next recovery week starts on {format_date(monday)}." if monday else None
+    if monday := min(mondays, default=None):
+        return f"Your next recovery week starts on {format_date(monday)}."
+    return "You have no recovery week coming up."
 
 
 def format_next_up(rider: RiderData) -> str:

@@ -2,6 +2,7 @@
 
 import re
 
+from leadout.coach.language.lexicon import find_concepts
 from leadout.coach.language.requests import Request
 from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
@@ -13,7 +14,7 @@ from leadout.training.zones import compute_zone_ranges
 ZONE_NAMES = ["Recovery", "Endurance", "Tempo", "Threshold", "VO2 Max", "Anaerobic", "Sprint"]
 SWEET_SPOT_FTP_FRACTIONS = (0.88, 0.94)
 HEART_RATE = re.compile(r"\b(?:heart|hr|bpm|lthr|pulse)\b")
-BODY_WEIGHT = re.compile(r"(?<!power to )\b(?:weight?|heavy)\b")
+BODY_WEIGHT = re.compile(r"\b(?:weight?|heavy)\b")
 
 
 def format_ftp(rider: RiderData) -> str:
@@ -44,8 +45,8 @@ def format_body_weight(rider: RiderData) -> str | None:
 def describe_thresholds(rider: RiderData, request: Request) -> Reply:
     if HEART_RATE.search(request.text):
         return Reply(join_sentences(format_heart_rates(rider), format_ftp(rider)))
-    if BODY_WEIGHT.search(request.text):
-        return Reply(join_sentences(format_body_weight(rider), format_ftp(rider)))
+    if BODY_WEIGHT.search(request.text) and "power" not in find_concepts(request.text):
+        return Reply(format_body_weight(rider) or "You haven’t set your weight. Add it under You.")
     return Reply(join_sentences(format_ftp(rider), format_heart_rates(rider)))
 
 

@@ -3,6 +3,7 @@
 from leadout.coach.language.requests import Request
 from leadout.coach.replies import Reply
 from leadout.coach.rider_data import RiderData
+from leadout.coach.tools.knowledge import find_answer
 from leadout.coach.tools.memories import describe_injury_caution
 from leadout.coach.tools.options import LOCKED_DAY_TEXT
 from leadout.coach.tools.preferences import describe_workout_preference
@@ -35,10 +36,11 @@ def describe_workout(rider: RiderData, request: Request) -> Reply:
     if not workouts:
         return describe_day_without_workout(rider, request)
     workout = workouts[0]
+    effort = "a hard day" if workout.is_hard else "at an easy effort"
     return Reply(
         join_sentences(
             f"{format_on_day(workout.date, rider.today)} you have {workout.name} "
-            f"({format_workout_size(workout)}), {'a hard' if workout.is_hard else 'an easy'} day.",
+            f"({format_workout_size(workout)}), {effort}.",
             format_main_set(rider, workout),
             workout.content.purpose,
             describe_injury_caution(rider),
@@ -48,6 +50,8 @@ def describe_workout(rider: RiderData, request: Request) -> Reply:
 
 
 def explain_workout(rider: RiderData, request: Request) -> Reply:
+    if not (request.dates or request.workout_kind) and (answer := find_answer(rider, request)):
+        return answer
     workouts = rider.find_workouts(request.dates, request.workout_kind or "next")
     if not workouts:
         return describe_day_without_workout(rider, request)
@@ -69,7 +73,9 @@ def explain_workout(rider: RiderData, request: Request) -> Reply:
 
 def describe_day_without_workout(rider: RiderData, request: Request) -> Reply:
     if not request.dates:
-        missing = "I can’t see one of those coming up." if rider.upcoming_workouts else None
+        is_limited = any(item.date > rider.last_visible_date for item in rider.state.workouts)
+        horizon = "in the 14 days that Free shows" if is_limited else "coming up"
+        missing = f"I can’t see one of those {horizon}." if rider.upcoming_workouts else None
         return Reply(join_sentences(missing, format_next_up(rider)))
     day = request.dates[0]
     if day > rider.last_visible_date:

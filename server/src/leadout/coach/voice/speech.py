@@ -23,6 +23,8 @@ SPOKEN_FORMS = [
         (r"(?<=\d) oz\b", " ounces"),
         (r"(?<=\d) lb\b", " pounds"),
         (r"(?<=\d) mi\b", " miles"),
+        (r"\bkm/h\b", "kilometres an hour"),
+        (r"\bmph\b", "miles an hour"),
         (r"\bbpm\b", "beats per minute"),
         (r"(?<=\d)–(?=\d)", " to "),
         (r"−", "minus "),

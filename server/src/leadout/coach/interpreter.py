@@ -4,20 +4,30 @@ from datetime import date
 from functools import cache
 
 from leadout.coach.knowledge.articles import load_articles
-from leadout.coach.language.classifier import IntentClassifier, load_examples
+from leadout.coach.language.classifier import (
+    INTENT_EXAMPLES_DIRECTORY,
+    IntentClassifier,
+    load_examples,
+)
 from leadout.coach.language.clauses import split_clauses
 from leadout.coach.language.evidence import penalize_missing_evidence
-from leadout.coach.language.follow_ups import inherit_workout, resolve_fragment
+from leadout.coach.language.follow_ups import inherit_workout, resolve_follow_up
 from leadout.coach.language.grounding import ground_request
-from leadout.coach.language.harmless_phrases import remove_harmless_phrases
 from leadout.coach.language.lexicon import find_concepts
 from leadout.coach.language.normalization import normalize_text
-from leadout.coach.language.requests import CHANGE_INTENTS, WORKOUT_EDIT_INTENTS, Intent, Request
-from leadout.coach.language.safety import find_warning_sign
+from leadout.coach.language.requests import (
+    CHANGE_INTENTS,
+    WORKOUT_EDIT_INTENTS,
+    Intent,
+    Request,
+    WarningSign,
+)
 from leadout.coach.language.segments import STANDALONE_INTENTS, Clause, find_segments
 from leadout.coach.language.slots import build_request
 from leadout.coach.language.spelling import Speller
-from leadout.coach.language.triage import is_classified_as_warning
+from leadout.coach.safety.classifier import SYMPTOM_EXAMPLES_DIRECTORY, SymptomClassifier
+from leadout.coach.safety.mentions import PHRASES_BY_CONCEPT
+from leadout.coach.safety.rules import match_warning_sign
 
 MAX_REQUEST_COUNT = 6
 
@@ -25,14 +35,20 @@ MAX_REQUEST_COUNT = 6
 class Interpreter:
     def __init__(self) -> None:
         articles = load_articles()
-        examples = load_examples() + [
+        intent_examples = load_examples(INTENT_EXAMPLES_DIRECTORY) + [
             (normalize_text(question), Intent.KNOWLEDGE)
             for article in articles
             for question in article.questions
         ]
-        self._classifier = IntentClassifier(examples)
+        examples = intent_examples + load_examples(SYMPTOM_EXAMPLES_DIRECTORY)
+        self._intent_classifier = IntentClassifier(intent_examples)
+        self._symptom_classifier = SymptomClassifier(examples)
         self._speller = Speller(
-            [text for text, _ in examples] + [normalize_text(item.text) for item in articles]
+            [
+                *(text for text, _ in examples),
+                *(text for article in articles for text in (article.text, *article.keywords)),
+                *PHRASES_BY_CONCEPT.values(),
+            ]
         )
 
     def interpret_message(
@@ -40,9 +56,9 @@ class Interpreter:
     ) -> list[Request]:
         """Return at least one request. previous is the last request of the conversation."""
         message, *clauses = self._classify_message(wording)
-        if self._has_warning_sign(message, clauses):
-            return [Request(intent=Intent.SAFETY, text=message.text)]
-        if previous and (follow_up := resolve_fragment(message.text, previous, today)):
+        if sign := self._find_warning_sign(message, clauses, previous):
+            return [Request(intent=Intent.SAFETY, text=message.text, warning_sign=sign)]
+        if previous and (follow_up := resolve_follow_up(message.text, previous, today)):
             return [follow_up]
         requests = []
         for segment in find_segments(message, clauses)[:MAX_REQUEST_COUNT]:
@@ -54,24 +70,20 @@ class Interpreter:
                 previous = request
         return [item for item in requests if not any(is_reason(item, other) for other in requests)]
 
-    def _has_warning_sign(self, message: Clause, clauses: list[Clause]) -> bool:
-        return find_warning_sign(message.text) is not None or is_classified_as_warning(
-            self._remove_harmless_phrases(message),
-            [self._remove_harmless_phrases(clause) for clause in clauses],
+    def _find_warning_sign(
+        self, message: Clause, clauses: list[Clause], previous: Request | None
+    ) -> WarningSign | None:
+        """A headache is a warning symptom when the message before it reported a crash."""
+        prefix = "crash " if previous and previous.intent is Intent.CRASH_REPORT else ""
+        return match_warning_sign(prefix + message.text) or self._symptom_classifier.predict_sign(
+            message.text, [clause.text for clause in clauses]
         )
-
-    def _remove_harmless_phrases(self, clause: Clause) -> Clause:
-        """The classifier cannot tell "no chest pain" from chest pain."""
-        text = remove_harmless_phrases(clause.text)
-        if text == clause.text:
-            return clause
-        return Clause(clause.wording, text, self._classifier.compute_scores([text])[0])
 
     def _classify_message(self, message: str) -> list[Clause]:
         """Return the whole message as one clause, followed by its own clauses."""
         wordings = [message, *split_clauses(message)]
         texts = [self._speller.repair_text(normalize_text(wording)) for wording in wordings]
-        rows = zip(wordings, texts, self._classifier.compute_scores(texts), strict=True)
+        rows = zip(wordings, texts, self._intent_classifier.compute_scores(texts), strict=True)
         return [
             Clause(wording, text, penalize_missing_evidence(scores, text, message=texts[0]))
             for wording, text, scores in rows

@@ -1,0 +1,1 @@
+"""Detects warning symptoms. No clinician has reviewed the phrases, rules or examples."""
