@@ -42,7 +42,7 @@ PAST_EDIT = re.compile(
     rf"(?:have |had |already |just )*{build_concept_pattern('skipped')}"
     rf"|\b(?:had to|was going to|nearly|almost|thought about) {EDIT_VERB}"
     rf"|{build_concept_pattern('skipping')}.* (?:helped|was|worked|did)\b"
-    r"|\bi (?:only|just) (?:managed|did|rode|finished)\b"
+    r"|\bi (?:only|just) (?:managed|did|rode|finished)\b|\bi (?:did|rode) DAY"
     r"|\bthanks for\b|\bgood call\b"
 )
 REQUEST_CUE = re.compile(
@@ -82,6 +82,7 @@ PERMISSION_TO_RIDE = re.compile(
     r"\b(?:ok|okay|safe|fine|alright) to (?:still )?(?:ride|train)\b"
     r"|\bcan (?:i|you) (?:still )?(?:ride|train) (?:with|through|when|while)\b"
 )
+# Unlike the other patterns, this one applies to every clause of its message.
 TRIP_WITH_BIKE = re.compile(
     r"(?<!not )(?<!not be )\b(?:taking|bringing) (?:my|the|a) bike|\bbike (?:is )?coming\b"
 )
@@ -91,7 +92,7 @@ NOT_ILL = re.compile(
     rf"{ILLNESS}|\bsick (?:of|and tired)\b|\bhay fever\b"
     r"|\b(?:it is|it was|so|too|freezing|bit|very|in the) cold\b"
     rf"|{ILLNESS} (?:jab|shot|vaccin\w+|booster|season)\b"
-    rf"|\bcold (?:out|outside|weather|{build_concept_pattern('body_part')})\b"
+    rf"|\bcold (?:out|outside|weather|start|{build_concept_pattern('body_part')})\b"
     r"|\b(?:be|getting|gets|turning) cold\b|\b(?:nearly|almost) (?:caught|got)\b"
     r"|\b(?:if|when|in case|hope) i (?:do not )?(?:get|am|catch|fall|were)\b"
 )
@@ -113,7 +114,6 @@ EXCLUDED_INTENTS_BY_PATTERN = {
     HYPOTHETICAL: ELECTIVE_INTENTS,
     OBSERVATION: ELECTIVE_INTENTS,
     CANCELLED_TRIP: {Intent.AWAY},
-    TRIP_WITH_BIKE: {Intent.AWAY},
     ADDED_TIME: {Intent.REDUCE},
     PERMISSION_TO_RIDE: ABSENCE_INTENTS | {Intent.SKIP},
     NOT_ILL: {Intent.ILL},

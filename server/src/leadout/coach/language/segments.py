@@ -5,7 +5,12 @@ from dataclasses import dataclass, replace
 from leadout.coach.language.classifier import Scores
 from leadout.coach.language.features import mask_text
 from leadout.coach.language.lexicon import find_concepts
-from leadout.coach.language.mood import INFORMATION_QUESTION, REQUEST_CUE, list_excluded_intents
+from leadout.coach.language.mood import (
+    INFORMATION_QUESTION,
+    REQUEST_CUE,
+    TRIP_WITH_BIKE,
+    list_excluded_intents,
+)
 from leadout.coach.language.requests import (
     CHANGE_INTENTS,
     MEMORY_INTENTS,
@@ -21,9 +26,9 @@ MIN_SUPPORTED_ANCHOR_SCORE = -0.2
 MIN_SUPPORTING_SCORE = -0.65
 MIN_OVERRIDING_SCORE = 0.1
 MIN_ANSWER_SCORE = -0.7
-# A proposal or a memory needs more evidence than an answer, and several days more again.
+# A memory needs more evidence than an answer, and a proposal more again.
 MIN_WRITE_SCORE = -0.5
-MIN_PERIOD_SCORE = -0.3
+MIN_PROPOSAL_SCORE = -0.3
 # A stock phrase in reply to something else reads as not listening.
 MIN_STOCK_REPLY_SCORE = -0.35
 STOCK_REPLY_INTENTS = {
@@ -34,8 +39,8 @@ STOCK_REPLY_INTENTS = {
     Intent.HARDER,
 }
 MIN_SCORES_BY_INTENT = {
-    **dict.fromkeys(CHANGE_INTENTS | MEMORY_INTENTS | {Intent.FORGET}, MIN_WRITE_SCORE),
-    **dict.fromkeys({Intent.LIGHTEN_WEEK, Intent.ILL}, MIN_PERIOD_SCORE),
+    **dict.fromkeys(MEMORY_INTENTS | {Intent.FORGET}, MIN_WRITE_SCORE),
+    **dict.fromkeys(CHANGE_INTENTS, MIN_PROPOSAL_SCORE),
     **dict.fromkeys(STOCK_REPLY_INTENTS, MIN_STOCK_REPLY_SCORE),
 }
 EDIT_CONCEPTS = {"skip": Intent.SKIP, "move": Intent.MOVE, "reduce": Intent.REDUCE}
@@ -117,7 +122,8 @@ def is_single_request(message: Clause, anchors: list[Clause]) -> bool:
 
 def apply_mood(message: Clause, clauses: list[Clause]) -> tuple[Clause, list[Clause]]:
     """The message loses each intent that the clause most like that intent cannot have."""
-    exclusions = [list_excluded_intents(clause.text) for clause in clauses]
+    shared = {Intent.AWAY} if TRIP_WITH_BIKE.search(message.text) else set()
+    exclusions = [list_excluded_intents(clause.text) | shared for clause in clauses]
     pairs = list(zip(clauses, exclusions, strict=True))
     excluded_from_message = {
         intent

@@ -17,10 +17,9 @@ from leadout.coach.tools.rider_facts import format_rider_fact
 from leadout.coach.wording import format_workout_name, format_workout_size, join_sentences
 
 # An article needs a higher score where the classifier did not take the message for a question.
-MIN_ANSWER_SCORE = 0.3
+MIN_ANSWER_SCORE = 0.34
 MIN_UNASKED_ANSWER_SCORE = 0.5
-MIN_TOPIC_SCORE = 0.12
-MIN_LEAD = 0.04
+MIN_TOPIC_SCORE = 0.14
 MAX_TOPIC_COUNT = 3
 TRAINING_CONCEPTS = {"workout", "riding", "workout_type", "event", "metric", "power", "zone"}
 SCOPE_TEXT = "Ask me about your training, rides, recovery or fuelling."
@@ -77,12 +76,12 @@ def answer_unclear(rider: RiderData, request: Request) -> Reply:
 def find_answer(
     rider: RiderData, request: Request, min_score: float = MIN_ANSWER_SCORE
 ) -> Reply | None:
-    """Return the article that clearly leads, with any other strong matches as options."""
-    best, second, *_ = search_articles(request.text)
-    if best.score < max(min_score, second.score + MIN_LEAD):
+    """Return the best article of at least min_score, with the next best as options."""
+    best = search_articles(request.text)[0]
+    if best.score < min_score:
         return None
     reply = present_article(rider, request, best.article)
-    return replace(reply, options=list_topic_options(request, MIN_UNASKED_ANSWER_SCORE)[1:])
+    return replace(reply, options=list_topic_options(request, min_score)[1:])
 
 
 def present_article(rider: RiderData, request: Request, article: Article) -> Reply:
