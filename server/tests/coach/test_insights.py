@@ -30,9 +30,14 @@ def test_insight_costs_no_message(rider):
     assert get_status(rider)["quota"]["remainingCount"] == 5
 
 
-def test_insight_is_unread_until_the_thread_is_read(rider):
+def test_new_insight_is_unread(rider):
     set_personal_best(rider)
+
     assert get_status(rider)["unreadCount"] == 1
+
+
+def test_reading_the_thread_clears_the_unread_count(rider):
+    set_personal_best(rider)
 
     rider.post("/coach/read")
 

@@ -97,6 +97,12 @@ def test_healed_injury_is_forgotten_once_confirmed(rider):
     assert list_memory_texts(rider) == []
 
 
+def test_request_to_forget_a_fact_offers_to_delete_it(rider):
+    reply = ask_coach(rider, "I never ride on Fridays", "Forget that I never ride on Fridays")
+
+    assert reply["options"] == ["Forget “I never ride on Fridays”"]
+
+
 def test_another_riders_item_is_not_found(rider, create_rider):
     [item] = ask_coach(rider, KNEE)["savedMemories"]
 

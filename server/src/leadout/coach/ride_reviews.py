@@ -83,7 +83,7 @@ def describe_execution(ride: Ride, workout: Workout | None) -> str | None:
         results = compare_intervals(channel, workout.steps)
         if text := describe_intervals(results, UNITS_BY_MODE[channel.mode]):
             return text
-    return describe_variability(ride) or describe_pacing(channel)
+    return "A mix of efforts and easier riding." if is_variable(ride) else describe_pacing(channel)
 
 
 def compute_easy_fraction(ride: Ride) -> float | None:
@@ -139,15 +139,10 @@ def describe_intervals(results: Sequence[IntervalResult], unit: str) -> str | No
     return f"{summary}. Aim to make the efforts more even."
 
 
-def describe_variability(ride: Ride) -> str | None:
+def is_variable(ride: Ride) -> bool:
     """The halves of a ride with intervals or hills differ by design, and show no fade."""
     weighted_w, average_w = ride.weighted_power, ride.avg_power
-    if not (weighted_w and average_w) or weighted_w <= MAX_STEADY_VARIABILITY * average_w:
-        return None
-    return (
-        f"A mix of efforts and easier riding, with a Weighted Power of {round_half_up(weighted_w)} "
-        f"W against an average of {round_half_up(average_w)} W."
-    )
+    return bool(weighted_w and average_w and weighted_w > MAX_STEADY_VARIABILITY * average_w)
 
 
 def describe_pacing(channel: ScoredChannel) -> str | None:

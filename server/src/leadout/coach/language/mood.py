@@ -57,7 +57,7 @@ CANCELLED_TRIP = re.compile(
 )
 # "Thursday looks hard" asks for nothing, unlike "Thursday looks too hard".
 OBSERVATION = re.compile(
-    r"^(?:\w+ )?(?:DAY|WEEK|WEEKEND) (?:\w+ )?(?:looks|seems|sounds|should be)"
+    r"^(?:\w+ )?(?:DAY|WEEK|WEEKEND) (?:\w+ )?(?:looks|seems|sounds|(?:should|will|going to) be)"
     rf"(?: really| pretty| quite)? {build_concept_pattern('hard', 'easier', 'shorter')}"
     r"(?: enough)?$"
 )
@@ -86,6 +86,7 @@ PERMISSION_TO_RIDE = re.compile(
 TRIP_WITH_BIKE = re.compile(
     r"(?<!not )(?<!not be )\b(?:taking|bringing) (?:my|the|a) bike|\bbike (?:is )?coming\b"
 )
+RETRACTED_FACT = re.compile(r"(?<!not )(?<!i )\bforget (?:that|what|about)\b")
 LASTING_TASTE = re.compile(rf"{OPENING}i (?:really |much |generally )?(?:like|love|prefer|enjoy)\b")
 NOT_ILL = re.compile(
     r"\b(?:not|no longer|no|(?<!not )over) (?:(?:have|got|a|an|the|my|that|feeling|really) )*"
@@ -116,6 +117,7 @@ EXCLUDED_INTENTS_BY_PATTERN = {
     CANCELLED_TRIP: {Intent.AWAY},
     ADDED_TIME: {Intent.REDUCE},
     PERMISSION_TO_RIDE: ABSENCE_INTENTS | {Intent.SKIP},
+    RETRACTED_FACT: MEMORY_INTENTS,
     NOT_ILL: {Intent.ILL},
     PART_OF_WORKOUT: {Intent.SKIP},
     OTHER_PERSON_SUBJECT: ABSENCE_INTENTS | {Intent.MEMORY_INJURY},

@@ -119,7 +119,9 @@ def find_reduction(text: str) -> Reduction:
         return Reduction(max_minutes=parse_minutes(match), is_easier=is_easier)
     if bare_minutes := BARE_MINUTES.search(text):
         return Reduction(max_minutes=int(bare_minutes[1]))
-    if re.search(r"\b(?:half|halve)\b", text):
+    if re.search(
+        r"\b(?:half|halve)\b(?! (?:of )?(?:the |a )?(?:night|day|term|dead|asleep))", text
+    ):
         return Reduction(fraction=0.5)
     is_shorter = SHORTER.search(text) and "intensity" not in text
     return Reduction(fraction=DEFAULT_SHORTER_FRACTION if is_shorter else None, is_easier=is_easier)

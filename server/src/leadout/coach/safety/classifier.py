@@ -19,9 +19,9 @@ WORD_WEIGHT = 0.25
 CONCEPT_WEIGHT = 0.15
 GROUP_WEIGHT = 0.3
 
-# Scores are margins. A minimum below 0 favours a needless referral over a missed one.
-MIN_SUPPORTED_SCORE = -0.33
-MIN_UNSUPPORTED_SCORE = 0.35
+# The margin that a message needs with no, one and more concepts. A part of one needs the first.
+# A minimum below 0 favours a needless referral over a missed one.
+MIN_SCORES = (0.35, -0.1, -0.38)
 MIN_SELF_HARM_SCORE = -0.3
 # The examples are short, and a longer text collects a high score by chance.
 MAX_PASSAGE_WORD_COUNT = 25
@@ -46,10 +46,10 @@ class SymptomClassifier:
         for passage in dict.fromkeys([message, *clauses, *map(" ".join, pairwise(clauses))]):
             if not 0 < len(passage.split()) <= MAX_PASSAGE_WORD_COUNT:
                 continue
-            is_supported = passage == message and has_supporting_mention(passage)
+            min_score = select_min_score(message) if passage == message else MIN_SCORES[0]
             features = self._vectorizer.transform([build_features(passage)])
             [score] = self._symptom_model.decision_function(features)
-            if score >= (MIN_SUPPORTED_SCORE if is_supported else MIN_UNSUPPORTED_SCORE):
+            if score >= min_score:
                 [row] = self._sign_model.decision_function(features)
                 return select_sign(dict(zip(self._sign_model.classes_, row, strict=True)))
         return None
@@ -62,10 +62,11 @@ def select_sign(scores: dict[str, float]) -> WarningSign:
     return WarningSign(max(scores, key=scores.__getitem__))
 
 
-def has_supporting_mention(text: str) -> bool:
-    """Return whether text names a part of the body, or two other concepts of a symptom."""
-    counts = count_concepts_by_group(find_mentions(list_reported_stems(text)))
-    return counts["body"] > 0 or counts.total() - counts["everyday"] >= 2
+def select_min_score(message: str) -> float:
+    """A part of the body counts double, and an everyday concept not at all."""
+    counts = count_concepts_by_group(find_mentions(list_reported_stems(message)))
+    concept_count = counts.total() + counts["body"] - counts["everyday"]
+    return MIN_SCORES[min(concept_count, len(MIN_SCORES) - 1)]
 
 
 def count_concepts_by_group(mentions: list[Mention]) -> Counter[str]:
@@ -76,7 +77,8 @@ def count_concepts_by_group(mentions: list[Mention]) -> Counter[str]:
 def build_features(text: str) -> dict[str, float]:
     stems = list_reported_stems(text)
     mentions = find_mentions(stems)
-    words = [stem for stem in stems if stem.isalnum()]
+    # Symptom examples often join two facts, which would make "and" look like a symptom.
+    words = [stem for stem in stems if stem.isalnum() and stem != "and"]
     concepts = [f"[{concept}]" for concept in find_concepts(text)] + list_concept_features(mentions)
     return (
         dict.fromkeys([*words, *map(" ".join, pairwise(words))], WORD_WEIGHT)
