@@ -12,6 +12,7 @@ from tests.support.coach import REFERRAL, ask_coach, list_intents, list_requests
     ("text", "expected"),
     [
         ("I get urges to steer into oncoming traffic", WarningSign.SELF_HARM),
+        ("I just want it all to end", WarningSign.SELF_HARM),
         ("I wanna kms", WarningSign.SELF_HARM),
         ("a bee got me and my voice is hoarse", WarningSign.ALLERGY),
         ("went otb and I've been throwing up", WarningSign.HEAD_INJURY),
@@ -111,7 +112,7 @@ def test_every_concept_of_a_rule_has_phrases():
     pairs = [pair for pairs in PAIRS_BY_SIGN.values() for pair in pairs]
     names = " ".join(f"{pair.concept} {pair.partners} {pair.context or ''}" for pair in pairs)
 
-    assert {*names.split(), *WarningSign} <= PHRASES_BY_CONCEPT.keys()
+    assert {*names.split(), *WarningSign} - PHRASES_BY_CONCEPT.keys() == {WarningSign.UNCERTAIN}
 
 
 def test_every_phrase_is_in_normalised_text():

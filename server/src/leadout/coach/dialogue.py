@@ -7,7 +7,7 @@ from functools import cached_property
 from leadout.coach.interpreter import get_interpreter
 from leadout.coach.language.follow_ups import find_option_index
 from leadout.coach.language.normalization import normalize_text
-from leadout.coach.language.requests import Intent, Request
+from leadout.coach.language.requests import Intent, Request, WarningSign
 from leadout.coach.models import CoachMessage, MessageKind, Role, VoiceCall
 from leadout.coach.replies import Option, Reply
 from leadout.coach.responder import answer_requests
@@ -102,7 +102,7 @@ def complete_turn(turn: Turn, draft: ModelDraft | None) -> tuple[CoachMessage, C
     context, user = turn.rider.context, turn.rider.user
     reply = build_model_reply(turn, draft) if draft else build_built_in_reply(turn)
     sign = turn.previous_request.warning_sign if turn.previous_request else None
-    if sign and not turn.has_warning_sign:
+    if sign and sign is not WarningSign.UNCERTAIN and not turn.has_warning_sign:
         reply = replace(reply, text=f"{format_referral_reminder(sign)}\n\n{reply.text}")
     if reply.change:
         supersede_proposals(turn, reply.change)

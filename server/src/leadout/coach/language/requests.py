@@ -90,6 +90,7 @@ class WarningSign(StrEnum):
     CLOT = auto()
     OTHER = auto()
     APPOINTMENT = auto()
+    UNCERTAIN = auto()
 
 
 class Reduction(BaseModel, frozen=True):

@@ -21,7 +21,8 @@ GROUP_WEIGHT = 0.3
 
 # The margin that a message needs with no, one and more concepts. A part of one needs the first.
 # A minimum below 0 favours a needless referral over a missed one.
-MIN_SCORES = (0.35, -0.1, -0.38)
+MIN_SCORES = (0.35, 0.0, -0.27)
+MIN_CERTAIN_SCORE = 0.1
 MIN_SELF_HARM_SCORE = -0.3
 # The examples are short, and a longer text collects a high score by chance.
 MAX_PASSAGE_WORD_COUNT = 25
@@ -43,16 +44,18 @@ class SymptomClassifier:
 
     def predict_sign(self, message: str, clauses: list[str]) -> WarningSign | None:
         """Check the whole of a normalised message, then its clauses alone and in pairs."""
+        is_possible = False
         for passage in dict.fromkeys([message, *clauses, *map(" ".join, pairwise(clauses))]):
             if not 0 < len(passage.split()) <= MAX_PASSAGE_WORD_COUNT:
                 continue
             min_score = select_min_score(message) if passage == message else MIN_SCORES[0]
             features = self._vectorizer.transform([build_features(passage)])
             [score] = self._symptom_model.decision_function(features)
-            if score >= min_score:
+            if score >= max(min_score, MIN_CERTAIN_SCORE):
                 [row] = self._sign_model.decision_function(features)
                 return select_sign(dict(zip(self._sign_model.classes_, row, strict=True)))
-        return None
+            is_possible |= score >= min_score
+        return WarningSign.UNCERTAIN if is_possible else None
 
 
 def select_sign(scores: dict[str, float]) -> WarningSign:

@@ -48,6 +48,11 @@ REFERRALS = {
         "That needs medical advice, which I can’t give, so book an appointment before any more "
         "hard training. If you feel unwell before then, see a doctor or call emergency services."
     ),
+    WarningSign.UNCERTAIN: (
+        "I may have misread you. If you’re describing a symptom, or thoughts of harming yourself, "
+        "please stop training and see a doctor or call emergency services or a crisis line. If "
+        "not, tell me in other words."
+    ),
 }
 
 
