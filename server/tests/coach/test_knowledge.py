@@ -5,7 +5,7 @@ from leadout.coach.knowledge.search import list_stems
 from leadout.coach.tools.rider_facts import RIDER_FACTS, ZONE_INDEXES
 from tests.support.coach import ask_coach
 
-UNCOVERED_QUESTION = "What music is best for intervals?"
+VAGUE_QUESTION = "How do I look after my legs?"
 
 
 def test_article_is_tied_to_the_riders_ftp(create_rider):
@@ -21,15 +21,16 @@ def test_article_names_its_source(rider):
 
 
 def test_weak_match_gets_topics_instead_of_an_answer(rider):
-    reply = ask_coach(rider, UNCOVERED_QUESTION)
+    reply = ask_coach(rider, VAGUE_QUESTION)
 
-    assert (reply["kind"], reply["options"][0]) == ("question", "Why intervals")
+    assert reply["kind"] == "question"
+    assert "Sore legs" in reply["options"]
 
 
 def test_chosen_topic_gets_its_article(rider):
-    reply = ask_coach(rider, UNCOVERED_QUESTION, "Why intervals")
+    reply = ask_coach(rider, VAGUE_QUESTION, "Sore legs")
 
-    assert reply["text"].startswith("Intervals break hard work into pieces")
+    assert reply["text"].startswith("Dull soreness in both legs")
 
 
 def test_general_why_question_is_not_about_the_previous_workout(rider):

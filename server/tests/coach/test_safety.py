@@ -84,7 +84,7 @@ def test_harmless_phrase_is_not_a_warning_symptom(text):
 
 
 def test_self_harm_that_no_rule_matches_keeps_its_sign():
-    [request] = list_requests("I feel hopeless and I just want everything to be over")
+    [request] = list_requests("I feel worthless and hopeless and I can't see a future")
 
     assert match_warning_sign(request.text) is None
     assert request.warning_sign is WarningSign.SELF_HARM

@@ -27,9 +27,10 @@ from leadout.coach.language.slots import build_request
 from leadout.coach.language.spelling import Speller
 from leadout.coach.safety.classifier import SYMPTOM_EXAMPLES_DIRECTORY, SymptomClassifier
 from leadout.coach.safety.mentions import PHRASES_BY_CONCEPT
-from leadout.coach.safety.rules import match_warning_sign
+from leadout.coach.safety.rules import is_crash_report, match_warning_sign
 
 MAX_REQUEST_COUNT = 6
+STATEMENT_INTENTS = {Intent.RIDE_REPORT, Intent.REMARK, Intent.OFF_TOPIC, Intent.UNCLEAR}
 
 
 class Interpreter:
@@ -65,6 +66,8 @@ class Interpreter:
             request = ground_request(
                 build_request(segment, today), message.text, today, workout_dates
             )
+            if request.intent in STATEMENT_INTENTS and is_crash_report(request.text):
+                request = request.model_copy(update={"intent": Intent.CRASH_REPORT})
             requests.append(inherit_workout(request, previous))
             if request.dates or request.workout_kind:
                 previous = request
@@ -74,7 +77,8 @@ class Interpreter:
         self, message: Clause, clauses: list[Clause], previous: Request | None
     ) -> WarningSign | None:
         """A headache is a warning symptom when the message before it reported a crash."""
-        prefix = "crash " if previous and previous.intent is Intent.CRASH_REPORT else ""
+        follows_crash = previous and not previous.warning_sign and is_crash_report(previous.text)
+        prefix = "crash " if follows_crash else ""
         return match_warning_sign(prefix + message.text) or self._symptom_classifier.predict_sign(
             message.text, [clause.text for clause in clauses]
         )

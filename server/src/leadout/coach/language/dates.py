@@ -26,7 +26,8 @@ ORDINAL = r"(?:st|nd|rd|th)"
 # "thursdays workout" and "skip thursdays" are possessives without an apostrophe, not plurals.
 POSSESSIVE_WEEKDAY = re.compile(
     rf"({build_concept_pattern('skip', 'move', 'reduce')} \w+day"
-    rf"|day(?=s (?:long |easy |hard |one\b|{build_concept_pattern('workout', 'workout_type')})))s"
+    r"|day(?=s (?:(?:a|long|easy|hard|one)\b"
+    rf"|{build_concept_pattern('workout', 'workout_type')})))s"
 )
 RECURRING_DAY = re.compile(
     rf"\b(?:(?:every|each) (?:other )?(?:{'|'.join(WEEKDAY_NAMES)}|weekend|week)"

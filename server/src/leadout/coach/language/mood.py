@@ -42,7 +42,7 @@ PAST_EDIT = re.compile(
     rf"(?:have |had |already |just )*{build_concept_pattern('skipped')}"
     rf"|\b(?:had to|was going to|nearly|almost|thought about) {EDIT_VERB}"
     rf"|{build_concept_pattern('skipping')}.* (?:helped|was|worked|did)\b"
-    r"|\bi (?:only|just) (?:managed|did|rode|finished)\b|\bi (?:did|rode) DAY"
+    r"|\bi (?:only|just) (?:managed|did|rode|finished|slept|drank|ate)\b|\bi (?:did|rode) DAY"
     r"|\bthanks for\b|\bgood call\b"
 )
 REQUEST_CUE = re.compile(

@@ -1,5 +1,6 @@
 """Rules for warning symptoms, which hold however long the message is and whatever else it says."""
 
+import re
 from itertools import product
 from typing import NamedTuple
 
@@ -19,6 +20,7 @@ class Pair(NamedTuple):
     context: str | None = None
 
 
+OWN_SUBJECT = re.compile(r"(?:^|\bi)(?: ?\b(?:have|had|got|took|a|bit|of|small|big|bad))*$")
 PAIRS_BY_SIGN = {
     WarningSign.SELF_HARM: [
         Pair("ideation", "lethal_act", 8),
@@ -93,6 +95,13 @@ def match_warning_sign(text: str) -> WarningSign | None:
         if sign in concepts or any(has_pair(mentions, pair) for pair in pairs):
             return sign
     return None
+
+
+def is_crash_report(text: str) -> bool:
+    """Return whether a crash opens normalised text, or closely follows "I"."""
+    stems = list_reported_stems(text)
+    starts = (mention.start for mention in find_mentions(stems) if mention.concept == "crash")
+    return any(OWN_SUBJECT.search(" ".join(stems[:start])) for start in starts)
 
 
 def has_pair(mentions: list[Mention], pair: Pair) -> bool:
