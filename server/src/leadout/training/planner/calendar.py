@@ -66,7 +66,7 @@ class Calendar:
 
     plans: tuple[Plan, ...] = ()
     events: tuple[Event, ...] = ()
-    overrides: Mapping[date, int] = field(default_factory=dict)
+    overrides: Mapping[date, int] = field(default_factory=dict, hash=False)
     unavailable_periods: tuple[UnavailablePeriod, ...] = ()
 
     @cached_property

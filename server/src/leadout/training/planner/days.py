@@ -1,8 +1,9 @@
 """Resolves availability, events and unavailable periods into the limits of one date."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from datetime import date
+from functools import cache, lru_cache, partial
 from uuid import UUID
 
 from leadout.training.dates import DAYS_PER_WEEK
@@ -25,6 +26,7 @@ LAST_RETURN_FRACTION = 0.9
 MIN_RIDE_S = 900
 MIN_TYPICAL_RIDE_S = 3000
 MAX_TYPICAL_RIDE_S = 7200
+RESOLVER_CACHE_SIZE = 16
 
 
 @dataclass(frozen=True)
@@ -87,7 +89,13 @@ class Day:
         return f"{clause[0].upper()}{clause[1:]}."
 
 
-def resolve_day(rider: Rider, calendar: Calendar, day: date) -> Day:
+@lru_cache(maxsize=RESOLVER_CACHE_SIZE)
+def get_day_resolver(rider: Rider, calendar: Calendar) -> Callable[[date], Day]:
+    """Return a memoised resolver, which the several drafts of one plan change share."""
+    return cache(partial(_resolve_day, rider, calendar))
+
+
+def _resolve_day(rider: Rider, calendar: Calendar, day: date) -> Day:
     plan = calendar.find_plan(day)
     period = calendar.find_unavailable_period(day)
     events = calendar.list_events(day)

@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 
 from leadout.training.dates import ONE_DAY, list_dates, list_week_dates
 from leadout.training.fitness import FitnessDay, project_fitness
-from leadout.training.planner.days import Day, resolve_day
+from leadout.training.planner.days import get_day_resolver
 from leadout.training.planner.state import PlannerState, ScheduledWorkout, WorkoutStatus
 from leadout.training.workouts import Prescription, build_workout
 
@@ -26,16 +26,11 @@ class Draft:
         self.state = state
         self.rider = state.rider
         self.today = state.today
+        self.get_day = get_day_resolver(state.rider, state.calendar)
         self._reasons: dict[UUID, str] = {}
-        self._days: dict[date, Day] = {}
         self._workouts: dict[date, dict[UUID, ScheduledWorkout]] = defaultdict(dict)
         for workout in state.workouts:
             self._workouts[workout.date][workout.id] = workout
-
-    def get_day(self, day: date) -> Day:
-        if day not in self._days:
-            self._days[day] = resolve_day(self.rider, self.state.calendar, day)
-        return self._days[day]
 
     def list_workouts(self, dates: Iterable[date] | None = None) -> list[ScheduledWorkout]:
         """Return the workouts of every status on dates, or on all dates in order."""

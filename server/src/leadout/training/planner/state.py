@@ -46,7 +46,7 @@ class Rider:
     recent_weekly_hours: float
     max_hard_days: int = 2
     includes_strength: bool = False
-    levels: Mapping[WorkoutType, int] = field(default_factory=dict)
+    levels: Mapping[WorkoutType, int] = field(default_factory=dict, hash=False)
 
     @property
     def has_threshold(self) -> bool:
