@@ -9,7 +9,12 @@ const MIN_PREVIEWED_STEP_S = 30;
 export function listCues(previous, state) {
   if (state.status === 'finished')
     return previous.status === 'finished' ? [] : [{ type: 'finished' }];
-  if (state.isAutoPaused && !previous.isAutoPaused) return [{ type: 'autoPaused' }];
+  if (state.isAutoPaused) {
+    return [
+      !previous.isAutoPaused && { type: 'autoPaused' },
+      findHeartRateCue(previous, state),
+    ].filter(Boolean);
+  }
   if (state.status !== 'running') return [];
   const wasErgEased = previous.isErgEased || previous.isAutoPaused;
   return [

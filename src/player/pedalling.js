@@ -5,20 +5,21 @@ const MIN_POWER_W = 20;
 const MIN_CADENCE_RPM = 20;
 const HOLD_MS = 3000;
 
-function classifyPedalling(power, cadence) {
+function classifyPedalling({ power, cadence, isResting }) {
+  if (isResting) return 'resting';
   if (power === null && cadence === null) return 'unknown';
   // Either metric is enough, because a faulty sensor can report 0 for the other.
   return power >= MIN_POWER_W || cadence >= MIN_CADENCE_RPM ? 'pedalling' : 'stopped';
 }
 
-/** Returns a function that reports a change to 'pedalling', 'stopped' or 'unknown', else null. */
+/** Returns a function that reports a new result of classifyPedalling after HOLD_MS, else null. */
 export function createPedallingDetector() {
   let status = 'unknown';
   const debounceStatus = createDebouncedValue(status, HOLD_MS);
 
-  return function detectPedallingChange(power, cadence, nowMs) {
+  return function detectPedallingChange(values, nowMs) {
     const previousStatus = status;
-    status = debounceStatus(classifyPedalling(power, cadence), nowMs);
+    status = debounceStatus(classifyPedalling(values), nowMs);
     return status === previousStatus ? null : status;
   };
 }

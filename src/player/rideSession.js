@@ -157,8 +157,12 @@ export class RideSession {
 
   /** Acts only on a change, so a rider who resumes without pedalling is not paused again. */
   #applyAutoPause(nowMs) {
-    const { status, isAutoPaused, workout, stepIndex, power, cadence } = this.store.getState();
-    const change = this.#detectPedallingChange(power.value, cadence.value, nowMs);
+    const { status, isAutoPaused, workout, step, stepIndex, power, cadence } =
+      this.store.getState();
+    // A pause in a recovery step would lengthen the rest and omit its 0 W samples from the ride.
+    const isResting = status === 'running' && step.role === 'recovery';
+    const values = { power: power.value, cadence: cadence.value, isResting };
+    const change = this.#detectPedallingChange(values, nowMs);
     if (change === 'pedalling' && isAutoPaused) {
       this.resume();
     } else if (change === 'stopped' && status === 'running' && !canRampEnd(workout, stepIndex)) {

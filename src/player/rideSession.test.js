@@ -127,6 +127,46 @@ describe('auto-pause', () => {
     expect(ride.cues).not.toContainEqual({ type: 'autoPaused' });
   });
 
+  describe('a rider who coasts in a recovery step', () => {
+    const steps = [
+      buildPlayerStep({ durationS: 10 }),
+      buildPlayerStep({ durationS: 20, powerW: 100, role: 'recovery' }),
+      buildPlayerStep(),
+    ];
+
+    test('has the rest recorded', async () => {
+      const { recording } = await stopPedalling({ steps });
+
+      expect(recording.samples).toHaveLength(20);
+    });
+
+    test('is paused three seconds into the next effort', async () => {
+      const { getState } = await stopPedalling({ steps });
+
+      await advanceSeconds(20);
+
+      expect(getState()).toMatchObject({ isAutoPaused: true, positionS: 33 });
+    });
+
+    test('is not paused after pedalling for its last two seconds', async () => {
+      const ride = await stopPedalling({ steps });
+      await advanceSeconds(8);
+
+      await holdValues(ride, PEDALLING);
+
+      expect(ride.cues).not.toContainEqual({ type: 'autoPaused' });
+    });
+  });
+
+  test('announces a watch that goes silent during the pause', async () => {
+    const ride = await stopPedalling();
+
+    ride.bluetooth.setDeviceMode('watch', 'silent');
+    await advanceSeconds(20);
+
+    expect(ride.cues).toContainEqual(expect.objectContaining({ type: 'heartRateLost' }));
+  });
+
   test('ignores a dropout', async () => {
     const { bluetooth, getState } = await startPedalling();
 
