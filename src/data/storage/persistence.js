@@ -18,7 +18,8 @@ const OFFLINE_PRIORITY_TAG = 'plan';
  */
 function listUnexpiredKeys(queries) {
   const newestTimestamp = max(Object.values(queries).map(query => query.fulfilledTimeStamp));
-  const minTimestamp = newestTimestamp - CACHE_LIFETIME_S * 1000;
+  // newestTimestamp is in the future after the phone's clock is set back.
+  const minTimestamp = Math.min(newestTimestamp, Date.now()) - CACHE_LIFETIME_S * 1000;
   return Object.keys(queries).filter(
     cacheKey => queries[cacheKey].fulfilledTimeStamp >= minTimestamp,
   );

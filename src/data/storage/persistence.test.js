@@ -105,6 +105,16 @@ describe('a restored response that is older than the cache lifetime', () => {
   });
 });
 
+test('stores a response after the phone’s clock was set back', async () => {
+  const app = await startStore();
+  await fetchText(app, 'rides', 'Commute');
+  jest.setSystemTime(Date.now() - 2 * CACHE_LIFETIME_S * 1000);
+
+  await fetchText(app, 'plan', 'Endurance');
+
+  expect(await readStoredText(app)).toContain('Endurance');
+});
+
 test('restores a response of the size of a 52-week plan', async () => {
   const planText = '🚴'.repeat(1_500_000);
   const app = await startStore({ services: { storage: createAndroidStorage() } });
