@@ -1,5 +1,6 @@
 """Exports all of a rider's data as a zip: one JSON file per table, recording and route."""
 
+import sys
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
 from itertools import chain
@@ -55,7 +56,14 @@ def export_account(context: Context, user: User) -> Iterable[bytes]:
         *_read_route_profiles(context, user),
     ]
     samples = _read_samples(context.services, recording_ids)
-    return stream_zip(_build_file(document, context.now) for document in chain(documents, samples))
+    return stream_archive(chain(documents, samples), context.now)
+
+
+def stream_archive(documents: Iterable[Document], modified_at: datetime) -> Iterable[bytes]:
+    """Return a zip of documents, in about one chunk per document."""
+    files = (_build_file(document, modified_at) for document in documents)
+    # stream-zip 0.0.84 stops without an error when a file header ends at a chunk_size boundary.
+    return stream_zip(files, chunk_size=sys.maxsize)
 
 
 def _build_file(document: Document, modified_at: datetime) -> MemberFile:
