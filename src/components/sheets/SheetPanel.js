@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { Easing, ReduceMotion } from 'react-native-reanimated';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 
-import { useReducedMotion, useStyles, useTheme } from '../../theme';
+import { useStyles, useTheme } from '../../theme';
 import { useMeasuredSize } from '../layout/useMeasuredSize';
 import { useScreenInsets } from '../layout/useScreenInsets';
 import {
@@ -14,9 +14,8 @@ import {
   SheetHeader,
 } from './sheetSlots';
 
-// When Reduce Motion skips its opening animation, BottomSheet stops following the size of its
-// content and the window. An animation of one frame avoids that.
-const REDUCED_MOTION_DURATION_MS = 1;
+// After the window is resized, BottomSheet ignores a new position of exactly 0.
+const MIN_POSITION = 1;
 
 function useAndroidBackButton(isEnabled, onPress) {
   const handlePress = useEffectEvent(onPress);
@@ -37,11 +36,11 @@ function SheetLayout({ sheetRef, canSwipeToClose, onClosed, slotProps, children 
   const { motion, spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useScreenInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const { height: footerHeight, onLayout: onFooterLayout } = useMeasuredSize();
-  const duration = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : motion.sheetMs;
   const animationConfigs = useMemo(
-    () => ({ duration, easing: Easing.out(Easing.cubic) }),
-    [duration],
+    () => ({ duration: motion.sheetMs, easing: Easing.out(Easing.cubic) }),
+    [motion],
   );
 
   const paddingBottom = (slotProps.footer ? footerHeight : insets.bottom) + spacing[8];
@@ -55,8 +54,8 @@ function SheetLayout({ sheetRef, canSwipeToClose, onClosed, slotProps, children 
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={animationConfigs}
-        overrideReduceMotion={ReduceMotion.Never}
         topInset={insets.top}
+        maxDynamicContentSize={windowHeight - insets.top - MIN_POSITION}
         enablePanDownToClose={canSwipeToClose}
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
