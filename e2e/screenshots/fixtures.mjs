@@ -11,6 +11,10 @@ const VIEWPORTS = [
 const COLOR_SCHEMES = ['dark', 'light'];
 const LARGE_FONT_SCALE = 1.5;
 
+// Idle frames that cover a new layout, and the short timers that follow an interaction.
+const RESIZE_FRAME_COUNT = 5;
+const TIMER_FRAME_COUNT = 12;
+
 // Chromium encodes a JPEG about three times as fast as a PNG.
 const JPEG_QUALITY = 95;
 
@@ -46,7 +50,7 @@ async function captureLargeText(page, name) {
 
   await setFontScale(LARGE_FONT_SCALE);
   const animations = await page.evaluateHandle(scaleText, LARGE_FONT_SCALE);
-  await page.evaluate(waitForIdleDom);
+  await page.evaluate(waitForIdleDom, RESIZE_FRAME_COUNT);
   await captureVariant(page, name, 'large-text');
   await animations.evaluate(list => list.forEach(animation => animation.cancel()));
   await setFontScale(1);
@@ -62,13 +66,13 @@ export const test = baseTest.extend({
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await use(async (name, { viewports = VIEWPORTS, isLoading = false, hasToast = false } = {}) => {
       const busyElement = page.locator('[aria-busy=true]:visible').first();
-      await page.evaluate(waitForIdleDom);
+      await page.evaluate(waitForIdleDom, TIMER_FRAME_COUNT);
       await expect(busyElement).toBeVisible({ visible: isLoading });
       await expect(page.getByTestId('toast')).toBeVisible({ visible: hasToast });
 
       for (const viewport of viewports) {
         await page.setViewportSize(viewport);
-        await page.evaluate(waitForIdleDom);
+        await page.evaluate(waitForIdleDom, RESIZE_FRAME_COUNT);
         await captureThemes(page, name);
         await captureLargeText(page, name);
       }

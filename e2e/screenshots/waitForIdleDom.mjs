@@ -1,10 +1,10 @@
-/** Resolves once the DOM has stopped changing. Runs in the page. */
-export async function waitForIdleDom() {
-  // Frames are counted instead of milliseconds, so that the wait grows on a busy machine.
-  const IDLE_FRAME_COUNT = 12;
-
-  let remainingFrameCount = IDLE_FRAME_COUNT;
-  const observer = new MutationObserver(() => (remainingFrameCount = IDLE_FRAME_COUNT));
+/**
+ * Resolves once the DOM has not changed for `frameCount` frames. Unlike a delay, this wait grows
+ * on a busy machine. Runs in the page.
+ */
+export async function waitForIdleDom(frameCount) {
+  let remainingFrameCount = frameCount;
+  const observer = new MutationObserver(() => (remainingFrameCount = frameCount));
   observer.observe(document.body, { attributes: true, childList: true, subtree: true });
 
   await document.fonts.ready;
