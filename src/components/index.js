@@ -71,7 +71,12 @@ export { ScreenList } from './layout/ScreenList';
 export { SectionHeader } from './layout/SectionHeader';
 export { StackHeader } from './layout/StackHeader';
 export { TabHeader } from './layout/TabHeader';
-export { useHasShortLines, useIsNarrowScreen, useTextWidth } from './layout/useIsNarrowScreen';
+export {
+  useHasShortLines,
+  useIsNarrowScreen,
+  useIsStackedLayout,
+  useTextWidth,
+} from './layout/useIsNarrowScreen';
 export { useMeasuredSize } from './layout/useMeasuredSize';
 
 export { AnimatedRow } from './lists/AnimatedRow';

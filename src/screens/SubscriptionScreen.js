@@ -28,7 +28,7 @@ export function SubscriptionScreen() {
       <QueryContent
         query={query}
         errorTitle={t('subscription.loadError')}
-        skeleton={<LoadingPlaceholder variant="dashboard" />}
+        skeleton={<LoadingPlaceholder variant="detail" />}
       >
         {entitlement => (
           <>

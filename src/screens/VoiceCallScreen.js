@@ -8,6 +8,7 @@ import { useGetCoachStatusQuery } from '../data/coach';
 import { DarkScope } from '../theme';
 import { ActiveCall } from './VoiceCall/ActiveCall';
 import { CallLobby } from './VoiceCall/CallLobby';
+import { CallSkeleton } from './VoiceCall/CallSkeleton';
 import { useCallSession } from './VoiceCall/useCallSession';
 
 const LOBBY_PHASES = ['idle', 'connecting'];
@@ -55,6 +56,7 @@ export function VoiceCallScreen() {
       <QueryContent
         query={statusQuery}
         errorTitle={t('call.errorTitle')}
+        skeleton={<CallSkeleton />}
         renderPlaceholder={renderPlaceholder}
       >
         {renderCall}

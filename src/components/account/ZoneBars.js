@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DENSE_MAX_FONT_SCALE, Overline, Text, ValueText } from '..';
+import { Overline, Text, useIsStackedLayout, ValueText } from '..';
 import { formatNumber } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 
@@ -24,12 +24,13 @@ export function ZoneBars({ zoneSet: { mode, threshold, unit, zones } }) {
   const { t } = useTranslation('account');
   const { zoneColors } = useTheme();
   const styles = useStyles(createStyles);
+  const isStacked = useIsStackedLayout();
 
   const lowerLimits = zones.map(zone => zone.low).join(', ');
 
   return (
     <View>
-      <View style={styles.heading}>
+      <View style={[styles.heading, !isStacked && styles.overlap]}>
         <Overline>{t(`zones.${mode}.overline`)}</Overline>
         <ValueText variant="display" value={formatNumber(threshold)} unit={unit} />
       </View>
@@ -50,7 +51,7 @@ export function ZoneBars({ zoneSet: { mode, threshold, unit, zones } }) {
                 },
               ]}
             />
-            <Text variant="captionSmall" weight="bold" maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
+            <Text variant="captionSmall" weight="bold" allowFontScaling={false}>
               {t('zones.shortName', { number: index + 1 })}
             </Text>
             <Text
@@ -58,7 +59,7 @@ export function ZoneBars({ zoneSet: { mode, threshold, unit, zones } }) {
               tone="muted"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+              allowFontScaling={false}
             >
               {t('zones.openRange', { low })}
             </Text>
@@ -70,7 +71,8 @@ export function ZoneBars({ zoneSet: { mode, threshold, unit, zones } }) {
 }
 
 const createStyles = ({ radii, spacing }) => ({
-  heading: { gap: spacing[4], marginBottom: -HEADING_OVERLAP, zIndex: 1 },
+  heading: { gap: spacing[4] },
+  overlap: { marginBottom: -HEADING_OVERLAP, zIndex: 1 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing[4] },
   zone: { flex: 1, alignItems: 'center' },
   bar: { alignSelf: 'stretch', marginBottom: spacing[6], borderRadius: radii.chart },

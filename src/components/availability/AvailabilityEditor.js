@@ -10,6 +10,7 @@ import { Card } from '../cards/Card';
 import { Badge } from '../indicators/Badge';
 import { Field } from '../inputs/Field';
 import { Stepper } from '../inputs/Stepper';
+import { useIsStackedLayout } from '../layout/useIsNarrowScreen';
 import { Text } from '../text/Text';
 import { computeScaleMinutes, MAX_DAY_MINUTES, STEP_MINUTES } from './availabilityScale';
 import { AvailabilitySlider } from './AvailabilitySlider';
@@ -70,6 +71,7 @@ function WeekTotal({ minutesByWeekday }) {
 export function AvailabilityEditor({ value, onChange, error }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isStacked = useIsStackedLayout();
   const { height: windowHeight } = useWindowDimensions();
   const [selectedWeekday, setSelectedWeekday] = useState(daysInWeek - 1);
   // The scale is fixed during a drag, so that the handle stays under the finger.
@@ -111,7 +113,7 @@ export function AvailabilityEditor({ value, onChange, error }) {
       </View>
       <Field error={error}>
         <Card style={styles.dayCard}>
-          <View style={styles.dayLabels}>
+          <View style={[styles.dayLabels, isStacked && styles.stackedLabels]}>
             <Text variant="headline">{formatWeekday(selectedWeekday)}</Text>
             <Text variant="caption" tone="muted">
               {t(getDayCaptionKey(minutesByWeekday, selectedWeekday))}
@@ -133,8 +135,8 @@ export function AvailabilityEditor({ value, onChange, error }) {
 
 const createStyles = ({ spacing }) => ({
   editor: { gap: spacing[16] },
-  totalRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  total: { flex: 1, gap: spacing[2] },
+  totalRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  total: { flexGrow: 1, gap: spacing[2] },
   badge: { marginBottom: spacing[6] },
   // On a small phone the seven targets are wider than the row, and overflow both insets equally.
   sliders: {
@@ -150,5 +152,6 @@ const createStyles = ({ spacing }) => ({
     paddingVertical: spacing[12],
     paddingRight: spacing[12],
   },
-  dayLabels: { flex: 1 },
+  dayLabels: { flexGrow: 1, flexBasis: 0 },
+  stackedLabels: { flexBasis: '100%', marginBottom: spacing[8] },
 });

@@ -3,15 +3,15 @@ import Minus from 'lucide-react-native/icons/minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DENSE_MAX_FONT_SCALE, Icon, QueryContent, Skeleton, SkeletonGroup, Text } from '..';
+import { DENSE_MAX_FONT_SCALE, Icon, Text } from '..';
 import { useGetTiersQuery } from '../../data/billing';
 import { useStyles } from '../../theme';
 import { buildComparisonRows } from './comparisonRows';
+import { PremiumBenefits } from './PremiumBenefits';
 
 const FREE_COLUMN_WIDTH = 80;
 const PREMIUM_COLUMN_WIDTH = 96;
 const ROW_HEIGHT = 36;
-const SKELETON_HEIGHT = 9 * ROW_HEIGHT;
 
 function Cell({ value, isPremium }) {
   const styles = useStyles(createStyles);
@@ -74,55 +74,47 @@ function ComparisonRow({ row, isHighlighted, hasDivider }) {
   );
 }
 
+/** Until the tiers' limits have loaded, it lists the benefits, which need no request. */
 export function TierComparison({ highlightedRowKey }) {
   const { t } = useTranslation('billing');
   const styles = useStyles(createStyles);
-  const query = useGetTiersQuery();
+  const { data: tiers } = useGetTiersQuery();
 
+  if (!tiers) {
+    return <PremiumBenefits />;
+  }
   return (
-    <QueryContent
-      query={query}
-      errorTitle={t('comparison.loadError')}
-      skeleton={
-        <SkeletonGroup>
-          <Skeleton height={SKELETON_HEIGHT} />
-        </SkeletonGroup>
-      }
-    >
-      {tiers => (
-        <View style={styles.table}>
-          <View style={styles.premiumColumn} />
-          <View aria-hidden style={styles.header}>
-            <Text
-              variant="overline"
-              tone="muted"
-              align="center"
-              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
-              style={styles.freeCell}
-            >
-              {t('tiers.free')}
-            </Text>
-            <Text
-              variant="overline"
-              tone="brand"
-              align="center"
-              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
-              style={styles.premiumCell}
-            >
-              {t('tiers.premium')}
-            </Text>
-          </View>
-          {buildComparisonRows(tiers, highlightedRowKey).map((row, index) => (
-            <ComparisonRow
-              key={row.key}
-              row={row}
-              isHighlighted={row.key === highlightedRowKey}
-              hasDivider={index > 0}
-            />
-          ))}
-        </View>
-      )}
-    </QueryContent>
+    <View style={styles.table}>
+      <View style={styles.premiumColumn} />
+      <View aria-hidden style={styles.header}>
+        <Text
+          variant="overline"
+          tone="muted"
+          align="center"
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+          style={styles.freeCell}
+        >
+          {t('tiers.free')}
+        </Text>
+        <Text
+          variant="overline"
+          tone="brand"
+          align="center"
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+          style={styles.premiumCell}
+        >
+          {t('tiers.premium')}
+        </Text>
+      </View>
+      {buildComparisonRows(tiers, highlightedRowKey).map((row, index) => (
+        <ComparisonRow
+          key={row.key}
+          row={row}
+          isHighlighted={row.key === highlightedRowKey}
+          hasDivider={index > 0}
+        />
+      ))}
+    </View>
   );
 }
 

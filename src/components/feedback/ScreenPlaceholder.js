@@ -13,11 +13,12 @@ import { Text } from '../text/Text';
 import { GapIllustration, SeasonIllustration } from './illustrations';
 
 const ILLUSTRATION_TO_WINDOW_RATIO = 0.2;
+const MAX_TITLE_WIDTH = 264;
 
 /** Takes the place of a screen's content. `children` are its actions. */
 export function ScreenPlaceholder({ illustration, title, message, children }) {
   const styles = useStyles(createStyles);
-  const { height: windowHeight } = useWindowDimensions();
+  const { fontScale, height: windowHeight } = useWindowDimensions();
 
   return (
     <View style={styles.container}>
@@ -25,7 +26,7 @@ export function ScreenPlaceholder({ illustration, title, message, children }) {
         <View style={{ height: windowHeight * ILLUSTRATION_TO_WINDOW_RATIO }}>{illustration}</View>
       )}
       <View style={styles.labels}>
-        <Headline style={styles.title}>{title}</Headline>
+        <Headline style={{ maxWidth: MAX_TITLE_WIDTH * fontScale }}>{title}</Headline>
         <Text tone="muted">{message}</Text>
       </View>
       <View style={styles.actions}>{children}</View>
@@ -105,6 +106,5 @@ export function ErrorPlaceholder({ title, message, isOffline, onRetry, isRetryin
 const createStyles = ({ spacing }) => ({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing[24], paddingTop: spacing[8] },
   labels: { gap: spacing[8], marginTop: spacing[8] },
-  title: { maxWidth: 280 },
   actions: { gap: spacing[8] },
 });

@@ -4,7 +4,7 @@ import { joinDetails } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
-import { useHasShortLines } from '../layout/useIsNarrowScreen';
+import { useHasShortLines, useIsStackedLayout } from '../layout/useIsNarrowScreen';
 import { Text } from '../text/Text';
 import { TONE_ICONS } from './toneIcons';
 import { useAlertProps } from './useAlertProps';
@@ -21,14 +21,22 @@ export function StatusBanner({
   const { tones } = useTheme();
   const styles = useStyles(createStyles);
   const hasShortLines = useHasShortLines();
+  const isStacked = useIsStackedLayout() && Boolean(message);
   const alertProps = useAlertProps(tone === 'error' && joinDetails([title, message]));
 
-  const hasRoomForIcon = !(hasShortLines && actionLabel);
+  const hasRoomForIcon = !isStacked && !(hasShortLines && actionLabel);
 
   return (
-    <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
+    <View
+      style={[
+        styles.banner,
+        !isStacked && styles.row,
+        { backgroundColor: tones[tone].background },
+        style,
+      ]}
+    >
       {icon && hasRoomForIcon && <Icon icon={icon} tone={tone} />}
-      <View accessible style={styles.labels} {...alertProps}>
+      <View accessible style={[styles.labels, !isStacked && styles.rowLabels]} {...alertProps}>
         <Text variant="headline" tone={tone}>
           {title}
         </Text>
@@ -39,7 +47,10 @@ export function StatusBanner({
         )}
       </View>
       {actionLabel && (
-        <Touchable onPress={onActionPress} style={styles.action}>
+        <Touchable
+          onPress={onActionPress}
+          style={[styles.action, isStacked ? styles.stackedAction : styles.rowAction]}
+        >
           <Text variant="headline" tone={tone} align="right">
             {actionLabel}
           </Text>
@@ -50,18 +61,15 @@ export function StatusBanner({
 }
 
 const createStyles = ({ radii, sizes, spacing }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing[12],
-    paddingHorizontal: spacing.cardInset,
-    borderRadius: radii.card,
-  },
-  labels: { flex: 1, gap: spacing[2], paddingVertical: spacing[12] },
+  banner: { paddingHorizontal: spacing.cardInset, borderRadius: radii.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing[12] },
+  labels: { gap: spacing[2], paddingVertical: spacing[12] },
+  rowLabels: { flex: 1 },
   action: {
     minWidth: sizes.minTouchTarget,
-    maxWidth: '40%',
     minHeight: sizes.minTouchTarget,
     justifyContent: 'center',
   },
+  rowAction: { maxWidth: '40%' },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -spacing[12] },
 });

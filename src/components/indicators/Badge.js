@@ -1,4 +1,5 @@
 import { useStyles, useTheme } from '../../theme';
+import { DENSE_MAX_FONT_SCALE } from '../text/Text';
 import { StatusLabel } from './StatusLabel';
 
 export function Badge({ label, icon, tone = 'brand', style }) {
@@ -11,6 +12,7 @@ export function Badge({ label, icon, tone = 'brand', style }) {
       icon={icon}
       tone={tone}
       weight="bold"
+      maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
       style={[styles.pill, { backgroundColor: tones[tone].background }, style]}
     />
   );

@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
+import { useBarFontScale } from '../layout/useBarFontScale';
 import { Text } from '../text/Text';
 import { useSelectionHandler } from './useSelectionHandler';
-
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 /** Each of `options` is `{value, label, isLocked}`. A locked one calls `onLockedPress(value)`. */
 export function SegmentedControl({ options, value, onChange, onLockedPress, accessibilityLabel }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const maxFontScale = useBarFontScale();
   const selectValue = useSelectionHandler(value, onChange);
 
   return (
@@ -35,7 +35,7 @@ export function SegmentedControl({ options, value, onChange, onLockedPress, acce
                 variant="caption"
                 weight="bold"
                 tone={isSelected ? 'default' : 'muted'}
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
                 style={styles.label}
               >
                 {label}

@@ -26,8 +26,8 @@ export function SectionHeader({ title, actionLabel, onActionPress, trailing, sty
 }
 
 const createStyles = ({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing[12] },
-  title: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing[12] },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The negative margin keeps the full touch target from enlarging the row.
   action: { margin: -spacing[10], paddingHorizontal: spacing[10] },
 });

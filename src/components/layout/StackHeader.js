@@ -6,13 +6,15 @@ import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
-import { DENSE_MAX_FONT_SCALE, Text } from '../text/Text';
+import { Text } from '../text/Text';
+import { useBarFontScale } from './useBarFontScale';
 
 /** A back or close button, then `title` or `children`, then `actions`. */
 export function StackHeader({ title, actions, onBack, isModal, buttonVariant, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const maxFontScale = useBarFontScale();
 
   return (
     <View style={styles.row}>
@@ -29,7 +31,7 @@ export function StackHeader({ title, actions, onBack, isModal, buttonVariant, ch
             variant="headline"
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {title}
           </Text>

@@ -2,14 +2,15 @@ import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { Headline } from '../text/RichText';
-import { DENSE_MAX_FONT_SCALE } from '../text/Text';
+import { useBarFontScale } from './useBarFontScale';
 
 export function TabHeader({ title, actions, style }) {
   const styles = useStyles(createStyles);
+  const maxFontScale = useBarFontScale();
 
   return (
     <View style={[styles.row, style]}>
-      <Headline maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE} style={styles.title}>
+      <Headline maxFontSizeMultiplier={maxFontScale} style={styles.title}>
         {title}
       </Headline>
       {actions}

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
+const MIN_ROW_TEXT_WIDTH = 240;
 
 export function useIsNarrowScreen() {
   return useWindowDimensions().width < MIN_REGULAR_WIDTH;
@@ -15,4 +16,9 @@ export function useTextWidth() {
 /** True on a narrow screen, and on any screen whose large text leaves as little room. */
 export function useHasShortLines() {
   return useTextWidth() < MIN_REGULAR_WIDTH;
+}
+
+/** True when text is so large that the parts of a row do not fit side by side. */
+export function useIsStackedLayout() {
+  return useTextWidth() < MIN_ROW_TEXT_WIDTH;
 }

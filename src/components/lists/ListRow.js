@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
+import { useIsStackedLayout } from '../layout/useIsNarrowScreen';
 import { Text } from '../text/Text';
 
 export function ListRow({
@@ -21,10 +22,21 @@ export function ListRow({
   ...containerProps
 }) {
   const styles = useStyles(createStyles);
+  const isStacked = useIsStackedLayout();
 
   const titleTone = isDisabled ? 'muted' : tone;
   const Container = onPress ? Touchable : View;
   const pressProps = onPress && { onPress, isDisabled };
+  const details = (
+    <>
+      {value !== undefined && (
+        <Text variant="caption" tone="muted" style={!isStacked && styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing && <View style={isStacked && styles.stackedTrailing}>{trailing}</View>}
+    </>
+  );
 
   return (
     <Container style={[styles.row, style]} {...pressProps} {...containerProps}>
@@ -38,13 +50,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isStacked && details}
       </View>
-      {value !== undefined && (
-        <Text variant="caption" tone="muted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing && <View>{trailing}</View>}
+      {!isStacked && details}
       {hasChevron && <Icon icon={ChevronRight} size={18} tone="muted" />}
     </Container>
   );
@@ -60,5 +68,6 @@ const createStyles = ({ sizes, spacing }) => ({
     paddingRight: spacing[12],
   },
   labels: { flex: 1, gap: spacing[2], paddingVertical: spacing[12] },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  stackedTrailing: { alignSelf: 'flex-start' },
 });

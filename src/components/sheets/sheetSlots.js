@@ -47,7 +47,14 @@ export function SheetHeader() {
       <View style={styles.handle} />
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          {Boolean(overline) && <Overline dotColor={tones[tone].foreground}>{overline}</Overline>}
+          {Boolean(overline) && (
+            <Overline
+              dotColor={tones[tone].foreground}
+              maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+            >
+              {overline}
+            </Overline>
+          )}
           <Text
             role="heading"
             variant={isNarrow ? 'numericMedium' : 'title1'}

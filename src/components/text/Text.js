@@ -45,7 +45,7 @@ export function Text({
   return (
     <IsNestedContext value={true}>
       <NativeText
-        maxFontSizeMultiplier={typography && computeMaxFontScale(typography.fontSize)}
+        maxFontSizeMultiplier={isNested ? undefined : computeMaxFontScale(typography.fontSize)}
         style={[
           typography,
           // On iOS and Android, a nested line height would override that of the whole line.

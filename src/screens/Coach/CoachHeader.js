@@ -3,16 +3,20 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, IconButton, OfflineBanner, TabHeader, useTextWidth } from '../../components';
+import {
+  ActionButton,
+  IconButton,
+  OfflineBanner,
+  TabHeader,
+  useIsStackedLayout,
+} from '../../components';
 import { useRider } from '../../data/rider';
-
-const MIN_LABELLED_BUTTON_WIDTH = 250;
 
 export function CoachHeader({ hasThread }) {
   const { t } = useTranslation('coach');
   const navigation = useNavigation();
   const { tier } = useRider();
-  const hasRoomForLabel = useTextWidth() >= MIN_LABELLED_BUTTON_WIDTH;
+  const hasRoomForLabel = !useIsStackedLayout();
 
   const memoryProps = {
     variant: 'translucent',

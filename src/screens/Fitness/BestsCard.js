@@ -3,7 +3,15 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, GradientFill, Icon, Text, Touchable, useIsNarrowScreen } from '../../components';
+import {
+  Card,
+  DENSE_MAX_FONT_SCALE,
+  GradientFill,
+  Icon,
+  Text,
+  Touchable,
+  useIsNarrowScreen,
+} from '../../components';
 import { EmptyCard } from '../../components/fitness/EmptyCard';
 import { useToday } from '../../data/useToday';
 import {
@@ -58,7 +66,12 @@ function BestBar({ best, maxWatts }) {
           <GradientFill color={zoneColors[1]} bottomColor={colors.brandFill} />
         )}
       </View>
-      <Text variant="captionSmall" tone="muted" align="center">
+      <Text
+        variant="captionSmall"
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        tone="muted"
+        align="center"
+      >
         {formatDuration(best.durationS)}
       </Text>
     </Touchable>

@@ -22,7 +22,9 @@ function Metric({ name, color, value, caption }) {
       accessibilityLabel={t('numbers.summary', { label, value, caption })}
       style={styles.metric}
     >
-      <Overline dotColor={color}>{label}</Overline>
+      <Overline dotColor={color} maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}>
+        {label}
+      </Overline>
       <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>

@@ -2,8 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, StackHeader } from '../../components';
-import { QueryContent } from '../../components/QueryContent';
+import { LoadingPlaceholder, QueryContent, Screen, StackHeader } from '../../components';
 import { usePlayableWorkout } from '../../data/player';
 import { createRecording } from '../../player/recording';
 import { Player } from './Player';
@@ -23,7 +22,11 @@ export function NewRide({ workoutId, testKind }) {
 
   return (
     <Screen header={<StackHeader isModal />}>
-      <QueryContent query={query} errorTitle={t('setup.errorTitle')}>
+      <QueryContent
+        query={query}
+        errorTitle={t('setup.errorTitle')}
+        skeleton={<LoadingPlaceholder variant="detail" />}
+      >
         {() => null}
       </QueryContent>
     </Screen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  DENSE_MAX_FONT_SCALE,
   Dot,
   Glow,
   IconTile,
@@ -34,7 +35,12 @@ function CallHeader({ activity }) {
 
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title2" align="center">
+      <Text
+        role="heading"
+        variant="title2"
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        align="center"
+      >
         {t('call.activeTitle')}
       </Text>
       <View style={styles.activity}>
@@ -85,7 +91,12 @@ export function ActiveCall({ session, state, voice }) {
         />
         {activity === 'speaking' && (
           <Touchable onPress={() => speech.stop()} style={styles.interrupt}>
-            <Text variant="captionSmall" tone="brand" style={styles.interruptLabel}>
+            <Text
+              variant="captionSmall"
+              tone="brand"
+              allowFontScaling={false}
+              style={styles.interruptLabel}
+            >
               {t('call.interrupt')}
             </Text>
           </Touchable>

@@ -5,7 +5,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Text, useIsNarrowScreen } from '../../components';
+import { DENSE_MAX_FONT_SCALE, IconButton, Text, useIsNarrowScreen } from '../../components';
 import { useStyles } from '../../theme';
 
 const BUTTON_SIZE = 72;
@@ -18,7 +18,13 @@ function Control({ label, ...buttonProps }) {
   return (
     <View style={styles.control}>
       <IconButton size={size} accessibilityLabel={label} {...buttonProps} />
-      <Text aria-hidden variant="caption" tone="muted" align="center">
+      <Text
+        aria-hidden
+        variant="caption"
+        maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        tone="muted"
+        align="center"
+      >
         {label}
       </Text>
     </View>

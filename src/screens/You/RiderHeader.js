@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton, Text } from '../../components';
+import { DENSE_MAX_FONT_SCALE, IconButton, Text } from '../../components';
 import { useRider } from '../../data/rider';
 import { useStyles } from '../../theme';
 
@@ -36,10 +36,16 @@ export function RiderHeader() {
           role="heading"
           variant={title.length > MAX_LARGE_NAME_LENGTH ? 'title2' : 'title1'}
           numberOfLines={2}
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
         >
           {title}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
+        >
           {email}
         </Text>
       </View>

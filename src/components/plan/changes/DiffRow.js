@@ -53,6 +53,7 @@ function WorkoutVersion({ workout, scale, isReplaced, isNameKept }) {
             variant="headline"
             weight={isReplaced ? 'medium' : 'bold'}
             tone={isReplaced ? 'muted' : 'default'}
+            maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
             style={isReplaced && !isNameKept && styles.replaced}
           >
             {workout.name}

@@ -7,7 +7,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../../../components';
+import { DENSE_MAX_FONT_SCALE, Icon, Text, Touchable } from '../../../components';
 import { isRampStep } from '../../../player/thresholdTests';
 import { useStyles } from '../../../theme';
 import { useObservedState } from '../useObservedState';
@@ -49,7 +49,7 @@ function SideButton({ icon, label, onPress }) {
   return (
     <Touchable onPress={onPress} style={[styles.button, styles.sideButton]}>
       <Icon icon={icon} isFilled />
-      <Text variant="caption" weight="bold">
+      <Text maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE} variant="caption" weight="bold">
         {label}
       </Text>
     </Touchable>
