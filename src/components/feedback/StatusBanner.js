@@ -16,6 +16,7 @@ export function StatusBanner({
   message,
   actionLabel,
   onActionPress,
+  maxFontScale,
   style,
 }) {
   const { tones } = useTheme();
@@ -24,6 +25,7 @@ export function StatusBanner({
   const isStacked = useIsStackedLayout() && Boolean(message);
   const alertProps = useAlertProps(tone === 'error' && joinDetails([title, message]));
 
+  const textProps = { tone, maxFontSizeMultiplier: maxFontScale };
   const hasRoomForIcon = !isStacked && !(hasShortLines && actionLabel);
 
   return (
@@ -37,11 +39,11 @@ export function StatusBanner({
     >
       {icon && hasRoomForIcon && <Icon icon={icon} tone={tone} />}
       <View accessible style={[styles.labels, !isStacked && styles.rowLabels]} {...alertProps}>
-        <Text variant="headline" tone={tone}>
+        <Text variant="headline" {...textProps}>
           {title}
         </Text>
         {Boolean(message) && (
-          <Text variant="caption" tone={tone}>
+          <Text variant="caption" {...textProps}>
             {message}
           </Text>
         )}
@@ -51,7 +53,7 @@ export function StatusBanner({
           onPress={onActionPress}
           style={[styles.action, isStacked ? styles.stackedAction : styles.rowAction]}
         >
-          <Text variant="headline" tone={tone} align="right">
+          <Text variant="headline" align="right" {...textProps}>
             {actionLabel}
           </Text>
         </Touchable>

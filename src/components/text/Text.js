@@ -32,6 +32,7 @@ export function Text({
   weight,
   align,
   isTabular,
+  maxFontSizeMultiplier,
   style,
   children,
   ...textProps
@@ -41,11 +42,12 @@ export function Text({
 
   const typography = theme.typography[isNested ? variant : (variant ?? 'body')];
   const textColor = color ?? theme.tones[isNested ? tone : (tone ?? 'default')]?.foreground;
+  const defaultMaxFontScale = isNested ? undefined : computeMaxFontScale(typography.fontSize);
 
   return (
     <IsNestedContext value={true}>
       <NativeText
-        maxFontSizeMultiplier={isNested ? undefined : computeMaxFontScale(typography.fontSize)}
+        maxFontSizeMultiplier={maxFontSizeMultiplier ?? defaultMaxFontScale}
         style={[
           typography,
           // On iOS and Android, a nested line height would override that of the whole line.

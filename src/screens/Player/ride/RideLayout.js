@@ -1,14 +1,13 @@
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Glow, StatusBanner } from '../../../components';
+import { DENSE_MAX_FONT_SCALE, Glow, StatusBanner } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { useObservedState } from '../useObservedState';
 import { IsCompactContext } from './IsCompactContext';
 import { LiveMetrics } from './LiveMetrics';
 import { RideControls } from './RideControls';
 import { RideHeader } from './RideHeader';
-import { MAX_FONT_SCALE } from './RideText';
 import { StepTimer } from './StepTimer';
 import { TargetCard } from './TargetCard';
 import { useRideAlert } from './useRideAlert';
@@ -47,8 +46,13 @@ export function RideLayout({ session, sensors, onSensorsPress, onEndPress }) {
   );
   const banner =
     alert &&
-    (isCompact || fontScale > MAX_FONT_SCALE ? (
-      <StatusBanner {...alert} icon={null} message={null} />
+    (isCompact || fontScale > DENSE_MAX_FONT_SCALE ? (
+      <StatusBanner
+        {...alert}
+        icon={null}
+        message={null}
+        maxFontScale={isCompact ? 1 : DENSE_MAX_FONT_SCALE}
+      />
     ) : (
       <StatusBanner {...alert} />
     ));

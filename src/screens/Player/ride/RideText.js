@@ -10,8 +10,6 @@ const COMPACT_VARIANTS = {
   title2: 'headline',
   headline: 'caption',
 };
-// The ride does not scroll, and its text is already large, so only the labels grow.
-export const MAX_FONT_SCALE = 1.2;
 
 /** One line of Text, a size smaller on a short screen. */
 export function RideText({ variant = 'title2', style, ...textProps }) {
@@ -21,7 +19,8 @@ export function RideText({ variant = 'title2', style, ...textProps }) {
     <Text
       variant={isCompact ? COMPACT_VARIANTS[variant] : variant}
       numberOfLines={1}
-      maxFontSizeMultiplier={variant === 'headline' ? MAX_FONT_SCALE : 1}
+      // The ride does not scroll, and its text is already larger than the rest of the app's.
+      allowFontScaling={false}
       style={[styles.text, style]}
       {...textProps}
     />
