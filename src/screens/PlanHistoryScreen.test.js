@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse, renderScreen } from '../../testing';
-import { buildPlanChange } from '../../testing/builders/plan';
+import { buildMoveItem, buildPlanChange } from '../../testing/builders/plan';
 import { PlanHistoryScreen } from './PlanHistoryScreen';
 
 test('earlier changes load by the cursor of the last page', async () => {
@@ -26,7 +26,7 @@ test('a change that can no longer be undone says why', async () => {
       [`POST /plan-changes/${change.id}/undo`]: buildErrorResponse(
         409,
         'undo_unavailable',
-        'Its days have passed.',
+        'Its workouts have changed.',
       ),
     },
   });
@@ -34,5 +34,21 @@ test('a change that can no longer be undone says why', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Undo this change' }));
 
-  expect(await screen.findByText('Its days have passed.')).toBeOnTheScreen();
+  expect(await screen.findByText('Its workouts have changed.')).toBeOnTheScreen();
+});
+
+test('a change whose days have passed offers no Undo', async () => {
+  const change = buildPlanChange({
+    state: 'applied',
+    resolvedAt: '2027-04-10T07:00:00Z',
+    diff: { items: [buildMoveItem('2027-04-09', '2027-04-11')] },
+  });
+  const { user } = await renderScreen(<PlanHistoryScreen />, {
+    routes: { 'GET /plan-changes': { items: [change], nextCursor: null } },
+  });
+
+  await user.press(await screen.findByRole('button', { name: /Repair your week/ }));
+
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo this change' })).not.toBeOnTheScreen();
 });

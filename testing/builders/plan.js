@@ -135,30 +135,33 @@ export function buildMoveItem(fromDate = '2027-04-15', toDate = TODAY) {
   return { action: 'move', before, after: { ...before, date: toDate }, reason };
 }
 
-export function buildPlanChange({ diff, ...overrides } = {}) {
+const RESOLVED_AT = '2027-04-16T07:05:00Z';
+
+export function buildPlanChange({ diff, state = 'proposed', ...overrides } = {}) {
   return {
     id: randomUUID(),
     planId: null,
     eventId: null,
     origin: 'repair',
     kind: 'repair',
-    state: 'proposed',
+    state,
     title: 'Repair your week',
     cause: 'Missed Thursday’s VO2 Max',
     diff: { items: [buildMoveItem()], laterWeeks: [], conflicts: [], raceDay: null, ...diff },
     supersededById: null,
     createdAt: '2027-04-16T07:00:00Z',
-    resolvedAt: null,
+    resolvedAt: state === 'proposed' ? null : RESOLVED_AT,
     ...overrides,
   };
 }
 
 /** Returns the routes that resolve `change`. */
 export function buildDecisionRoutes(change) {
+  const resolveChange = state => ({ ...change, state, resolvedAt: RESOLVED_AT });
   return {
-    [`POST /plan-changes/${change.id}/apply`]: { ...change, state: 'applied' },
-    [`POST /plan-changes/${change.id}/decline`]: { ...change, state: 'declined' },
-    [`POST /plan-changes/${change.id}/undo`]: { ...change, state: 'undone' },
+    [`POST /plan-changes/${change.id}/apply`]: resolveChange('applied'),
+    [`POST /plan-changes/${change.id}/decline`]: resolveChange('declined'),
+    [`POST /plan-changes/${change.id}/undo`]: resolveChange('undone'),
     [`POST /plan-changes/${change.id}/acknowledge`]: null,
   };
 }

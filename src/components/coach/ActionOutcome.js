@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton, Card, Text } from '..';
+import { useToday } from '../../data/useToday';
 import { useStyles } from '../../theme';
+import { canUndoChange } from '../plan/changes/canUndoChange';
 import { ChangeStateBadge } from '../plan/changes/ChangeStateBadge';
 import { PlanChangeDiff } from '../plan/changes/PlanChangeDiff';
 
@@ -14,6 +16,7 @@ import { PlanChangeDiff } from '../plan/changes/PlanChangeDiff';
 export function ActionOutcome({ change, undoProps, children }) {
   const { t } = useTranslation('coach');
   const styles = useStyles(createStyles);
+  const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -35,7 +38,7 @@ export function ActionOutcome({ change, undoProps, children }) {
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.button}
         />
-        {change.state === 'applied' && (
+        {canUndoChange(change, today) && (
           <ActionButton
             variant="text"
             icon={Undo2}

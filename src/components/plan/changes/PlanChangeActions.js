@@ -2,12 +2,15 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../..';
+import { useToday } from '../../../data/useToday';
+import { canUndoChange } from './canUndoChange';
 import { buildDiffRows } from './diffRows';
 import { getPendingProps } from './usePlanChangeDecision';
 
 /** The footer of PlanChangeSheet. `onAction` receives 'apply', 'decline' or 'undo'. */
 export function PlanChangeActions({ change, pendingAction, onAction, onClose }) {
   const { t } = useTranslation('planChanges');
+  const today = useToday();
 
   const getActionProps = action => ({
     ...getPendingProps(action, pendingAction),
@@ -31,7 +34,7 @@ export function PlanChangeActions({ change, pendingAction, onAction, onClose }) 
       </>
     );
   }
-  if (change.state === 'applied') {
+  if (canUndoChange(change, today)) {
     return (
       <>
         <ActionButton label={t('actions.acknowledge')} onPress={onClose} />
