@@ -143,3 +143,25 @@ def test_first_threshold_puts_the_seed_on_its_load_scale(
         rider.put("/me", json=change).raise_for_status()
 
     assert get_history(rider)[-21]["fitness"] == expected_seed
+
+
+def test_late_first_ftp_leaves_a_history_of_heart_rate_rides_unchanged(create_rider, clock):
+    rider = create_rider(tier="premium", ftpW=None)
+    post_ride(rider, heart_rate=140)
+    clock.advance_time(days=50)
+    expected_history = get_history(rider)
+
+    rider.put("/me", json={"ftpW": 250}).raise_for_status()
+
+    assert get_history(rider) == expected_history
+
+
+def test_late_first_ftp_rescales_the_seed_with_the_early_power_rides(create_rider, clock):
+    rider, reference_rider = (create_rider(tier="premium", ftpW=ftp_w) for ftp_w in (None, 250))
+    for each in (rider, reference_rider):
+        post_ride(each, power=200, heart_rate=140)
+    clock.advance_time(days=50)
+
+    rider.put("/me", json={"ftpW": 250}).raise_for_status()
+
+    assert get_history(rider) == get_history(reference_rider)

@@ -1,6 +1,7 @@
 """What a change of profile means for rides and Fitness."""
 
 from collections.abc import Sequence
+from datetime import date
 
 from leadout.accounts.models import ThresholdEntry, ThresholdKind, User
 from leadout.accounts.thresholds import list_threshold_entries, select_thresholds
@@ -8,7 +9,7 @@ from leadout.core.context import Context
 from leadout.notifications.updates import publish_update
 from leadout.rides.daily_fitness import recompute_fitness
 from leadout.rides.rescoring import score_earlier_rides
-from leadout.training.fitness import LOAD_PER_HOUR, estimate_fitness
+from leadout.training.fitness import FITNESS_DAYS, LOAD_PER_HOUR, estimate_fitness
 from leadout.training.thresholds import select_target_mode
 
 SEED_FIELDS = {"sign_up_date", "recent_weekly_hours", "preferred_target_mode"}
@@ -17,7 +18,8 @@ SEED_FIELDS = {"sign_up_date", "recent_weekly_hours", "preferred_target_mode"}
 def apply_profile_change(context: Context, user: User, changed_fields: set[str]) -> None:
     """Apply a first-ever threshold to the rider's history, and set the Fitness seed.
 
-    The seed follows every correction until the sign-up date ends.
+    The seed follows every correction until the sign-up date ends. After that, it changes Load
+    scale only if the weeks after sign-up do, or the history would show a false rise or fall there.
     """
     if not user.is_onboarded or changed_fields.isdisjoint({*ThresholdKind, *SEED_FIELDS}):
         return
@@ -26,17 +28,21 @@ def apply_profile_change(context: Context, user: User, changed_fields: set[str])
     first_kinds = [
         kind for kind in ThresholdKind if kind in changed_fields and recorded_kinds.count(kind) == 1
     ]
-    if user.get_local_date(context.now) <= user.sign_up_date:
-        seed_fitness = estimate_fitness(user.recent_weekly_hours, user.target_mode)
-    else:
-        seed_fitness = _rescale_seed(user, entries, first_kinds)
+    today, previous_seed = user.get_local_date(context.now), user.seed_fitness
     changed_dates = score_earlier_rides(context, user, first_kinds) if first_kinds else []
-    if seed_fitness != user.seed_fitness:
-        user.seed_fitness = seed_fitness
+    if today <= user.sign_up_date:
+        user.seed_fitness = estimate_fitness(user.recent_weekly_hours, user.target_mode)
+    elif any(_is_in_seed_window(user, day) for day in (today, *changed_dates)):
+        user.seed_fitness = _rescale_seed(user, entries, first_kinds)
+    if user.seed_fitness != previous_seed:
         changed_dates.append(user.sign_up_date)
     if changed_dates:
         recompute_fitness(context, user, min(changed_dates))
     publish_update(context, user.id, "rides", "fitness")
+
+
+def _is_in_seed_window(user: User, day: date) -> bool:
+    return 0 <= (day - user.sign_up_date).days <= FITNESS_DAYS
 
 
 def _rescale_seed(

@@ -21,7 +21,7 @@ RESCORE_BATCH_SIZE = 100
 
 
 def score_earlier_rides(context: Context, user: User, kinds: list[ThresholdKind]) -> list[date]:
-    """Give every ride the rider's current value of kinds, and return the rides' dates."""
+    """Give every ride the rider's current value of kinds. Return the dates whose Load changes."""
     is_owned = Ride.user_id == user.id
     thresholds = {kind.value: getattr(user, kind) for kind in kinds}
     context.session.execute(update(Ride).where(is_owned).values(needs_rescoring=True, **thresholds))
@@ -30,11 +30,12 @@ def score_earlier_rides(context: Context, user: User, kinds: list[ThresholdKind]
         .where(is_owned)
         .options(defer(Ride.power_curve), defer(Ride.fatigued_power_curve))
     ).all()
+    previous_loads = {ride.id: ride.load for ride in rides}
     for ride in rides:
         score_ride(ride)
     if rides:
         context.enqueue_job(RESCORE_JOB_NAME, user.id)
-    return [ride.date for ride in rides]
+    return [ride.date for ride in rides if ride.load != previous_loads[ride.id]]
 
 
 def rescore_next_batch(context: Context, user: User) -> None:

@@ -11,8 +11,10 @@ from datetime import date
 from leadout.training.dates import DAYS_PER_WEEK, ONE_DAY
 from leadout.training.thresholds import TargetMode
 
-FITNESS_WEIGHT = 1 - math.exp(-1 / 42)
-FATIGUE_WEIGHT = 1 - math.exp(-1 / 7)
+FITNESS_DAYS = 42
+FATIGUE_DAYS = 7
+FITNESS_WEIGHT = 1 - math.exp(-1 / FITNESS_DAYS)
+FATIGUE_WEIGHT = 1 - math.exp(-1 / FATIGUE_DAYS)
 LOAD_PER_HOUR = {TargetMode.POWER: 50, TargetMode.HR: 60, TargetMode.RPE: 90}
 
 
