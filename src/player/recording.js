@@ -1,9 +1,10 @@
 import { sumBy } from 'lodash-es';
 
 import { METRICS } from './sensorSelection';
+import { MIN_RAMP_DURATION_S } from './thresholdTests';
 
 const MAX_RESUME_AGE_MS = 12 * 60 * 60 * 1000;
-const MIN_COMPLETED_SHARE = 0.5;
+const MIN_COMPLETED_SHARE = 0.25;
 
 /**
  * @typedef {object} Recording
@@ -27,9 +28,11 @@ export function canResume({ startAt, workout, progress, samples }, nowMs) {
   return isUnfinished && nowMs - Date.parse(startAt) < MAX_RESUME_AGE_MS;
 }
 
-/** Returns whether the plan can show the workout as done before the server has confirmed it. */
+/** Returns whether the server will mark the workout as done. It mirrors `is_false_start`. */
 export function isWorkoutCompleted({ workout, samples }) {
-  return isStrengthSession(workout) || samples.length >= workout.durationS * MIN_COMPLETED_SHARE;
+  const minDurationS =
+    workout.testKind === 'ramp' ? MIN_RAMP_DURATION_S : workout.durationS * MIN_COMPLETED_SHARE;
+  return isStrengthSession(workout) || samples.length >= minDurationS;
 }
 
 /** Returns the body of POST /rides. It leaves out each metric that no sensor supplied. */

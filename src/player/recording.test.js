@@ -1,6 +1,6 @@
 import { buildPlayerStep } from '../../testing/builders/player';
 import { advanceSeconds, startSession } from '../../testing/rideSession';
-import { buildRideUpload, canResume } from './recording';
+import { buildRideUpload, canResume, isWorkoutCompleted } from './recording';
 
 const steps = [buildPlayerStep({ durationS: 300 }), buildPlayerStep({ durationS: 300 })];
 
@@ -77,4 +77,15 @@ test('a recording from the previous day cannot be resumed', async () => {
   const { recording } = await startSession();
 
   expect(canResume(recording, Date.now() + 24 * 60 * 60 * 1000)).toBe(false);
+});
+
+test.each([
+  [599, null, false],
+  [600, null, true],
+  [179, 'ramp', false],
+  [180, 'ramp', true],
+])('%i s of 40 minutes with testKind %s is completed: %s', (riddenS, testKind, expected) => {
+  const recording = { workout: { durationS: 2400, testKind }, samples: Array(riddenS).fill({}) };
+
+  expect(isWorkoutCompleted(recording)).toBe(expected);
 });

@@ -5,7 +5,7 @@ import { createDebouncedValue } from './debouncedValue';
 const RAMP_BEST_EFFORT_S = 60;
 const FTP_SHARE_OF_BEST_EFFORT = 0.75;
 // The ramp starts far below FTP, so an earlier stop is an interruption and not exhaustion.
-const MIN_RAMP_DURATION_S = 3 * 60;
+export const MIN_RAMP_DURATION_S = 3 * 60;
 const EXHAUSTED_SHARE_OF_TARGET = 0.7;
 const EXHAUSTION_HOLD_MS = 10000;
 

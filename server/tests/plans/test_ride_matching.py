@@ -58,6 +58,20 @@ def test_false_start_in_the_player_leaves_the_workout_open(rider, workout):
     assert reload_workout(rider, workout) == workout
 
 
+@pytest.mark.parametrize(("minute_count", "expected_status"), [(2, "moved"), (9, "done")])
+def test_ramp_in_the_player_counts_once_it_can_give_an_ftp(
+    premium_rider, minute_count, expected_status
+):
+    create_plan(premium_rider)
+    ramp = next(each for each in list_workouts(premium_rider) if each["testKind"] == "ramp")
+    apply_workout_edit(premium_rider, ramp, "move", date=format_day(MONDAY))
+    power_w = [145 + 15 * minute for minute in range(minute_count) for _ in range(60)]
+
+    upload_power(premium_rider, format_day(MONDAY), power_w, workoutId=ramp["id"])
+
+    assert reload_workout(premium_rider, ramp)["status"] == expected_status
+
+
 def test_ride_of_a_workout_that_no_longer_exists_is_stored(rider, workout):
     ride = upload_power(rider, workout["date"], COMMUTE_POWER_W, workoutId=str(uuid4()))
 
@@ -185,3 +199,28 @@ def test_reopened_workout_stays_on_the_rest_day_that_the_rider_chose(rider):
     rider.delete(f"/rides/{ride['id']}")
 
     assert reload_workout(rider, workout) == workout
+
+
+def test_reopened_workout_stays_on_a_rest_day_chosen_weeks_earlier(premium_rider, clock):
+    create_plan(premium_rider)
+    workout = get_workout_on(premium_rider, 21 + SATURDAY)
+    apply_workout_edit(premium_rider, workout, "move", date=format_day(21))
+    clock.advance_time(days=21)
+    ride = ride_workout(premium_rider, reload_workout(premium_rider, workout))
+
+    premium_rider.delete(f"/rides/{ride['id']}")
+
+    assert reload_workout(premium_rider, workout)["status"] == "moved"
+
+
+def test_reopened_workout_that_the_rider_moved_is_skipped_on_a_day_of_illness(rider):
+    create_plan(rider)
+    apply_workout_edit(rider, get_workout_on(rider, TUESDAY), "move", date=format_day(MONDAY))
+    workout = get_workout_on(rider, MONDAY)
+    ride = ride_workout(rider, workout)
+    illness = {"startDate": workout["date"], "endDate": workout["date"], "reason": "ill"}
+    apply_change(rider, read_json(rider.post("/unavailable-periods", json=illness)))
+
+    rider.delete(f"/rides/{ride['id']}")
+
+    assert reload_workout(rider, workout)["status"] == "skipped"

@@ -79,7 +79,7 @@ def _link_played_workout(context: Context, user: User, ride: Ride, workout_id: U
     """The plan may have dropped workout_id while the ride waited offline. That is no error."""
     for workout in list_linkable_workouts(context, user, ride):
         is_played = workout.id == workout_id and workout.manual_ride_id != ride.id
-        if is_played and not is_false_start(ride.duration_s, workout.duration_s):
+        if is_played and not is_false_start(convert_ride(ride), convert_workout(workout)):
             link_ride(context, user, ride, workout)
             workout.manual_ride_id = ride.id
 

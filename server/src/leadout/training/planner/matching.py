@@ -9,6 +9,8 @@ from leadout.training.workouts import ThresholdTestKind
 
 MIN_DURATION_RATIO = 0.6
 MIN_ATTEMPT_DURATION_RATIO = 0.25
+# The shortest ramp from which the player computes an FTP. The rider can skip the other steps.
+MIN_RAMP_ATTEMPT_S = 180
 MIN_RAMP_TEST_S = 900
 MIN_RAMP_INTENSITY_RATIO = 0.8
 # The least intensity, relative to a hard workout's, that counts as an attempt at it. Heart rate
@@ -32,9 +34,11 @@ def match_ride(ride: RideSummary, workouts: Iterable[ScheduledWorkout]) -> Sched
     )
 
 
-def is_false_start(ride_duration_s: int, workout_duration_s: int) -> bool:
+def is_false_start(ride: RideSummary, workout: ScheduledWorkout) -> bool:
     """Return whether a ride in the player ended too soon to count as an attempt at its workout."""
-    return ride_duration_s < workout_duration_s * MIN_ATTEMPT_DURATION_RATIO
+    if workout.content.test_kind is ThresholdTestKind.RAMP:
+        return ride.duration_s < MIN_RAMP_ATTEMPT_S
+    return ride.duration_s < workout.duration_s * MIN_ATTEMPT_DURATION_RATIO
 
 
 def _is_match(ride: RideSummary, workout: ScheduledWorkout) -> bool:
