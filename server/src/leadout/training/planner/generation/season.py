@@ -2,12 +2,7 @@
 
 from dataclasses import replace
 
-from leadout.training.dates import (
-    ONE_DAY,
-    ONE_WEEK,
-    get_monday,
-    list_week_dates,
-)
+from leadout.training.dates import ONE_DAY, ONE_WEEK, get_monday, list_week_dates
 from leadout.training.planner.calendar import Plan
 from leadout.training.planner.days import MIN_RIDE_S, TAPER_DAYS
 from leadout.training.planner.draft import Draft

@@ -6,10 +6,7 @@ from collections.abc import Sequence
 from leadout.training.planner.events import Discipline
 from leadout.training.planner.outline import Phase, WeekOutline
 from leadout.training.planner.state import Rider
-from leadout.training.workouts import (
-    MAX_LEVEL,
-    WorkoutType,
-)
+from leadout.training.workouts import MAX_LEVEL, WorkoutType
 
 SWEETSPOT, THRESHOLD = WorkoutType.SWEETSPOT, WorkoutType.THRESHOLD
 VO2, ANAEROBIC = WorkoutType.VO2, WorkoutType.ANAEROBIC
