@@ -23,6 +23,12 @@ def test_replay_returns_the_first_response(rider):
     assert update_ftp(rider, 260).json() == first_response.json()
 
 
+def test_replayed_response_forbids_caching(rider):
+    update_ftp(rider, 260)
+
+    assert update_ftp(rider, 260).headers["Cache-Control"] == "no-store"
+
+
 def test_replay_has_no_second_effect(rider):
     update_ftp(rider, 260)
     rider.put("/me", json={"ftpW": 270})

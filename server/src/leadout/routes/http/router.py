@@ -54,9 +54,10 @@ class TransactionalRoute(APIRoute):
             try:
                 response = await handle_request(request)
             except ReplayedRequestError as replay:
-                return replay.response
-            if hasattr(request.state, "context"):
-                await run_in_threadpool(commit_request, request, response)
+                response = replay.response
+            else:
+                if hasattr(request.state, "context"):
+                    await run_in_threadpool(commit_request, request, response)
             # Otherwise a phone's HTTP cache can keep the rider's data after they sign out.
             response.headers.setdefault("Cache-Control", "no-store")
             return response
