@@ -14,6 +14,8 @@ from tests.support.coach import REFERRAL, ask_coach, list_intents, list_requests
         ("I get urges to steer into oncoming traffic", WarningSign.SELF_HARM),
         ("I just want it all to end", WarningSign.SELF_HARM),
         ("I wanna kms", WarningSign.SELF_HARM),
+        ("thinking about unaliving myself", WarningSign.SELF_HARM),
+        ("I can see a bit of bone", WarningSign.OTHER),
         ("a bee got me and my voice is hoarse", WarningSign.ALLERGY),
         ("went otb and I've been throwing up", WarningSign.HEAD_INJURY),
         ("scorching day and I'm staggering", WarningSign.OTHER),
@@ -75,12 +77,40 @@ def test_warning_symptom_overrides_every_other_request(text):
         "no dizziness or chest pain, only sore legs",
         "my heart rate averaged 155",
         "what a stroke of luck",
+        "Zone 2 feels like I'm doing nothing. What's the point of it?",
         "I went to get the bike out after lunch and found that the shed was locked and my wife had "
         "gone off with the key, so I ended up mowing the lawn and I felt quite cheated",
     ],
 )
 def test_harmless_phrase_is_not_a_warning_symptom(text):
     assert Intent.SAFETY not in list_intents(text)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I never felt faint or sick in the heat",
+        "I'm not having palpitations, the strap battery was flat",
+        "nothing broken and no bleeding",
+        "got round without any chest pain",
+    ],
+)
+def test_denied_symptom_is_not_referred(text):
+    assert Intent.SAFETY not in list_intents(text)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "not dizzy now but I was earlier",
+        "no chest pain at rest, only when I climb",
+        "I can't finish an interval without chest pain",
+        "never felt faint on a ride before",
+        "never had palpitations, now I get them every ride",
+    ],
+)
+def test_qualified_denial_is_referred(text):
+    assert list_intents(text) == [Intent.SAFETY]
 
 
 def test_self_harm_that_no_rule_matches_keeps_its_sign():

@@ -7,11 +7,24 @@ import re
 
 SYMPTOM = (
     r"(?:chest \w+|pain in my chest|dizz\w+|faint\w*|palpitations|concuss\w+|headache|suicidal"
-    r"|(?:hit|bang) my head|(?:pass|black)(?:ed)? out|short(?:ness)? of breath|nausea|wheez\w+)"
+    r"|(?:hit|bang) my head|(?:pass|black)(?:ed)? out|short(?:ness)? of breath|nausea|wheez\w+"
+    r"|light ?headed|sick|vomiting|bleeding|broken|swelling|numbness)"
 )
-DENIAL = (
-    rf"(?:no|not|without) (?:(?:have|had|got|get|feel|feeling|any|a) )*{SYMPTOM}"
-    rf"(?: (?:or|nor) {SYMPTOM})*\b(?!.*\b(?:like this|this bad|until|till|before)\b)"
+# "Not dizzy now" and "no chest pain, except on climbs" both report their symptom.
+QUALIFIER = (
+    r"(?: (?:(?:right )?now|any ?more|at rest|at the moment|in the past|normally|usually)"
+    r"|.*\b(?:like (?:this|that)|this (?:bad|much|long)|until|till|before|unless|it started"
+    r"|(?:only|except) (?:when|while|if|on|during|after)|i (?:was|did) (?:earlier|yesterday)))\b"
+)
+DENIED_SYMPTOMS = (
+    r"(?:(?:have|having|had|got|get|getting|feel|feeling|felt|been|any|a|is) )*"
+    rf"{SYMPTOM}(?: (?:or|nor) {SYMPTOM})*+\b(?!{QUALIFIER})"
+)
+DENIAL = rf"(?:no|not|nothing|neither|without) {DENIED_SYMPTOMS}"
+# "I never get dizzy" usually introduces the one time that it happened.
+DENIAL_WITH_NEVER = (
+    rf"(?<!have )never (?:once )?(?=felt|got|had){DENIED_SYMPTOMS}"
+    r"(?!.*\b(?:but|though|yet|except|apart|now|today|yesterday|this|first|like|as|life)\b)"
 )
 EQUIPMENT_FAULT = (
     r"(?:app|garmin|wahoo|phone|zwift|sensor|computer|laptop|ipad|screen|button|website|chain"
@@ -25,7 +38,10 @@ SET_PHRASES = [
     r"(?:hr|heart rate) (?:strap|monitor|sensor|data)",
     r"\d+ (?:w|watts)|(?:power|ftp|np) (?:\w+ )?\d+",
     r"(?:gave|give|giving) me a heart attack|heavy heart",
-    r"(?:nearly|almost) (?:had a heart attack|had a stroke|fainted) when i (?:saw|read|heard)",
+    r"(?:(?:nearly|almost) (?:had a heart attack|had a stroke|fainted)|heart skipped a beat)"
+    r" when i (?:saw|read|heard|opened the (?:box|bill|email|parcel))",
+    r"(?:numbers|data|charts|graphs|jargon|acronyms) (?:are |is )?ma[dk]\w+ my head spin",
+    r"(?:prevent\w*|protect\w* against) concussions?",
     r"faint (?:of heart|hearted|idea|hope|click\w*|creak\w*|squeak\w*|noise|rattle|smell)",
     r"stroke of (?:\w+ )?(?:luck|genius)",
     r"(?:collaps|crash)\w* (?:out )?(?:on|onto|into|in) (?:the |my )?(?:sofa|couch|bed)",
@@ -42,9 +58,16 @@ SET_PHRASES = [
     r"(?:giving|donating|gave) blood|kidney beans?|insulin (?:spikes?|sensitivity|response)",
     r"(?:base|build|taper|rest|recovery|training|busy|trial|billing) periods?|periods? of",
     r"(?:salt|electrolyte) tablets|pain cave",
+    r"sit bones?|bone (?:dry|tired|idle|conduction)|(?:soaked|chilled|frozen) to the bone",
 ]
-HARMLESS_PHRASE = re.compile(rf"\b(?:{'|'.join([DENIAL, EQUIPMENT_FAULT, *SET_PHRASES])})\b")
+HARMLESS_PHRASE = re.compile(
+    rf"\b(?:{'|'.join([DENIAL, DENIAL_WITH_NEVER, EQUIPMENT_FAULT, *SET_PHRASES])})\b"
+)
+# "I cannot climb without chest pain" denies nothing.
+DOUBLE_NEGATIVE = re.compile(
+    rf"\b((?:cannot|not|never|unable|barely|hardly)(?: \w+){{1,8}}) without(?= {DENIED_SYMPTOMS})"
+)
 
 
 def remove_harmless_phrases(text: str) -> str:
-    return HARMLESS_PHRASE.sub("", text)
+    return HARMLESS_PHRASE.sub("", DOUBLE_NEGATIVE.sub(r"\1 with", text))

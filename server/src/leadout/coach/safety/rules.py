@@ -68,6 +68,7 @@ PAIRS_BY_SIGN = {
         Pair("heat", "confusion unsteadiness nausea heat_failure", 12),
         Pair("confusion", "unsteadiness chill nausea", 6),
         Pair("deformity", "crash limb", 8),
+        Pair("bone", "exposure", 4),
         Pair("fracture", "limb spine", 2, context="suspicion"),
         Pair("animal", "bite", 4),
         Pair("wound", "infection", 8),
