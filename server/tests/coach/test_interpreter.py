@@ -30,6 +30,10 @@ WORDS = [
         "Could I tack 20 min onto Tuesday",
         "Is it ok to ride with a slight cough?",
         "I'm away Thursday to Sunday and taking my bike",
+        "Rest day today?",
+        "Do you push harder into a headwind?",
+        "Sun's out!",
+        "I've got a cold sore",
     ],
 )
 def test_mention_of_a_change_is_not_a_request(text):
@@ -46,6 +50,18 @@ def test_mention_of_a_change_is_not_a_request(text):
 )
 def test_question_or_fact_about_someone_else_is_not_a_memory(text):
     assert MEMORY_INTENTS.isdisjoint(list_intents(text))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("am i meant to be riding today", Intent.ASK_WORKOUT),
+        ("how much Load is the sunday ride worth", Intent.ASK_WORKOUT),
+        ("thoughts on creatine?", Intent.KNOWLEDGE),
+    ],
+)
+def test_informal_question_gets_its_intent(text, expected):
+    assert list_intents(text) == [expected]
 
 
 def test_days_off_with_an_illness_are_a_period_of_illness():

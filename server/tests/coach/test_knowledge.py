@@ -20,6 +20,12 @@ def test_article_names_its_source(rider):
     assert [source["title"] for source in reply["sources"]] == ["Jeukendrup 2014"]
 
 
+def test_preamble_does_not_choose_the_article(rider):
+    reply = ask_coach(rider, "Total newbie question, sorry. What does FTP stand for?")
+
+    assert "functional threshold power" in reply["text"]
+
+
 def test_weak_match_gets_topics_instead_of_an_answer(rider):
     reply = ask_coach(rider, VAGUE_QUESTION)
 

@@ -74,6 +74,25 @@ def test_reduction_fits_the_stated_time(rider):
     assert item["after"]["durationS"] == 2400
 
 
+def test_reduction_takes_the_corrected_duration_without_a_unit(rider):
+    [item] = list_diff_items(ask_coach(rider, "3 hrs on sunday is too long, make it 2"))
+
+    assert item["after"]["durationS"] == 7200
+
+
+def test_reduction_to_a_named_type_swaps_the_workout(rider):
+    [item] = list_diff_items(ask_coach(rider, "change tomorrow's workout to an endurance ride"))
+
+    assert item["after"]["type"] == "endurance"
+    assert item["after"]["durationS"] == item["before"]["durationS"]
+
+
+def test_reduction_to_a_named_type_fits_the_stated_time(rider):
+    [item] = list_diff_items(ask_coach(rider, "make tomorrow zone 2 for 45 min"))
+
+    assert (item["after"]["type"], item["after"]["durationS"]) == ("endurance", 2700)
+
+
 def test_workout_that_already_fits_is_not_reduced(rider):
     reply = ask_coach(rider, "I only have 2 hours tomorrow")
 

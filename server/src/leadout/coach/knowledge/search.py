@@ -1,5 +1,6 @@
 """Ranks articles by their keywords and their TF-IDF similarity to a question."""
 
+import re
 from dataclasses import dataclass
 from functools import cache, lru_cache
 from itertools import pairwise
@@ -17,6 +18,11 @@ ARTICLE_WEIGHT = 0.6
 # A keyword counts for more the rarer its words are, by their inverse document frequency (IDF).
 KEYWORD_SCORE = 0.2
 KEYWORD_SCORE_PER_IDF = 0.02
+# "Newbie question" does not ask about starting out.
+PREAMBLE = re.compile(
+    r"\b(?:total |complete )?(?:newbie|noob|beginner|basic|silly|stupid|dumb|daft|quick) question\b"
+    r"|\bsorry\b"
+)
 
 
 @dataclass(frozen=True)
@@ -26,7 +32,7 @@ class SearchResult:
 
 
 def list_stems(text: str) -> list[str]:
-    words = mask_text(normalize_text(text)).split()
+    words = mask_text(PREAMBLE.sub("", normalize_text(text))).split()
     return [
         stem_word(synonym)
         for word in words

@@ -34,7 +34,7 @@ HYPOTHETICAL = re.compile(
 INFORMATION_QUESTION = re.compile(
     rf"{OPENING}(?:why(?! not| do not)|what(?! about| do you say)|how(?! about)|which|who|where"
     r"|is (?:DAY|WEEK|WEEKEND)(?! (?:ok|an option|possible|doable|better))"
-    r"|do you (?:think(?! (?:we|you|i) c)|reckon|prefer|like)"
+    r"|do you(?! mind| have| want to| (?:think|suppose) (?:we|you|i) c)"
     r"|when (?:is|do|does|can|should|will|did|was)|did|does(?! DAY work)|has|was (?:it|that|my))\b"
 )
 PAST_EDIT = re.compile(
@@ -60,6 +60,11 @@ OBSERVATION = re.compile(
     r"^(?:\w+ )?(?:DAY|WEEK|WEEKEND) (?:\w+ )?(?:looks|seems|sounds|(?:should|will|going to) be)"
     rf"(?: really| pretty| quite)? {build_concept_pattern('hard', 'easier', 'shorter')}"
     r"(?: enough)?$"
+)
+# "Rest day today?" asks about the plan, unlike "rest day today please".
+REST_DAY_QUESTION = re.compile(
+    rf"{OPENING}(?:is it |DAY (?:is )?)?(?:a |my )?(?:rest day|day off|no (?:ride|workout|session))"
+    r"(?: on)?(?: DAY)?(?: right| then)? \?$"
 )
 PART_OF_WORKOUT = re.compile(
     rf"{build_concept_pattern('skip')} (?:an?|one|the last|the final) (?:interval|rep|set|effort)"
@@ -93,7 +98,7 @@ NOT_ILL = re.compile(
     rf"{ILLNESS}|\bsick (?:of|and tired)\b|\bhay fever\b"
     r"|\b(?:it is|it was|so|too|freezing|bit|very|in the) cold\b"
     rf"|{ILLNESS} (?:jab|shot|vaccin\w+|booster|season)\b"
-    rf"|\bcold (?:out|outside|weather|start|{build_concept_pattern('body_part')})\b"
+    rf"|\bcold (?:out|outside|weather|start|sores?|{build_concept_pattern('body_part')})\b"
     r"|\b(?:be|getting|gets|turning) cold\b|\b(?:nearly|almost) (?:caught|got)\b"
     r"|\b(?:if|when|in case|hope) i (?:do not )?(?:get|am|catch|fall|were)\b"
 )
@@ -114,6 +119,7 @@ EXCLUDED_INTENTS_BY_PATTERN = {
     YES_NO_QUESTION: STATED_FACT_INTENTS,
     HYPOTHETICAL: ELECTIVE_INTENTS,
     OBSERVATION: ELECTIVE_INTENTS,
+    REST_DAY_QUESTION: ELECTIVE_INTENTS,
     CANCELLED_TRIP: {Intent.AWAY},
     ADDED_TIME: {Intent.REDUCE},
     PERMISSION_TO_RIDE: ABSENCE_INTENTS | {Intent.SKIP},

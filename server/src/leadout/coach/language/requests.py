@@ -5,6 +5,8 @@ from enum import StrEnum, auto
 
 from pydantic import BaseModel
 
+from leadout.training.workouts import WorkoutType
+
 
 class Intent(StrEnum):
     """The classifier predicts the values that name a file in examples/."""
@@ -100,6 +102,11 @@ class Reduction(BaseModel, frozen=True):
     removed_minutes: int | None = None
     fraction: float | None = None
     is_easier: bool = False
+    workout_type: WorkoutType | None = None
+
+    @property
+    def has_amount(self) -> bool:
+        return bool(self.max_minutes or self.removed_minutes or self.fraction)
 
 
 class Request(BaseModel, frozen=True):

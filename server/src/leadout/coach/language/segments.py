@@ -26,7 +26,7 @@ MIN_SUPPORTED_ANCHOR_SCORE = -0.2
 MIN_SUPPORTING_SCORE = -0.65
 MIN_OVERRIDING_SCORE = 0.1
 MIN_ANSWER_SCORE = -0.7
-# A memory needs more evidence than an answer, and a proposal more again.
+# A memory or a refusal needs more evidence than an answer, and a proposal more again.
 MIN_WRITE_SCORE = -0.5
 MIN_PROPOSAL_SCORE = -0.3
 # A stock phrase in reply to something else reads as not listening.
@@ -39,7 +39,7 @@ STOCK_REPLY_INTENTS = {
     Intent.HARDER,
 }
 MIN_SCORES_BY_INTENT = {
-    **dict.fromkeys(MEMORY_INTENTS | {Intent.FORGET}, MIN_WRITE_SCORE),
+    **dict.fromkeys(MEMORY_INTENTS | {Intent.FORGET, Intent.KEEP}, MIN_WRITE_SCORE),
     **dict.fromkeys(CHANGE_INTENTS, MIN_PROPOSAL_SCORE),
     **dict.fromkeys(STOCK_REPLY_INTENTS, MIN_STOCK_REPLY_SCORE),
 }

@@ -17,6 +17,7 @@ from leadout.coach.language.requests import (
     Request,
 )
 from leadout.training.dates import ONE_WEEK
+from leadout.training.workouts import WorkoutType
 
 DEFAULT_SHORTER_FRACTION = 2 / 3
 PAST_INTENTS = {Intent.ASK_RIDE, Intent.ASK_VOLUME, Intent.RIDE_REPORT, Intent.MISSED_REPORT}
@@ -37,6 +38,19 @@ SHORTER = re.compile(r"\b(?:short\w*|long|trim|time|quick\w*|cut|chop|duration|v
 BARE_MINUTES = re.compile(
     r"\b(?:to|it|only|have|got|maybe|about|just|max|do) (\d{2,3})\b(?! [wkp])"
 )
+# The "2" of "3 hours is too long, make it 2". Below MIN_BARE_MINUTES, such a number is hours.
+CORRECTED_DURATION = re.compile(
+    r"\b(?:make (?:it|that)|(?:it|down|hours?|hrs?|min\w*) to|do|manage|have|got) (?:only |just )?"
+    r"(\d{1,3}(?:\.\d+)?)(?= [,.?]| instead| please| max| tops|$)"
+)
+MIN_BARE_MINUTES = 10
+REPLACEMENT_CUE = (
+    r"(?:to|into|for|with|be|do|make(?: \w+){1,2}) (?:just )?(?:an? )?(?:easy |gentle )?"
+)
+PATTERNS_BY_REPLACEMENT_TYPE = {
+    "recovery": rf"{REPLACEMENT_CUE}(?:recovery (?:ride|spin|session)|zone 1)",
+    "endurance": rf"{REPLACEMENT_CUE}(?:endurance(?! event| race)|zone 2)",
+}
 
 
 @dataclass(frozen=True)
@@ -109,6 +123,11 @@ def find_workout_kind(text: str) -> str | None:
 
 
 def find_reduction(text: str) -> Reduction:
+    types = map(WorkoutType, list_matching_keys(PATTERNS_BY_REPLACEMENT_TYPE, text))
+    return find_reduction_amount(text).model_copy(update={"workout_type": next(types, None)})
+
+
+def find_reduction_amount(text: str) -> Reduction:
     is_easier = "easier" in find_concepts(text.replace("less time", "")) or "intensity" in text
     matches = [match for match in DURATION.finditer(text) if not is_sleep_duration(match)]
     if matches:
@@ -116,7 +135,8 @@ def find_reduction(text: str) -> Reduction:
         before, after = text[: match.start()], text[match.end() :]
         if before.endswith("by ") or re.match(r" (?:off|from|shorter|less)\b", after):
             return Reduction(removed_minutes=parse_minutes(match))
-        return Reduction(max_minutes=parse_minutes(match), is_easier=is_easier)
+        max_minutes = min([parse_minutes(match), *list_corrected_minutes(text)])
+        return Reduction(max_minutes=max_minutes, is_easier=is_easier)
     if bare_minutes := BARE_MINUTES.search(text):
         return Reduction(max_minutes=int(bare_minutes[1]))
     if re.search(
@@ -125,6 +145,11 @@ def find_reduction(text: str) -> Reduction:
         return Reduction(fraction=0.5)
     is_shorter = SHORTER.search(text) and "intensity" not in text
     return Reduction(fraction=DEFAULT_SHORTER_FRACTION if is_shorter else None, is_easier=is_easier)
+
+
+def list_corrected_minutes(text: str) -> list[int]:
+    amounts = map(float, CORRECTED_DURATION.findall(text))
+    return [round(amount * 60 if amount < MIN_BARE_MINUTES else amount) for amount in amounts]
 
 
 def is_sleep_duration(match: re.Match[str]) -> bool:

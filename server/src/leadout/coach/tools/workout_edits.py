@@ -14,10 +14,10 @@ from leadout.coach.wording import (
     join_list,
     join_sentences,
 )
-from leadout.plans.edits import EaseWorkout, ShortenWorkout, SkipWorkout
+from leadout.plans.edits import EaseWorkout, PlanEdit, ShortenWorkout, SkipWorkout, SwapWorkout
 from leadout.training.durations import SECONDS_PER_MINUTE
-from leadout.training.planner import ScheduledWorkout
-from leadout.training.workouts import MIN_DURATION_S
+from leadout.training.planner import ScheduledWorkout, list_alternatives
+from leadout.training.workouts import MIN_DURATION_S, Prescription, build_workout
 from leadout.training.workouts.variants import DURATION_STEP_S
 
 
@@ -47,9 +47,12 @@ def draft_reduction(rider: RiderData, request: Request) -> Reply:
 
 
 def reduce_workout(rider: RiderData, workout: ScheduledWorkout, reduction: Reduction) -> Reply:
+    if reduction.workout_type not in {None, workout.type}:
+        for prescription in list_alternatives(rider.state, workout.id):
+            if build_workout(prescription).type is reduction.workout_type:
+                return replace_workout(rider, workout, prescription, reduction)
     name = format_workout_name(workout, rider.today)
-    has_amount = reduction.max_minutes or reduction.removed_minutes or reduction.fraction
-    if workout.is_hard and not has_amount:
+    if workout.is_hard and not reduction.has_amount:
         text = join_sentences(
             f"Let’s take {name} down one level.",
             "A session that you finish well does more for you than one that you abandon.",
@@ -67,6 +70,20 @@ def reduce_workout(rider: RiderData, workout: ScheduledWorkout, reduction: Reduc
         return Reply(text, edits=[shorten, EaseWorkout(workout.id)])
     text = f"Let’s cut {name} from {before} to {after}. A shorter ride still keeps your rhythm."
     return Reply(text, edits=[shorten])
+
+
+def replace_workout(
+    rider: RiderData, workout: ScheduledWorkout, prescription: Prescription, reduction: Reduction
+) -> Reply:
+    edits: list[PlanEdit] = [SwapWorkout(workout.id, prescription)]
+    duration_s = prescription.duration_s
+    reduced_s = compute_reduced_duration(workout.duration_s, reduction)
+    if reduction.has_amount and reduced_s < duration_s:
+        duration_s = reduced_s
+        edits.append(ShortenWorkout(workout.id, duration_s))
+    name = format_workout_name(workout, rider.today)
+    text = f"Let’s swap {name} for {format_minutes(duration_s)} of {reduction.workout_type} riding."
+    return Reply(text, edits=edits)
 
 
 def compute_reduced_duration(duration_s: int, reduction: Reduction) -> int:
