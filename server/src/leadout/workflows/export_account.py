@@ -1,16 +1,13 @@
 """Exports all of a rider's data as a zip: one JSON file per table, recording and route."""
 
-import sys
 from collections.abc import Iterable, Iterator, Sequence
-from datetime import datetime
 from itertools import chain
-from stat import S_IFREG
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 from sqlalchemy import LargeBinary, select
-from stream_zip import ZIP_AUTO, MemberFile, stream_zip
+from zipstream import ZIP_DEFLATED, ZipStream
 
 from leadout.accounts.models import AuthSession, User
 from leadout.accounts.profile import describe_user
@@ -30,7 +27,6 @@ from leadout.rides.samples import decompress_streams
 
 MAX_EXPORTS_PER_HOUR = 5
 SAMPLE_BATCH_SIZE = 50
-FILE_MODE = S_IFREG | 0o600
 # Sessions are credentials. The other two tables have readers of their own.
 EXCLUDED_MODELS = (AuthSession, PlanChange, RecordingSamples)
 
@@ -38,7 +34,7 @@ EXCLUDED_MODELS = (AuthSession, PlanChange, RecordingSamples)
 Document = tuple[str, object]
 
 
-def export_account(context: Context, user: User) -> Iterable[bytes]:
+def export_account(context: Context, user: User) -> Iterator[bytes]:
     """Return the archive's chunks.
 
     Samples are read as the download proceeds, in short transactions, so a long history neither
@@ -55,21 +51,15 @@ def export_account(context: Context, user: User) -> Iterable[bytes]:
         *_read_tables(context, user),
         *_read_route_profiles(context, user),
     ]
-    samples = _read_samples(context.services, recording_ids)
-    return stream_archive(chain(documents, samples), context.now)
+    return _stream_archive(chain(documents, _read_samples(context.services, recording_ids)))
 
 
-def stream_archive(documents: Iterable[Document], modified_at: datetime) -> Iterable[bytes]:
-    """Return a zip of documents, in about one chunk per document."""
-    files = (_build_file(document, modified_at) for document in documents)
-    # stream-zip 0.0.84 stops without an error when a file header ends at a chunk_size boundary.
-    return stream_zip(files, chunk_size=sys.maxsize)
-
-
-def _build_file(document: Document, modified_at: datetime) -> MemberFile:
-    name, value = document
-    content = to_json(value, by_alias=True, inf_nan_mode="null")
-    return f"{name}.json", modified_at, FILE_MODE, ZIP_AUTO(len(content), level=1), [content]
+def _stream_archive(documents: Iterable[Document]) -> Iterator[bytes]:
+    archive = ZipStream(compress_type=ZIP_DEFLATED, compress_level=1)
+    for name, value in documents:
+        archive.add(to_json(value, by_alias=True, inf_nan_mode="null"), f"{name}.json")
+        yield b"".join(archive.all_files())
+    yield b"".join(archive.footer())
 
 
 def _list_plan_changes(context: Context, user: User) -> list[PlanChangeResponse]:
