@@ -64,6 +64,7 @@ PAIRS_BY_SIGN = {
     WarningSign.OTHER: [
         Pair("blood", "urine excretion nausea", 4),
         Pair("bleeding", "profusion", 4),
+        Pair("wound", "spurting", 10),
         Pair("urine", "dark_colour", 4),
         Pair("heat", "confusion unsteadiness nausea heat_failure", 12),
         Pair("confusion", "unsteadiness chill nausea", 6),
