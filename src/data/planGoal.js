@@ -5,6 +5,8 @@ export const NO_PLAN_CHOICE = 'later';
 
 export const DEFAULT_GOAL_EVENT = { name: '', date: null, discipline: 'gran_fondo' };
 
+export const TAPER_DAY_COUNT = 10;
+
 const RACE_DISCIPLINES = ['road_race', 'criterium', 'time_trial'];
 
 /** Returns the body of POST /plans for any goal but NO_PLAN_CHOICE. */

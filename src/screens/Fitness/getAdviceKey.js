@@ -1,8 +1,7 @@
 import { find } from 'lodash-es';
 
+import { TAPER_DAY_COUNT } from '../../data/planGoal';
 import { getFormBand } from './formBands';
-
-const TAPER_DAY_COUNT = 10;
 
 /**
  * Returns the i18n key of the advice for `today`, a DailyFitness. Form comes from the Load up to

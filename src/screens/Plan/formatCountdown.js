@@ -1,9 +1,8 @@
 import { daysInWeek } from 'date-fns/constants';
 
+import { TAPER_DAY_COUNT } from '../../data/planGoal';
 import { countDaysBetween } from '../../format';
 import { i18n } from '../../i18n';
-
-const TAPER_DAY_COUNT = 10;
 
 /** Counts from the phone's date, not the server's, so that the title stays right offline. */
 export function formatCountdown(eventDate, today) {
