@@ -4,7 +4,7 @@ import { Text as NativeText } from 'react-native';
 import { preventUnitBreaks } from '../../format';
 import { useTheme } from '../../theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 // Large headings and numbers are already legible, and overflow the screen beyond this size.
 const MAX_SCALED_FONT_SIZE = 36;
 
@@ -23,7 +23,8 @@ function formatChild(child) {
 
 /**
  * `variant` is a key of theme.typography, `tone` of theme.tones and `weight` of theme.fonts.
- * A nested Text inherits every value that it does not set. No line breaks inside a quantity.
+ * A nested Text inherits every value that it does not set. No line breaks inside a quantity,
+ * unless `isVerbatim`.
  */
 export function Text({
   variant,
@@ -32,6 +33,7 @@ export function Text({
   weight,
   align,
   isTabular,
+  isVerbatim,
   maxFontSizeMultiplier,
   style,
   children,
@@ -60,7 +62,7 @@ export function Text({
         ]}
         {...textProps}
       >
-        {Children.map(children, formatChild)}
+        {isVerbatim ? children : Children.map(children, formatChild)}
       </NativeText>
     </IsNestedContext>
   );

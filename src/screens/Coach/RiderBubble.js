@@ -10,7 +10,7 @@ export function RiderBubble({ text }) {
 
   return (
     <View style={styles.bubble}>
-      <Text selectable variant="bodyLarge" accessibilityHint={t('thread.sentByRider')}>
+      <Text selectable isVerbatim variant="bodyLarge" accessibilityHint={t('thread.sentByRider')}>
         {text}
       </Text>
     </View>
