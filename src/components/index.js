@@ -44,6 +44,7 @@ export { IconTile } from './icons/IconTile';
 export { Logo, Wordmark } from './icons/Logo';
 
 export { Badge } from './indicators/Badge';
+export { NumberBadge } from './indicators/NumberBadge';
 export { ProgressBar } from './indicators/ProgressBar';
 export { Stat, StatRow, ValueText } from './indicators/Stat';
 export { StatusLabel } from './indicators/StatusLabel';
@@ -76,7 +77,7 @@ export {
   useIsNarrowScreen,
   useIsStackedLayout,
   useTextWidth,
-} from './layout/useIsNarrowScreen';
+} from './layout/breakpoints';
 export { useMeasuredSize } from './layout/useMeasuredSize';
 
 export { AnimatedRow } from './lists/AnimatedRow';

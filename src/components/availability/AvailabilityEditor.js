@@ -10,7 +10,7 @@ import { Card } from '../cards/Card';
 import { Badge } from '../indicators/Badge';
 import { Field } from '../inputs/Field';
 import { Stepper } from '../inputs/Stepper';
-import { useIsStackedLayout } from '../layout/useIsNarrowScreen';
+import { useIsStackedLayout } from '../layout/breakpoints';
 import { Text } from '../text/Text';
 import { computeScaleMinutes, MAX_DAY_MINUTES, STEP_MINUTES } from './availabilityScale';
 import { AvailabilitySlider } from './AvailabilitySlider';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../../theme';
-import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../layout/breakpoints';
 import { DENSE_MAX_FONT_SCALE, Text } from '../text/Text';
 import { Touchable } from './Touchable';
 

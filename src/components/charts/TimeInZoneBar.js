@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatDuration } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 import { Dot } from '../icons/Dot';
-import { useHasShortLines } from '../layout/useIsNarrowScreen';
+import { useHasShortLines } from '../layout/breakpoints';
 import { Text } from '../text/Text';
 
 const DOT_SIZE = 7;

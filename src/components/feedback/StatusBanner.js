@@ -4,7 +4,7 @@ import { joinDetails } from '../../format';
 import { useStyles, useTheme } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
-import { useHasShortLines, useIsStackedLayout } from '../layout/useIsNarrowScreen';
+import { useHasShortLines, useIsStackedLayout } from '../layout/breakpoints';
 import { Text } from '../text/Text';
 import { TONE_ICONS } from './toneIcons';
 import { useAlertProps } from './useAlertProps';

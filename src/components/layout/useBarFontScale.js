@@ -1,5 +1,5 @@
 import { DENSE_MAX_FONT_SCALE } from '../text/Text';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
+import { useIsNarrowScreen } from './breakpoints';
 
 /** Returns the `maxFontSizeMultiplier` of a one-line bar, which a narrow screen already fills. */
 export function useBarFontScale() {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStyles } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
-import { useIsStackedLayout } from '../layout/useIsNarrowScreen';
+import { useIsStackedLayout } from '../layout/breakpoints';
 import { Text } from '../text/Text';
 
 export function ListRow({

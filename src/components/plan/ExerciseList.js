@@ -1,12 +1,12 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { DENSE_MAX_FONT_SCALE, ListGroup, ListRow, Text } from '..';
-import { useStyles } from '../../theme';
+import { ListGroup, ListRow, NumberBadge, Text } from '..';
+import { useTheme } from '../../theme';
 
 const MAX_REPETITIONS_WIDTH = 88;
 
 export function ExerciseList({ title, exercises }) {
-  const styles = useStyles(createStyles);
+  const { brand } = useTheme().tones;
   const { fontScale } = useWindowDimensions();
 
   return (
@@ -16,16 +16,11 @@ export function ExerciseList({ title, exercises }) {
           key={name}
           accessible
           leading={
-            <View style={styles.number}>
-              <Text
-                variant="caption"
-                weight="extraBold"
-                tone="brand"
-                maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
-              >
-                {index + 1}
-              </Text>
-            </View>
+            <NumberBadge
+              number={index + 1}
+              color={brand.foreground}
+              backgroundColor={brand.background}
+            />
           }
           title={name}
           subtitle={cue}
@@ -43,14 +38,3 @@ export function ExerciseList({ title, exercises }) {
     </ListGroup>
   );
 }
-
-const createStyles = ({ colors, radii, spacing }) => ({
-  number: {
-    minWidth: spacing[24],
-    minHeight: spacing[24],
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.brandBackground,
-  },
-});

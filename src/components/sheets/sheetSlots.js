@@ -8,7 +8,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStyles, useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { ScrollFade } from '../layout/ScrollFade';
-import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../layout/breakpoints';
 import { useScreenInsets } from '../layout/useScreenInsets';
 import { Overline } from '../text/Overline';
 import { DENSE_MAX_FONT_SCALE, Text } from '../text/Text';

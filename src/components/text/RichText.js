@@ -1,4 +1,4 @@
-import { useIsNarrowScreen } from '../layout/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../layout/breakpoints';
 import { Text } from './Text';
 
 const PROPS_BY_TAG = {

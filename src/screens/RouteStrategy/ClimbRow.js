@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DENSE_MAX_FONT_SCALE, Text, ValueText } from '../../components';
+import { NumberBadge, Text, ValueText } from '../../components';
 import { useRider } from '../../data/rider';
 import { formatDuration, formatNumber, formatQuantity } from '../../format';
 import { useStyles, useTheme } from '../../theme';
@@ -24,16 +24,11 @@ export function ClimbRow({ climb, number, advice }) {
 
   return (
     <View accessible style={styles.row}>
-      <View style={[styles.number, { backgroundColor: zoneColors[zoneIndex] }]}>
-        <Text
-          variant="caption"
-          weight="extraBold"
-          color={colors.backgroundHero}
-          maxFontSizeMultiplier={DENSE_MAX_FONT_SCALE}
-        >
-          {number}
-        </Text>
-      </View>
+      <NumberBadge
+        number={number}
+        color={colors.backgroundHero}
+        backgroundColor={zoneColors[zoneIndex]}
+      />
       <View style={styles.column}>
         <View style={styles.row}>
           <View style={styles.column}>
@@ -57,15 +52,8 @@ export function ClimbRow({ climb, number, advice }) {
   );
 }
 
-const createStyles = ({ radii, spacing }) => ({
+const createStyles = ({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing[12] },
-  number: {
-    minWidth: spacing[24],
-    minHeight: spacing[24],
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-  },
   column: { flex: 1, gap: spacing[2] },
   name: { marginTop: spacing[2] },
   target: { alignItems: 'flex-end' },

@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../text/Text';
+
 const MIN_REGULAR_WIDTH = 360;
 const MIN_ROW_TEXT_WIDTH = 240;
 
@@ -10,7 +12,7 @@ export function useIsNarrowScreen() {
 /** Returns the window's width in text points, which shrinks as the system font grows. */
 export function useTextWidth() {
   const { fontScale, width } = useWindowDimensions();
-  return width / fontScale;
+  return width / Math.min(fontScale, MAX_FONT_SCALE);
 }
 
 /** True on a narrow screen, and on any screen whose large text leaves as little room. */
