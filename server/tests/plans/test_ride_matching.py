@@ -161,6 +161,15 @@ def test_completed_strength_session_can_be_reopened(rider, strength_session):
     assert read_json(rider.delete(path)) == strength_session
 
 
+def test_strength_session_is_not_offered_for_linking(rider, clock, strength_session):
+    clock.advance_time(days=7)
+    ride = upload_power(rider, strength_session["date"], COMMUTE_POWER_W)
+
+    candidates = list_items(rider, f"/rides/{ride['id']}/workout-candidates")
+
+    assert strength_session["id"] not in [candidate["id"] for candidate in candidates]
+
+
 def test_cycling_workout_is_not_completed_without_a_ride(rider, workout):
     assert read_error(rider.put(f"/workouts/{workout['id']}/completion")) == (422, "ride_required")
 

@@ -22,12 +22,16 @@ LINK_WINDOW = timedelta(days=7)
 
 
 def list_linkable_workouts(context: Context, user: User, ride: Ride) -> list[Workout]:
-    """Return the workouts within LINK_WINDOW of ride that are not done, nearest first."""
+    """Return the cycling workouts within LINK_WINDOW of ride that are not done, nearest first."""
     workouts = list_visible_workouts(
         context, user, ride.date - LINK_WINDOW, ride.date + LINK_WINDOW
     )
     return sorted(
-        (workout for workout in workouts if workout.status is not WorkoutStatus.DONE),
+        (
+            workout
+            for workout in workouts
+            if workout.content.is_ride and workout.status is not WorkoutStatus.DONE
+        ),
         key=lambda workout: abs(workout.date - ride.date),
     )
 
