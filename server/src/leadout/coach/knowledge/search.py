@@ -42,7 +42,10 @@ def list_stems(text: str) -> list[str]:
 
 
 def list_terms(text: str) -> list[str]:
-    stems = list_stems(text)
+    return add_bigrams(list_stems(text))
+
+
+def add_bigrams(stems: list[str]) -> list[str]:
     return stems + [" ".join(pair) for pair in pairwise(stems)]
 
 
@@ -71,23 +74,22 @@ class ArticleIndex:
 
     def rank_articles(self, query: str) -> list[SearchResult]:
         """Return every article, best first."""
-        scores = self._compute_similarities(query) + self._compute_keyword_scores(query)
+        stems = list_stems(query)
+        scores = self._compute_similarities(stems) + self._compute_keyword_scores(set(stems))
         return [SearchResult(self._articles[index], scores[index]) for index in np.argsort(-scores)]
 
-    def _compute_similarities(self, query: str) -> np.ndarray:
+    def _compute_similarities(self, stems: list[str]) -> np.ndarray:
         """Blend the similarity to each whole article with that to its nearest question."""
-        vector = self._vectorizer.transform([list_terms(query)]).toarray()[0]
+        vector = self._vectorizer.transform([add_bigrams(stems)]).toarray()[0]
         by_heading = np.maximum.reduceat(self._heading_vectors @ vector, self._heading_offsets)
         by_article = self._article_vectors @ vector
         # TF-IDF ignores unknown words, which are the best sign that a query is off topic.
-        stems = list_stems(query)
         coverage = sum(stem in self._idfs_by_term for stem in stems) / max(len(stems), 1)
         similarities = ARTICLE_WEIGHT * by_article + (1 - ARTICLE_WEIGHT) * by_heading
         return np.asarray(similarities * coverage**2)
 
-    def _compute_keyword_scores(self, query: str) -> np.ndarray:
+    def _compute_keyword_scores(self, query_stems: set[str]) -> np.ndarray:
         """A keyword such as "sweet spot" gives way to a longer one, "sweet spot threshold"."""
-        query_stems = set(list_stems(query))
         matches = [
             (index, stems)
             for index, keywords in enumerate(self._keywords)
