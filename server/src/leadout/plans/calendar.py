@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from datetime import date
 
 from sqlalchemy import select
-from sqlalchemy.orm import defer
 
 from leadout.accounts.models import User
 from leadout.billing.limits import get_last_visible_date
@@ -23,6 +22,7 @@ from leadout.plans.weeks import build_weeks
 from leadout.plans.workout_responses import build_workout_responses
 from leadout.plans.workouts import list_visible_workouts
 from leadout.rides.models import Ride
+from leadout.rides.queries import defer_power_curves
 from leadout.training.dates import ONE_WEEK, get_monday, list_dates, list_week_dates
 from leadout.training.planner import Calendar
 
@@ -79,7 +79,7 @@ def build_days(
             days[workout.moved_from].moved_workout_ids.append(workout.id)
     rides = context.session.scalars(
         select(Ride)
-        .options(defer(Ride.power_curve), defer(Ride.fatigued_power_curve))
+        .options(*defer_power_curves())
         .where(Ride.user_id == user.id, Ride.date.between(dates[0], dates[-1]))
         .order_by(Ride.start_at)
     )

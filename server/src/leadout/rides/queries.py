@@ -3,11 +3,17 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import defer, selectinload
+from sqlalchemy.orm.interfaces import LoaderOption
 
 from leadout.accounts.models import User
 from leadout.core.context import Context
 from leadout.core.queries import get_owned_row
 from leadout.rides.models import Ride
+
+
+def defer_power_curves() -> list[LoaderOption]:
+    """Return the options of a query that does not read Ride's two largest columns."""
+    return [defer(Ride.power_curve), defer(Ride.fatigued_power_curve)]
 
 
 def get_ride(context: Context, user: User, ride_id: UUID) -> Ride:
@@ -30,7 +36,7 @@ def list_recent_rides(
         select(Ride)
         .where(Ride.user_id == user.id)
         .options(selectinload(Ride.recordings), selectinload(Ride.personal_bests))
-        .options(defer(Ride.power_curve), defer(Ride.fatigued_power_curve))
+        .options(*defer_power_curves())
         .order_by(Ride.start_at.desc())
         .limit(limit)
     )

@@ -7,12 +7,13 @@ need every ride's samples, so a job recomputes them.
 from datetime import date
 
 from sqlalchemy import select, update
-from sqlalchemy.orm import defer, selectinload
+from sqlalchemy.orm import selectinload
 
 from leadout.accounts.models import ThresholdKind, User
 from leadout.core.context import Context
 from leadout.notifications.updates import publish_update
 from leadout.rides.models import Ride, RideRecording
+from leadout.rides.queries import defer_power_curves
 from leadout.rides.samples import load_streams
 from leadout.rides.scoring import apply_thresholds, score_ride
 
@@ -26,9 +27,7 @@ def score_earlier_rides(context: Context, user: User, kinds: list[ThresholdKind]
     thresholds = {kind.value: getattr(user, kind) for kind in kinds}
     context.session.execute(update(Ride).where(is_owned).values(needs_rescoring=True, **thresholds))
     rides = context.session.scalars(
-        select(Ride)
-        .where(is_owned)
-        .options(defer(Ride.power_curve), defer(Ride.fatigued_power_curve))
+        select(Ride).where(is_owned).options(*defer_power_curves())
     ).all()
     previous_loads = {ride.id: ride.load for ride in rides}
     for ride in rides:
